@@ -1,0 +1,39 @@
+const { defineConfig } = require('@playwright/test');
+const which = require('which');
+
+const PORT = Number(process.env.PREVIEW_PORT ?? 8090);
+const BUILD_TIMEOUT_MS = 5 * 60 * 1000;
+const SERVE_COMMAND = `sirv dev/dist --single --quiet --host 127.0.0.1 --port ${PORT}`;
+
+const executablePath = ['chromium', 'chromium-browser']
+  .map((name) => which.sync(name, { nothrow: true }))
+  .find(Boolean);
+if (!executablePath) throw new Error('Neither "chromium" nor "chromium-browser" was found on PATH');
+
+module.exports = defineConfig({
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 60000,
+  expect: { timeout: 10000 },
+  reporter: 'list',
+  use: {
+    baseURL: `http://127.0.0.1:${PORT}`,
+    viewport: { width: 390, height: 844 },
+    actionTimeout: 15000,
+    launchOptions: { executablePath },
+  },
+  projects: [
+    { name: 'e2e', testDir: 'tests/e2e' },
+    { name: 'screenshots', testDir: 'tests/screenshots' },
+    { name: 'benchmark', testDir: 'tests/benchmark', timeout: 10 * 60 * 1000 },
+  ],
+  webServer: {
+    // SKIP_PREVIEW_BUILD=1 serves the previous build.
+    command: process.env.SKIP_PREVIEW_BUILD
+      ? SERVE_COMMAND
+      : `npm run build:preview && ${SERVE_COMMAND}`,
+    port: PORT,
+    timeout: BUILD_TIMEOUT_MS,
+  },
+});
