@@ -1,0 +1,15 @@
+const MAX_MOUNTED_LINES_PER_UPDATE = 2;
+
+/**
+ * Returns the inclusive range `{ first, last }` of line indexes to render. It always covers
+ * `visible`, and moves from `current` towards `preferred` by at most two lines, so that playback
+ * spreads the cost of mounting lines over many bars.
+ */
+export function advanceRenderRange(current, visible, preferred) {
+  const coversVisible = current && current.first <= visible.first && current.last >= visible.last;
+  if (!coversVisible) return preferred;
+  const last = Math.min(preferred.last, current.last + MAX_MOUNTED_LINES_PER_UPDATE);
+  const remainingCount = MAX_MOUNTED_LINES_PER_UPDATE - Math.max(last - current.last, 0);
+  const first = Math.max(preferred.first, current.first - remainingCount);
+  return first === current.first && last === current.last ? current : { first, last };
+}

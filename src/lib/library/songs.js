@@ -1,0 +1,40 @@
+import { DELETED_SONG_RETENTION_DAYS, MAX_TITLE_LENGTH } from '../../constants/limits';
+import { DEFAULT_KEY, DEFAULT_TIME_SIGNATURE } from '../../constants/music';
+
+const MS_PER_DAY = 24 * 60 * 60 * 1000;
+const COPY_SUFFIX = ' (copy)';
+
+export const BLANK_DRAFT = {
+  title: '',
+  artist: null,
+  chordPro: '',
+  originalKey: DEFAULT_KEY,
+  bpm: null,
+  timeSig: DEFAULT_TIME_SIGNATURE,
+  capo: 0,
+  writtenCapo: 0,
+  transpose: 0,
+};
+
+/** Returns a new song record. `draft` may be another song, whose track pairing is then kept. */
+export function createSong(draft, id, nowMs) {
+  const trackDefaults = { backingTrackId: null, trackOffsetMs: 0, trackKeyOffset: 0 };
+  return { ...trackDefaults, ...draft, id, createdAt: nowMs, updatedAt: nowMs, deleted: false };
+}
+
+export const getCopyTitle = (title) =>
+  title.slice(0, MAX_TITLE_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX;
+
+/** Returns whether a deleted `song` is past its retention period. */
+export const isSongExpired = (song, nowMs) =>
+  song.deleted && nowMs - song.updatedAt > DELETED_SONG_RETENTION_DAYS * MS_PER_DAY;
+
+/** Returns the newest practice record whose song is in the library, or null. */
+export function findLatestPractice(practiceBySongId, songsById) {
+  let latest = null;
+  for (const practice of practiceBySongId.values()) {
+    const isInLibrary = songsById.get(practice.id)?.deleted === false;
+    if (isInLibrary && practice.updatedAt >= (latest?.updatedAt ?? 0)) latest = practice;
+  }
+  return latest;
+}

@@ -1,0 +1,15 @@
+const MAX_ENTRY_COUNT = 4096;
+
+/** Caches a pure function of one primitive argument. The cache is cleared at MAX_ENTRY_COUNT. */
+export function memoize(computeValue) {
+  const cache = new Map();
+  return (key) => {
+    let value = cache.get(key);
+    if (value === undefined) {
+      if (cache.size >= MAX_ENTRY_COUNT) cache.clear();
+      value = computeValue(key);
+      cache.set(key, value);
+    }
+    return value;
+  };
+}

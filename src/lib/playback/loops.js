@@ -1,0 +1,30 @@
+/** Returns why `loop` cannot be played in a chart of `barCount` bars, for the user, or null. */
+export function findLoopError({ startBar, endBar }, barCount) {
+  if (barCount < 2) return 'A loop needs a song with at least 2 bars.';
+  const missingBar = [startBar, endBar].find(
+    (bar) => !Number.isInteger(bar) || bar < 1 || bar > barCount,
+  );
+  if (missingBar !== undefined)
+    return `Choose bars from 1 to ${barCount}, the last bar of this song.`;
+  return endBar > startBar ? null : 'The last bar of a loop must come after its first bar.';
+}
+
+/** Returns the loop between two tapped bars, in either order. */
+export function createLoopBetween(firstBarIndex, secondBarIndex) {
+  return {
+    startBar: Math.min(firstBarIndex, secondBarIndex) + 1,
+    endBar: Math.max(firstBarIndex, secondBarIndex) + 1,
+  };
+}
+
+const SUGGESTED_BAR_COUNT = 4;
+
+/** Returns a loop of up to four bars from the line that contains `barIndex`. */
+export function suggestLoop(chart, barIndex) {
+  const barCount = chart.bars.length;
+  const lineStartIndex = chart.lines[chart.bars[barIndex]?.lineIndex]?.firstBarIndex ?? 0;
+  const startBar = Math.max(Math.min(lineStartIndex + 1, barCount - 1), 1);
+  return { startBar, endBar: Math.min(startBar + SUGGESTED_BAR_COUNT - 1, barCount) };
+}
+
+export const formatLoop = ({ startBar, endBar }) => `Bars ${startBar}–${endBar}`;

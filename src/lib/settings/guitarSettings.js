@@ -1,0 +1,5 @@
+import { z } from 'zod';
+
+export const guitarSettings = {
+  isLeftHanded: z.boolean().default(false),
+};
