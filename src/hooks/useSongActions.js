@@ -1,0 +1,32 @@
+import { useStoreActions } from '../contexts/StoresContext';
+import { useRunAction } from './useRunAction';
+
+/** Returns the song commands that report their result in a toast. Each resolves to its success. */
+export function useSongActions() {
+  const songActions = useStoreActions('songs');
+  const { showToast } = useStoreActions('toasts');
+  const runAction = useRunAction();
+  const createUndoAction = (undoChange) => ({
+    label: 'Undo',
+    onPress: () => runAction(undoChange),
+  });
+
+  return {
+    duplicateSong: (song) =>
+      runAction(async () => {
+        const copy = await songActions.duplicateSong(song.id);
+        showToast({
+          message: `Added “${copy.title}”`,
+          action: createUndoAction(() => songActions.deleteSong(copy.id)),
+        });
+      }),
+    deleteSong: (song) =>
+      runAction(async () => {
+        await songActions.deleteSong(song.id);
+        showToast({
+          message: `Deleted “${song.title}”`,
+          action: createUndoAction(() => songActions.restoreSong(song.id)),
+        });
+      }),
+  };
+}

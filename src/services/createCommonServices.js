@@ -1,0 +1,22 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { unavailableBilling } from './billing/unavailableBilling';
+import { clipboard } from './device/clipboard';
+import { clock } from './device/clock';
+import { haptics } from './device/haptics';
+import { screenLock } from './device/screenLock';
+
+/** Returns the services whose libraries load on every platform that Expo supports. */
+export function createCommonServices() {
+  return {
+    appVersion: Constants.expoConfig.version,
+    storage: AsyncStorage,
+    createId: randomUUID,
+    billing: unavailableBilling,
+    clipboard,
+    clock,
+    haptics,
+    screenLock,
+  };
+}

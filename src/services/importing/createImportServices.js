@@ -1,0 +1,5 @@
+import { filePicker } from './filePicker';
+
+export function createImportServices() {
+  return { filePicker };
+}

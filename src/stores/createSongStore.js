@@ -1,0 +1,74 @@
+import { createStore } from 'zustand/vanilla';
+import { songSchema } from '../lib/library/songSchema';
+import { createSong, getCopyTitle, isSongExpired } from '../lib/library/songs';
+import { assertSongCapacity } from '../lib/plans/entitlements';
+import { createCollection } from './createCollection';
+
+export function createSongStore({ database, planStore, clock, createId }) {
+  return createStore((setState, getState) => {
+    const collection = createCollection({
+      database,
+      name: 'songs',
+      schema: songSchema,
+      onChange: (songsById) =>
+        setState({
+          songsById,
+          songs: Array.from(songsById.values()).filter((song) => !song.deleted),
+        }),
+    });
+
+    const assertRoomFor = (addedCount) =>
+      assertSongCapacity(planStore.getState().tier, getState().songs.length + addedCount);
+
+    /** `changes` is an object, or a function of the song as it is when the write starts. */
+    async function updateSong(songId, changes) {
+      const [song] = await collection.saveRecords((songsById) => {
+        const current = songsById.get(songId);
+        if (!current) throw new Error(`No song has songId "${songId}"`);
+        const fields = typeof changes === 'function' ? changes(current) : changes;
+        return [{ ...current, ...fields, updatedAt: clock.getTimestampMs() }];
+      });
+      return song;
+    }
+
+    /** Adds all `drafts` or none, and resolves to the new songs. */
+    function addSongs(drafts) {
+      return collection.saveRecords(() => {
+        assertRoomFor(drafts.length);
+        return drafts.map((draft) => createSong(draft, createId(), clock.getTimestampMs()));
+      });
+    }
+
+    return {
+      /** Every stored song, including deleted ones. */
+      songsById: new Map(),
+      /** The songs that are not deleted, in no particular order. */
+      songs: [],
+      loadState: collection.loadRecords,
+      addSongs,
+      updateSong,
+      deleteSong: (songId) => updateSong(songId, { deleted: true }),
+
+      restoreSong: (songId) =>
+        updateSong(songId, (song) => {
+          if (song.deleted) assertRoomFor(1);
+          return { deleted: false };
+        }),
+
+      async duplicateSong(songId) {
+        const song = getState().songsById.get(songId);
+        const [copy] = await addSongs([{ ...song, title: getCopyTitle(song.title) }]);
+        return copy;
+      },
+
+      /** Erases the deleted songs that are past retention. */
+      runMaintenance() {
+        const nowMs = clock.getTimestampMs();
+        const expiredSongs = Array.from(getState().songsById.values()).filter((song) =>
+          isSongExpired(song, nowMs),
+        );
+        return collection.removeRecords(expiredSongs.map((song) => song.id));
+      },
+    };
+  });
+}
