@@ -1,0 +1,131 @@
+import { useMemo, useRef, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { spacingScale } from '../../../constants/tokens';
+import { useAppearance } from '../../../contexts/AppearanceContext';
+import { createChartLayout } from '../../../lib/chart/layout/createChartLayout';
+import { clampNumber, createRange } from '../../../lib/numbers';
+import { FLEXIBLE } from '../../ui/Stack';
+import { ChartLine } from './ChartLine';
+import { createChartPalette } from './chartPalette';
+import { CurrentBar } from './CurrentBar';
+import { LoopHighlight } from './LoopHighlight';
+import { useChartWindow } from './useChartWindow';
+
+const ANCHOR_SCREEN_RATIO = 0.3;
+const MAX_SYSTEM_FONT_SCALE = 1.6;
+const BAR_NUMBER_DIGIT_WIDTH = 7;
+const MIN_BAR_NUMBER_DIGIT_COUNT = 2;
+
+const keepSymbol = (symbol) => symbol;
+
+function getMarginWidth(chart, showsBarNumbers) {
+  if (!showsBarNumbers) return spacingScale.lg;
+  const digitCount = Math.max(String(chart.bars.length).length, MIN_BAR_NUMBER_DIGIT_COUNT);
+  return spacingScale.xl + digitCount * BAR_NUMBER_DIGIT_WIDTH;
+}
+
+/**
+ * Shows a chart, rendering only the lines near the viewport. With a `player` (createPlayer) it
+ * highlights the current bar and holds it at 30% of the screen height. `palette`, `formatChord`
+ * and `onPressCell(lineIndex, cellIndex)` must keep their identity between renders.
+ */
+export function ChartView(props) {
+  const viewportRef = useRef(null);
+  const [size, setSize] = useState(null);
+  const [windowTop, setWindowTop] = useState(0);
+
+  function handleLayout({ nativeEvent: { layout } }) {
+    if (layout.width === 0) return;
+    setSize({ width: layout.width, height: layout.height });
+    viewportRef.current.measureInWindow((_, y) => setWindowTop(y));
+  }
+
+  return (
+    <View ref={viewportRef} testID="chart" onLayout={handleLayout} style={FLEXIBLE}>
+      {size && props.chart.lines.length > 0 && (
+        <ChartContent {...props} size={size} windowTop={windowTop} />
+      )}
+    </View>
+  );
+}
+
+function ChartContent({
+  chart,
+  player,
+  loop,
+  fontSize,
+  palette: customPalette,
+  isBold = false,
+  showsBarNumbers = true,
+  formatChord = keepSymbol,
+  onPressCell,
+  size,
+  windowTop,
+}) {
+  const appearance = useAppearance();
+  const palette = useMemo(
+    () => customPalette ?? createChartPalette(appearance),
+    [customPalette, appearance],
+  );
+  const { height: screenHeight, fontScale } = useWindowDimensions();
+  const scaledFontSize = Math.round(fontSize * Math.min(fontScale, MAX_SYSTEM_FONT_SCALE));
+  const marginWidth = getMarginWidth(chart, showsBarNumbers);
+  const width = size.width - marginWidth - spacingScale.sm;
+  const layout = useMemo(
+    () => createChartLayout(chart, { width, fontSize: scaledFontSize, isBold, formatChord }),
+    [chart, width, scaledFontSize, isBold, formatChord],
+  );
+
+  const isFollowing = Boolean(player) && chart.bars.length > 0;
+  const anchorY = clampNumber(
+    screenHeight * ANCHOR_SCREEN_RATIO - windowTop,
+    spacingScale.md,
+    size.height / 2,
+  );
+  const topInset = isFollowing ? Math.max(anchorY - layout.getBarRows(chart.bars[0])[0].top, 0) : 0;
+  const { range, scrollRef, handleScroll } = useChartWindow({
+    chart,
+    layout,
+    player,
+    viewportHeight: size.height,
+    anchorY,
+    topInset,
+  });
+
+  // After the chart shrinks, `range` is stale for one render.
+  const lastIndex = chart.lines.length - 1;
+  const blocks = range
+    ? createRange(Math.min(range.first, lastIndex), Math.min(range.last, lastIndex)).map(
+        layout.getBlock,
+      )
+    : [];
+  const height = layout.estimateHeight() + (isFollowing ? size.height - anchorY : spacingScale.lg);
+  const sharedProps = { palette, marginWidth, isBold };
+  return (
+    <Animated.ScrollView
+      ref={scrollRef}
+      onScroll={handleScroll}
+      scrollEventThrottle={16}
+      keyboardShouldPersistTaps="handled"
+    >
+      <View style={{ marginTop: topInset, height }}>
+        {loop && <LoopHighlight chart={chart} layout={layout} loop={loop} palette={palette} />}
+        <View testID="chart-lines" style={FLEXIBLE}>
+          {blocks.map((block) => (
+            <ChartLine
+              key={block.lineIndex}
+              block={block}
+              showsBarNumbers={showsBarNumbers}
+              onPressCell={onPressCell}
+              {...sharedProps}
+            />
+          ))}
+        </View>
+        {isFollowing && (
+          <CurrentBar player={player} chart={chart} layout={layout} {...sharedProps} />
+        )}
+      </View>
+    </Animated.ScrollView>
+  );
+}

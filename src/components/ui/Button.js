@@ -1,0 +1,64 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { radii, sizes, spacingScale } from '../../constants/tokens';
+import { useAppearance } from '../../contexts/AppearanceContext';
+import { AppText } from './AppText';
+import { getVariantColors } from './controlVariants';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+/** `variant` is a key of VARIANTS in controlVariants.js. A screen has one full-size "filled". */
+export function Button({
+  label,
+  accessibilityLabel = label,
+  icon,
+  variant = 'filled',
+  isCompact = false,
+  isBusy = false,
+  onPress,
+  style,
+  ...touchableProps
+}) {
+  const { colors } = useAppearance();
+  const { contentColor, ...surfaceColors } = getVariantColors(variant, colors);
+  return (
+    <Touchable
+      accessibilityLabel={accessibilityLabel}
+      aria-busy={isBusy}
+      haptic={variant === 'filled' ? 'impact' : 'selection'}
+      onPress={isBusy ? undefined : onPress}
+      style={[styles.button, isCompact && styles.compact, surfaceColors, style]}
+      {...touchableProps}
+    >
+      {isBusy && <ActivityIndicator color={colors[contentColor]} />}
+      {icon && !isBusy && <Icon name={icon} color={contentColor} size={isCompact ? 'sm' : 'md'} />}
+      <AppText
+        variant={isCompact ? 'captionStrong' : 'button'}
+        color={contentColor}
+        align="center"
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacingScale.sm,
+    minHeight: sizes.button,
+    paddingHorizontal: spacingScale.lg,
+    borderRadius: radii.button,
+    borderWidth: sizes.outline,
+  },
+  compact: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    paddingHorizontal: spacingScale.md,
+    borderRadius: radii.field,
+  },
+  label: { flexShrink: 1 },
+});

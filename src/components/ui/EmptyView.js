@@ -1,0 +1,49 @@
+import { StyleSheet } from 'react-native';
+import { spacingScale } from '../../constants/tokens';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { IconCircle } from './IconCircle';
+import { Column } from './Stack';
+
+const MAX_TEXT_WIDTH = 340;
+
+/** Says why there is nothing to show and what to do next. `action` holds the props of a Button. */
+export function EmptyView({ icon, color, artwork, title, message, action }) {
+  return (
+    <Column align="center" gap="lg" style={styles.view}>
+      {artwork ?? <IconCircle name={icon} color={color} isLarge />}
+      <Column gap="sm" style={styles.text}>
+        <AppText role="heading" variant={artwork ? 'largeTitle' : 'title'} align="center">
+          {title}
+        </AppText>
+        <AppText color="textSecondary" align="center">
+          {message}
+        </AppText>
+      </Column>
+      {action && <Button variant="tinted" {...action} />}
+    </Column>
+  );
+}
+
+export function ErrorView({ title, message, onRetry }) {
+  const action = onRetry && { label: 'Try again', icon: 'refresh', onPress: onRetry };
+  return (
+    <EmptyView
+      icon="alert-circle-outline"
+      color="error"
+      title={title}
+      message={message}
+      action={action}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  view: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingVertical: spacingScale.xl,
+    paddingHorizontal: spacingScale.lg,
+  },
+  text: { maxWidth: MAX_TEXT_WIDTH },
+});
