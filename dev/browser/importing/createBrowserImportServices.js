@@ -1,0 +1,5 @@
+import { browserFilePicker } from './browserFilePicker';
+
+export function createBrowserImportServices() {
+  return { filePicker: browserFilePicker };
+}

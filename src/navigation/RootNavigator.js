@@ -1,0 +1,70 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ToastHost } from '../components/ui/ToastHost';
+import { useAppearance } from '../contexts/AppearanceContext';
+import { archiveRoutes } from '../screens/archive/routes';
+import { learnRoutes } from '../screens/learn/routes';
+import { libraryRoutes } from '../screens/library/routes';
+import { plansRoutes } from '../screens/plans/routes';
+import { settingsRoutes } from '../screens/settings/routes';
+import { stageRoutes } from '../screens/stage/routes';
+import { studioRoutes } from '../screens/studio/routes';
+import { timingRoutes } from '../screens/timing/routes';
+import { tunerRoutes } from '../screens/tuner/routes';
+import { TabBar } from './TabBar';
+import { TABS } from './tabs';
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+// Each area lists its pushed screens, as props of Stack.Screen, in its own routes.js.
+const STACK_ROUTES = [
+  ...archiveRoutes,
+  ...learnRoutes,
+  ...libraryRoutes,
+  ...plansRoutes,
+  ...settingsRoutes,
+  ...stageRoutes,
+  ...studioRoutes,
+  ...timingRoutes,
+  ...tunerRoutes,
+];
+const NO_HEADER = { headerShown: false };
+
+const renderTabBar = (props) => <TabBar {...props} />;
+
+function TabNavigator() {
+  return (
+    <Tabs.Navigator
+      initialRouteName="Library"
+      backBehavior="initialRoute"
+      screenOptions={NO_HEADER}
+      tabBar={renderTabBar}
+    >
+      {TABS.map(({ name, component }) => (
+        <Tabs.Screen key={name} name={name} component={component} />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+export function RootNavigator() {
+  const { colors, isDark } = useAppearance();
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const theme = {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, background: colors.background, card: colors.background },
+  };
+  return (
+    <NavigationContainer theme={theme}>
+      <Stack.Navigator screenOptions={NO_HEADER}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {STACK_ROUTES.map((route) => (
+          <Stack.Screen key={route.name} {...route} />
+        ))}
+      </Stack.Navigator>
+      <ToastHost />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import { Screen } from '../../components/ui/Screen';
+import { TabHeader } from '../../components/ui/TabHeader';
+import { useAppStore } from '../../contexts/StoresContext';
+import { EmptyLibrary } from './list/EmptyLibrary';
+import { SampleSheet } from './list/SampleSheet';
+import { SongBrowser } from './list/SongBrowser';
+
+export function SongListScreen() {
+  const hasSongs = useAppStore('songs', ({ songs }) => songs.length > 0);
+  const [isSampleSheetVisible, setIsSampleSheetVisible] = useState(false);
+  return (
+    <Screen hasBottomBar>
+      <TabHeader title="Library" />
+      {hasSongs ? (
+        <SongBrowser />
+      ) : (
+        <EmptyLibrary onShowSamples={() => setIsSampleSheetVisible(true)} />
+      )}
+      <SampleSheet
+        isVisible={isSampleSheetVisible}
+        onClose={() => setIsSampleSheetVisible(false)}
+      />
+    </Screen>
+  );
+}

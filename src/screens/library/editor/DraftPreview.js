@@ -1,0 +1,36 @@
+import { useDeferredValue, useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
+import { ChartView } from '../../../components/music/chart/ChartView';
+import { KeySummary } from '../../../components/music/KeySummary';
+import { AppText } from '../../../components/ui/AppText';
+import { EmptyView, ErrorView } from '../../../components/ui/EmptyView';
+import { defaultChartFontSizes } from '../../../constants/tokens';
+import { formatCount } from '../../../lib/format';
+import { buildFormChart } from '../../../lib/library/songForm';
+
+/** The chart of the form's current values, as the studio will show it. */
+export function DraftPreview({ control, transpose }) {
+  const values = useDeferredValue(useWatch({ control }));
+  const { value: chart, error } = useMemo(
+    () => buildFormChart({ ...values, transpose }),
+    [values, transpose],
+  );
+  if (error) return <ErrorView title="No preview" message={error.message} />;
+  if (chart.lines.length === 0) {
+    return (
+      <EmptyView
+        icon="musical-notes-outline"
+        title="Nothing to preview"
+        message="Write the lyrics in Chart, and put each chord in brackets before its syllable."
+      />
+    );
+  }
+  return (
+    <>
+      <AppText variant="caption" color="textSecondary" align="center">
+        <KeySummary chart={chart} capo={values.capo} /> · {formatCount(chart.bars.length, 'bar')}
+      </AppText>
+      <ChartView chart={chart} fontSize={defaultChartFontSizes.phone} />
+    </>
+  );
+}

@@ -1,0 +1,137 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useState } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import { Button } from '../../../components/ui/Button';
+import { Divider } from '../../../components/ui/Card';
+import { EmptyView } from '../../../components/ui/EmptyView';
+import { ScreenFooter } from '../../../components/ui/Screen';
+import { SearchField } from '../../../components/ui/SearchField';
+import { SectionLabel } from '../../../components/ui/SectionLabel';
+import { Column, FLEXIBLE, Row } from '../../../components/ui/Stack';
+import { spacingScale } from '../../../constants/tokens';
+import { useSetting } from '../../../hooks/useSetting';
+import { useSongSearch } from '../../../hooks/useSongSearch';
+import { useStyles } from '../../../hooks/useStyles';
+import { formatCount } from '../../../lib/format';
+import { DamagedRecordsNotice } from './DamagedRecordsNotice';
+import { KeepPractisingCard } from './KeepPractisingCard';
+import { PlanUsageCard } from './PlanUsageCard';
+import { SongMenu } from './SongMenu';
+import { SongRow } from './SongRow';
+import { SortButton } from './SortButton';
+
+const MIN_WIDTH_FOR_SIDE_PANEL = 700;
+const SIDE_PANEL_WIDTH = 340;
+// FlashList would otherwise keep the old first row in view when the order or the results change.
+const NO_POSITION_TRACKING = { disabled: true };
+
+const getSongId = (song) => song.id;
+
+function AddSongButtons() {
+  const navigation = useNavigation();
+  return (
+    <Row gap="sm">
+      <Button
+        label="Import"
+        icon="download-outline"
+        style={FLEXIBLE}
+        onPress={() => navigation.navigate('Import')}
+      />
+      <Button
+        label="New song"
+        icon="add"
+        variant="raised"
+        style={FLEXIBLE}
+        onPress={() => navigation.navigate('SongEditor')}
+      />
+    </Row>
+  );
+}
+
+/** The library's search field and list. A wide window moves the cards and actions to a side panel. */
+export function SongBrowser() {
+  const styles = useStyles(createStyles);
+  const hasSidePanel = useWindowDimensions().width >= MIN_WIDTH_FOR_SIDE_PANEL;
+  const [query, setQuery] = useState('');
+  const [sortOrder, saveSortOrder] = useSetting('sortOrder');
+  const [menu, setMenu] = useState({ song: null, isVisible: false });
+  const songs = useSongSearch(query, sortOrder);
+  const isSearching = query.trim() !== '';
+  const showsCardsInList = !hasSidePanel && !isSearching;
+
+  const openMenu = useCallback((song) => setMenu({ song, isVisible: true }), []);
+  const renderSong = useCallback(
+    ({ item }) => <SongRow song={item} onOpenMenu={openMenu} />,
+    [openMenu],
+  );
+
+  const header = (
+    <Column gap="sm" style={styles.header}>
+      <DamagedRecordsNotice />
+      {showsCardsInList && <KeepPractisingCard />}
+      {songs.length > 0 && (
+        <SectionLabel label={isSearching ? formatCount(songs.length, 'result') : 'All songs'} />
+      )}
+    </Column>
+  );
+  const noResults = (
+    <EmptyView
+      icon="search"
+      title="No songs match"
+      message="Search by title, artist or a few words of the lyrics."
+      action={{ label: 'Show all songs', onPress: () => setQuery('') }}
+    />
+  );
+
+  return (
+    <Row isFlexible align="stretch">
+      <Column isFlexible>
+        <Row gap="sm" style={styles.search}>
+          <SearchField
+            label="Search songs"
+            value={query}
+            onChangeText={setQuery}
+            style={FLEXIBLE}
+          />
+          <SortButton sortOrder={sortOrder} onChange={saveSortOrder} />
+        </Row>
+        <FlashList
+          data={songs}
+          keyExtractor={getSongId}
+          renderItem={renderSong}
+          ItemSeparatorComponent={Divider}
+          ListHeaderComponent={header}
+          ListEmptyComponent={noResults}
+          ListFooterComponent={showsCardsInList ? <PlanUsageCard style={styles.usage} /> : null}
+          maintainVisibleContentPosition={NO_POSITION_TRACKING}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.list}
+        />
+        {showsCardsInList && (
+          <ScreenFooter>
+            <AddSongButtons />
+          </ScreenFooter>
+        )}
+      </Column>
+      {hasSidePanel && (
+        <ScrollView style={styles.sidePanel} contentContainerStyle={styles.sidePanelContent}>
+          <KeepPractisingCard />
+          <AddSongButtons />
+          <PlanUsageCard />
+        </ScrollView>
+      )}
+      <SongMenu {...menu} onClose={() => setMenu({ ...menu, isVisible: false })} />
+    </Row>
+  );
+}
+
+const createStyles = ({ gutter }) => ({
+  search: { paddingHorizontal: gutter, paddingBottom: spacingScale.md },
+  list: { paddingHorizontal: gutter },
+  header: { paddingBottom: spacingScale.xs },
+  usage: { marginVertical: spacingScale.md },
+  sidePanel: { width: SIDE_PANEL_WIDTH, flexGrow: 0 },
+  sidePanelContent: { gap: spacingScale.md, paddingRight: gutter, paddingBottom: gutter },
+});

@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { ActionSheet } from '../../../components/ui/ActionSheet';
+import { useSongActions } from '../../../hooks/useSongActions';
+
+export function SongMenu({ song, ...sheetProps }) {
+  const navigation = useNavigation();
+  const { duplicateSong, deleteSong } = useSongActions();
+  const actions = [
+    {
+      label: 'Edit',
+      icon: 'create-outline',
+      onPress: () => navigation.navigate('SongEditor', { songId: song.id }),
+    },
+    { label: 'Duplicate', icon: 'copy-outline', onPress: () => duplicateSong(song) },
+    {
+      label: 'Delete',
+      icon: 'trash-outline',
+      isDestructive: true,
+      onPress: () => deleteSong(song),
+    },
+  ];
+  return (
+    <ActionSheet title={song?.title} subtitle={song?.artist} actions={actions} {...sheetProps} />
+  );
+}

@@ -1,0 +1,3 @@
+export function AudioSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function GuitarSection() {
+  return null;
+}

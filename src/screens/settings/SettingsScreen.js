@@ -1,0 +1,28 @@
+import { Screen, ScreenBody } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { AboutSection } from './AboutSection';
+import { AudioSection } from './AudioSection';
+import { DamagedRecordsSection } from './DamagedRecordsSection';
+import { DisplaySection } from './DisplaySection';
+import { ExportSection } from './ExportSection';
+import { GuitarSection } from './GuitarSection';
+import { PlanSection } from './PlanSection';
+import { StageSection } from './StageSection';
+
+export function SettingsScreen() {
+  return (
+    <Screen>
+      <ScreenHeader title="Settings" />
+      <ScreenBody>
+        <PlanSection />
+        <DamagedRecordsSection />
+        <DisplaySection />
+        <GuitarSection />
+        <AudioSection />
+        <StageSection />
+        <ExportSection />
+        <AboutSection />
+      </ScreenBody>
+    </Screen>
+  );
+}

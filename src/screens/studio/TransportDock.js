@@ -1,0 +1,70 @@
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Row } from '../../components/ui/Stack';
+import { ValueTile } from '../../components/ui/ValueTile';
+import { radii, sizes, spacingScale } from '../../constants/tokens';
+import { useStyles } from '../../hooks/useStyles';
+import { formatPercent } from '../../lib/format';
+import { formatAccidentals } from '../../lib/music/notes';
+import { SectionScrubber } from './SectionScrubber';
+import { LoopButton, PlayButton, RestartButton } from './TransportButtons';
+
+const MIN_WIDTH_FOR_ONE_ROW = 640;
+const MAX_NARROW_WIDTH = 350;
+const CONTROLS_WIDTH = 360;
+
+/** The controls beneath the chart. A wide window puts the scrubber beside them. */
+export function TransportDock({ studio, onOpenSheet }) {
+  const styles = useStyles(createStyles);
+  const { width } = useWindowDimensions();
+  const bottomInset = useSafeAreaInsets().bottom;
+  const isOneRow = width >= MIN_WIDTH_FOR_ONE_ROW;
+  return (
+    <View
+      style={[
+        styles.dock,
+        isOneRow && styles.oneRow,
+        { paddingBottom: Math.max(bottomInset, spacingScale.sm) },
+      ]}
+    >
+      <View style={isOneRow && styles.scrubber}>
+        <SectionScrubber studio={studio} />
+      </View>
+      <Row gap={width <= MAX_NARROW_WIDTH ? 'xs' : 'sm'} style={isOneRow && styles.controls}>
+        <PlayButton
+          studio={studio}
+          diameter={width <= MAX_NARROW_WIDTH ? sizes.touchTarget : sizes.row}
+        />
+        <RestartButton studio={studio} />
+        <LoopButton studio={studio} onPress={() => onOpenSheet('loop')} />
+        <ValueTile
+          label="Speed"
+          value={formatPercent(studio.speed)}
+          onPress={() => onOpenSheet('speed')}
+        />
+        <ValueTile
+          label="Key"
+          value={formatAccidentals(studio.chart.soundingKey)}
+          onPress={() => onOpenSheet('key')}
+        />
+        <ValueTile label="Capo" value={studio.song.capo} onPress={() => onOpenSheet('key')} />
+      </Row>
+    </View>
+  );
+}
+
+const createStyles = ({ colors }) => ({
+  dock: {
+    paddingTop: spacingScale.sm,
+    paddingHorizontal: spacingScale.lg,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderWidth: sizes.outline,
+    borderBottomWidth: 0,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  oneRow: { flexDirection: 'row-reverse', alignItems: 'center', gap: spacingScale.xl },
+  scrubber: { flex: 1 },
+  controls: { width: CONTROLS_WIDTH },
+});

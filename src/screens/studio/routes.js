@@ -1,0 +1,3 @@
+import { StudioScreen } from './StudioScreen';
+
+export const studioRoutes = [{ name: 'Studio', component: StudioScreen }];

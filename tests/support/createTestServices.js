@@ -1,0 +1,31 @@
+import { CONTROL_DEFAULTS } from '../../dev/standIns/createDeveloperControls';
+import { createFakeBilling } from '../../dev/standIns/createFakeBilling';
+import { createStore } from 'zustand/vanilla';
+import { createMemoryStorage } from './createMemoryStorage';
+import { createTestAudioServices } from './services/createTestAudioServices';
+import { createTestImportServices } from './services/createTestImportServices';
+import { createTestMicrophoneServices } from './services/createTestMicrophoneServices';
+import { createTestPedalServices } from './services/createTestPedalServices';
+import { createTestSharingServices } from './services/createTestSharingServices';
+
+/** Returns in-memory services for Jest. `controls` sets the fake Billing's developer controls. */
+export function createTestServices({ controls, ...overrides } = {}) {
+  let idCount = 0;
+  return {
+    appVersion: '1.0.0',
+    storage: createMemoryStorage(),
+    createId: () => `id-${(idCount += 1)}`,
+    billing: createFakeBilling(createStore(() => ({ ...CONTROL_DEFAULTS, ...controls }))),
+    clipboard: { readText: jest.fn(async () => ''), writeText: jest.fn() },
+    // Both follow Jest's fake timers.
+    clock: { getTimestampMs: () => Date.now(), getMonotonicMs: () => Date.now() },
+    haptics: { playFeedback: jest.fn() },
+    screenLock: { keepAwake: jest.fn(() => jest.fn()) },
+    ...createTestAudioServices(),
+    ...createTestImportServices(),
+    ...createTestMicrophoneServices(),
+    ...createTestPedalServices(),
+    ...createTestSharingServices(),
+    ...overrides,
+  };
+}

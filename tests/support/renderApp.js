@@ -1,0 +1,25 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../../App';
+import { createSeededServices } from './loadTestStores';
+
+const CHART_LAYOUT = { x: 0, y: 0, width: 390, height: 560 };
+
+/** Renders the whole app and waits for its first screen. `options` are those of createSeededServices. */
+export async function renderApp(options) {
+  const services = createSeededServices(options);
+  render(<App services={services} />);
+  await screen.findAllByRole('heading');
+  return services;
+}
+
+/** Presses the control named `name` once it exists. */
+export async function pressControl(name, role = 'button') {
+  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+}
+
+/** Gives the chart on screen a phone's size, since Jest computes no layout. */
+export async function layOutChart() {
+  fireEvent(await screen.findByTestId('chart'), 'layout', {
+    nativeEvent: { layout: CHART_LAYOUT },
+  });
+}

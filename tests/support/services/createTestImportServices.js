@@ -1,0 +1,3 @@
+export function createTestImportServices() {
+  return { filePicker: { pickFiles: jest.fn(async () => []) } };
+}
