@@ -6,6 +6,8 @@ function createPickedFile({ name, uri, file }) {
     uri,
     size: file.size,
     readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+    readRange: async (offset, length) =>
+      new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
   };
 }
 
