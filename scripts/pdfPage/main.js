@@ -1,0 +1,20 @@
+// The script of the page that src/services/importing/createPdfReader.js runs in a WebView.
+import * as pdfjs from 'pdfjs-dist/legacy/build/pdf.mjs';
+import * as pdfjsWorker from 'pdfjs-dist/legacy/build/pdf.worker.mjs';
+import { extractPages } from './extractPages';
+
+// With this global set, pdfjs-dist runs its worker code on the page's own thread.
+globalThis.pdfjsWorker = pdfjsWorker;
+
+const postMessage = (message) => globalThis.ReactNativeWebView.postMessage(JSON.stringify(message));
+const binaryChunks = [];
+
+globalThis.pdfPage = {
+  appendChunk(base64) {
+    binaryChunks.push(atob(base64));
+  },
+  extractText() {
+    const bytes = Uint8Array.from(binaryChunks.join(''), (character) => character.charCodeAt(0));
+    extractPages(pdfjs, bytes, postMessage);
+  },
+};
