@@ -1,3 +1,9 @@
-export function createLearningStores() {
-  return {};
+import { createLessonProgressStore } from './createLessonProgressStore';
+import { createPracticeDayStore } from './createPracticeDayStore';
+
+export function createLearningStores(dependencies) {
+  return {
+    lessonProgress: createLessonProgressStore(dependencies),
+    practiceDays: createPracticeDayStore(dependencies),
+  };
 }
