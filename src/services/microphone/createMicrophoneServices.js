@@ -1,3 +1,5 @@
+import { createMicrophone } from './createMicrophone';
+
 export function createMicrophoneServices() {
-  return {};
+  return { microphone: createMicrophone() };
 }
