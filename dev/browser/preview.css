@@ -3,3 +3,8 @@
   outline: none;
   scrollbar-width: none;
 }
+
+/* The browser would otherwise scroll the list instead of dragging its row. */
+[data-testid='drag-handle'] {
+  touch-action: none;
+}

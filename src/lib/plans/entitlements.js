@@ -23,11 +23,20 @@ export function assertSongCapacity(tier, songCount) {
   throw new PlanLimitError(`The ${name} plan holds ${songCap} songs.`, { songCount });
 }
 
+/** Throws a PlanLimitError if `tier` cannot hold `setlistCount` setlists. */
+export function assertSetlistCapacity(tier, setlistCount) {
+  const { name, setlistCap } = PLANS[tier];
+  if (setlistCount <= setlistCap) return;
+  throw new PlanLimitError(`The ${name} plan holds ${setlistCap} setlists.`, { setlistCount });
+}
+
 export const isHigherTier = (tier, otherTier) => TIERS.indexOf(tier) > TIERS.indexOf(otherTier);
 
-/** Returns the lowest tier above `currentTier` that has `feature` and holds `songCount` songs. */
-export function recommendTier(currentTier, { feature, songCount = 0 }) {
+/** Returns the lowest tier above `currentTier` that has `feature` and holds both counts. */
+export function recommendTier(currentTier, { feature, songCount = 0, setlistCount = 0 }) {
   const isSufficient = (tier) =>
-    (!feature || hasFeature(tier, feature)) && PLANS[tier].songCap >= songCount;
+    (!feature || hasFeature(tier, feature)) &&
+    PLANS[tier].songCap >= songCount &&
+    PLANS[tier].setlistCap >= setlistCount;
   return TIERS.find((tier) => isHigherTier(tier, currentTier) && isSufficient(tier)) ?? currentTier;
 }

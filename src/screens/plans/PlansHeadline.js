@@ -32,6 +32,19 @@ const DEFAULT_HEADLINE = {
   message: 'Your songs stay yours on every plan.',
 };
 
+function getHeadline(currentTier, { feature, setlistCount }) {
+  const { name, setlistCap } = PLANS[currentTier];
+  if (setlistCount > setlistCap) {
+    return {
+      icon: 'list',
+      color: 'warning',
+      title: 'A setlist for every gig',
+      message: `The ${name} plan holds ${setlistCap} setlists, and this would make ${setlistCount}. Every other plan has no limit.`,
+    };
+  }
+  return FEATURE_HEADLINES[feature] ?? DEFAULT_HEADLINE;
+}
+
 function CoverRow() {
   const styles = useStyles(createStyles);
   const songs = useAppStore('songs', (state) => state.songs);
@@ -51,7 +64,7 @@ function CoverRow() {
 export function PlansHeadline({ currentTier, requirement }) {
   const styles = useStyles(createStyles);
   const { name, songCap } = PLANS[currentTier];
-  const { icon, color, ...texts } = FEATURE_HEADLINES[requirement.feature] ?? DEFAULT_HEADLINE;
+  const { icon, color, ...texts } = getHeadline(currentTier, requirement);
   return (
     <View style={styles.headline}>
       {requirement.songCount > songCap ? (

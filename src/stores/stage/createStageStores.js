@@ -1,3 +1,5 @@
-export function createStageStores() {
-  return {};
+import { createSetlistStore } from './createSetlistStore';
+
+export function createStageStores(dependencies, stores) {
+  return { setlists: createSetlistStore({ ...dependencies, planStore: stores.plan }) };
 }
