@@ -1,3 +1,6 @@
-export function createBrowserSharingServices() {
-  return {};
+import { browserPrinter } from './browserPrinter';
+import { createBrowserExportFiles } from './createBrowserExportFiles';
+
+export function createBrowserSharingServices(controls) {
+  return { exportFiles: createBrowserExportFiles(controls), printer: browserPrinter };
 }

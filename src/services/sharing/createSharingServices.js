@@ -1,3 +1,6 @@
+import { exportFiles } from './exportFiles';
+import { printer } from './printer';
+
 export function createSharingServices() {
-  return {};
+  return { exportFiles, printer };
 }

@@ -1,3 +1,55 @@
+function concatenateBytes(chunks) {
+  const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
+  chunks.reduce((offset, chunk) => {
+    bytes.set(chunk, offset);
+    return offset + chunk.length;
+  }, 0);
+  return bytes;
+}
+
+/**
+ * The exportFiles service in memory. `chunksByUri` holds the files that exist. Writes fail once
+ * `writableBytes` is used up, which `getAvailableBytes` does not predict.
+ */
+function createMemoryExportFiles() {
+  let fileCount = 0;
+  const exportFiles = {
+    chunksByUri: new Map(),
+    writableBytes: Infinity,
+    getAvailableBytes: jest.fn(async () => Infinity),
+    shareFile: jest.fn(),
+    deleteAllFiles: async () => exportFiles.chunksByUri.clear(),
+    async createFile(name) {
+      const uri = `memory:///exports/${(fileCount += 1)}/${name}`;
+      const chunks = [];
+      exportFiles.chunksByUri.set(uri, chunks);
+      return {
+        async appendBytes(bytes) {
+          if (bytes.length > exportFiles.writableBytes)
+            throw new Error('ENOSPC: no space left on device');
+          exportFiles.writableBytes -= bytes.length;
+          chunks.push(bytes.slice());
+        },
+        async closeFile() {
+          const bytes = concatenateBytes(chunks);
+          return {
+            name,
+            uri,
+            size: bytes.length,
+            readBytes: async () => bytes,
+            readRange: async (offset, length) => bytes.slice(offset, offset + length),
+          };
+        },
+        deleteFile: async () => exportFiles.chunksByUri.delete(uri),
+      };
+    },
+  };
+  return exportFiles;
+}
+
 export function createTestSharingServices() {
-  return {};
+  return {
+    exportFiles: createMemoryExportFiles(),
+    printer: { printHtml: jest.fn(), sharePdf: jest.fn() },
+  };
 }
