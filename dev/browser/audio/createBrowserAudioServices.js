@@ -1,3 +1,6 @@
+import { createAudioOutput } from '../../../src/services/audio/createAudioOutput';
+import { createSynthesizer } from '../../../src/services/audio/createSynthesizer';
+
 export function createBrowserAudioServices() {
-  return {};
+  return { synthesizer: createSynthesizer(createAudioOutput()) };
 }

@@ -1,3 +1,6 @@
+import { createAudioOutput } from './createAudioOutput';
+import { createSynthesizer } from './createSynthesizer';
+
 export function createAudioServices() {
-  return {};
+  return { synthesizer: createSynthesizer(createAudioOutput()) };
 }

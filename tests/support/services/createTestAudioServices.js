@@ -1,3 +1,5 @@
 export function createTestAudioServices() {
-  return {};
+  return {
+    synthesizer: { playNotes: jest.fn(() => jest.fn()), playClicks: jest.fn(() => jest.fn()) },
+  };
 }
