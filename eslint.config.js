@@ -61,7 +61,14 @@ const LABEL_RESTRICTION = {
 };
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist/', '**/.expo/', 'android/', 'ios/', 'test-results/']),
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    'android/',
+    'ios/',
+    'test-results/',
+    'assets/generated/',
+  ]),
   expoConfig,
   {
     rules: {

@@ -1,6 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { createStoredEntries } from './storedEntries';
 
+const CLOCK_PAUSE_DELAY_MS = 5000;
 const DEVELOPER_CONTROLS_KEY = 'developer-controls';
 
 /** Drives the browser preview as a user would. Only visible elements are matched. */
@@ -35,6 +36,13 @@ export class AppPage {
   /** Changes developer controls (dev/standIns/createDeveloperControls.js) in the running app. */
   setControls(changes) {
     return this.page.evaluate((state) => globalThis.developerControls.setState(state), changes);
+  }
+
+  /** Freezes the page's clock, which must have been installed before launch. */
+  async pauseClock() {
+    await this.page.clock.pauseAt(
+      (await this.page.evaluate(() => Date.now())) + CLOCK_PAUSE_DELAY_MS,
+    );
   }
 
   /** Returns the last match, which is the topmost if a sheet is open. */

@@ -6,7 +6,7 @@ const LINE_BREAK_PATTERN = /\r\r\n|\r\n?|[\f\v\u0085\u2028\u2029]/g;
 // U+001A is the end-of-file marker of DOS editors.
 const INVISIBLE_PATTERN = /[\ufeff\u200b\u2060\u001a]/g;
 const SPACE_PATTERN = /[\u00a0\u2000-\u200a\u202f]/g;
-const BINARY_PATTERN = /[\0-\x08\x0e-\x19]/;
+const CONTROL_CHARACTER_PATTERN = /[\0-\x08\x0e-\x19]/g;
 const NEW_SONG_PATTERN = /^[ \t]*\{ *(?:new_song|ns)(?:[ :][^}\n]*)?\}[ \t]*$/im;
 
 /** Converts line endings to "\n", removes invisible characters and composes accents (NFC). */
@@ -14,6 +14,7 @@ export function normalizeText(text) {
   return text
     .replace(LINE_BREAK_PATTERN, '\n')
     .replace(INVISIBLE_PATTERN, '')
+    .replace(CONTROL_CHARACTER_PATTERN, '')
     .replace(SPACE_PATTERN, ' ')
     .normalize('NFC');
 }
@@ -25,7 +26,7 @@ export const hasSongBoundary = (text) => NEW_SONG_PATTERN.test(text);
  * or holds more than MAX_SONGS_PER_FILE songs.
  */
 export function splitSongTexts(text) {
-  if (BINARY_PATTERN.test(text)) throw createBinaryFileError();
+  if (text.search(CONTROL_CHARACTER_PATTERN) >= 0) throw createBinaryFileError();
   const songTexts = normalizeText(text)
     .split(NEW_SONG_PATTERN)
     .filter((songText) => songText.trim());

@@ -67,7 +67,14 @@ function splitWideFragment(fragment, maxWidth, measureText) {
   for (const character of fragment.text) {
     const characterWidth = measureText(character);
     if (width > 0 && width + characterWidth > maxWidth) {
-      parts.push({ ...fragment, label: '', text: '', isBarStart: false, isWordStart: true });
+      parts.push({
+        ...fragment,
+        label: '',
+        isChord: false,
+        text: '',
+        isBarStart: false,
+        isWordStart: true,
+      });
       width = 0;
     }
     parts.at(-1).text += character;
