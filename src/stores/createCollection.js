@@ -10,6 +10,13 @@ export function createCollection({ database, name, schema, onChange }) {
     onChange(recordsById);
   }
 
+  function publishSavedRecords(records) {
+    if (records.length === 0) return;
+    const nextRecordsById = new Map(recordsById);
+    for (const record of records) nextRecordsById.set(record.id, record);
+    publishRecords(nextRecordsById);
+  }
+
   return {
     async loadRecords() {
       const records = await database.readRecords(name, schema);
@@ -21,14 +28,14 @@ export function createCollection({ database, name, schema, onChange }) {
      * returns the records that it returns. `getRecords` may throw to cancel the write.
      */
     saveRecords(getRecords) {
-      return database.enqueueTask(async () => {
+      return database.saveChange(() => {
         const records = getRecords(recordsById).map((record) => schema.parse(record));
-        if (records.length === 0) return records;
-        await database.writeRecords(name, records);
-        const nextRecordsById = new Map(recordsById);
-        for (const record of records) nextRecordsById.set(record.id, record);
-        publishRecords(nextRecordsById);
-        return records;
+        return {
+          collection: name,
+          records,
+          previousRecordsById: recordsById,
+          onCommitted: () => publishSavedRecords(records),
+        };
       });
     },
 

@@ -1,9 +1,12 @@
 import { UserFacingError } from '../lib/errors';
+import { writeAllOrNone } from './writeAllOrNone';
 
 const FORMAT_VERSION = 1;
 const KEY_PREFIX = 'strumcue/';
 const FORMAT_VERSION_KEY = `${KEY_PREFIX}formatVersion`;
 const DAMAGED_PREFIX = `${KEY_PREFIX}damaged/`;
+
+const getRecordKey = (collection, id) => `${KEY_PREFIX}${collection}/${id}`;
 
 function parseRecord(json, schema) {
   try {
@@ -28,6 +31,13 @@ function createWriteError(cause) {
  */
 export function createDatabase({ storage, clock }) {
   let queue = Promise.resolve();
+  let openTransaction = null;
+
+  function enqueueTask(runTask) {
+    const result = queue.then(runTask);
+    queue = Promise.allSettled([result]);
+    return result;
+  }
 
   async function listKeys(prefix) {
     return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
@@ -54,6 +64,29 @@ export function createDatabase({ storage, clock }) {
     } catch (error) {
       console.warn(`Quarantine failed for ${entries.length} records`, error);
     }
+  }
+
+  async function commitChanges(changes) {
+    const writes = changes.flatMap(({ collection, records, previousRecordsById }) =>
+      records.map((record) => ({
+        key: getRecordKey(collection, record.id),
+        record,
+        previousRecord: previousRecordsById.get(record.id),
+      })),
+    );
+    if (writes.length > 0) await write(() => writeAllOrNone(storage, writes));
+    for (const change of changes) change.onCommitted();
+    return changes;
+  }
+
+  // The task starts in a later microtask, so it sees every preparer that is added synchronously.
+  function createTransaction() {
+    const transaction = { preparers: [], abortReason: null };
+    transaction.committed = enqueueTask(() => {
+      if (transaction.abortReason) throw transaction.abortReason;
+      return commitChanges(transaction.preparers.map((prepareChange) => prepareChange()));
+    });
+    return transaction;
   }
 
   return {
@@ -83,16 +116,41 @@ export function createDatabase({ storage, clock }) {
       return records;
     },
 
-    writeRecords(collection, records) {
-      const entries = records.map((record) => [
-        `${KEY_PREFIX}${collection}/${record.id}`,
-        JSON.stringify(record),
-      ]);
-      return write(() => storage.multiSet(entries));
+    /**
+     * Calls `prepareChange()` once earlier tasks have settled, and resolves to the records that it
+     * stored. A change is `{ collection, records, previousRecordsById, onCommitted }`.
+     */
+    async saveChange(prepareChange) {
+      const transaction = openTransaction ?? createTransaction();
+      const changeIndex = transaction.preparers.push(prepareChange) - 1;
+      return (await transaction.committed)[changeIndex].records;
+    },
+
+    /**
+     * Stores the writes of all `actions`, in any collections, or none of them. Each action must
+     * call saveRecords before its first `await`, and reads the state from before the transaction.
+     */
+    async runTransaction(actions) {
+      const transaction = createTransaction();
+      openTransaction = transaction;
+      // An async callback runs synchronously up to its first await, and turns a throw into a rejection.
+      const results = actions.map(async (runAction, index) => {
+        const preparerCount = transaction.preparers.length;
+        try {
+          return runAction();
+        } finally {
+          if (transaction.preparers.length === preparerCount)
+            transaction.abortReason = new Error(
+              `actions[${index}] did not call saveRecords synchronously`,
+            );
+        }
+      });
+      openTransaction = null;
+      await Promise.all([...results, transaction.committed]);
     },
 
     removeRecords(collection, ids) {
-      return write(() => storage.multiRemove(ids.map((id) => `${KEY_PREFIX}${collection}/${id}`)));
+      return write(() => storage.multiRemove(ids.map((id) => getRecordKey(collection, id))));
     },
 
     /** Returns the stored text of each record that failed validation. */
@@ -102,10 +160,6 @@ export function createDatabase({ storage, clock }) {
     },
 
     /** Runs `runTask` after every earlier task has settled, so that it reads their results. */
-    enqueueTask(runTask) {
-      const result = queue.then(runTask);
-      queue = Promise.allSettled([result]);
-      return result;
-    },
+    enqueueTask,
   };
 }
