@@ -5,7 +5,6 @@ const TRANSFORMED_PACKAGES = [
   '@exodus/bytes',
   'dejavu-fonts-ttf',
   'pitchy',
-  'unzipit',
   'standard-navigation',
   'react-native-audio-api',
 ];
