@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { selectNewerRecords } from '../lib/learning/progress/selectNewerRecords';
 import { DEFAULT_PRACTICE, practiceSchema } from '../lib/library/songSchema';
 import { createCollection } from './createCollection';
 
@@ -20,6 +21,10 @@ export function createPracticeStore({ database, clock, songStore }) {
         const songIds = Array.from(getState().practiceBySongId.keys());
         return collection.removeRecords(songIds.filter((songId) => !songsById.has(songId)));
       },
+      exportRecords: () => Array.from(getState().practiceBySongId.values()),
+      importRecords: (records) =>
+        collection.saveRecords((practiceBySongId) => selectNewerRecords(practiceBySongId, records)),
+
       /** Also records the time, which selects the library's "Keep practising" song. */
       updatePractice: (songId, changes) =>
         collection.saveRecords((practiceBySongId) => [

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { mergeSongs } from '../lib/library/mergeSongs';
 import { songSchema } from '../lib/library/songSchema';
 import { createSong, getCopyTitle, isSongExpired } from '../lib/library/songs';
 import { assertSongCapacity } from '../lib/plans/entitlements';
@@ -60,6 +61,21 @@ export function createSongStore({ database, planStore, clock, createId }) {
         const [copy] = await addSongs([{ ...song, title: getCopyTitle(song.title) }]);
         return copy;
       },
+
+      /** Erases those of `songIds` that are deleted, before their retention ends. */
+      eraseSongs: (songIds) =>
+        collection.removeRecords(
+          songIds.filter((songId) => getState().songsById.get(songId)?.deleted),
+        ),
+
+      exportRecords: () => getState().songs,
+      /** Merges all `songs` or none (see mergeSongs). Throws a PlanLimitError past the cap. */
+      importRecords: (songs) =>
+        collection.saveRecords((songsById) => {
+          const addedCount = songs.filter(({ id }) => songsById.get(id)?.deleted !== false).length;
+          if (addedCount > 0) assertRoomFor(addedCount);
+          return mergeSongs(songsById, songs, { createId, nowMs: clock.getTimestampMs() });
+        }),
 
       /** Erases the deleted songs that are past retention. */
       runMaintenance() {

@@ -1,1 +1,7 @@
-export const archiveRoutes = [];
+import { RecentlyDeletedScreen } from './RecentlyDeletedScreen';
+import { ShareSongScreen } from './ShareSongScreen';
+
+export const archiveRoutes = [
+  { name: 'RecentlyDeleted', component: RecentlyDeletedScreen },
+  { name: 'ShareSong', component: ShareSongScreen },
+];

@@ -1,3 +1,5 @@
-export function createArchiveStores() {
-  return {};
+import { createSongSharingStore } from './createSongSharingStore';
+
+export function createArchiveStores(dependencies) {
+  return { songSharing: createSongSharingStore(dependencies) };
 }

@@ -1,0 +1,87 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { Button } from '../../components/ui/Button';
+import { Divider } from '../../components/ui/Card';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { EmptyView } from '../../components/ui/EmptyView';
+import { Notice } from '../../components/ui/Notice';
+import { Screen, ScreenBody, ScreenFooter } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { DELETED_SONG_RETENTION_DAYS } from '../../constants/limits';
+import { useServices } from '../../contexts/ServicesContext';
+import { useAppStore, useStoreActions } from '../../contexts/StoresContext';
+import { useRunAction } from '../../hooks/useRunAction';
+import { listDeletedSongs } from '../../lib/archive/deletedSongs';
+import { formatCount } from '../../lib/format';
+import { DeletedSongRow } from './deleted/DeletedSongRow';
+import { useListColumnStyle } from './useListColumnStyle';
+
+const RETENTION_MESSAGE = `A deleted song waits here for ${DELETED_SONG_RETENTION_DAYS} days, with its settings and backing track.`;
+
+const describeSongs = (songs) =>
+  songs.length === 1 ? `“${songs[0].title}”` : formatCount(songs.length, 'song');
+
+export function RecentlyDeletedScreen({ navigation }) {
+  const { clock } = useServices();
+  const runAction = useRunAction();
+  const { restoreSong, eraseSongs } = useStoreActions('songs');
+  const { showToast } = useStoreActions('toasts');
+  const songsById = useAppStore('songs', (state) => state.songsById);
+  const items = useMemo(
+    () => listDeletedSongs(songsById, clock.getTimestampMs()),
+    [songsById, clock],
+  );
+  const [erasure, setErasure] = useState({ songs: [], isVisible: false });
+  const listStyle = useListColumnStyle();
+
+  const confirmErasure = (songs) => setErasure({ songs, isVisible: true });
+  const handleRestore = (song) =>
+    runAction(async () => {
+      await restoreSong(song.id);
+      showToast({ message: `“${song.title}” is back in your library` });
+    });
+
+  return (
+    <Screen>
+      <ScreenHeader title="Recently deleted" />
+      {items.length === 0 ? (
+        <ScreenBody>
+          <EmptyView
+            icon="trash-outline"
+            title="No deleted songs"
+            message={RETENTION_MESSAGE}
+            action={{ label: 'Go back', onPress: () => navigation.goBack() }}
+          />
+        </ScreenBody>
+      ) : (
+        <>
+          <FlashList
+            data={items}
+            keyExtractor={({ song }) => song.id}
+            renderItem={({ item }) => (
+              <DeletedSongRow {...item} onRestore={handleRestore} onErase={confirmErasure} />
+            )}
+            ItemSeparatorComponent={Divider}
+            ListHeaderComponent={<Notice icon="time" message={RETENTION_MESSAGE} />}
+            contentContainerStyle={listStyle}
+          />
+          <ScreenFooter>
+            <Button
+              label="Erase all"
+              variant="destructive"
+              onPress={() => confirmErasure(items.map(({ song }) => song))}
+            />
+          </ScreenFooter>
+        </>
+      )}
+      <ConfirmSheet
+        isVisible={erasure.isVisible}
+        title={`Erase ${describeSongs(erasure.songs)}?`}
+        message="An erased song cannot be brought back."
+        confirmLabel="Erase for good"
+        onConfirm={() => runAction(() => eraseSongs(erasure.songs.map(({ id }) => id)))}
+        onClose={() => setErasure({ ...erasure, isVisible: false })}
+      />
+    </Screen>
+  );
+}
