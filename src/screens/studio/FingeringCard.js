@@ -5,6 +5,7 @@ import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
 import { radii, spacingScale } from '../../constants/tokens';
+import { useSetting } from '../../hooks/useSetting';
 import { getChartFingerings } from '../../lib/music/fingerings';
 import { formatAccidentals } from '../../lib/music/notes';
 
@@ -17,6 +18,7 @@ export const FingeringCard = memo(function FingeringCard({
   isCurrent = false,
   onPress,
 }) {
+  const [isLeftHanded] = useSetting('isLeftHanded');
   const [fingering] = getChartFingerings(chart, symbol);
   const isLarge = diagramWidth >= MIN_LARGE_DIAGRAM_WIDTH;
   return (
@@ -34,7 +36,12 @@ export const FingeringCard = memo(function FingeringCard({
         {formatAccidentals(symbol)}
       </AppText>
       {fingering ? (
-        <FingeringDiagram fingering={fingering} width={diagramWidth} isHighlighted={isCurrent} />
+        <FingeringDiagram
+          fingering={fingering}
+          width={diagramWidth}
+          isHighlighted={isCurrent}
+          isMirrored={isLeftHanded}
+        />
       ) : (
         <View style={[styles.unknown, { width: diagramWidth, height: diagramWidth }]}>
           <Icon name="help" color="textMuted" />

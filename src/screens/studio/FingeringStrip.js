@@ -3,6 +3,7 @@ import { ScrollView, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { spacingScale } from '../../constants/tokens';
 import { useAppearance } from '../../contexts/AppearanceContext';
+import { useSetting } from '../../hooks/useSetting';
 import { useStyles } from '../../hooks/useStyles';
 import { getBarSymbols } from '../../lib/chart/barChords';
 import { listDistinctChordSymbols } from '../../lib/chart/chartChords';
@@ -16,6 +17,7 @@ export const FingeringStrip = memo(function FingeringStrip({ chart, player, onPr
   const styles = useStyles(createStyles);
   const diagramWidth = DIAGRAM_WIDTHS[useAppearance().isTablet ? 'tablet' : 'phone'];
   const { width: windowWidth } = useWindowDimensions();
+  const [notation] = useSetting('chordNotation');
   const scrollRef = useRef(null);
   const symbols = useMemo(() => listDistinctChordSymbols(chart).slice(0, MAX_CHORD_COUNT), [chart]);
   const barIndex = useStore(player, (state) => state.barIndex);
@@ -30,7 +32,7 @@ export const FingeringStrip = memo(function FingeringStrip({ chart, player, onPr
       });
   }, [currentIndex, diagramWidth, windowWidth]);
 
-  if (symbols.length === 0) return null;
+  if (symbols.length === 0 || notation === 'hidden') return null;
   return (
     <ScrollView
       ref={scrollRef}

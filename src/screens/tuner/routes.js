@@ -1,1 +1,3 @@
-export const tunerRoutes = [];
+import { TunerScreen } from './TunerScreen';
+
+export const tunerRoutes = [{ name: 'Tuner', component: TunerScreen }];

@@ -1,4 +1,5 @@
 import { CapoPicker } from '../../../components/music/CapoPicker';
+import { EasierShapes } from '../../../components/music/EasierShapes';
 import { KeyShiftControl } from '../../../components/music/KeyShiftControl';
 import { CardList } from '../../../components/ui/Card';
 import { SectionLabel } from '../../../components/ui/SectionLabel';
@@ -29,6 +30,7 @@ export function KeyControls({ studio }) {
         value={`${capoText} · ${formatAccidentals(chart.shapeKey)} shapes`}
       />
       <CapoPicker capo={song.capo} onChange={(capo) => saveSong({ capo })} />
+      <EasierShapes chart={chart} capo={song.capo} onChange={(capo) => saveSong({ capo })} />
     </>
   );
 }

@@ -1,15 +1,14 @@
 import { StyleSheet } from 'react-native';
-import { FingeringDiagram } from '../../../components/music/FingeringDiagram';
 import { BottomSheet } from '../../../components/ui/BottomSheet';
 import { EmptyView } from '../../../components/ui/EmptyView';
-import { Column, Row } from '../../../components/ui/Stack';
+import { Row } from '../../../components/ui/Stack';
 import { listDistinctChordSymbols } from '../../../lib/chart/chartChords';
-import { describeFingering, getChartFingerings } from '../../../lib/music/fingerings';
 import { formatAccidentals } from '../../../lib/music/notes';
+import { createChordTransposer } from '../../../lib/music/transposeChord';
 import { FingeringCard } from '../FingeringCard';
+import { ChordDetails } from './ChordDetails';
 
 const CARD_DIAGRAM_WIDTH = 84;
-const DIAGRAM_WIDTH = 132;
 
 function SongChords({ chart, onSelectSymbol }) {
   const symbols = listDistinctChordSymbols(chart);
@@ -36,37 +35,22 @@ function SongChords({ chart, onSelectSymbol }) {
   );
 }
 
-function ChordFingerings({ chart, symbol }) {
-  const fingerings = getChartFingerings(chart, symbol);
-  if (fingerings.length === 0)
-    return (
-      <EmptyView
-        icon="help"
-        title="No diagram for this chord"
-        message="Add your own with a {define} line in the song’s text."
-      />
-    );
-  return (
-    <Row gap="lg" justify="center" style={styles.grid}>
-      {fingerings.map((fingering, index) => (
-        <Column key={index} accessible role="img" aria-label={describeFingering(fingering)}>
-          <FingeringDiagram fingering={fingering} width={DIAGRAM_WIDTH} />
-        </Column>
-      ))}
-    </Row>
-  );
+function describeSound(chart, symbol, capo) {
+  if (capo === 0) return 'Tap a fingering to hear it';
+  const soundingSymbol = createChordTransposer(chart.shapeKey, capo)(symbol);
+  return `Sounds as ${formatAccidentals(soundingSymbol)} with capo ${capo}`;
 }
 
-/** The fingerings of `symbol`, or every chord of the chart if `symbol` is undefined. */
-export function ChordSheet({ chart, symbol, onSelectSymbol, ...sheetProps }) {
+/** The details of `symbol`, or every chord of the chart if `symbol` is undefined. */
+export function ChordSheet({ chart, symbol, capo = 0, onSelectSymbol, ...sheetProps }) {
   return (
     <BottomSheet
       title={symbol ? formatAccidentals(symbol) : 'Chords in this song'}
-      subtitle={symbol && 'Ways to play it'}
+      subtitle={symbol && describeSound(chart, symbol, capo)}
       {...sheetProps}
     >
       {symbol ? (
-        <ChordFingerings chart={chart} symbol={symbol} />
+        <ChordDetails key={symbol} chart={chart} symbol={symbol} capo={capo} />
       ) : (
         <SongChords chart={chart} onSelectSymbol={onSelectSymbol} />
       )}
