@@ -1,6 +1,6 @@
 const MAX_ENTRY_COUNT = 4096;
 
-/** Caches a pure function of one primitive argument. The cache is cleared at MAX_ENTRY_COUNT. */
+/** Caches a pure function of one argument, compared by identity. The cache is cleared at MAX_ENTRY_COUNT. */
 export function memoize(computeValue) {
   const cache = new Map();
   return (key) => {

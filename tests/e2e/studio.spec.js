@@ -149,15 +149,12 @@ for (const chartFontSize of [15, 28, 48]) {
       '[G]Wide WWW mum[Cmaj7]mery and [D/F#]Жужжание a[Bbm7b5]way, extraordinarily [Em]long';
     await openStudio(app, createTestSong({ chordPro }), { settings: { chartFontSize } });
     await expect(app.getChartChords()).toHaveCount(5);
-    const placements = await app
-      .getChartChords()
-      .evaluateAll((chords) =>
-        chords.map((chord) => ({
-          syllable: chord.nextSibling.textContent.slice(0, 3),
-          offset:
-            chord.getBoundingClientRect().left - chord.nextSibling.getBoundingClientRect().left,
-        })),
-      );
+    const placements = await app.getChartChords().evaluateAll((chords) =>
+      chords.map((chord) => ({
+        syllable: chord.nextSibling.textContent.slice(0, 3),
+        offset: chord.getBoundingClientRect().left - chord.nextSibling.getBoundingClientRect().left,
+      })),
+    );
     expect(placements).toEqual(
       ['Wid', 'mer', 'Жуж', 'way', 'lon'].map((syllable) => ({ syllable, offset: 0 })),
     );

@@ -1,3 +1,4 @@
+import { memoize } from '../memoize';
 import { transposeKey } from '../music/keys';
 import { getShapeShift } from '../music/songKeys';
 import { createChordTransposer } from '../music/transposeChord';
@@ -44,7 +45,7 @@ function getSectionType({ heading, lyricCount, entries }) {
 }
 
 function appendSection(builder, section) {
-  const { lines, timeline, sections, templatesByType, transposeMarks } = builder;
+  const { lines, timeline, sections, templatesByType, transposeMarks, getShapeKey } = builder;
   const type = getSectionType(section);
   const label = section.heading?.name ?? null;
   const sectionIndex = sections.length;
@@ -63,6 +64,7 @@ function appendSection(builder, section) {
       firstBarIndex: timeline.bars.length,
       barCount: timing.barCount,
       timingSource: timing.source,
+      shapeKey: null,
     };
     lines.push(line);
     return line;
@@ -76,6 +78,7 @@ function appendSection(builder, section) {
     const timing = isLyric ? resolveLineTiming(entry, templates, lyricIndex) : UNTIMED;
     const marks = transposeMarks(content.marks, state);
     const line = appendLine(entry.type, content.text, marks, entry.sourceIndex, timing);
+    line.shapeKey = getShapeKey(state);
     if (!isLyric) continue;
     lyricIndex += 1;
     builder.firstState ??= state;
@@ -99,6 +102,7 @@ export function buildChart(song) {
     timeline: createTimeline(),
     templatesByType: new Map(),
     transposeMarks: createMarkTransposer(shapeShift),
+    getShapeKey: memoize(({ key, shift }) => transposeKey(key, shift + shapeShift)),
     firstState: null,
   };
   for (const section of orderSections(groupSections(entries), flow))

@@ -200,3 +200,8 @@ it.each(SAMPLE_SONGS.map((text) => importCharts(text)[0]))(
     }).toEqual({ isTimingEstimated: false, otherLengths: [] });
   },
 );
+
+it('gives each line the key of its displayed chords', () => {
+  const chart = buildTestChart(['[C]La', '{key: D}', '[D]La'], { capo: 2 });
+  expect(chart.lines.map((line) => line.shapeKey)).toEqual(['Bb', 'C']);
+});

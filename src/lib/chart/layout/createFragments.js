@@ -6,13 +6,16 @@ const MAX_LABEL_LENGTH = 24;
 const WORD_PATTERN = /\S+ ?| /g;
 
 function formatChordLabel(token, formatChord) {
-  const symbol = token.kind === 'chord' ? formatChord(token.symbol) : token.symbol;
-  return token.prefix + formatAccidentals(symbol) + token.suffix;
+  const symbol = formatChord(token.symbol);
+  return symbol && token.prefix + formatAccidentals(symbol) + token.suffix;
 }
 
 // Plain bar lines are drawn as the edge of a cell. A long annotation is split so that it can wrap.
 function createLabels(token, formatChord) {
-  if (token.symbol) return [{ label: formatChordLabel(token, formatChord), isChord: true }];
+  if (token.symbol) {
+    const label = formatChordLabel(token, formatChord);
+    return label ? [{ label, isChord: true }] : [];
+  }
   if (token.kind === 'bar' && PLAIN_BAR_LINE_PATTERN.test(token.text)) return [];
   const text = getTokenText(token);
   const labels = text.length > MAX_LABEL_LENGTH ? text.match(/\S{1,24}/g) : [text];
@@ -34,7 +37,7 @@ function splitCellAtMarks(cell, formatChord) {
 /**
  * Splits the cells of a line into the smallest units of wrapping: a word, or the part of a word
  * under one label. Each is `{ cellIndex, label, isChord, text, isBarStart, isWordStart }`.
- * `formatChord` maps a chord symbol to the text shown for it.
+ * `formatChord` maps a chord symbol to the text shown for it, or to '' to hide it.
  */
 export function createFragments(cells, formatChord) {
   const fragments = [];

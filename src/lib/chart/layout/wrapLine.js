@@ -115,7 +115,9 @@ export function wrapLine(line, maxWidth, { isBold, formatChord }) {
     hasText: cells.some(({ chunks }) => chunks.some(({ text }) => text.trim())),
   });
 
-  const lineFragments = createFragments(splitBars(line), formatChord);
+  const lineFragments = createFragments(splitBars(line), (symbol) =>
+    formatChord(symbol, line.shapeKey),
+  );
   const lineCells = groupCells(lineFragments, options);
   if (sumWidths(lineCells) <= maxWidth) return [createRow(lineCells)];
 
