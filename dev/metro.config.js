@@ -1,4 +1,10 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const rootConfig = require('../metro.config');
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [path.join(__dirname, '..')] };
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [path.join(__dirname, '..')];
+config.resolver.unstable_conditionNames = rootConfig.resolver.unstable_conditionNames;
+
+module.exports = config;
