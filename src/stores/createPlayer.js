@@ -1,90 +1,139 @@
 import { createStore } from 'zustand/vanilla';
 import { clampNumber } from '../lib/numbers';
-import { findBarIndex, getBarEndMs, getLoopRange, getPositionMs } from '../lib/playback/position';
-
-const MIN_TIMER_DELAY_MS = 1;
+import { DEFAULT_PLAYER_OPTIONS, mapPosition, needsRestart } from '../lib/playback/playerOptions';
+import { findBarIndex, getLoopRange } from '../lib/playback/position';
+import { createRunSequencer } from './audio/createRunSequencer';
+import { createTrackLoader } from './audio/createTrackLoader';
+import { hasSynthesizedSound } from './audio/startRun';
 
 /**
- * Plays a chart's bars on `clock`. The state changes only at a bar boundary or a command; read the
- * exact position with getPositionMs. `options` is `{ bars, speed, loop }` with a valid `loop`.
+ * Plays a chart's bars with their track, click and guitar; docs/audio.md describes the options and
+ * the state. The state changes only at a bar boundary, a count-in beat or a command; read the exact
+ * position with getPositionMs. Every change to the sound is a stop and a start.
  */
-export function createPlayer({ clock }, initialOptions) {
-  let options = initialOptions;
-  let pausedMs = getLoopRange(options.bars, options.loop)?.startMs ?? 0;
-  let run = null;
-  let timerId;
+export function createPlayer(services, initialOptions) {
+  let options = { ...DEFAULT_PLAYER_OPTIONS, ...initialOptions };
+  // The position while no sequencer runs. null is the top: the loop's start or the track's intro.
+  let restingMs = null;
+  let sequencer = null;
+  // The start that awaits the track or the output. A later command replaces it.
+  let pendingStart = null;
+  let stopObserving = null;
+  let isActive = false;
 
-  const getCurrentMs = () =>
-    run ? getPositionMs(run, clock.getMonotonicMs() - run.clockMs) : pausedMs;
+  const getCurrentMs = () => (sequencer ? sequencer.getPositionMs() : restingMs);
+  const getPositionMs = () =>
+    getCurrentMs() ?? getLoopRange(options.bars, options.loop)?.startMs ?? 0;
+  const getRestingState = () => ({
+    barIndex: findBarIndex(options.bars, getPositionMs()),
+    countInBeat: null,
+    isInIntro: false,
+  });
 
   return createStore((setState, getState) => {
-    function publishPosition(positionMs) {
-      const next = { isPlaying: run !== null, barIndex: findBarIndex(options.bars, positionMs) };
-      const { isPlaying, barIndex } = getState();
-      if (next.isPlaying !== isPlaying || next.barIndex !== barIndex) setState(next);
+    function publishState(changes) {
+      if (Object.keys(changes).some((name) => changes[name] !== getState()[name]))
+        setState(changes);
+    }
+    const trackLoader = createTrackLoader(services, (trackStatus) => publishState({ trackStatus }));
+
+    function stopSound(positionMs) {
+      sequencer?.stopSequence();
+      sequencer = null;
+      pendingStart = null;
+      restingMs = positionMs;
     }
 
-    function stopAt(positionMs) {
-      clearTimeout(timerId);
-      run = null;
-      pausedMs = positionMs;
-      publishPosition(positionMs);
+    function stopAt(positionMs, changes) {
+      stopSound(positionMs);
+      stopObserving?.();
+      stopObserving = null;
+      publishState({ ...getRestingState(), isPlaying: false, ...changes });
+    }
+    const pausePlayback = () => stopAt(getCurrentMs());
+
+    function startSequencer({ hasCountIn }, loadedTrack) {
+      pendingStart = null;
+      const start = { positionMs: restingMs, hasCountIn, loadedTrack };
+      sequencer = createRunSequencer(services, options, start, {
+        onState: (state) => publishState({ ...state, isPlaying: true }),
+        onEnd: () => stopAt(null, { endCount: getState().endCount + 1 }),
+        onSpeed(speed) {
+          options = { ...options, speed };
+          options.trainer.onStep(speed);
+        },
+      });
+      sequencer.updateSequence();
     }
 
-    function advanceBar() {
-      const positionMs = getCurrentMs();
-      if (positionMs >= getBarEndMs(options.bars.at(-1))) {
-        stopAt(0);
-        return;
+    async function startWhenReady(start, trackPromise) {
+      try {
+        const loadedTrack = await trackPromise;
+        if (pendingStart === start) await services.audioOutput.resumeOutput();
+        if (pendingStart === start) startSequencer(start, loadedTrack);
+      } catch (error) {
+        console.warn('The audio output failed to start', error);
+        stopAt(restingMs, { hasOutputFailed: true });
       }
-      publishPosition(positionMs);
-      const remainingMs = getBarEndMs(options.bars[getState().barIndex]) - positionMs;
-      timerId = setTimeout(advanceBar, Math.max(remainingMs / run.speed, MIN_TIMER_DELAY_MS));
     }
 
-    function startAt(positionMs) {
-      clearTimeout(timerId);
+    function startAt(positionMs, hasCountIn) {
       if (options.bars.length === 0) {
-        stopAt(0);
+        stopAt(null);
         return;
       }
-      const loopRange = getLoopRange(options.bars, options.loop);
-      const isPastLoop = loopRange && positionMs >= loopRange.endMs;
-      const startMs = isPastLoop ? loopRange.startMs : positionMs;
-      run = { startMs, speed: options.speed, loopRange, clockMs: clock.getMonotonicMs() };
-      advanceBar();
+      stopSound(positionMs);
+      const start = { hasCountIn: hasCountIn && options.countIn !== 'off' };
+      const trackPromise = trackLoader.loadTrack(options);
+      if (!trackPromise && !hasSynthesizedSound(options)) {
+        startSequencer(start, null);
+        return;
+      }
+      pendingStart = start;
+      stopObserving ??= services.audioSession.observeInterruptions(pausePlayback);
+      startWhenReady(start, trackPromise);
+      publishState({ ...getRestingState(), isPlaying: true, hasOutputFailed: false });
     }
 
-    const moveTo = (positionMs) => (run ? startAt(positionMs) : stopAt(positionMs));
+    const moveTo = (positionMs, hasCountIn = false) =>
+      getState().isPlaying ? startAt(positionMs, hasCountIn) : stopAt(positionMs);
 
     return {
+      ...getRestingState(),
       isPlaying: false,
-      barIndex: findBarIndex(options.bars, pausedMs),
-      getPositionMs: getCurrentMs,
-      startPlayback: () => startAt(getCurrentMs()),
-      pausePlayback: () => stopAt(getCurrentMs()),
+      endCount: 0,
+      trackStatus: 'none',
+      hasOutputFailed: false,
+      getPositionMs,
+      pausePlayback,
+      startPlayback: ({ hasCountIn = true } = {}) => startAt(getCurrentMs(), hasCountIn),
+      seekToMs: (positionMs) => moveTo(positionMs),
+      seekToTop: () => moveTo(null),
+      seekToBar: (barIndex) =>
+        moveTo(options.bars[clampNumber(barIndex, 0, options.bars.length - 1)]?.startMs ?? 0),
 
-      seekToBar(barIndex) {
-        moveTo(options.bars[clampNumber(barIndex, 0, options.bars.length - 1)]?.startMs ?? 0);
+      setOptions(changedOptions) {
+        const [previousOptions, positionMs] = [options, getCurrentMs()];
+        options = { ...DEFAULT_PLAYER_OPTIONS, ...changedOptions };
+        if (
+          !getState().isPlaying ||
+          needsRestart(previousOptions, options, sequencer?.hasTrackSound)
+        ) {
+          const isCountingIn = pendingStart?.hasCountIn || getState().countInBeat !== null;
+          moveTo(mapPosition(positionMs, previousOptions, options), isCountingIn);
+        }
+        if (isActive && !getState().isPlaying) trackLoader.loadTrack(options);
       },
 
-      /** Keeps the musical position. A new loop that does not contain it moves it to the loop. */
-      setOptions(nextOptions) {
-        const positionMs = getCurrentMs();
-        const barIndex = findBarIndex(options.bars, positionMs);
-        const [bar, nextBar] = [options.bars[barIndex], nextOptions.bars[barIndex]];
-        const nextMs =
-          bar && nextBar
-            ? nextBar.startMs + ((positionMs - bar.startMs) / bar.durationMs) * nextBar.durationMs
-            : 0;
-        const { loop } = nextOptions;
-        const isNewLoop =
-          loop &&
-          (loop.startBar !== options.loop?.startBar || loop.endBar !== options.loop?.endBar);
-        const isOutsideNewLoop =
-          isNewLoop && (barIndex + 1 < loop.startBar || barIndex + 1 > loop.endBar);
-        options = nextOptions;
-        moveTo(isOutsideNewLoop ? getLoopRange(options.bars, loop).startMs : nextMs);
+      /** Loads the track ahead of playback. The returned function pauses and frees its memory. */
+      activatePlayer() {
+        isActive = true;
+        trackLoader.loadTrack(options);
+        return () => {
+          isActive = false;
+          pausePlayback();
+          trackLoader.releaseTrack();
+        };
       },
     };
   });

@@ -1,3 +1,5 @@
-export function createAudioStores() {
-  return {};
+import { createTrackStore } from './createTrackStore';
+
+export function createAudioStores(dependencies, { songs }) {
+  return { tracks: createTrackStore({ ...dependencies, songStore: songs }) };
 }

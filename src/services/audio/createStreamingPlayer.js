@@ -1,0 +1,88 @@
+import { createAudioPlayer } from 'expo-audio';
+
+const LOAD_TIMEOUT_MS = 10000;
+// Within this distance of the end, the position no longer follows the clock.
+const END_MARGIN_MS = 150;
+
+function waitUntilLoaded(player) {
+  return new Promise((resolve, reject) => {
+    const timerId = setTimeout(handleStatus, LOAD_TIMEOUT_MS, {
+      error: `timeout of ${LOAD_TIMEOUT_MS} ms`,
+    });
+    const subscription = player.addListener('playbackStatusUpdate', handleStatus);
+    function handleStatus({ isLoaded, error }) {
+      if (!isLoaded && !error) return;
+      clearTimeout(timerId);
+      subscription.remove();
+      if (error) reject(new Error(`AudioPlayer failed to load: ${error}`));
+      else resolve();
+    }
+    handleStatus({ isLoaded: player.isLoaded });
+  });
+}
+
+function createSource(player, audioOutput, { positionMs, rate }) {
+  const getEndMs = () => player.duration * 1000 - END_MARGIN_MS;
+  // The time on the audio clock at which the track would be at position 0.
+  let trackOriginMs = null;
+  let lagMs = 0;
+  let timerId;
+  let isStopped = false;
+
+  player.shouldCorrectPitch = true;
+  // On iOS, the quality "low" changes the pitch, and the default seek tolerance is infinite.
+  player.setPlaybackRate(rate, 'high');
+  const seekPromise = player.seekTo(Math.max(positionMs, 0) / 1000, 0, 0);
+
+  async function playAfterSeek(startTimeMs) {
+    await Promise.allSettled([seekPromise]);
+    if (isStopped || positionMs >= getEndMs()) return;
+    trackOriginMs = startTimeMs - positionMs / rate;
+    player.play();
+  }
+
+  return {
+    leadMs: 0,
+    /** Returns how far the track is behind its schedule, since this player has its own clock. */
+    getLagMs() {
+      const trackMs = player.currentTime * 1000;
+      if (trackOriginMs !== null && trackMs < getEndMs() && !player.currentStatus.error)
+        lagMs = audioOutput.getTimeMs() - trackOriginMs - trackMs / rate;
+      return lagMs;
+    },
+    startSource({ startTimeMs }) {
+      const delayMs = startTimeMs + Math.max(-positionMs, 0) / rate - audioOutput.getTimeMs();
+      timerId = setTimeout(playAfterSeek, delayMs, startTimeMs);
+    },
+    stopSource() {
+      isStopped = true;
+      clearTimeout(timerId);
+      player.pause();
+    },
+  };
+}
+
+/** Plays a file of any length without decoding it first. It cannot shift pitch or loop a range. */
+export function createStreamingPlayer(audioOutput) {
+  return {
+    async loadTrack(uri) {
+      // Without keepAudioSessionActive, a pause deactivates the iOS session of the whole app.
+      const player = createAudioPlayer({ uri }, { keepAudioSessionActive: true });
+      const releaseTrack = () => {
+        player.remove();
+        player.release();
+      };
+      try {
+        await waitUntilLoaded(player);
+      } catch (error) {
+        releaseTrack();
+        throw error;
+      }
+      return {
+        canLoop: false,
+        createSource: (settings) => createSource(player, audioOutput, settings),
+        releaseTrack,
+      };
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import { createTrackWriteError } from '../../../src/lib/audio/audioFile';
+
+/** Returns a picked file that holds `bytes`. */
+export const createMemoryFile = (name, bytes, uri = `memory://${name}`) => ({
+  name,
+  uri,
+  size: bytes.length,
+  readBytes: async () => bytes,
+  readRange: async (offset, length) => bytes.subarray(offset, offset + length),
+});
+
+/** The mediaStore service on the Map `filesById`. Set `isFull` for a full disk. */
+export function createMemoryMediaStore() {
+  const filesById = new Map();
+
+  function storeBytes({ id, extension }, bytes) {
+    if (mediaStore.isFull) throw createTrackWriteError(new Error('ENOSPC'));
+    filesById.set(id, createMemoryFile(`audio.${extension}`, bytes, `memory://${id}`));
+    return `tracks/${id}/audio.${extension}`;
+  }
+
+  const mediaStore = {
+    filesById,
+    isFull: false,
+    put: async (file, target) => storeBytes(target, await file.readBytes()),
+    async putChunks(target, produceChunks) {
+      const chunks = [];
+      await produceChunks(async (bytes) => chunks.push(Buffer.from(bytes)));
+      return storeBytes(target, new Uint8Array(Buffer.concat(chunks)));
+    },
+    get: async (id) => filesById.get(id) ?? null,
+    delete: async (id) => filesById.delete(id),
+    listIds: async () => Array.from(filesById.keys()),
+  };
+  return mediaStore;
+}
