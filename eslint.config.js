@@ -68,6 +68,7 @@ module.exports = defineConfig([
     'ios/',
     'test-results/',
     'assets/generated/',
+    'dev/public/',
   ]),
   expoConfig,
   {
