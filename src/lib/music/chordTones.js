@@ -11,6 +11,7 @@ const TONAL_SPELLINGS = [
   [/^(?=[24])/, 'sus'],
 ];
 const MODIFIER_PATTERN = /(sus|no|omit|maj|add)?([b#+]?)(13|11|[2-79])/g;
+const PARTIAL_MODIFIER_PATTERN = /(?:sus|add|maj)$/;
 const PERFECT_DEGREES = [4, 5, 11];
 
 const getDegree = (interval) => Interval.get(interval).num;
@@ -39,9 +40,9 @@ const getIntervals = memoize((suffix) => {
     (text, [pattern, spelling]) => text.replace(pattern, spelling),
     suffix,
   );
-  // A type never ends inside a modifier such as "sus2" or "#11".
+  // A type never ends inside a modifier such as "sus2".
   const isType = (length) =>
-    !/(?:sus|add|maj|1)$/.test(name.slice(0, length).replace(/11$/, '')) &&
+    !PARTIAL_MODIFIER_PATTERN.test(name.slice(0, length)) &&
     !ChordType.get(name.slice(0, length)).empty;
   let typeLength = name.length;
   while (typeLength > 0 && !isType(typeLength)) typeLength -= 1;

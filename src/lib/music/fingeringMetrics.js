@@ -6,7 +6,8 @@ const DIFFICULTY_WEIGHTS = {
   barre: 4,
   frettedString: 0.5,
   stretch: 0.6,
-  position: 0.35,
+  position: 0.5,
+  mutedBassString: 0.65,
   innerMute: 1.2,
   thinVoicing: 2.5,
 };
@@ -22,7 +23,7 @@ export const getFingeringNotes = (fingering, capo = 0) =>
     fret === MUTED ? [] : [OPEN_STRING_NOTES[stringIndex] + fret + capo],
   );
 
-/** Scores how hard `fingering` is to hold: about 2 for Em, 3 for C and 9 for a full F barre. */
+/** Scores how hard `fingering` is to hold: about 2 for Em, 4 for C and 9 for a full F barre. */
 export function getFingeringDifficulty(fingering) {
   const frets = getAbsoluteFrets(fingering);
   const heldFrets = frets.filter((fret) => fret > 0);
@@ -33,6 +34,7 @@ export function getFingeringDifficulty(fingering) {
     frettedString: heldFrets.length,
     stretch: Math.max(...heldFrets) - Math.min(...heldFrets),
     position: Math.min(...heldFrets),
+    mutedBassString: soundedIndexes[0],
     innerMute: frets.length - soundedIndexes[0] - soundedIndexes.length,
     thinVoicing: Math.max(MIN_FULL_STRING_COUNT - soundedIndexes.length, 0),
   };

@@ -2,7 +2,12 @@ import guitarChords from '@tombatossals/chords-db/lib/guitar.json';
 import { memoize } from '../memoize';
 import { parseChord } from './chordSymbols';
 import { getChordTones, getEssentialTones } from './chordTones';
-import { getAbsoluteFrets, getFingeringDifficulty, getFingeringNotes } from './fingeringMetrics';
+import {
+  getAbsoluteFrets,
+  getFingeringDifficulty,
+  getFingeringNotes,
+  MUTED,
+} from './fingeringMetrics';
 import { getPitchClass, wrapSemitones } from './notes';
 import { searchFingerings } from './searchFingerings';
 import { normalizeSuffix } from './suffixes';
@@ -59,6 +64,24 @@ function isCorrectVoicing(fingering, { pitchClasses, essentialPitchClasses }) {
 
 const getBassPitchClass = (fingering) => wrapSemitones(Math.min(...getFingeringNotes(fingering)));
 
+// The database sounds the fifth below a root on the A string. Chord books mute it: Bm is x24432.
+function muteBelowRoot(fingering, rootPitchClass) {
+  const [lowNote, nextNote] = getFingeringNotes(fingering).map(wrapSemitones);
+  const [lowFret, nextFret] = fingering.frets;
+  if (
+    lowFret === MUTED ||
+    nextFret === MUTED ||
+    lowNote === rootPitchClass ||
+    nextNote !== rootPitchClass
+  )
+    return fingering;
+  return {
+    ...fingering,
+    frets: [MUTED, ...fingering.frets.slice(1)],
+    fingers: [0, ...fingering.fingers.slice(1)],
+  };
+}
+
 function findSlashFingerings(databaseFingerings, voicing) {
   const candidates = [
     ...databaseFingerings.filter(
@@ -96,7 +119,9 @@ export const getFingerings = memoize((symbol) => {
   };
   const { plain, slashed } = listDatabaseFingerings(chord.root, suffix);
   if (chord.bass) return findSlashFingerings([...slashed, ...plain], voicing);
-  const correctFingerings = plain.filter((fingering) => isCorrectVoicing(fingering, voicing));
+  const correctFingerings = plain
+    .map((fingering) => muteBelowRoot(fingering, voicing.bassPitchClass))
+    .filter((fingering) => isCorrectVoicing(fingering, voicing));
   return correctFingerings.length > 0 ? correctFingerings : searchFingerings(voicing);
 });
 

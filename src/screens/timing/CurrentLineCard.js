@@ -1,0 +1,49 @@
+import { AppText } from '../../components/ui/AppText';
+import { Badge } from '../../components/ui/Badge';
+import { FeaturedCard } from '../../components/ui/Card';
+import { Column, FLEXIBLE, Row } from '../../components/ui/Stack';
+import { getMarkSymbols } from '../../lib/chart/chartChords';
+import { formatCount } from '../../lib/format';
+import { formatAccidentals } from '../../lib/music/notes';
+import { getLineTitle, getSectionName } from '../../lib/timing/timedSections';
+
+function describePreviousStep({ steps, taps }, chart) {
+  const tap = taps.at(-1);
+  if (!tap || tap.isSkipped) return 'Sing or play along from this line';
+  return `${formatCount(tap.barCount, 'bar')} for “${getLineTitle(chart.lines[steps[taps.length - 1].lineIndex])}”`;
+}
+
+/** The line that is playing, with its running bar count and the result of the line before it. */
+export function CurrentLineCard({ tapping }) {
+  const { chart, steps, taps, isPlaying, barNumber } = tapping;
+  const { lineIndex, sectionIndex, passCount } = steps[taps.length];
+  const line = chart.lines[lineIndex];
+  const chords = line.text.trim() && getMarkSymbols(line.marks).map(formatAccidentals).join('   ');
+  return (
+    <FeaturedCard>
+      <Row gap="sm">
+        <AppText variant="overline" color="textSecondary" numberOfLines={1} style={FLEXIBLE}>
+          {getSectionName(chart, sectionIndex)}
+        </AppText>
+        {passCount >= 2 && (
+          <Badge label={`×${Math.round(passCount)}`} icon="repeat" color="accentSecondaryText" />
+        )}
+        <Badge
+          label={isPlaying ? `Bar ${barNumber}` : 'Paused'}
+          color={isPlaying ? 'accentText' : 'textSecondary'}
+        />
+      </Row>
+      <Column>
+        <AppText variant="bodyStrong" color="accentText" numberOfLines={1}>
+          {chords || ' '}
+        </AppText>
+        <AppText variant="title" numberOfLines={2}>
+          {getLineTitle(line)}
+        </AppText>
+      </Column>
+      <AppText variant="caption" color="textSecondary" numberOfLines={1} aria-live="polite">
+        {describePreviousStep(tapping, chart)}
+      </AppText>
+    </FeaturedCard>
+  );
+}

@@ -1,0 +1,132 @@
+import { Button } from '../../components/ui/Button';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { EmptyView } from '../../components/ui/EmptyView';
+import { IconButton } from '../../components/ui/IconButton';
+import { Notice } from '../../components/ui/Notice';
+import { Screen, ScreenBody, ScreenFooter } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { SegmentedProgress } from '../../components/ui/SegmentedProgress';
+import { FLEXIBLE, Row } from '../../components/ui/Stack';
+import { sizes } from '../../constants/tokens';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { formatCount, formatDuration } from '../../lib/format';
+import { isSectionTypeTapped } from '../../lib/timing/lineTaps';
+import { getLineTitle, getSectionName } from '../../lib/timing/timedSections';
+import { CurrentLineCard } from './CurrentLineCard';
+import { TapPad } from './TapPad';
+import { useLineTaps } from './useLineTaps';
+import { useTimingDraft } from './useTimingDraft';
+
+function getPadProps({ chart, steps, taps, isPlaying, playLine, tapLine }) {
+  if (!isPlaying) {
+    return {
+      accessibilityLabel: 'Play',
+      icon: 'play',
+      caption: 'Tap here each time a new line starts',
+      title: taps.length === 0 ? 'Start the song' : 'Play from this line',
+      onPress: playLine,
+    };
+  }
+  const nextStep = steps[taps.length + 1];
+  return {
+    accessibilityLabel: 'Next line',
+    icon: 'hand-left',
+    caption: nextStep ? 'Tap when this line starts' : 'Tap when the last bar is over',
+    title: nextStep ? getLineTitle(chart.lines[nextStep.lineIndex]) : 'End of the song',
+    onPress: tapLine,
+  };
+}
+
+function getNoticeProps({ chart, steps, taps, skipStep, skipAhead }) {
+  const isTapped = isSectionTypeTapped(chart, steps, taps);
+  if (!skipStep) {
+    return isTapped
+      ? {
+          tone: 'success',
+          message: 'The rest follows the sections you tapped. Finish here, or keep going.',
+        }
+      : { message: 'Tap to the end of this section, and the whole song is timed.' };
+  }
+  const action = {
+    label: 'Skip',
+    accessibilityLabel: `Skip to ${getSectionName(chart, skipStep.sectionIndex)}`,
+    onPress: skipAhead,
+  };
+  const nextText = `Next to time: ${getSectionName(chart, skipStep.sectionIndex)}.`;
+  return isTapped
+    ? { tone: 'success', message: `This follows what you tapped. ${nextText}`, action }
+    : { message: `Matching sections will follow this one. ${nextText}`, action };
+}
+
+/** Times the lines of the Timing screen's draft while the song plays, and hands the result back. */
+export function TapLinesScreen({ navigation }) {
+  const { song, changes, draft } = useTimingDraft();
+  const tapping = useLineTaps(draft);
+  const { chart, chordPro, steps, taps, isPlaying, isFinished, hasTaps } = tapping;
+  const { leaveScreen, confirmProps } = useLeaveGuard(hasTaps);
+  const handleDone = () =>
+    leaveScreen(() =>
+      navigation.popTo('Timing', { songId: song.id, changes: { ...changes, chordPro } }),
+    );
+
+  return (
+    <Screen>
+      <ScreenHeader title="Tap the lines" subtitle={song.title} isModal />
+      <ScreenBody>
+        <SegmentedProgress
+          accessibilityLabel="Lines tapped"
+          value={taps.length}
+          total={steps.length}
+        />
+        {isFinished ? (
+          <EmptyView
+            icon="checkmark-done"
+            color="success"
+            title="You reached the end"
+            message={`The song now has ${formatCount(chart.bars.length, 'bar')} and lasts ${formatDuration(chart.durationMs)}.`}
+          />
+        ) : (
+          <>
+            <CurrentLineCard tapping={tapping} />
+            <Notice {...getNoticeProps(tapping)} />
+            <TapPad {...getPadProps(tapping)} />
+          </>
+        )}
+      </ScreenBody>
+      <ScreenFooter>
+        <Row gap="sm">
+          <IconButton
+            icon="pause"
+            variant="raised"
+            diameter={sizes.button}
+            accessibilityLabel="Pause"
+            isDisabled={!isPlaying}
+            onPress={tapping.pausePlayback}
+          />
+          <Button
+            label="Undo"
+            icon="arrow-undo"
+            variant="raised"
+            isDisabled={taps.length === 0}
+            style={FLEXIBLE}
+            onPress={tapping.undoTap}
+          />
+          <Button
+            label="Done"
+            variant={isFinished ? 'filled' : 'tinted'}
+            isDisabled={!hasTaps}
+            style={FLEXIBLE}
+            onPress={handleDone}
+          />
+        </Row>
+      </ScreenFooter>
+      <ConfirmSheet
+        title="Discard your taps?"
+        message="The lines you tapped will keep their old timing."
+        confirmLabel="Discard taps"
+        cancelLabel="Keep tapping"
+        {...confirmProps}
+      />
+    </Screen>
+  );
+}
