@@ -112,6 +112,17 @@ describe('header', () => {
     });
   });
 
+  it('reads directives that share a line', () => {
+    expect(importLines('{title: Gate} {artist: Nobody}', '[G]La')).toMatchObject({
+      title: 'Gate',
+      artist: 'Nobody',
+    });
+  });
+
+  it('keeps the stated key if the chords fit it and the shape key equally', () => {
+    expect(importLines('{key: G}', '{capo: 7}', '[G]La [C]la [G]la [C]la').originalKey).toBe('G');
+  });
+
   it('leaves a key change in the text', () => {
     expect(importLines('{key: G}', '[G]La', '{key: A}', '[A]La').chordPro).toBe(
       '[G]La\n{key: A}\n[A]La',
@@ -148,6 +159,30 @@ describe('chord lines', () => {
 
   it('keeps a lyric that ends in a colon', () => {
     expect(importLines('G   C', 'She said:').chordPro).toBe('[G]She [C]said:');
+  });
+
+  it('keeps a lyric that looks like a header line', () => {
+    expect(importLines('G     C', 'Time: it waits').chordPro).toBe('[G]Time: [C]it waits');
+  });
+
+  it('merges a double-spaced chart', () => {
+    expect(importLines('G  C', '', 'La la', '', 'D', '', 'Lo').chordPro).toBe('[G]La [C]la\n[D]Lo');
+  });
+
+  it('reads a fingering as a definition, not as a repeat count', () => {
+    expect(importLines('C  x32010').chordPro).toBe('{define: C base-fret 1 frets x 3 2 0 1 0}');
+  });
+
+  it.each(['Outro - G C', 'Outro G C', '[Outro] G C'])('separates the label in "%s"', (line) => {
+    expect(importLines(line).chordPro).toMatch(/^\[?Outro]?\n\[G] \[C]$/);
+  });
+
+  it('moves a repeat count to the end of the lyric', () => {
+    expect(importLines('G  x2', 'Once again').chordPro).toBe('[G]Once again [x2]');
+  });
+
+  it('keeps dense tablature as written', () => {
+    expect(importLines('A|-3h5p3-|').chordPro).toBe('{start_of_tab}\nA|-3h5p3-|\n{end_of_tab}');
   });
 
   it('applies an override from lyrics to chords', () => {

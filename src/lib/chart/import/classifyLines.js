@@ -1,21 +1,22 @@
 import { LITERAL_ENVIRONMENTS, parseDirective } from '../parse/directives';
-import { parseHeadingLine, splitLeadingHeading } from '../parse/headings';
+import { parseHeadingLine } from '../parse/headings';
 import { parseBracketContent } from '../parse/inlineChords';
-import { countChordWords, isPlainWord, meetsChordRatio, splitWords } from '../parse/tokens';
+import { isBareChord } from '../parse/tokens';
+import { classifyWords } from './classifyWords';
 import { parseHeaderTags } from './headerTags';
+import { resolveAmbiguousLines } from './resolveAmbiguousLines';
 
 const TAB_STOP_WIDTH = 8;
 const MAX_HEADER_LINE_LENGTH = 400;
 const SITE_MARKUP_PATTERN = /\[\/?(?:ch|tab)\]/g;
+const DIRECTIVE_RUN_PATTERN = /^(?:\{[^{}\n]*\} *){2,20}$/gm;
 const BRACKET_PATTERN = /\[([^[\]]*)\]/g;
 const TABLATURE_PATTERN =
   /^(?:[A-Ha-h1-6][#b]?\s{0,2})?[|:[]{0,2}[-\d|hpbrsxvt/\\~^*.()<>=[\] –—]{6,}(?:\s.{0,24})?$/;
-const TABLATURE_STRING_PATTERN = /[-–—]{2}.*[-–—]|-\d+-.*-/;
+const TABLATURE_STRING_PATTERN = /[-–—]{2}.*[-–—]|-\d+-.*-|^[A-Ha-h][#b]? ?\|[-\d]/;
+const FINGERING_LINE_PATTERN = /^([A-H][^\s:=]{0,12})\s{0,16}[\s:=-]\s{0,16}\(?([x\d]{6})\)?$/i;
 const RULE_PATTERN = /^(?:-{3,}|={3,}|_{3,}|\*{3,})$/;
 const HEADER_HINT_PATTERN = /[:=]|capo|key|bpm|tuning/i;
-const CUSTOM_LABEL_PATTERN = /^\s*[A-Za-z][\w ]{0,23}:(?=\s)/;
-const SINGLE_WORD_LYRIC_PATTERN = /^(?:A|Am|E|Em)[.,!]*$/;
-const UNCERTAIN_CHORD_RATIO = 0.5;
 
 function expandTabs(line) {
   if (!line.includes('\t')) return line;
@@ -34,35 +35,6 @@ function hasInlineChord(line) {
   );
 }
 
-// Replaces a leading label with spaces, so that the chords keep their columns.
-function splitLabel(text) {
-  const trimmedText = text.trim();
-  const rest = splitLeadingHeading(trimmedText)?.rest;
-  const labelLength = rest
-    ? text.length - rest.length
-    : (CUSTOM_LABEL_PATTERN.exec(text)?.[0].length ?? 0);
-  return {
-    label: text.slice(0, labelLength).trim(),
-    chordText: ' '.repeat(labelLength) + text.slice(labelLength),
-  };
-}
-
-function classifyWords(text) {
-  const hasLabel = text.includes(':') || text.includes(']');
-  const { label, chordText } = hasLabel ? splitLabel(text) : { label: '', chordText: text };
-  const words = splitWords(chordText);
-  const counts = countChordWords(words);
-  const isNotationOnly =
-    !words.some((word) => isPlainWord(word.text)) && /\||N\.?C/.test(chordText);
-  const isChordLine = meetsChordRatio(counts) || isNotationOnly;
-  const { chordCount, otherCount } = counts;
-  const isUncertain =
-    !isChordLine &&
-    chordCount > 1 &&
-    chordCount / (chordCount + otherCount) >= UNCERTAIN_CHORD_RATIO;
-  return { kind: isChordLine ? 'chords' : 'lyrics', label, words, isUncertain };
-}
-
 function classifyLine(text, trimmedText) {
   if (!trimmedText) return { kind: 'blank' };
   if (RULE_PATTERN.test(trimmedText)) return { kind: 'rule' };
@@ -71,6 +43,13 @@ function classifyLine(text, trimmedText) {
     TABLATURE_PATTERN.test(trimmedText)
   ) {
     return { kind: 'tab' };
+  }
+  const [, symbol, frets] = FINGERING_LINE_PATTERN.exec(trimmedText) ?? [];
+  if (symbol && isBareChord(symbol)) {
+    return {
+      kind: 'converted',
+      outputLines: [`{define: ${symbol} base-fret 1 frets ${[...frets].join(' ')}}`],
+    };
   }
   const canBeHeader =
     trimmedText.length <= MAX_HEADER_LINE_LENGTH && HEADER_HINT_PATTERN.test(trimmedText);
@@ -82,44 +61,10 @@ function classifyLine(text, trimmedText) {
   return { ...classifyWords(text), tags };
 }
 
-// In a verse that alternates chords and lyrics, a lone "A" where the lyric is due is the lyric.
-function isLoneWordLyric(lines, index) {
-  const [beforePrevious, previous, line, next, afterNext] = [-2, -1, 0, 1, 2].map(
-    (offset) => lines[index + offset],
-  );
-  if (previous?.kind !== 'chords' || !SINGLE_WORD_LYRIC_PATTERN.test(line.text.trim()))
-    return false;
-  if (next?.kind === 'lyrics') return false;
-  return (
-    beforePrevious?.kind === 'lyrics' || (next?.kind === 'chords' && afterNext?.kind === 'lyrics')
-  );
-}
-
-function resolveAmbiguousLines(lines, lineOverrides) {
-  lines.forEach((line, index) => {
-    if (line.kind === 'chords' && isLoneWordLyric(lines, index)) {
-      Object.assign(line, { kind: 'lyrics', isUncertain: true });
-    }
-    // Chords directly above "She said:" or "#1 fan" show that the line is sung.
-    const isUnderChords =
-      lines[index - 1]?.kind === 'chords' && lines[index + 1]?.kind !== 'lyrics';
-    const isCustomHeading =
-      line.kind === 'heading' &&
-      /^[^[]/.test(line.text) &&
-      !parseHeadingLine(line.text.trim()).isKnownType;
-    if (isUnderChords && (isCustomHeading || /^#\w/.test(line.text))) {
-      Object.assign(line, classifyWords(line.text), { kind: 'lyrics' });
-    }
-  });
-  for (const [index, kind] of Object.entries(lineOverrides)) {
-    if (lines[index]?.words)
-      Object.assign(lines[index], { kind, isUncertain: false, isOverridden: true });
-  }
-}
-
 /**
  * Returns `{ index, text, kind }` for each line of a normalized song text. `kind` is blank, rule,
- * directive, verbatim, tags, heading, tab, inline (bracketed chords), chords or lyrics.
+ * directive, verbatim, tags, heading, tab, inline (bracketed chords), chords, lyrics, or converted,
+ * which has its `outputLines`.
  * `lineOverrides` maps a line index to "chords" or "lyrics".
  */
 export function classifyLines(songText, lineOverrides) {
@@ -127,6 +72,7 @@ export function classifyLines(songText, lineOverrides) {
   let isContinuation = false;
   const lines = songText
     .replace(SITE_MARKUP_PATTERN, '')
+    .replace(DIRECTIVE_RUN_PATTERN, (line) => line.replace(/\} *\{/g, '}\n{'))
     .split('\n')
     .map((writtenText, index) => {
       const text = expandTabs(writtenText).trimEnd();
@@ -142,6 +88,5 @@ export function classifyLines(songText, lineOverrides) {
         blockName = directive.opens;
       return { index, text, kind: 'directive', directive };
     });
-  resolveAmbiguousLines(lines, lineOverrides);
-  return lines;
+  return resolveAmbiguousLines(lines, lineOverrides);
 }

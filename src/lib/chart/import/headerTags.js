@@ -1,4 +1,6 @@
 import { MAX_CAPO } from '../../../constants/music';
+import { parseKey } from '../../music/keys';
+import { parseBpm, parseTimeSignature } from '../../music/tempo';
 
 const TAG_PATTERN = /^([A-Za-z][\w -]{0,23}?) ?[:=] *(.*)$/;
 const TAG_SEPARATOR_PATTERN =
@@ -49,6 +51,15 @@ export function parseCapo(text) {
   if (/^\d+$/.test(word)) return Number(word) <= MAX_CAPO ? Number(word) : null;
   const fretIndex = Math.max(ROMAN_NUMERALS.indexOf(word), ORDINALS.indexOf(word));
   return fretIndex < 0 ? null : fretIndex + 1;
+}
+
+const MUSICAL_VALUE_PARSERS = new Map(
+  Object.entries({ key: parseKey, capo: parseCapo, tempo: parseBpm, time: parseTimeSignature }),
+);
+
+/** Returns whether `tag` states a tuning, or a valid key, capo, tempo or time signature. */
+export function isMusicalTag({ name, value }) {
+  return name === 'tuning' || (MUSICAL_VALUE_PARSERS.get(name)?.(value) ?? null) !== null;
 }
 
 function parseTag(text) {

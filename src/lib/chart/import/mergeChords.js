@@ -1,4 +1,4 @@
-import { classifyWord, isPlainWord } from '../parse/tokens';
+import { classifyWord, isPlainWord, parseRepeatCount } from '../parse/tokens';
 
 const NON_ASCII_PATTERN = /[^\0-\x7f]/;
 const COLUMN_PATTERN = /\P{M}\p{M}*|\p{M}+/gu;
@@ -55,7 +55,11 @@ export function mergeChords(words, lyric) {
   let merged = '';
   let cursor = 0;
   for (const item of groupWords(words)) {
-    const column = endColumns?.get(item.column) ?? item.column;
+    // A repeat count applies to the whole line, so it follows the lyric.
+    const writtenColumn = parseRepeatCount(item.text)
+      ? Math.max(item.column, cells.length + 1)
+      : item.column;
+    const column = endColumns?.get(writtenColumn) ?? writtenColumn;
     merged += getText(cursor, column) + (column > cells.length ? ' ' : '') + formatMark(item);
     cursor = Math.max(cursor, column);
   }

@@ -150,8 +150,8 @@ export function readHeader(lines) {
     ),
   );
   const headerLength = countLinesBefore(lines, hasChords);
-  for (const line of lines) {
-    const isInHeader = line.index < headerLength;
+  for (const [index, line] of lines.entries()) {
+    const isInHeader = index < headerLength;
     if (line.kind === 'directive') readDirective(fields, line, isInHeader);
     else if (line.kind === 'tags')
       setOutput(

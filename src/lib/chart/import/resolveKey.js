@@ -1,6 +1,9 @@
 import { createKeyScorer, inferKey } from '../../music/inferKey';
 import { transposeKey } from '../../music/keys';
 
+// Chords that fit both readings about equally follow the documented meaning of {key}.
+const STATED_KEY_BONUS = 0.2;
+
 /**
  * Returns `{ originalKey, writtenCapo }` for the written chord `symbols`. The chords are shapes for
  * `capo` unless `areChordsSounding`. If `statedKey` fits the chords only after adding the capo, it
@@ -12,7 +15,7 @@ export function resolveKey({ symbols, statedKey, capo, areChordsSounding }) {
   if (capo > 0) {
     const scoreKey = createKeyScorer(symbols);
     const shapeKey = transposeKey(statedKey, -capo);
-    if (scoreKey(shapeKey) > scoreKey(statedKey))
+    if (scoreKey(shapeKey) > scoreKey(statedKey) + STATED_KEY_BONUS)
       return { originalKey: shapeKey, writtenCapo: capo };
   }
   return { originalKey: statedKey, writtenCapo };

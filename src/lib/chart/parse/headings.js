@@ -1,6 +1,6 @@
 import { memoize } from '../../memoize';
 import { parseBracketContent } from './inlineChords';
-import { parseRepeatCount } from './tokens';
+import { parseRepeatCount, REPEAT_SOURCE } from './tokens';
 
 const MAX_HEADING_LENGTH = 60;
 const SECTION_TYPES_BY_WORD = new Map(
@@ -33,9 +33,9 @@ const SECTION_TYPES_BY_WORD = new Map(
     vamp: 'instrumental',
   }),
 );
-const REPEAT_SUFFIX_PATTERN = /\s*(\(?(?:[x×] ?\d{1,6}|\b\d{1,6} ?[x×])\)?)$/i;
+const REPEAT_SUFFIX_PATTERN = new RegExp(`\\s*(${REPEAT_SOURCE})$`, 'i');
 const SECTION_NAME_PATTERN =
-  /^(?:repeat |final |last |\d(?:st|nd|rd|th) )?(middle 8|[a-z]+(?:[- ]?(?:chorus|solo))?)\.? ?(\d{1,2}[a-z]?|\b[ivx]{1,4})?(?: ?\(.*\))?$/i;
+  /^(?:repeat |final |last |\d(?:st|nd|rd|th) )?(middle 8|[a-z]+(?:[- ]?(?:chorus|solo))?)\.? ?(\d{1,2}[a-z]?|\b[ivx]{1,4})?(?: ?\(.*\)|: .*)?$/i;
 const DELIMITED_PATTERN = /^\[([^[\]]+)\]:?$|^\(([^()]+)\):?$|^([^[\]:]+):$/;
 const LEADING_HEADING_PATTERN = /^(?:\[([^[\]]{3,24})\]:?|([A-Za-z][\w -]{2,23}):)\s+(?=\S)/;
 const MAX_CUSTOM_HEADING_WORD_COUNT = 2;
@@ -45,7 +45,7 @@ function splitRepeatSuffix(text) {
   if (!match) return { name: text, repeatCount: 1 };
   return {
     name: text.slice(0, match.index),
-    repeatCount: parseRepeatCount(match[1].replace(' ', '')),
+    repeatCount: parseRepeatCount(match[1]),
   };
 }
 
@@ -83,6 +83,8 @@ export function parseHeadingLine(line) {
   const { name, repeatCount } = splitRepeatSuffix(line);
   const [, bracketed, parenthesized, beforeColon] = DELIMITED_PATTERN.exec(name) ?? [];
   const text = bracketed ?? parenthesized ?? beforeColon ?? name;
+  // Without brackets, the text after "Chorus:" is a lyric and not part of the label.
+  if (!bracketed && text.includes(':')) return null;
   const heading = parseLabel(repeatCount > 1 ? `${text} x${repeatCount}` : text);
   if (heading.isKnownType) return heading;
   if (bracketed) return isBracketedLabel(bracketed) ? heading : null;

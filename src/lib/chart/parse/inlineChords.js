@@ -5,11 +5,12 @@ import {
   countChordWords,
   meetsChordRatio,
   parseRepeatCount,
+  REPEAT_SOURCE,
   splitWords,
 } from './tokens';
 
 const BAR_LINE_SPLIT_PATTERN = new RegExp(`(${BAR_LINE_SOURCE})`);
-const TRAILING_REPEAT_PATTERN = /(?:^|\s)(\(?(?:[x×] ?\d{1,6}|\d{1,6} ?[x×])\)?)$/i;
+const TRAILING_REPEAT_PATTERN = new RegExp(`(?:^|\\s)(${REPEAT_SOURCE})$`, 'i');
 const REPEAT_ENDING_CHARACTERS = '0123456789xX×)';
 const NOTATION_ONLY_PATTERN = /^[\s\-/\\.%~,:*>()–—…]*$/;
 

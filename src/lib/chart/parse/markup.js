@@ -1,6 +1,6 @@
-const SPECIAL_CHARACTER_PATTERN = /[<%\\]/;
+const SPECIAL_CHARACTER_PATTERN = /[<%\\{]/;
 const MARKUP_TAG_PATTERN =
-  /<\/?(?:b|i|u|s|tt|big|small|sub|sup|span|img|sym|strut)(?:\s[^<>]*)?\/?>/gi;
+  /<\/?(?:b|i|u|s|tt|big|small|sub|sup|span|img|sym|strut)(?:\s[^<>]*)?\/?>|\{[se]oh\}/gi;
 const UNICODE_ESCAPE_PATTERN = /\\u([0-9a-f]{4})/gi;
 const SUBSTITUTION_PATTERN =
   /%\{([\w.]{1,40})(?:\|((?:%\{\}|[^{}|]){0,200}))?(?:\|([^{}|]{0,200}))?\}/g;
@@ -12,7 +12,7 @@ function substituteMetadata(text, metadata) {
   });
 }
 
-/** Removes Pango tags, decodes `\uXXXX` and substitutes `%{name}` from the `metadata` Map. */
+/** Removes Pango and highlight tags, decodes `\uXXXX` and substitutes `%{name}` from the `metadata` Map. */
 export function resolveMarkup(text, metadata) {
   if (!SPECIAL_CHARACTER_PATTERN.test(text)) return text;
   return substituteMetadata(text, metadata)

@@ -7,7 +7,10 @@ export const BAR_LINE_SOURCE = ':?\\|{1,2}(?::|\\.(?![^\\s|])|\\d>?(?=\\s))?';
 const TOKEN_PATTERN = new RegExp(`${BAR_LINE_SOURCE}|(?:[^\\s|:]|:(?!\\|))+`, 'g');
 const BAR_LINE_PATTERN = new RegExp(`^:?\\|`);
 const RHYTHM_PATTERN = /^[-/\\.%~,:*>()–—…]+$/;
-const REPEAT_PATTERN = /^[([]?(?:[x×](\d{1,6})|(\d{1,6})[x×])[)\]]?$/i;
+// An "x" with exactly five digits is a fingering, such as x32010.
+const REPEAT_NUMBER_SOURCE = '(?:\\d{1,4}|\\d{6,12})';
+export const REPEAT_SOURCE = `\\(?(?:[x×] ?${REPEAT_NUMBER_SOURCE}|\\b${REPEAT_NUMBER_SOURCE} ?[x×])\\)?`;
+const REPEAT_PATTERN = new RegExp(`^\\[?${REPEAT_SOURCE}\\]?$`, 'i');
 const NO_CHORD_PATTERN = /^\(?N\.?C\.?\)?$/;
 const BASS_NOTE_PATTERN = /^\/([A-H][#b♯♭]?)$/;
 const LEADING_DECORATION_PATTERN = /^[(/]*/;
@@ -19,8 +22,7 @@ const AMBIGUOUS_WORD_PATTERN = /^[A-H][oh]\b/;
 
 /** Returns the count in a token such as "x2", "(3x)" or "×4", or null. */
 export function parseRepeatCount(text) {
-  const match = REPEAT_PATTERN.exec(text);
-  return match ? Math.max(Number(match[1] ?? match[2]), 1) : null;
+  return REPEAT_PATTERN.test(text) ? Math.max(Number(text.replace(/\D/g, '')), 1) : null;
 }
 
 function readDecoratedChord(word) {
