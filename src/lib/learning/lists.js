@@ -1,0 +1,18 @@
+/** Returns the first item for each distinct `getKey(item)`, in order. */
+export function removeDuplicates(items, getKey) {
+  const keys = items.map(getKey);
+  return items.filter((_, index) => keys.indexOf(keys[index]) === index);
+}
+
+/** listCombinations({ a: [1, 2], b: [3] }) returns [{ a: 1, b: 3 }, { a: 2, b: 3 }]. */
+export const listCombinations = (valuesByName) =>
+  Object.entries(valuesByName).reduce(
+    (combinations, [name, values]) =>
+      combinations.flatMap((combination) =>
+        values.map((value) => ({ ...combination, [name]: value })),
+      ),
+    [{}],
+  );
+
+/** rotateItems([1, 2, 3], 1) returns [2, 3, 1]. */
+export const rotateItems = (items, offset) => [...items.slice(offset), ...items.slice(0, offset)];
