@@ -7,7 +7,7 @@ export class UserFacingError extends Error {
   }
 }
 
-/** The plan does not allow an action. `requirement` is `{ songCount }` or `{ feature }`. */
+/** The plan does not allow an action. `requirement` is `{ songCount | setlistCount | feature }`. */
 export class PlanLimitError extends UserFacingError {
   constructor(message, requirement) {
     super('plan-limit', message);

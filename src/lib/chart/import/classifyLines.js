@@ -16,7 +16,7 @@ const TABLATURE_PATTERN =
 const TABLATURE_STRING_PATTERN = /[-–—]{2}.*[-–—]|-\d+-.*-|^[A-Ha-h][#b]? ?\|[-\d]/;
 const FINGERING_LINE_PATTERN = /^([A-H][^\s:=]{0,12})\s{0,16}[\s:=-]\s{0,16}\(?([x\d]{6})\)?$/i;
 const RULE_PATTERN = /^(?:-{3,}|={3,}|_{3,}|\*{3,})$/;
-const HEADER_HINT_PATTERN = /[:=]|capo|key|bpm|tuning/i;
+const HEADER_HINT_PATTERN = /^(?:[^:=]{1,24}[:=]|[(*[]*(?:no capo|capo|key|tuning|tempo|\d))/i;
 
 function expandTabs(line) {
   if (!line.includes('\t')) return line;
@@ -39,8 +39,8 @@ function classifyLine(text, trimmedText) {
   if (!trimmedText) return { kind: 'blank' };
   if (RULE_PATTERN.test(trimmedText)) return { kind: 'rule' };
   if (
-    TABLATURE_STRING_PATTERN.test(trimmedText.slice(0, MAX_HEADER_LINE_LENGTH)) &&
-    TABLATURE_PATTERN.test(trimmedText)
+    TABLATURE_PATTERN.test(trimmedText) &&
+    TABLATURE_STRING_PATTERN.test(trimmedText.slice(0, MAX_HEADER_LINE_LENGTH))
   ) {
     return { kind: 'tab' };
   }

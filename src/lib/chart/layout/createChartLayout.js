@@ -12,19 +12,28 @@ const MIN_BAR_HEIGHT = 44;
 // Leaves room for differences between platforms in rounding and font fallback.
 const USABLE_WIDTH_RATIO = 0.98;
 
-function layOutTextLine(line, top, options) {
+// A label cannot wrap, so a line whose label is wider than the chart takes a smaller font.
+function wrapToFit(line, options) {
+  const usableWidth = options.width * USABLE_WIDTH_RATIO;
   const fontSize = options.fontSize * (line.type === 'comment' ? COMMENT_SCALE : 1);
+  const rows = wrapLine(line, usableWidth / fontSize, options);
+  const widestRowEm = rows.reduce((widest, row) => Math.max(widest, row.width), 0);
+  if (widestRowEm <= usableWidth / fontSize) return { fontSize, rows };
+  const fittedSize = Math.floor(usableWidth / widestRowEm);
+  return { fontSize: fittedSize, rows: wrapLine(line, usableWidth / fittedSize, options) };
+}
+
+function layOutTextLine(line, top, options) {
+  const { fontSize, rows: wrappedRows } = wrapToFit(line, options);
   const lineHeight = Math.ceil(fontSize * LINE_HEIGHT_EM);
   let bottom = top;
-  const rows = wrapLine(line, (options.width * USABLE_WIDTH_RATIO) / fontSize, options).map(
-    (row) => {
-      const contentHeight = lineHeight * (row.hasLabels && row.hasText ? 2 : 1);
-      const paddedHeight = contentHeight + 2 * Math.round(fontSize * ROW_PADDING_EM);
-      const height = line.barCount > 0 ? Math.max(paddedHeight, MIN_BAR_HEIGHT) : paddedHeight;
-      bottom += height;
-      return { ...row, top: bottom - height, height };
-    },
-  );
+  const rows = wrappedRows.map((row) => {
+    const contentHeight = lineHeight * (row.hasLabels && row.hasText ? 2 : 1);
+    const paddedHeight = contentHeight + 2 * Math.round(fontSize * ROW_PADDING_EM);
+    const height = line.barCount > 0 ? Math.max(paddedHeight, MIN_BAR_HEIGHT) : paddedHeight;
+    bottom += height;
+    return { ...row, top: bottom - height, height };
+  });
   return { fontSize, lineHeight, rows, height: bottom - top };
 }
 

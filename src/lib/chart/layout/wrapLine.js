@@ -101,7 +101,7 @@ function findRowEnd(fragments, startIndex, maxWidth, options) {
 
 /**
  * Wraps a lyric or comment line into rows no wider than `maxWidth` ems. A row is
- * `{ cells, hasLabels, hasText }`, and a cell holds the chunks of one bar within that row.
+ * `{ cells, width, hasLabels, hasText }`, and a cell holds the chunks of one bar within that row.
  */
 export function wrapLine(line, maxWidth, { isBold, formatChord }) {
   const measureText = isBold ? measureBoldText : measureMediumText;
@@ -111,6 +111,7 @@ export function wrapLine(line, maxWidth, { isBold, formatChord }) {
   };
   const createRow = (cells) => ({
     cells,
+    width: sumWidths(cells),
     hasLabels: cells.some(({ chunks }) => chunks.some(({ label }) => label)),
     hasText: cells.some(({ chunks }) => chunks.some(({ text }) => text.trim())),
   });

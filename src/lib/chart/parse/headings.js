@@ -1,6 +1,6 @@
 import { memoize } from '../../memoize';
 import { parseBracketContent } from './inlineChords';
-import { parseRepeatCount, REPEAT_SOURCE } from './tokens';
+import { parseRepeatCount, splitTrailingRepeat } from './tokens';
 
 const MAX_HEADING_LENGTH = 60;
 const SECTION_TYPES_BY_WORD = new Map(
@@ -33,7 +33,6 @@ const SECTION_TYPES_BY_WORD = new Map(
     vamp: 'instrumental',
   }),
 );
-const REPEAT_SUFFIX_PATTERN = new RegExp(`\\s*(${REPEAT_SOURCE})$`, 'i');
 const SECTION_NAME_PATTERN =
   /^(?:repeat |final |last |\d(?:st|nd|rd|th) )?(middle 8|[a-z]+(?:[- ]?(?:chorus|solo))?)\.? ?(\d{1,2}[a-z]?|\b[ivx]{1,4})?(?: ?\(.*\)|: .*)?$/i;
 const DELIMITED_PATTERN = /^\[([^[\]]+)\]:?$|^\(([^()]+)\):?$|^([^[\]:]+):$/;
@@ -41,12 +40,8 @@ const LEADING_HEADING_PATTERN = /^(?:\[([^[\]]{3,24})\]:?|([A-Za-z][\w -]{2,23})
 const MAX_CUSTOM_HEADING_WORD_COUNT = 2;
 
 function splitRepeatSuffix(text) {
-  const match = REPEAT_SUFFIX_PATTERN.exec(text);
-  if (!match) return { name: text, repeatCount: 1 };
-  return {
-    name: text.slice(0, match.index),
-    repeatCount: parseRepeatCount(match[1]),
-  };
+  const { rest, repeatText } = splitTrailingRepeat(text);
+  return { name: rest, repeatCount: repeatText ? parseRepeatCount(repeatText) : 1 };
 }
 
 /**

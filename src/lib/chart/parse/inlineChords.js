@@ -5,13 +5,11 @@ import {
   countChordWords,
   meetsChordRatio,
   parseRepeatCount,
-  REPEAT_SOURCE,
+  splitTrailingRepeat,
   splitWords,
 } from './tokens';
 
 const BAR_LINE_SPLIT_PATTERN = new RegExp(`(${BAR_LINE_SOURCE})`);
-const TRAILING_REPEAT_PATTERN = new RegExp(`(?:^|\\s)(${REPEAT_SOURCE})$`, 'i');
-const REPEAT_ENDING_CHARACTERS = '0123456789xX×)';
 const NOTATION_ONLY_PATTERN = /^[\s\-/\\.%~,:*>()–—…]*$/;
 
 /** Returns the tokens between a pair of brackets. Text that is not chord notation is one word. */
@@ -69,18 +67,13 @@ function scanLine(source, appendText) {
   return line;
 }
 
-function splitTrailingRepeat(source) {
-  const match =
-    REPEAT_ENDING_CHARACTERS.includes(source.at(-1)) && TRAILING_REPEAT_PATTERN.exec(source);
-  return match ? `${source.slice(0, match.index)} [${match[1].replace(' ', '')}]` : source;
-}
-
 /**
  * Parses one trimmed ChordPro line into its lyric `text` and `marks`. A mark is `{ token, column }`,
  * where `column` indexes `text`. A line without lyrics has an empty `text`.
  */
 export function parseInlineChords(writtenSource) {
-  const source = splitTrailingRepeat(writtenSource);
+  const { rest, repeatText } = splitTrailingRepeat(writtenSource);
+  const source = repeatText ? `${rest} [${repeatText}]` : rest;
   const line = scanLine(source, source.includes('|') ? appendTextWithBarLines : appendPlainText);
   const hasLyrics = line.marks.length === 0 || !NOTATION_ONLY_PATTERN.test(line.text);
   return hasLyrics ? line : scanLine(source, appendTextAsMarks);

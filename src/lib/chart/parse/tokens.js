@@ -9,20 +9,32 @@ const BAR_LINE_PATTERN = new RegExp(`^:?\\|`);
 const RHYTHM_PATTERN = /^[-/\\.%~,:*>()–—…]+$/;
 // An "x" with exactly five digits is a fingering, such as x32010.
 const REPEAT_NUMBER_SOURCE = '(?:\\d{1,4}|\\d{6,12})';
-export const REPEAT_SOURCE = `\\(?(?:[x×] ?${REPEAT_NUMBER_SOURCE}|\\b${REPEAT_NUMBER_SOURCE} ?[x×])\\)?`;
+const REPEAT_SOURCE = `\\(?(?:[x×] ?${REPEAT_NUMBER_SOURCE}|\\b${REPEAT_NUMBER_SOURCE} ?[x×])\\)?`;
 const REPEAT_PATTERN = new RegExp(`^\\[?${REPEAT_SOURCE}\\]?$`, 'i');
+const TRAILING_REPEAT_PATTERN = new RegExp(`(?:^|[\\s\\]:])(${REPEAT_SOURCE})$`, 'i');
+const REPEAT_ENDING_CHARACTERS = '0123456789xX×)';
 const NO_CHORD_PATTERN = /^\(?N\.?C\.?\)?$/;
 const BASS_NOTE_PATTERN = /^\/([A-H][#b♯♭]?)$/;
 const LEADING_DECORATION_PATTERN = /^[(/]*/;
 const TRAILING_DECORATION_PATTERN = /(?:[-/\\*.,!'’†$~]|\)(?!.*\())*$/;
 const CHORD_SEPARATOR_PATTERN = /[-~,/>]/;
 const MAX_WORD_LENGTH = 64;
+// No notation starts with these letters, which lets most lyric words skip the grammar.
+const PLAIN_WORD_START_PATTERN = /^[a-wyzI-MO-WYZ]/;
 // These match the chord grammar, but outside brackets they are words: Go, Do, Ah, Eh, Ho.
 const AMBIGUOUS_WORD_PATTERN = /^[A-H][oh]\b/;
 
 /** Returns the count in a token such as "x2", "(3x)" or "×4", or null. */
 export function parseRepeatCount(text) {
   return REPEAT_PATTERN.test(text) ? Math.max(Number(text.replace(/\D/g, '')), 1) : null;
+}
+
+/** Splits "Chorus x2" into `{ rest: 'Chorus', repeatText: 'x2' }`. `repeatText` is '' if none. */
+export function splitTrailingRepeat(text) {
+  const match =
+    REPEAT_ENDING_CHARACTERS.includes(text.at(-1)) && TRAILING_REPEAT_PATTERN.exec(text);
+  if (!match) return { rest: text, repeatText: '' };
+  return { rest: text.slice(0, -match[1].length).trimEnd(), repeatText: match[1].replace(' ', '') };
 }
 
 function readDecoratedChord(word) {
@@ -59,7 +71,8 @@ function readNonChord(word) {
  * each chord in it, or one `{ kind, text }` of kind bar, rhythm, noChord, repeat, bass or word.
  */
 export const classifyWord = memoize((word) => {
-  if (word.length > MAX_WORD_LENGTH) return [{ kind: 'word', text: word }];
+  if (word.length > MAX_WORD_LENGTH || PLAIN_WORD_START_PATTERN.test(word))
+    return [{ kind: 'word', text: word }];
   const nonChord = readNonChord(word);
   if (nonChord) return [nonChord];
   const bassNote = BASS_NOTE_PATTERN.exec(word)?.[1];
@@ -79,10 +92,15 @@ export function splitWords(line) {
   return words;
 }
 
-/** Returns whether `text` is a chord when it stands outside brackets. */
-export function isBareChord(text) {
-  return classifyWord(text)[0].kind === 'chord' && !AMBIGUOUS_WORD_PATTERN.test(text);
-}
+// Returns the kind of a word that stands outside brackets.
+const getBareKind = memoize((text) =>
+  AMBIGUOUS_WORD_PATTERN.test(text) ? 'word' : classifyWord(text)[0].kind,
+);
+
+export const isBareChord = (text) => getBareKind(text) === 'chord';
+
+/** Returns whether `text` is ordinary text rather than chord notation, outside brackets. */
+export const isPlainWord = (text) => getBareKind(text) === 'word';
 
 /**
  * Counts the chords and the other words in `words`. Bar lines, rhythm marks, repeat counts, N.C.
@@ -93,17 +111,13 @@ export function countChordWords(words) {
   let otherCount = 0;
   let isInRemark = false;
   for (const { text } of words) {
-    if (text.startsWith('(')) isInRemark = true;
-    if (isBareChord(text)) chordCount += 1;
-    else if (!isInRemark && isPlainWord(text)) otherCount += 1;
-    if (text.endsWith(')')) isInRemark = false;
+    if (text[0] === '(') isInRemark = true;
+    const kind = getBareKind(text);
+    if (kind === 'chord') chordCount += 1;
+    else if (kind === 'word' && !isInRemark) otherCount += 1;
+    if (isInRemark && text.endsWith(')')) isInRemark = false;
   }
   return { chordCount, otherCount };
-}
-
-/** Returns whether `text` is ordinary text rather than chord notation, outside brackets. */
-export function isPlainWord(text) {
-  return classifyWord(text)[0].kind === 'word' || AMBIGUOUS_WORD_PATTERN.test(text);
 }
 
 /** Applies the 70% rule to the result of countChordWords. */
