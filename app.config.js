@@ -5,6 +5,18 @@ const APPLICATION_ID = 'com.strumcue.app';
 const BACKGROUND_COLOR = '#171A21';
 const MICROPHONE_PURPOSE =
   'Strumcue listens to your guitar to tune it and to check your answers. Nothing is recorded.';
+const CHART_EXTENSIONS = ['cho', 'chopro', 'chordpro', 'pro', 'crd', 'chord', 'onsong'];
+const CHART_TYPE_IDENTIFIER = `${APPLICATION_ID}.chord-sheet`;
+// Chart extensions have no MIME type and arrive as application/octet-stream.
+const OPENED_MIME_TYPES = [
+  'text/plain',
+  'text/xml',
+  'application/xml',
+  'application/pdf',
+  'application/zip',
+  'application/octet-stream',
+  'audio/*',
+];
 const ANDROID_STORAGE_LIMIT_MB = 1024;
 
 module.exports = {
@@ -21,11 +33,44 @@ module.exports = {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    // AsyncStorage is excluded from the iOS backup by default.
-    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+    infoPlist: {
+      // AsyncStorage is excluded from the iOS backup by default.
+      RCTAsyncStorageExcludeFromBackup: false,
+      // "Open with Strumcue": iOS copies the file into the app's Inbox and opens its file URL.
+      LSSupportsOpeningDocumentsInPlace: false,
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: 'Chord sheet',
+          CFBundleTypeRole: 'Viewer',
+          LSHandlerRank: 'Alternate',
+          LSItemContentTypes: [
+            CHART_TYPE_IDENTIFIER,
+            'public.text',
+            'com.adobe.pdf',
+            'public.zip-archive',
+            'public.audio',
+          ],
+        },
+      ],
+      UTImportedTypeDeclarations: [
+        {
+          UTTypeIdentifier: CHART_TYPE_IDENTIFIER,
+          UTTypeDescription: 'Chord sheet',
+          UTTypeConformsTo: ['public.plain-text'],
+          UTTypeTagSpecification: { 'public.filename-extension': CHART_EXTENSIONS },
+        },
+      ],
+    },
   },
   android: {
     package: APPLICATION_ID,
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT'],
+        data: OPENED_MIME_TYPES.map((mimeType) => ({ scheme: 'content', mimeType })),
+      },
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       backgroundColor: BACKGROUND_COLOR,

@@ -17,7 +17,7 @@ const SOURCE_INPUT_PROPS = {
 
 /**
  * A labelled text input with its `error` beneath it. `isSource` makes it a monospaced editor that
- * fills its parent. `isLabelHidden` keeps the label for screen readers only.
+ * fills its parent, and `isMultiline` a paragraph. `isLabelHidden` keeps the label for screen readers only.
  */
 export function TextField({
   label,
@@ -26,6 +26,7 @@ export function TextField({
   trailing,
   error,
   isSource = false,
+  isMultiline = false,
   onBlur,
   style,
   ...inputProps
@@ -63,7 +64,12 @@ export function TextField({
           keyboardAppearance={isDark ? 'dark' : 'light'}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          style={[styles.input, isSource ? styles.source : styles.singleLine]}
+          multiline={isMultiline}
+          style={[
+            styles.input,
+            isSource ? styles.source : styles.singleLine,
+            isMultiline && styles.paragraph,
+          ]}
           {...(isSource && SOURCE_INPUT_PROPS)}
           {...inputProps}
         />
@@ -97,5 +103,10 @@ const createStyles = ({ colors }) => ({
   },
   // A lineHeight misaligns the text of a single-line input on iOS.
   singleLine: { fontFamily: textStyles.body.fontFamily, fontSize: textStyles.body.fontSize },
+  paragraph: {
+    minHeight: 3 * sizes.touchTarget,
+    paddingVertical: spacingScale.md,
+    textAlignVertical: 'top',
+  },
   source: { ...textStyles.mono, paddingVertical: spacingScale.md, textAlignVertical: 'top' },
 });
