@@ -13,9 +13,16 @@ function describePreviousStep({ steps, taps }, chart) {
   return `${formatCount(tap.barCount, 'bar')} for “${getLineTitle(chart.lines[steps[taps.length - 1].lineIndex])}”`;
 }
 
+function describePosition({ isPlaying, trackStatus, countInBeat, isInIntro, barNumber }) {
+  if (trackStatus === 'loading') return 'Loading the track…';
+  if (!isPlaying) return 'Paused';
+  if (countInBeat !== null) return `Count-in ${countInBeat}`;
+  return isInIntro ? 'Intro' : `Bar ${barNumber}`;
+}
+
 /** The line that is playing, with its running bar count and the result of the line before it. */
 export function CurrentLineCard({ tapping }) {
-  const { chart, steps, taps, isPlaying, barNumber } = tapping;
+  const { chart, steps, taps, isPlaying } = tapping;
   const { lineIndex, sectionIndex, passCount } = steps[taps.length];
   const line = chart.lines[lineIndex];
   const chords = line.text.trim() && getMarkSymbols(line.marks).map(formatAccidentals).join('   ');
@@ -28,10 +35,12 @@ export function CurrentLineCard({ tapping }) {
         {passCount >= 2 && (
           <Badge label={`×${Math.round(passCount)}`} icon="repeat" color="accentSecondaryText" />
         )}
-        <Badge
-          label={isPlaying ? `Bar ${barNumber}` : 'Paused'}
-          color={isPlaying ? 'accentText' : 'textSecondary'}
-        />
+        <Column testID="tap-position">
+          <Badge
+            label={describePosition(tapping)}
+            color={isPlaying ? 'accentText' : 'textSecondary'}
+          />
+        </Column>
       </Row>
       <Column>
         <AppText variant="bodyStrong" color="accentText" numberOfLines={1}>

@@ -2,7 +2,6 @@ import { Button } from '../../components/ui/Button';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { EmptyView } from '../../components/ui/EmptyView';
 import { IconButton } from '../../components/ui/IconButton';
-import { Notice } from '../../components/ui/Notice';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SegmentedProgress } from '../../components/ui/SegmentedProgress';
@@ -10,9 +9,9 @@ import { FLEXIBLE, Row } from '../../components/ui/Stack';
 import { sizes } from '../../constants/tokens';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { formatCount, formatDuration } from '../../lib/format';
-import { isSectionTypeTapped } from '../../lib/timing/lineTaps';
-import { getLineTitle, getSectionName } from '../../lib/timing/timedSections';
+import { getLineTitle } from '../../lib/timing/timedSections';
 import { CurrentLineCard } from './CurrentLineCard';
+import { TapNotices } from './TapNotices';
 import { TapPad } from './TapPad';
 import { useLineTaps } from './useLineTaps';
 import { useTimingDraft } from './useTimingDraft';
@@ -37,32 +36,11 @@ function getPadProps({ chart, steps, taps, isPlaying, playLine, tapLine }) {
   };
 }
 
-function getNoticeProps({ chart, steps, taps, skipStep, skipAhead }) {
-  const isTapped = isSectionTypeTapped(chart, steps, taps);
-  if (!skipStep) {
-    return isTapped
-      ? {
-          tone: 'success',
-          message: 'The rest follows the sections you tapped. Finish here, or keep going.',
-        }
-      : { message: 'Tap to the end of this section, and the whole song is timed.' };
-  }
-  const action = {
-    label: 'Skip',
-    accessibilityLabel: `Skip to ${getSectionName(chart, skipStep.sectionIndex)}`,
-    onPress: skipAhead,
-  };
-  const nextText = `Next to time: ${getSectionName(chart, skipStep.sectionIndex)}.`;
-  return isTapped
-    ? { tone: 'success', message: `This follows what you tapped. ${nextText}`, action }
-    : { message: `Matching sections will follow this one. ${nextText}`, action };
-}
-
 /** Times the lines of the Timing screen's draft while the song plays, and hands the result back. */
 export function TapLinesScreen({ navigation }) {
   const { song, changes, draft } = useTimingDraft();
   const tapping = useLineTaps(draft);
-  const { chart, chordPro, steps, taps, isPlaying, isFinished, hasTaps } = tapping;
+  const { chart, chordPro, steps, taps, isPlaying, isFinished, hasTaps, hasClick } = tapping;
   const { leaveScreen, confirmProps } = useLeaveGuard(hasTaps);
   const handleDone = () =>
     leaveScreen(() =>
@@ -71,7 +49,17 @@ export function TapLinesScreen({ navigation }) {
 
   return (
     <Screen>
-      <ScreenHeader title="Tap the lines" subtitle={song.title} isModal />
+      <ScreenHeader title="Tap the lines" subtitle={song.title} isModal>
+        <Button
+          label="Click"
+          icon={hasClick ? 'volume-high' : 'volume-mute'}
+          variant={hasClick ? 'active' : 'quiet'}
+          isCompact
+          role="switch"
+          aria-checked={hasClick}
+          onPress={() => tapping.setHasClick(!hasClick)}
+        />
+      </ScreenHeader>
       <ScreenBody>
         <SegmentedProgress
           accessibilityLabel="Lines tapped"
@@ -88,7 +76,7 @@ export function TapLinesScreen({ navigation }) {
         ) : (
           <>
             <CurrentLineCard tapping={tapping} />
-            <Notice {...getNoticeProps(tapping)} />
+            <TapNotices tapping={tapping} />
             <TapPad {...getPadProps(tapping)} />
           </>
         )}

@@ -4,6 +4,7 @@ import { useChart } from '../../hooks/useChart';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { usePlayer } from '../../hooks/usePlayer';
 import { useRunAction } from '../../hooks/useRunAction';
+import { useSongTrack } from '../../hooks/useSongTrack';
 import { findBarIndex } from '../../lib/playback/position';
 import { buildGridChart } from '../../lib/timing/buildGridChart';
 import {
@@ -24,19 +25,30 @@ export function useLineTaps(song) {
   const [{ taps, chordPro }, setResult] = useState({ taps: [], chordPro: song.chordPro });
   const chart = useChart({ ...song, chordPro });
   const gridChart = useMemo(() => buildGridChart(song), [song]);
-  const player = usePlayer({ song, chart: gridChart, speed: 1, loop: null });
-  const { isPlaying, barIndex } = useStore(player);
-  const { startPlayback, pausePlayback, seekToBar, getPositionMs } = player.getState();
+  const { track, isMissing } = useSongTrack(song);
+  const [hasClick, setHasClick] = useState(!track || isMissing);
+  const sound = { hasTrack: true, hasClick, countIn: 'audible' };
+  const player = usePlayer({ song, chart: gridChart, speed: 1, sound });
+  const { isPlaying, barIndex, countInBeat, isInIntro, trackStatus, hasOutputFailed } =
+    useStore(player);
+  const { startPlayback, pausePlayback, seekToMs, seekToTop, getPositionMs } = player.getState();
   useKeepAwake(isPlaying);
 
-  const findStartBarIndex = (someTaps) =>
-    findBarIndex(gridChart.bars, getStepStartMs(steps, someTaps));
   const saveTaps = (nextTaps) =>
     runAction(() => setResult({ taps: nextTaps, chordPro: applyLineTaps(song, steps, nextTaps) }));
+  // Plays from the start of the step that follows `completedTaps`, after a count-in.
+  function playStep(completedTaps) {
+    pausePlayback();
+    if (completedTaps.length === 0) seekToTop();
+    else seekToMs(getStepStartMs(steps, completedTaps));
+    startPlayback();
+  }
+
   function moveToStep(nextTaps) {
     saveTaps(nextTaps);
-    seekToBar(findStartBarIndex(nextTaps));
+    if (isPlaying) playStep(nextTaps);
   }
+
   const skipIndex = findSkipIndex(chart, steps, taps);
 
   return {
@@ -45,19 +57,24 @@ export function useLineTaps(song) {
     steps,
     taps,
     isPlaying,
+    countInBeat,
+    isInIntro,
+    trackStatus,
+    hasOutputFailed,
+    hasClick,
+    setHasClick,
     isFinished: taps.length === steps.length,
     hasTaps: taps.some(({ isSkipped }) => !isSkipped),
     /** The bar of the current line that is playing, from 1. */
-    barNumber: Math.max(barIndex - findStartBarIndex(taps) + 1, 1),
+    barNumber: Math.max(
+      barIndex - findBarIndex(gridChart.bars, getStepStartMs(steps, taps)) + 1,
+      1,
+    ),
     skipStep: skipIndex === null ? null : steps[skipIndex],
     pausePlayback,
     undoTap: () => moveToStep(undoLineTap(taps)),
     skipAhead: () => moveToStep(skipSteps(chart, steps, taps, skipIndex)),
-
-    playLine() {
-      seekToBar(findStartBarIndex(taps));
-      startPlayback();
-    },
+    playLine: () => playStep(taps),
 
     tapLine() {
       const nextTaps = appendLineTap(steps, taps, getPositionMs());
