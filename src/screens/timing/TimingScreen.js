@@ -34,7 +34,6 @@ export function TimingScreen({ navigation }) {
   const sections = useMemo(() => listTimedSections(chart), [chart]);
   const runAction = useRunAction();
   const { updateSong } = useStoreActions('songs');
-  const { showToast } = useStoreActions('toasts');
   const hasChanges = Object.keys(changes).some((field) => changes[field] !== song[field]);
   const { leaveScreen, confirmProps } = useLeaveGuard(hasChanges);
   // `scope` stays set while the sheet closes.
@@ -64,10 +63,8 @@ export function TimingScreen({ navigation }) {
   }
 
   const [handleSave, isSaving] = useBusyAction(async () => {
-    if (hasChanges) {
-      await updateSong(song.id, changes);
-      showToast({ message: 'Timing saved' });
-    }
+    // No toast here: it would replace the studio's notice about a loop that no longer fits.
+    if (hasChanges) await updateSong(song.id, changes);
     leaveScreen(() => navigation.goBack());
   });
 
