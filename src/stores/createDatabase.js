@@ -146,7 +146,11 @@ export function createDatabase({ storage, clock }) {
         }
       });
       openTransaction = null;
-      await Promise.all([...results, transaction.committed]);
+      const outcomes = await Promise.allSettled([transaction.committed, ...results]);
+      await transaction.committed;
+      // The records are stored, so a later failure of an action must not make the caller roll back.
+      for (const { reason } of outcomes.filter(({ status }) => status === 'rejected'))
+        console.warn('An action of runTransaction failed after the commit', reason);
     },
 
     removeRecords(collection, ids) {

@@ -1,14 +1,5 @@
 import JSZip from 'jszip';
 
-/** Returns a picked file that holds `bytes`. */
-export const createFileOfBytes = (bytes, name = 'archive.zip') => ({
-  name,
-  uri: `memory:///${name}`,
-  size: bytes.length,
-  readBytes: async () => bytes,
-  readRange: async (offset, length) => bytes.slice(offset, offset + length),
-});
-
 /** Resolves to the bytes of a zip. `options` are those of JSZip's generateAsync. */
 export function createZipBytes(contentsByPath, options) {
   const zip = new JSZip();

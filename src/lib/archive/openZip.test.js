@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { createFileOfBytes, createZipBytes } from '../../../tests/support/zipFixtures';
+import { createMemoryFile } from '../../../tests/support/createMemoryFile';
+import { createZipBytes } from '../../../tests/support/zipFixtures';
 import { BYTES_PER_MEGABYTE } from '../../constants/limits';
 import { UserFacingError } from '../errors';
 import { openZip } from './openZip';
@@ -8,7 +9,7 @@ const CHART = '[G]Amazing grace\n'.repeat(50);
 const END_RECORD_LENGTH = 22;
 const HEADER_FIELD_OFFSETS = { flags: 8, method: 10, compressedSize: 20, size: 24 };
 
-const openBytes = (bytes) => openZip(createFileOfBytes(bytes));
+const openBytes = (bytes) => openZip(createMemoryFile('archive.zip', bytes));
 const openContents = async (...args) => openBytes(await createZipBytes(...args));
 const readText = async (entry) => Buffer.from(await entry.readBytes()).toString();
 

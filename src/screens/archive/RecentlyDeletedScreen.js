@@ -25,6 +25,7 @@ export function RecentlyDeletedScreen({ navigation }) {
   const { clock } = useServices();
   const runAction = useRunAction();
   const { restoreSong, eraseSongs } = useStoreActions('songs');
+  const { deleteUnusedTracks } = useStoreActions('tracks');
   const { showToast } = useStoreActions('toasts');
   const songsById = useAppStore('songs', (state) => state.songsById);
   const items = useMemo(
@@ -39,6 +40,11 @@ export function RecentlyDeletedScreen({ navigation }) {
     runAction(async () => {
       await restoreSong(song.id);
       showToast({ message: `“${song.title}” is back in your library` });
+    });
+  const handleErase = () =>
+    runAction(async () => {
+      await eraseSongs(erasure.songs.map(({ id }) => id));
+      await deleteUnusedTracks();
     });
 
   return (
@@ -79,7 +85,7 @@ export function RecentlyDeletedScreen({ navigation }) {
         title={`Erase ${describeSongs(erasure.songs)}?`}
         message="An erased song cannot be brought back."
         confirmLabel="Erase for good"
-        onConfirm={() => runAction(() => eraseSongs(erasure.songs.map(({ id }) => id)))}
+        onConfirm={handleErase}
         onClose={() => setErasure({ ...erasure, isVisible: false })}
       />
     </Screen>

@@ -11,7 +11,7 @@ export function reserveExportFile(name) {
   return new File(directory, name);
 }
 
-/** Temporary files in the cache directory: exports to share, and audio that is being restored. */
+/** Temporary files in the cache directory, for the share sheet. */
 export const exportFiles = {
   getAvailableBytes: async () => Paths.availableDiskSpace,
 

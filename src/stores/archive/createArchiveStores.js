@@ -1,5 +1,11 @@
+import { createExportStore } from './createExportStore';
+import { createRestoreStore } from './createRestoreStore';
 import { createSongSharingStore } from './createSongSharingStore';
 
-export function createArchiveStores(dependencies) {
-  return { songSharing: createSongSharingStore(dependencies) };
+export function createArchiveStores(dependencies, stores) {
+  return {
+    exporting: createExportStore(dependencies, stores),
+    restoring: createRestoreStore(dependencies, stores),
+    songSharing: createSongSharingStore(dependencies),
+  };
 }

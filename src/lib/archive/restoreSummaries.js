@@ -1,0 +1,29 @@
+import { PLANS } from '../../constants/plans';
+import { formatCount } from '../format';
+
+function joinPhrases(phrases) {
+  return phrases.length > 1
+    ? `${phrases.slice(0, -1).join(', ')} and ${phrases.at(-1)}`
+    : (phrases[0] ?? '');
+}
+
+/** Returns "5 songs, 1 setlist and 2 tracks" for a restore plan, or "" if it has none of these. */
+export function formatRestoredCounts({ songs, setlists, audioFiles }) {
+  const countsByNoun = { song: songs.length, setlist: setlists.length, track: audioFiles.length };
+  return joinPhrases(
+    Object.entries(countsByNoun)
+      .filter(([, count]) => count > 0)
+      .map(([noun, count]) => formatCount(count, noun)),
+  );
+}
+
+/** Says how much room `tier` has left for each count in `exceededCounts` (findExceededCounts). */
+export function formatRemainingRoom(tier, { songs, setlists }, exceededCounts) {
+  const formatRoom = ({ freeCount }, noun) =>
+    freeCount === 0 ? `no more ${noun}s` : formatCount(freeCount, `more ${noun}`);
+  const phrases = [
+    exceededCounts.songCount && formatRoom(songs, 'song'),
+    exceededCounts.setlistCount && formatRoom(setlists, 'setlist'),
+  ];
+  return `The ${PLANS[tier].name} plan has room for ${joinPhrases(phrases.filter(Boolean))}.`;
+}

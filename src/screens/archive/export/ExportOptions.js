@@ -1,0 +1,73 @@
+import { CardList } from '../../../components/ui/Card';
+import { ListRow } from '../../../components/ui/ListRow';
+import { Notice } from '../../../components/ui/Notice';
+import { SectionLabel } from '../../../components/ui/SectionLabel';
+import { SwitchRow } from '../../../components/ui/SwitchRow';
+import { formatByteCount } from '../../../lib/archive/formatByteCount';
+import { formatCount, joinDetails } from '../../../lib/format';
+import { ArchiveCard } from '../ArchiveCard';
+
+const LIBRARY_CARD = {
+  label: 'On every plan',
+  title: 'Your whole library',
+  subtitle: 'One zip to keep as a backup, or to move to another device.',
+};
+
+const getSetlistCard = (name) => ({
+  label: 'For your band',
+  title: name,
+  subtitle: 'One zip that a bandmate imports into Strumcue.',
+});
+
+/** Lists what `description` (describeExport) holds, with the switch for its audio. */
+export function ExportOptions({ description, includesAudio, onIncludesAudioChange }) {
+  const { scope, name, songs, setlists, trackCount, missingTrackCount, audioByteCount } =
+    description;
+  const isLibrary = scope === 'library';
+  return (
+    <>
+      <ArchiveCard {...(isLibrary ? LIBRARY_CARD : getSetlistCard(name))} songs={songs} />
+      <SectionLabel label="In the zip" />
+      <CardList>
+        {trackCount > 0 && (
+          <SwitchRow
+            icon="headset"
+            iconColor="accentSecondaryText"
+            title="Include audio"
+            subtitle={joinDetails(
+              formatCount(trackCount, 'backing track'),
+              formatByteCount(audioByteCount),
+            )}
+            isOn={includesAudio}
+            onChange={onIncludesAudioChange}
+          />
+        )}
+        <ListRow
+          icon="musical-notes"
+          title={formatCount(songs.length, 'song')}
+          subtitle="ChordPro files that other apps open too"
+        />
+        <ListRow
+          icon="list"
+          iconColor="warning"
+          title={formatCount(setlists.length, 'setlist')}
+          subtitle="Running order, keys, capos and notes"
+        />
+        {isLibrary && (
+          <ListRow
+            icon="school"
+            iconColor="violet"
+            title="Practice and lessons"
+            subtitle="Loops, your own lessons and your progress"
+          />
+        )}
+      </CardList>
+      {missingTrackCount > 0 && (
+        <Notice
+          tone="warning"
+          message={`${formatCount(missingTrackCount, 'backing track')} could not be found on this device and will be left out.`}
+        />
+      )}
+    </>
+  );
+}
