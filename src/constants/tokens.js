@@ -55,6 +55,61 @@ export const colorSchemes = {
   },
 };
 
+// `chord` takes the place of the accent, so that the design system's controls match the chart.
+function createStageColors(baseColors, { chord, ...colors }) {
+  return {
+    ...baseColors,
+    ...colors,
+    accent: chord,
+    accentText: chord,
+    accentFill: chord,
+    onAccent: colors.background,
+  };
+}
+
+/**
+ * The themes of gig mode, which ignores the app's appearance. `surface` is the band behind the
+ * current line. Played lines keep a contrast of 4.5 beneath `pastScrimOpacity` of the background.
+ */
+export const stageThemes = {
+  night: {
+    isDark: true,
+    pastScrimOpacity: 0.34,
+    colors: createStageColors(colorSchemes.dark, {
+      background: '#08090C',
+      surface: '#14161C',
+      surfaceElevated: '#1C1F28',
+      text: '#FFFFFF',
+      chord: '#F5C044',
+    }),
+  },
+  lowLight: {
+    isDark: true,
+    pastScrimOpacity: 0.22,
+    colors: createStageColors(colorSchemes.dark, {
+      background: '#000000',
+      surface: '#140A06',
+      surfaceElevated: '#21120B',
+      outline: '#462819',
+      text: '#FFB48A',
+      textSecondary: '#CF9370',
+      textMuted: '#B07A5C',
+      accentSecondaryText: '#E6B877',
+      chord: '#FF7A59',
+    }),
+  },
+  daylight: {
+    isDark: false,
+    pastScrimOpacity: 0.18,
+    colors: createStageColors(colorSchemes.light, {
+      background: '#FFFFFF',
+      surface: '#EEF1F6',
+      text: '#08090C',
+      chord: '#0B5A8C',
+    }),
+  },
+};
+
 /** Hexadecimal alpha suffixes for a colour: `colors.accent + alphaSuffixes.tint`. */
 export const alphaSuffixes = { tint: '21', border: '66' };
 
@@ -106,6 +161,9 @@ export const textStyles = {
 /** The steps of the chart's text size setting. */
 export const chartFontSizes = [15, 18, 22, 28, 34, 48];
 export const defaultChartFontSizes = { phone: 18, tablet: 34 };
+
+export const stageFontSizes = [22, 28, 34, 40, 48, 56, 64];
+export const defaultStageFontSizes = { phone: 28, tablet: 48 };
 
 export const spacingScale = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 };
 export const radii = { badge: 8, field: 12, button: 14, card: 16, sheet: 20, full: 999 };

@@ -1,6 +1,6 @@
 import { createContext, useContext, useMemo } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
-import { colorSchemes, spacingScale } from '../constants/tokens';
+import { colorSchemes, spacingScale, stageThemes } from '../constants/tokens';
 import { useAppStore } from './StoresContext';
 
 const MIN_TABLET_SIDE = 600;
@@ -23,6 +23,17 @@ export function AppearanceProvider({ children }) {
   const schemeName = preference === 'system' ? systemSchemeName : preference;
   const isTablet = Math.min(width, height) >= MIN_TABLET_SIDE;
   const appearance = useMemo(() => createAppearance(schemeName, isTablet), [schemeName, isTablet]);
+  return <AppearanceContext value={appearance}>{children}</AppearanceContext>;
+}
+
+/** Gives its children the stage theme (see stageThemes) in place of the app's appearance. */
+export function StageAppearanceProvider({ children }) {
+  const appAppearance = useContext(AppearanceContext);
+  const themeName = useAppStore('settings', (settings) => settings.stageTheme);
+  const appearance = useMemo(
+    () => ({ ...appAppearance, ...stageThemes[themeName] }),
+    [appAppearance, themeName],
+  );
   return <AppearanceContext value={appearance}>{children}</AppearanceContext>;
 }
 

@@ -5,6 +5,7 @@ import { useRunAction } from './useRunAction';
 export function useSongActions() {
   const songActions = useStoreActions('songs');
   const { showToast } = useStoreActions('toasts');
+  const { confirmDeletion } = useStoreActions('songDeletion');
   const runAction = useRunAction();
   const createUndoAction = (undoChange) => ({
     label: 'Undo',
@@ -20,7 +21,9 @@ export function useSongActions() {
           action: createUndoAction(() => songActions.deleteSong(copy.id)),
         });
       }),
-    deleteSong: (song) =>
+    /** Asks first if a setlist uses `song`. */
+    deleteSong: async (song) =>
+      (await confirmDeletion(song)) &&
       runAction(async () => {
         await songActions.deleteSong(song.id);
         showToast({

@@ -8,7 +8,9 @@ import { learnRoutes } from '../screens/learn/routes';
 import { libraryRoutes } from '../screens/library/routes';
 import { plansRoutes } from '../screens/plans/routes';
 import { settingsRoutes } from '../screens/settings/routes';
+import { ResumeGigSheet } from '../screens/stage/ResumeGigSheet';
 import { stageRoutes } from '../screens/stage/routes';
+import { SongDeletionSheet } from '../screens/stage/SongDeletionSheet';
 import { studioRoutes } from '../screens/studio/routes';
 import { timingRoutes } from '../screens/timing/routes';
 import { tunerRoutes } from '../screens/tuner/routes';
@@ -65,6 +67,8 @@ export function RootNavigator() {
         ))}
       </Stack.Navigator>
       <ToastHost />
+      <SongDeletionSheet />
+      <ResumeGigSheet />
     </NavigationContainer>
   );
 }

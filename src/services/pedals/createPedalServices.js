@@ -1,3 +1,5 @@
+import { PedalListener } from './PedalListener';
+
 export function createPedalServices() {
-  return {};
+  return { pedals: { PedalListener } };
 }

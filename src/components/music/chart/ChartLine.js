@@ -18,14 +18,14 @@ function describeCell(cell, line) {
     .join(', ');
 }
 
-function LabelLine({ block, palette }) {
+function LabelLine({ block, palette, labelStyle }) {
   return (
     <View style={[styles.label, { top: block.top, height: block.height }]}>
       <Text
         role="heading"
         allowFontScaling={false}
         numberOfLines={1}
-        style={[styles.labelText, { color: palette.label }]}
+        style={[styles.labelText, { color: palette.label }, labelStyle]}
       >
         {block.line.text}
       </Text>

@@ -1,18 +1,18 @@
-import { useMemo, useRef, useState } from 'react';
+import { useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { spacingScale } from '../../../constants/tokens';
 import { useAppearance } from '../../../contexts/AppearanceContext';
 import { createChartLayout } from '../../../lib/chart/layout/createChartLayout';
-import { clampNumber, createRange } from '../../../lib/numbers';
+import { createRange } from '../../../lib/numbers';
 import { FLEXIBLE } from '../../ui/Stack';
 import { ChartLine } from './ChartLine';
 import { createChartPalette } from './chartPalette';
+import { ChartViewport } from './ChartViewport';
 import { CurrentBar } from './CurrentBar';
 import { LoopHighlight } from './LoopHighlight';
 import { useChartWindow } from './useChartWindow';
 
-const ANCHOR_SCREEN_RATIO = 0.3;
 const MAX_SYSTEM_FONT_SCALE = 1.6;
 const BAR_NUMBER_DIGIT_WIDTH = 7;
 const MIN_BAR_NUMBER_DIGIT_COUNT = 2;
@@ -31,22 +31,12 @@ function getMarginWidth(chart, showsBarNumbers) {
  * and `onPressCell(lineIndex, cellIndex)` must keep their identity between renders.
  */
 export function ChartView(props) {
-  const viewportRef = useRef(null);
-  const [size, setSize] = useState(null);
-  const [windowTop, setWindowTop] = useState(0);
-
-  function handleLayout({ nativeEvent: { layout } }) {
-    if (layout.width === 0) return;
-    setSize({ width: layout.width, height: layout.height });
-    viewportRef.current.measureInWindow((_, y) => setWindowTop(y));
-  }
-
   return (
-    <View ref={viewportRef} testID="chart" onLayout={handleLayout} style={FLEXIBLE}>
-      {size && props.chart.lines.length > 0 && (
-        <ChartContent {...props} size={size} windowTop={windowTop} />
-      )}
-    </View>
+    <ChartViewport
+      renderContent={(viewport) =>
+        props.chart.lines.length > 0 && <ChartContent {...props} {...viewport} />
+      }
+    />
   );
 }
 
@@ -61,14 +51,14 @@ function ChartContent({
   formatChord = keepSymbol,
   onPressCell,
   size,
-  windowTop,
+  anchorY,
 }) {
   const appearance = useAppearance();
   const palette = useMemo(
     () => customPalette ?? createChartPalette(appearance),
     [customPalette, appearance],
   );
-  const { height: screenHeight, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   const scaledFontSize = Math.round(fontSize * Math.min(fontScale, MAX_SYSTEM_FONT_SCALE));
   const marginWidth = getMarginWidth(chart, showsBarNumbers);
   const width = size.width - marginWidth - spacingScale.sm;
@@ -78,11 +68,6 @@ function ChartContent({
   );
 
   const isFollowing = Boolean(player) && chart.bars.length > 0;
-  const anchorY = clampNumber(
-    screenHeight * ANCHOR_SCREEN_RATIO - windowTop,
-    spacingScale.md,
-    size.height / 2,
-  );
   const topInset = isFollowing ? Math.max(anchorY - layout.getBarRows(chart.bars[0])[0].top, 0) : 0;
   const { range, scrollRef, handleScroll } = useChartWindow({
     chart,

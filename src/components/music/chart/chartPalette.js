@@ -1,4 +1,4 @@
-/** Returns the colours of a chart in the app's own theme. Gig mode supplies its own palette. */
+/** Returns the colours of a chart in the app's own theme. */
 export function createChartPalette({ colors, isDark }) {
   return {
     background: colors.background,
@@ -15,5 +15,19 @@ export function createChartPalette({ colors, isDark }) {
     loop: colors.accentSecondaryText,
     // The opacity of `background` over played lines; chords keep a contrast of 4.5 beneath it.
     pastScrimOpacity: isDark ? 0.28 : 0.12,
+  };
+}
+
+/** Returns the colours of a chart in a stage theme (see StageAppearanceProvider). */
+export function createStagePalette(appearance) {
+  const { colors, pastScrimOpacity } = appearance;
+  return {
+    ...createChartPalette(appearance),
+    comment: colors.accentSecondaryText,
+    barLine: colors.transparent,
+    label: colors.textSecondary,
+    rule: colors.transparent,
+    currentLine: colors.surface,
+    pastScrimOpacity,
   };
 }

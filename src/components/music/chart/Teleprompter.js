@@ -1,0 +1,145 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+import { spacingScale, textStyles } from '../../../constants/tokens';
+import { useAppearance } from '../../../contexts/AppearanceContext';
+import { createChartLayout } from '../../../lib/chart/layout/createChartLayout';
+import { createRange } from '../../../lib/numbers';
+import { findBarIndexAtY, getBarTravel, isInBar } from '../../../lib/stage/prompterPosition';
+import { ChartLine } from './ChartLine';
+import { createStagePalette } from './chartPalette';
+import { ChartViewport } from './ChartViewport';
+import { CurrentBar } from './CurrentBar';
+import { CurrentLineBand } from './CurrentLineBand';
+import { DRAG_REPORT_DISTANCE, usePrompterGesture } from './usePrompterGesture';
+import { usePrompterScroll } from './usePrompterScroll';
+
+// The left margin holds the line marker and the highlight's inset; the right one only the inset.
+const MARGIN_EM = { phone: 0.72, tablet: 1.1, right: 0.36 };
+const LABEL_SCALE = 0.36;
+const RENDER_MARGIN = 2 * DRAG_REPORT_DISTANCE;
+
+/**
+ * The chart of gig mode: ChartView's layout and lines, moved continuously in step with `player`.
+ * A tap or a drag calls `onSeek(barIndex)` unless `isLocked`. A new `songKey` starts without a
+ * transition. It needs a StageAppearanceProvider.
+ */
+export function Teleprompter({ songKey, screenRatio, ...props }) {
+  return (
+    <ChartViewport
+      screenRatio={screenRatio}
+      renderContent={(viewport) => <PrompterContent key={songKey} {...props} {...viewport} />}
+    />
+  );
+}
+
+function useLineProps(fontSize) {
+  const appearance = useAppearance();
+  return useMemo(() => {
+    const marginWidth = Math.round(fontSize * MARGIN_EM[appearance.isTablet ? 'tablet' : 'phone']);
+    const labelStyle = {
+      marginLeft: marginWidth - spacingScale.lg,
+      fontSize: Math.max(Math.round(fontSize * LABEL_SCALE), textStyles.caption.fontSize),
+      lineHeight: textStyles.title.lineHeight,
+    };
+    return { palette: createStagePalette(appearance), marginWidth, labelStyle, isBold: true };
+  }, [appearance, fontSize]);
+}
+
+function PrompterContent({
+  chart,
+  player,
+  speed,
+  fontSize,
+  formatChord,
+  isLocked,
+  onSeek,
+  size,
+  anchorY,
+}) {
+  const lineProps = useLineProps(fontSize);
+  const width = size.width - lineProps.marginWidth - fontSize * MARGIN_EM.right;
+  const layout = useMemo(
+    () => createChartLayout(chart, { width, fontSize, isBold: true, formatChord }),
+    [chart, width, fontSize, formatChord],
+  );
+  const barIndex = useStore(player, (state) => state.barIndex);
+  const isScrolling = useStore(player, isInBar);
+  // null, or `{ y }` where the user holds the chart. With `barIndex`, it was left there on tablature.
+  const [hold, setHold] = useState(null);
+  if (hold?.barIndex !== undefined && (hold.barIndex !== barIndex || isScrolling)) setHold(null);
+
+  const bar = chart.bars[barIndex];
+  const barRows = bar && layout.getBarRows(bar);
+  const restY = bar ? barRows[0].top : anchorY;
+  const { startY, endY } =
+    bar && isScrolling
+      ? getBarTravel(chart, layout, barIndex, anchorY)
+      : { startY: restY, endY: restY };
+  const readingY = usePrompterScroll({
+    player,
+    bar,
+    speed,
+    startY,
+    endY,
+    isFollowing: Boolean(bar) && !hold,
+    viewportHeight: size.height,
+  });
+  const scrollStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: anchorY - readingY.get() }],
+  }));
+
+  const blocks = createRange(
+    layout.findLineIndex((hold?.y ?? startY) - anchorY - RENDER_MARGIN),
+    layout.findLineIndex((hold?.y ?? endY) - anchorY + size.height + RENDER_MARGIN),
+  ).map(layout.getBlock);
+
+  function seekToOffset(y) {
+    const targetIndex = findBarIndexAtY(chart, layout, y, barIndex);
+    if (targetIndex === null) return false;
+    setHold(null);
+    onSeek(targetIndex);
+    return true;
+  }
+
+  function handleDrop(y) {
+    // A resting row has its top at the reading position, so the nearest row is the one just below.
+    if (!seekToOffset(isScrolling ? y : y + fontSize)) setHold({ y, barIndex });
+  }
+
+  const height = layout.estimateHeight();
+  const gesture = usePrompterGesture({
+    readingY,
+    anchorY,
+    maxY: Math.max(height - fontSize, anchorY),
+    isEnabled: !isLocked,
+    onDrag: (y) => setHold({ y }),
+    onDrop: handleDrop,
+    onTap: seekToOffset,
+  });
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={styles.viewport}>
+        <Animated.View style={[styles.content, { height }, scrollStyle]}>
+          {bar && (
+            <CurrentLineBand rows={barRows} fontSize={fontSize} palette={lineProps.palette} />
+          )}
+          <View testID="chart-lines" style={StyleSheet.absoluteFill}>
+            {blocks.map((block) => (
+              <ChartLine key={block.lineIndex} block={block} {...lineProps} />
+            ))}
+          </View>
+          <CurrentBar player={player} chart={chart} layout={layout} {...lineProps} />
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewport: { flex: 1, overflow: 'hidden' },
+  content: { position: 'absolute', top: 0, left: 0, right: 0 },
+});

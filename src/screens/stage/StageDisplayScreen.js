@@ -1,0 +1,73 @@
+import { useWindowDimensions, View } from 'react-native';
+import { Teleprompter } from '../../components/music/chart/Teleprompter';
+import { StageSettings } from '../../components/music/StageSettings';
+import { Screen, ScreenBody } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { radii, sizes } from '../../constants/tokens';
+import { StageAppearanceProvider } from '../../contexts/AppearanceContext';
+import { useChart } from '../../hooks/useChart';
+import { useChordFormatter } from '../../hooks/useChordFormatter';
+import { usePlayer } from '../../hooks/usePlayer';
+import { useStageFontSize } from '../../hooks/useStageFontSize';
+import { useStyles } from '../../hooks/useStyles';
+import { BLANK_DRAFT } from '../../lib/library/songs';
+
+const PREVIEW_HEIGHT_RATIO = 0.34;
+const PREVIEW_SONG = {
+  ...BLANK_DRAFT,
+  originalKey: 'G',
+  chordPro:
+    '[G]Amazing [G7]grace, how [C]sweet the [G]sound\nThat [G]saved a [Em]wretch like [D]me\nI [G]once was [G7]lost, but [C]now am [G]found',
+};
+
+function StagePreview() {
+  const styles = useStyles(createStyles);
+  const height = useWindowDimensions().height * PREVIEW_HEIGHT_RATIO;
+  const [fontSize] = useStageFontSize();
+  const chart = useChart(PREVIEW_SONG);
+  const formatChord = useChordFormatter(PREVIEW_SONG, chart);
+  const player = usePlayer({ chart, speed: 1, loop: null });
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label="Preview of the stage display"
+      style={[styles.preview, { height }]}
+    >
+      <Teleprompter
+        chart={chart}
+        player={player}
+        speed={1}
+        fontSize={fontSize}
+        formatChord={formatChord}
+        screenRatio={0}
+        isLocked
+      />
+    </View>
+  );
+}
+
+export function StageDisplayScreen({ navigation }) {
+  return (
+    <Screen>
+      <ScreenHeader title="Stage display" subtitle="Check it from where you will stand" />
+      <ScreenBody>
+        <StageAppearanceProvider>
+          <StagePreview />
+        </StageAppearanceProvider>
+        <StageSettings onOpenPedals={() => navigation.navigate('Pedals')} />
+      </ScreenBody>
+    </Screen>
+  );
+}
+
+const createStyles = ({ colors }) => ({
+  preview: {
+    borderRadius: radii.card,
+    borderWidth: sizes.outline,
+    borderColor: colors.outline,
+    backgroundColor: colors.background,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+});

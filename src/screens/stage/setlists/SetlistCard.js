@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { SongCover } from '../../../components/music/SongCover';
+import { AppText } from '../../../components/ui/AppText';
+import { Card } from '../../../components/ui/Card';
+import { Icon } from '../../../components/ui/Icon';
+import { Column } from '../../../components/ui/Stack';
+import { radii, sizes, spacingScale } from '../../../constants/tokens';
+import { useStyles } from '../../../hooks/useStyles';
+import { joinDetails } from '../../../lib/format';
+import { formatProblems } from '../../../lib/stage/readiness';
+import { formatSetSize } from '../../../lib/stage/setlistItems';
+import { useSetlistItems } from '../useSetlistItems';
+
+const MOSAIC_TILE_COUNT = 4;
+
+function CoverMosaic({ items }) {
+  const styles = useStyles(createStyles);
+  const isGrid = items.length >= MOSAIC_TILE_COUNT;
+  return (
+    <View style={styles.mosaic}>
+      {items.length === 0 && <Icon name="list" color="textSecondary" size="lg" />}
+      {items.slice(0, isGrid ? MOSAIC_TILE_COUNT : 1).map(({ id, title }) => (
+        <SongCover key={id} title={title} size={isGrid ? sizes.row / 2 : sizes.row} />
+      ))}
+    </View>
+  );
+}
+
+export function SetlistCard({ setlist }) {
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const { items, durationMs, problems } = useSetlistItems(setlist);
+  const size = formatSetSize(items.length, durationMs);
+  const problemText = formatProblems(problems);
+  return (
+    <Card
+      accessibilityLabel={setlist.name}
+      accessibilityHint={joinDetails(size, problemText)}
+      onPress={() => navigation.navigate('SetlistEditor', { setlistId: setlist.id })}
+      style={styles.card}
+    >
+      <CoverMosaic items={items} />
+      <Column isFlexible>
+        <AppText variant="heading" numberOfLines={1}>
+          {setlist.name}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+          {size}
+          {problemText !== '' && (
+            <>
+              {' · '}
+              <AppText variant="caption" color="warning">
+                {problemText}
+              </AppText>
+            </>
+          )}
+        </AppText>
+      </Column>
+      <Icon name="chevron-forward" color="textMuted" />
+    </Card>
+  );
+}
+
+const createStyles = ({ colors }) => ({
+  card: { flexDirection: 'row', alignItems: 'center', padding: spacingScale.md },
+  mosaic: {
+    width: sizes.row,
+    height: sizes.row,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.field,
+    overflow: 'hidden',
+    backgroundColor: colors.surfaceElevated,
+  },
+});
