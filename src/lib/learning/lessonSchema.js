@@ -3,6 +3,14 @@ import { exerciseSchema } from './validation/exerciseSchema';
 import { figureSchema } from './validation/figureSchema';
 
 export const DEFAULT_PASS_SCORE = 80;
+export const LESSON_LIMITS = {
+  titleLength: 80,
+  summaryLength: 200,
+  taskLength: 600,
+  pageTextLength: 2000,
+  pageCount: 12,
+  exerciseCount: 40,
+};
 
 const PASS_SCORE_MESSAGE = 'Choose a pass score from 0 to 100';
 const LIST_ITEM_LABELS = { pages: 'Page', exercises: 'Exercise' };
@@ -11,8 +19,8 @@ const createTextSchema = (maxLength) =>
   z.string().trim().max(maxLength, `Use ${maxLength} characters or fewer`);
 
 const pageSchema = z.object({
-  title: createTextSchema(80).min(1, 'Give the page a heading'),
-  text: createTextSchema(2000).min(1, 'Write the text of the page'),
+  title: createTextSchema(LESSON_LIMITS.titleLength).min(1, 'Give the page a heading'),
+  text: createTextSchema(LESSON_LIMITS.pageTextLength).min(1, 'Write the text of the page'),
   figure: figureSchema.nullable().default(null),
 });
 
@@ -22,14 +30,17 @@ export const lessonSchema = z.object({
   builtIn: z.boolean(),
   unit: z.int().min(0),
   order: z.int().min(0),
-  title: createTextSchema(80).min(1, 'Give the lesson a title'),
-  summary: createTextSchema(200).default(''),
-  pages: z.array(pageSchema).min(1, 'Add at least one page').max(12, 'Use 12 pages or fewer'),
-  task: createTextSchema(600).default(''),
+  title: createTextSchema(LESSON_LIMITS.titleLength).min(1, 'Give the lesson a title'),
+  summary: createTextSchema(LESSON_LIMITS.summaryLength).default(''),
+  pages: z
+    .array(pageSchema)
+    .min(1, 'Add at least one page')
+    .max(LESSON_LIMITS.pageCount, `Use ${LESSON_LIMITS.pageCount} pages or fewer`),
+  task: createTextSchema(LESSON_LIMITS.taskLength).default(''),
   exercises: z
     .array(exerciseSchema)
     .min(1, 'Add at least one exercise')
-    .max(40, 'Use 40 exercises or fewer'),
+    .max(LESSON_LIMITS.exerciseCount, `Use ${LESSON_LIMITS.exerciseCount} exercises or fewer`),
   passScore: z
     .int(PASS_SCORE_MESSAGE)
     .min(0, PASS_SCORE_MESSAGE)
