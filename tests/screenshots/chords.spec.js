@@ -11,7 +11,7 @@ defineScreenshots('chord tools', async ({ app, launch, capture, device }) => {
   await launch({ songs: [{ ...song, capo: 2 }] });
   await app.pressControl(song.title);
   if (device !== 'tablet') await app.pressControl('Capo 2');
-  await app.getControl('Capo 7 · C shapes', 'radio').scrollIntoViewIfNeeded();
+  await app.getControl(/shapes$/, 'radio').scrollIntoViewIfNeeded();
   await capture('chords-easiest-shapes');
   if (device !== 'tablet') await app.pressInSheet('Done');
 

@@ -4,9 +4,12 @@ import { formatAccidentals } from '../music/notes';
 /** Returns whether the user can set the bars of `line`. A line that is only a remark has none. */
 const isTimedLine = (line) => line.barCount > 0 || line.timingSource === 'saved';
 
+/** Returns the chords of `line`, separated by en spaces, which no platform collapses. */
+export const formatLineChords = (line) =>
+  getMarkSymbols(line.marks).map(formatAccidentals).join('\u2002');
+
 /** Returns the lyric of `line`, or its chords if it has none. */
-export const getLineTitle = (line) =>
-  line.text.trim() || getMarkSymbols(line.marks).map(formatAccidentals).join('  ') || 'No chord';
+export const getLineTitle = (line) => line.text.trim() || formatLineChords(line) || 'No chord';
 
 export const getSectionName = (chart, sectionIndex) =>
   chart.sections[sectionIndex].label ?? `Part ${sectionIndex + 1}`;

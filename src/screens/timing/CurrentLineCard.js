@@ -2,10 +2,11 @@ import { AppText } from '../../components/ui/AppText';
 import { Badge } from '../../components/ui/Badge';
 import { FeaturedCard } from '../../components/ui/Card';
 import { Column, FLEXIBLE, Row } from '../../components/ui/Stack';
-import { getMarkSymbols } from '../../lib/chart/chartChords';
 import { formatCount } from '../../lib/format';
-import { formatAccidentals } from '../../lib/music/notes';
-import { getLineTitle, getSectionName } from '../../lib/timing/timedSections';
+import { formatLineChords, getLineTitle, getSectionName } from '../../lib/timing/timedSections';
+
+// Keeps the row's height for a line without chords, so that the pad does not move between taps.
+const NO_BREAK_SPACE = '\u00a0';
 
 function describePreviousStep({ steps, taps }, chart) {
   const tap = taps.at(-1);
@@ -25,7 +26,7 @@ export function CurrentLineCard({ tapping }) {
   const { chart, steps, taps, isPlaying } = tapping;
   const { lineIndex, sectionIndex, passCount } = steps[taps.length];
   const line = chart.lines[lineIndex];
-  const chords = line.text.trim() && getMarkSymbols(line.marks).map(formatAccidentals).join('   ');
+  const chords = line.text.trim() && formatLineChords(line);
   return (
     <FeaturedCard>
       <Row gap="sm">
@@ -44,7 +45,7 @@ export function CurrentLineCard({ tapping }) {
       </Row>
       <Column>
         <AppText variant="bodyStrong" color="accentText" numberOfLines={1}>
-          {chords || ' '}
+          {chords || NO_BREAK_SPACE}
         </AppText>
         <AppText variant="title" numberOfLines={2}>
           {getLineTitle(line)}

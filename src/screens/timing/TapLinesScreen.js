@@ -9,32 +9,9 @@ import { FLEXIBLE, Row } from '../../components/ui/Stack';
 import { sizes } from '../../constants/tokens';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { formatCount, formatDuration } from '../../lib/format';
-import { getLineTitle } from '../../lib/timing/timedSections';
-import { CurrentLineCard } from './CurrentLineCard';
-import { TapNotices } from './TapNotices';
-import { TapPad } from './TapPad';
+import { TapControls } from './TapControls';
 import { useLineTaps } from './useLineTaps';
 import { useTimingDraft } from './useTimingDraft';
-
-function getPadProps({ chart, steps, taps, isPlaying, playLine, tapLine }) {
-  if (!isPlaying) {
-    return {
-      accessibilityLabel: 'Play',
-      icon: 'play',
-      caption: 'Tap here each time a new line starts',
-      title: taps.length === 0 ? 'Start the song' : 'Play from this line',
-      onPress: playLine,
-    };
-  }
-  const nextStep = steps[taps.length + 1];
-  return {
-    accessibilityLabel: 'Next line',
-    icon: 'hand-left',
-    caption: nextStep ? 'Tap when this line starts' : 'Tap when the last bar is over',
-    title: nextStep ? getLineTitle(chart.lines[nextStep.lineIndex]) : 'End of the song',
-    onPress: tapLine,
-  };
-}
 
 /** Times the lines of the Timing screen's draft while the song plays, and hands the result back. */
 export function TapLinesScreen({ navigation }) {
@@ -50,11 +27,10 @@ export function TapLinesScreen({ navigation }) {
   return (
     <Screen>
       <ScreenHeader title="Tap the lines" subtitle={song.title} isModal>
-        <Button
-          label="Click"
+        <IconButton
+          accessibilityLabel="Click"
           icon={hasClick ? 'volume-high' : 'volume-mute'}
           variant={hasClick ? 'active' : 'quiet'}
-          isCompact
           role="switch"
           aria-checked={hasClick}
           onPress={() => tapping.setHasClick(!hasClick)}
@@ -74,11 +50,7 @@ export function TapLinesScreen({ navigation }) {
             message={`The song now has ${formatCount(chart.bars.length, 'bar')} and lasts ${formatDuration(chart.durationMs)}.`}
           />
         ) : (
-          <>
-            <CurrentLineCard tapping={tapping} />
-            <TapNotices tapping={tapping} />
-            <TapPad {...getPadProps(tapping)} />
-          </>
+          <TapControls tapping={tapping} />
         )}
       </ScreenBody>
       <ScreenFooter>

@@ -12,23 +12,19 @@ const OUTPUT_PROBLEM = 'The sound couldn’t start. End any call, then try again
 
 function getProgressProps({ chart, steps, taps, skipStep, skipAhead }) {
   const isTapped = isSectionTypeTapped(chart, steps, taps);
-  if (!skipStep) {
-    return isTapped
-      ? {
-          tone: 'success',
-          message: 'The rest follows the sections you tapped. Finish here, or keep going.',
-        }
-      : { message: 'Tap to the end of this section, and the whole song is timed.' };
+  if (skipStep) {
+    const name = getSectionName(chart, skipStep.sectionIndex);
+    return {
+      tone: isTapped ? 'success' : 'info',
+      message: isTapped
+        ? `You tapped a section like this. Next to time: ${name}.`
+        : `Matching sections follow this one. Next to time: ${name}.`,
+      action: { label: 'Skip', accessibilityLabel: `Skip to ${name}`, onPress: skipAhead },
+    };
   }
-  const action = {
-    label: 'Skip',
-    accessibilityLabel: `Skip to ${getSectionName(chart, skipStep.sectionIndex)}`,
-    onPress: skipAhead,
-  };
-  const nextText = `Next to time: ${getSectionName(chart, skipStep.sectionIndex)}.`;
-  return isTapped
-    ? { tone: 'success', message: `This follows what you tapped. ${nextText}`, action }
-    : { message: `Matching sections will follow this one. ${nextText}`, action };
+  return isTapped && !chart.isTimingEstimated
+    ? { tone: 'success', message: 'The whole song is timed. Finish here, or keep going.' }
+    : { message: 'Keep tapping until this section is over.' };
 }
 
 /** Says what is left to tap, and why there is no sound if there is none. */

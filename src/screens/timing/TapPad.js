@@ -1,13 +1,16 @@
+import { View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { Icon } from '../../components/ui/Icon';
+import { Column } from '../../components/ui/Stack';
 import { Touchable } from '../../components/ui/Touchable';
-import { radii, spacingScale } from '../../constants/tokens';
+import { alphaSuffixes, radii, sizes, spacingScale } from '../../constants/tokens';
 import { useStyles } from '../../hooks/useStyles';
 
-const MIN_HEIGHT = 120;
-
-/** The large target of "Tap the lines". It fills the free height, so it is hit without looking. */
-export function TapPad({ accessibilityLabel, icon, title, caption, onPress }) {
+/**
+ * The large target of "Tap the lines". It fills the free height, so it is hit without looking.
+ * `isCompact` leaves out the artwork.
+ */
+export function TapPad({ accessibilityLabel, icon, title, caption, isCompact, onPress }) {
   const styles = useStyles(createStyles);
   return (
     <Touchable
@@ -17,13 +20,25 @@ export function TapPad({ accessibilityLabel, icon, title, caption, onPress }) {
       onPress={onPress}
       style={styles.pad}
     >
-      <Icon name={icon} color="onAccent" size="xl" />
-      <AppText variant="captionStrong" color="onAccent" align="center">
-        {caption}
-      </AppText>
-      <AppText variant="title" color="onAccent" align="center" numberOfLines={3}>
-        {title}
-      </AppText>
+      {isCompact ? (
+        <Icon name={icon} color="accentText" size="lg" />
+      ) : (
+        <View style={styles.ring}>
+          <View style={styles.ring}>
+            <View style={styles.circle}>
+              <Icon name={icon} color="onAccent" size="xxl" />
+            </View>
+          </View>
+        </View>
+      )}
+      <Column gap="xs">
+        <AppText variant="captionStrong" color="accentText" align="center">
+          {caption}
+        </AppText>
+        <AppText variant={isCompact ? 'heading' : 'title'} align="center" numberOfLines={2}>
+          {title}
+        </AppText>
+      </Column>
     </Touchable>
   );
 }
@@ -31,12 +46,23 @@ export function TapPad({ accessibilityLabel, icon, title, caption, onPress }) {
 const createStyles = ({ colors }) => ({
   pad: {
     flexGrow: 1,
-    minHeight: MIN_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacingScale.sm,
-    padding: spacingScale.lg,
+    gap: spacingScale.md,
+    padding: spacingScale.md,
     borderRadius: radii.sheet,
+    borderWidth: sizes.outline,
+    borderColor: colors.accent,
+    backgroundColor: colors.selected,
+  },
+  ring: {
+    padding: spacingScale.sm,
+    borderRadius: radii.full,
+    backgroundColor: colors.accent + alphaSuffixes.tint,
+  },
+  circle: {
+    padding: spacingScale.xxl,
+    borderRadius: radii.full,
     backgroundColor: colors.accentFill,
   },
 });

@@ -72,7 +72,12 @@ export function Headstock({ notes, activeIndex, tunedIndexes, scale, onPressStri
   return (
     <Row gap="md" align="stretch" justify="center">
       {renderSide(isLeftHanded ? TREBLE_SIDE : BASS_SIDE)}
-      <HeadstockDrawing scale={scale} activeIndex={activeIndex} isMirrored={isLeftHanded} />
+      <HeadstockDrawing
+        activeColor={tunedIndexes.includes(activeIndex) ? 'success' : 'warning'}
+        scale={scale}
+        activeIndex={activeIndex}
+        isMirrored={isLeftHanded}
+      />
       {renderSide(isLeftHanded ? BASS_SIDE : TREBLE_SIDE)}
     </Row>
   );

@@ -15,14 +15,14 @@ const POST_XS = [60, 57, 55];
 const STRING_ROW_INDEXES = [2, 1, 0, 0, 1, 2];
 const BASS_STRING_COUNT = 3;
 
-function TuningMachine({ stringIndex, isActive }) {
+function TuningMachine({ stringIndex, colorName }) {
   const { colors } = useAppearance();
   const rowIndex = STRING_ROW_INDEXES[stringIndex];
   const isBassSide = stringIndex < BASS_STRING_COUNT;
   const reflectX = (x) => (isBassSide ? x : HEADSTOCK_BOX.width - x);
   const [postX, y] = [reflectX(POST_XS[rowIndex]), PEG_ROW_YS[rowIndex]];
   const nutX = NUT.x + NUT.width / 2 + (stringIndex - 2.5) * STRING_SPACING;
-  const color = isActive ? colors.warning : colors.textMuted;
+  const color = colors[colorName];
   return (
     <G>
       <Path
@@ -44,7 +44,12 @@ function TuningMachine({ stringIndex, isActive }) {
 }
 
 /** A three-a-side headstock with the bass strings on the left, or on the right if `isMirrored`. */
-export const HeadstockDrawing = memo(function HeadstockDrawing({ scale, activeIndex, isMirrored }) {
+export const HeadstockDrawing = memo(function HeadstockDrawing({
+  scale,
+  activeIndex,
+  activeColor,
+  isMirrored,
+}) {
   const { colors } = useAppearance();
   const { width, height } = HEADSTOCK_BOX;
   return (
@@ -66,7 +71,7 @@ export const HeadstockDrawing = memo(function HeadstockDrawing({ scale, activeIn
           <TuningMachine
             key={stringIndex}
             stringIndex={stringIndex}
-            isActive={stringIndex === activeIndex}
+            colorName={stringIndex === activeIndex ? activeColor : 'textMuted'}
           />
         ))}
       </G>
