@@ -50,6 +50,12 @@ it.each([
   ]);
 });
 
+it('inflates an entry that spans many input chunks', async () => {
+  const content = Array.from({ length: 100000 }, (_, index) => Math.sin(index)).join();
+  const [entry] = await openContents({ 'a.txt': content });
+  expect((await readText(entry)) === content).toBe(true);
+});
+
 it('reads a Zip64 end record', async () => {
   const [entry] = await openBytes(convertToZip64(await createZipBytes({ 'a.cho': CHART })));
   expect(await readText(entry)).toBe(CHART);

@@ -1,6 +1,7 @@
 import { PLANS } from '../../constants/plans';
 import { selectNewerRecords } from '../learning/progress/selectNewerRecords';
 import { getSongMergeStatus } from '../library/mergeSongs';
+import { sortSongs } from '../library/sortSongs';
 import { LEARNING_SECTIONS } from './recordSections';
 
 const SELECTABLE_STATUSES = ['added', 'updated'];
@@ -66,7 +67,13 @@ export function reviewArchive(archive, library, tier) {
       ? archive.songs.map((song) => keepLocalTrack(song, localSongsById.get(song.id)))
       : archive.songs;
   return {
-    songs: createGroup('song', songs, library.songs, getSongMergeStatus, songCap),
+    songs: createGroup(
+      'song',
+      sortSongs(songs, 'title'),
+      library.songs,
+      getSongMergeStatus,
+      songCap,
+    ),
     setlists: createGroup(
       'setlist',
       archive.setlists,
@@ -79,15 +86,24 @@ export function reviewArchive(archive, library, tier) {
   };
 }
 
-export const listAddedItems = ({ items }) => items.filter(({ status }) => status === 'added');
+const listAddedItems = ({ items }) => items.filter(({ status }) => status === 'added');
 
-/** Returns the keys of every update, and of as many additions as the plan holds. */
-export function getDefaultSelection({ songs, setlists }) {
-  const selectedItems = [songs, setlists].flatMap((group) => [
+function selectFittingItems(group, isPreferred = () => false) {
+  const addedItems = listAddedItems(group).sort((a, b) => isPreferred(b) - isPreferred(a));
+  return [
     ...group.items.filter(({ status }) => status === 'updated'),
-    ...listAddedItems(group).slice(0, group.freeCount),
-  ]);
-  return new Set(selectedItems.map(({ key }) => key));
+    ...addedItems.slice(0, group.freeCount),
+  ];
+}
+
+/** Returns the keys of every update, and of the additions that the plan holds, setlist songs first. */
+export function getDefaultSelection({ songs, setlists }) {
+  const setlistItems = selectFittingItems(setlists);
+  const setlistSongIds = new Set(
+    setlistItems.flatMap(({ record }) => record.entries.map(({ songId }) => songId)),
+  );
+  const songItems = selectFittingItems(songs, ({ record }) => setlistSongIds.has(record.id));
+  return new Set([...setlistItems, ...songItems].map(({ key }) => key));
 }
 
 /**

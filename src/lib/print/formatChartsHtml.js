@@ -9,8 +9,13 @@ import { splitPrintedWords } from './splitPrintedWords';
 const { accentText, outline, textSecondary } = colorSchemes.light;
 // A longer section may break across pages, so that it does not leave most of a page empty.
 const MAX_UNBROKEN_LINE_COUNT = 12;
+const LINES_PER_PAGE = 18;
+const MAX_COLUMN_LINE_LENGTH = 42;
 
 const CHART_CSS = `
+article { padding: 0 0.5em; }
+.columns { columns: 2; column-gap: 24pt; margin-top: 12pt; }
+.columns section { margin: 0 0 12pt; }
 article + article { break-before: page; }
 header { border-bottom: 1pt solid ${outline}; padding-bottom: 8pt; }
 h1 { margin: 0 0 2pt; font-size: 22pt; line-height: 1.15; letter-spacing: -0.3pt; }
@@ -23,17 +28,20 @@ h2 {
 }
 .line { display: flex; flex-wrap: wrap; align-items: flex-end; margin-bottom: 3pt; }
 .word { display: flex; align-items: flex-end; max-width: 100%; }
-.label, .text { display: block; min-height: 1.3em; white-space: pre-wrap; }
-.label { padding-right: 0.5em; color: ${textSecondary}; }
+.text { display: block; min-height: 1.3em; white-space: pre-wrap; }
+.labels { display: flex; flex-wrap: wrap; color: ${textSecondary}; }
+.labels span { padding-right: 0.5em; }
+.labels .bar:first-child:not(:last-child) { margin-left: -0.45em; padding-right: 0.2em; }
 .chord { color: ${accentText}; font-weight: bold; }
 .comment { color: ${textSecondary}; font-style: italic; }
 pre { margin: 0; font: 9pt/1.25 Menlo, monospace; white-space: pre-wrap; }`;
 
-function formatSyllableHtml({ label, isChord, text }, hasText) {
-  const labelHtml =
-    label && `<span class="label${isChord ? ' chord' : ''}">${escapeHtml(label)}</span>`;
+function formatSyllableHtml({ labels, text }, hasText) {
+  const labelsHtml = labels.map(
+    (label) => `<span class="${label.kind}">${escapeHtml(label.text)}</span>`,
+  );
   const textHtml = hasText ? `<span class="text">${escapeHtml(text)}</span>` : '';
-  return `<span>${labelHtml}${textHtml}</span>`;
+  return `<span><span class="labels">${labelsHtml.join('')}</span>${textHtml}</span>`;
 }
 
 function formatLineHtml(line) {
@@ -66,13 +74,18 @@ export const formatChartDetails = (song, chart) =>
     song.timeSig,
   );
 
+// Two columns save a page turn, if the lines are short enough not to wrap.
+const fitsTwoColumns = ({ lines }) =>
+  lines.length > LINES_PER_PAGE && lines.every(({ text }) => text.length <= MAX_COLUMN_LINE_LENGTH);
+
 function formatSongHtml(song) {
   const chart = buildChart(song);
   const detailsHtml = [song.artist, formatChartDetails(song, chart), song.notes]
     .filter(Boolean)
     .map((text) => `<p>${escapeHtml(text)}</p>`);
   const headerHtml = `<header><h1>${escapeHtml(song.title)}</h1>${detailsHtml.join('')}</header>`;
-  return `<article>${headerHtml}${formatSectionsHtml(chart)}</article>`;
+  const className = fitsTwoColumns(chart) ? 'columns' : 'column';
+  return `<article>${headerHtml}<div class="${className}">${formatSectionsHtml(chart)}</div></article>`;
 }
 
 /**

@@ -7,10 +7,10 @@ const MARKUP = '<img src=x onerror="a()">';
 
 const formatSong = (fields) => formatChartsHtml([createTestSong(fields)]);
 const listChords = (html) =>
-  Array.from(html.matchAll(/class="label chord">([^<]*)/g), ([, chord]) => chord);
+  Array.from(html.matchAll(/class="chord">([^<]*)/g), ([, chord]) => chord);
 const splitLine = (chordPro) =>
   splitPrintedWords(buildChart(createTestSong({ chordPro })).lines[0]).map((word) =>
-    word.map(({ label, text }) => [label, text]),
+    word.map(({ labels, text }) => [labels.map((label) => label.text).join(' '), text]),
   );
 
 it('prints F shapes for key G with capo 2', () => {
@@ -61,4 +61,17 @@ it('keeps a word whole when a chord starts inside it', () => {
 
 it('makes each chord of a line without lyrics a word', () => {
   expect(splitLine('[G] [C]')).toEqual([[['G', '']], [['C', '']]]);
+});
+
+it('opens no gap in a word for a bar line', () => {
+  expect(splitLine('A|[G]mazing')).toEqual([
+    [
+      ['', 'A'],
+      ['| G', 'mazing'],
+    ],
+  ]);
+});
+
+it('puts several short words under a long chord', () => {
+  expect(splitLine('[Gmaj7]I am a poor man')).toEqual([[['Gmaj7', 'I am a poor ']], [['', 'man']]]);
 });

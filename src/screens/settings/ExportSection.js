@@ -15,14 +15,14 @@ export function ExportSection() {
         <ListRow
           icon="share-outline"
           title="Export all"
-          subtitle="Songs, audio, setlists and progress in one zip"
+          subtitle="Everything in one zip"
           onPress={() => navigation.navigate('Export')}
         />
         <ListRow
           icon="download-outline"
           iconColor="accentSecondaryText"
           title="Restore from an export"
-          subtitle="Adds to your library, without duplicates"
+          subtitle="Adds what you don’t have yet"
           onPress={pickExport}
         />
         <ListRow

@@ -103,7 +103,7 @@ it("keeps the user's track when a shared setlist updates a song without audio", 
   });
 });
 
-it('restores the songs that fit the plan by default', async () => {
+it('gives the plan’s remaining room to the songs of a setlist by default', async () => {
   const target = await loadTestStores({ songs: createNumberedSongs(3) });
   await restoreZip(target, zipFile);
   expect(getSongs(target).songs.map(({ id }) => id)).toEqual([
@@ -111,7 +111,7 @@ it('restores the songs that fit the plan by default', async () => {
     'Song 2',
     'Song 3',
     'grace',
-    'home-1',
+    'home-2',
   ]);
 });
 

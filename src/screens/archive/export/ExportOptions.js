@@ -10,7 +10,7 @@ import { ArchiveCard } from '../ArchiveCard';
 const LIBRARY_CARD = {
   label: 'On every plan',
   title: 'Your whole library',
-  subtitle: 'One zip to keep as a backup, or to move to another device.',
+  subtitle: 'Keep a backup, or move to another device.',
 };
 
 const getSetlistCard = (name) => ({
@@ -45,7 +45,7 @@ export function ExportOptions({ description, includesAudio, onIncludesAudioChang
         <ListRow
           icon="musical-notes"
           title={formatCount(songs.length, 'song')}
-          subtitle="ChordPro files that other apps open too"
+          subtitle="ChordPro files that other apps open"
         />
         <ListRow
           icon="list"
@@ -58,7 +58,7 @@ export function ExportOptions({ description, includesAudio, onIncludesAudioChang
             icon="school"
             iconColor="violet"
             title="Practice and lessons"
-            subtitle="Loops, your own lessons and your progress"
+            subtitle="Loops, own lessons and progress"
           />
         )}
       </CardList>

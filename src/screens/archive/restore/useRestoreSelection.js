@@ -12,7 +12,15 @@ export function useRestoreSelection(archive) {
   const [choice, setChoice] = useState(null);
   const [includesLearning, setIncludesLearning] = useState(true);
   const selectedKeys = choice?.tier === tier ? choice.keys : defaultKeys;
-  const selection = { selectedKeys, includesLearning };
+  const plan = useMemo(
+    () =>
+      planRestore(archive, review, {
+        selectedKeys,
+        includesLearning,
+        presentTrackIds: archive.presentTrackIds,
+      }),
+    [archive, review, selectedKeys, includesLearning],
+  );
 
   function setItemsSelected(items, isSelected) {
     const keys = new Set(selectedKeys);
@@ -26,8 +34,8 @@ export function useRestoreSelection(archive) {
   return {
     tier,
     review,
-    selection,
-    plan: planRestore(archive, review, { ...selection, presentTrackIds: archive.presentTrackIds }),
+    selection: { selectedKeys, includesLearning },
+    plan,
     setItemsSelected,
     setIncludesLearning,
   };
