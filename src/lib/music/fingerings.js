@@ -1,31 +1,15 @@
-import guitarChords from '@tombatossals/chords-db/lib/guitar.json';
 import { memoize } from '../memoize';
 import { parseChord } from './chordSymbols';
+import { listDatabaseFingerings, listSlashFingerings } from './chordDatabase';
 import { getChordTones, getEssentialTones } from './chordTones';
-import {
-  getAbsoluteFrets,
-  getFingeringDifficulty,
-  getFingeringNotes,
-  MUTED,
-} from './fingeringMetrics';
+import { getAbsoluteFrets, getFingeringDifficulty, getFingeringNotes } from './fingeringMetrics';
 import { getPitchClass, wrapSemitones } from './notes';
 import { searchFingerings } from './searchFingerings';
 import { normalizeSuffix } from './suffixes';
 
-const DATABASE_ROOTS = 'C Csharp D Eb E F Fsharp G Ab A Bb B'.split(' ');
-const DATABASE_SUFFIXES = { '': 'major', m: 'minor', add2: 'add9', madd2: 'madd9', '7#5': 'aug7' };
 const MAX_FINGERING_COUNT = 4;
 const LOW_E_PITCH_CLASS = 4;
 const A_PITCH_CLASS = 9;
-
-function listDatabaseFingerings(root, suffix) {
-  const chords = guitarChords.chords[DATABASE_ROOTS[getPitchClass(root)]];
-  const listPositions = (isMatch) => chords.filter(isMatch).flatMap(({ positions }) => positions);
-  return {
-    plain: listPositions((chord) => chord.suffix === (DATABASE_SUFFIXES[suffix] ?? suffix)),
-    slashed: listPositions((chord) => chord.suffix.startsWith(`${suffix}/`)),
-  };
-}
 
 // The database has no power chords. Both movable shapes are the root, its fifth and its octave.
 function createPowerChords(root) {
@@ -64,24 +48,6 @@ function isCorrectVoicing(fingering, { pitchClasses, essentialPitchClasses }) {
 
 const getBassPitchClass = (fingering) => wrapSemitones(Math.min(...getFingeringNotes(fingering)));
 
-// The database sounds the fifth below a root on the A string. Chord books mute it: Bm is x24432.
-function muteBelowRoot(fingering, rootPitchClass) {
-  const [lowNote, nextNote] = getFingeringNotes(fingering).map(wrapSemitones);
-  const [lowFret, nextFret] = fingering.frets;
-  if (
-    lowFret === MUTED ||
-    nextFret === MUTED ||
-    lowNote === rootPitchClass ||
-    nextNote !== rootPitchClass
-  )
-    return fingering;
-  return {
-    ...fingering,
-    frets: [MUTED, ...fingering.frets.slice(1)],
-    fingers: [0, ...fingering.fingers.slice(1)],
-  };
-}
-
 function findSlashFingerings(databaseFingerings, voicing) {
   const candidates = [
     ...databaseFingerings.filter(
@@ -117,11 +83,10 @@ export const getFingerings = memoize((symbol) => {
     essentialPitchClasses: getPitchClasses(getEssentialTones(tones)),
     bassPitchClass: getPitchClass(chord.bass ?? chord.root),
   };
-  const { plain, slashed } = listDatabaseFingerings(chord.root, suffix);
-  if (chord.bass) return findSlashFingerings([...slashed, ...plain], voicing);
-  const correctFingerings = plain
-    .map((fingering) => muteBelowRoot(fingering, voicing.bassPitchClass))
-    .filter((fingering) => isCorrectVoicing(fingering, voicing));
+  if (chord.bass) return findSlashFingerings(listSlashFingerings(chord.root, suffix), voicing);
+  const correctFingerings = listDatabaseFingerings(chord.root, suffix).filter((fingering) =>
+    isCorrectVoicing(fingering, voicing),
+  );
   return correctFingerings.length > 0 ? correctFingerings : searchFingerings(voicing);
 });
 

@@ -16,7 +16,7 @@ export function DisplayRows() {
         <TextSizeRow />
         <SwitchRow
           title="Chord diagrams"
-          subtitle="Beside the chart, if the screen is tall enough"
+          subtitle="If the screen is tall enough"
           isOn={showsFingerings}
           onChange={saveShowsFingerings}
         />
