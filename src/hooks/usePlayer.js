@@ -33,9 +33,9 @@ export function usePlayer({ song, chart, speed, loop = null, trainer = null, sou
       hasClick,
       countIn,
       outputDelayMs,
-      guitar: hasGuitar ? { chart, capo: song.capo } : null,
+      guitar: hasGuitar && song ? { chart, capo: song.capo } : null,
       track:
-        hasTrack && song.backingTrackId
+        hasTrack && song?.backingTrackId
           ? createTrackOption(song, isMissing ? undefined : record, isSampleAccurate)
           : null,
     }),

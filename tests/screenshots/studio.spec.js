@@ -1,3 +1,4 @@
+import { createBeatSignal, createWav } from '../support/audioFixtures';
 import { defineScreenshots } from '../support/defineScreenshots';
 import { createSampleSongs, createTestSong } from '../support/songFixtures';
 
@@ -66,4 +67,40 @@ defineScreenshots('studio with an empty chart', async ({ app, launch, capture })
   await launch({ songs: [createTestSong({ title: 'New idea', chordPro: '' })] });
   await app.pressControl('New idea');
   await capture('studio-empty');
+});
+
+defineScreenshots('studio with a track', async ({ app, launch, capture, device }) => {
+  const signal = createBeatSignal({ bpm: 84, beatsPerBar: 3, offsetSeconds: 1.84 });
+  await launch({ songs: createSampleSongs(), settings: { studioCountsIn: true } });
+  await app.pressControl('Amazing Grace');
+  await app.pressControl('Sound');
+  await capture('studio-sound-no-track');
+  await app.pickFiles('Add a backing track', {
+    name: 'amazing-grace.wav',
+    content: createWav(142, signal, 11025),
+  });
+  await app.pressControl(/^Bar 1 starts at/);
+  await app.fillField('Milliseconds into the track', '1840');
+  await app.pressInSheet('Move bar 1');
+  await app.getText('BPM detected').waitFor();
+  await capture('alignment');
+  await app.pressControl('Save alignment');
+  await app.pressControl('Sound');
+  await capture('studio-sound');
+  await app.pressInSheet('Done');
+  if (device !== 'tablet') await app.pressControl('Speed 100%');
+  await app.pressControl('Speed trainer', 'switch');
+  await capture('studio-trainer');
+  if (device !== 'tablet') await app.pressInSheet('Done');
+  await app.pressControl('Play');
+  await app.getAll('count-in').waitFor();
+  await capture('studio-count-in');
+});
+
+defineScreenshots('studio with a missing track', async ({ app, launch, capture }) => {
+  await launch({ songs: [{ ...createSampleSongs()[0], backingTrackId: 'missing' }] });
+  await app.pressControl('Amazing Grace');
+  await capture('studio-track-missing');
+  await app.pressControl('Sound');
+  await capture('studio-sound-missing');
 });

@@ -1,10 +1,10 @@
 import { getBarSymbols } from '../chart/barChords';
 import { splitBars } from '../chart/layout/splitBars';
 import { parseChord } from '../music/chordSymbols';
+import { getFingeringNotes, OPEN_STRING_NOTES } from '../music/fingeringMetrics';
 import { getChartFingerings } from '../music/fingerings';
 import { getPitchClass, wrapSemitones } from '../music/notes';
 
-const OPEN_STRING_NOTES = [40, 45, 50, 55, 59, 64];
 const TRIAD_INTERVALS = {
   major: [0, 7, 12, 16],
   minor: [0, 7, 12, 15],
@@ -17,12 +17,7 @@ const LIGHT_STRUM_GAIN = 0.5;
 
 function getShapeNotes(chart, symbol) {
   const [fingering] = getChartFingerings(chart, symbol);
-  if (fingering?.frets.length === OPEN_STRING_NOTES.length) {
-    return fingering.frets.flatMap((fret, stringIndex) => {
-      if (fret < 0) return [];
-      return OPEN_STRING_NOTES[stringIndex] + (fret === 0 ? 0 : fret + fingering.baseFret - 1);
-    });
-  }
+  if (fingering) return getFingeringNotes(fingering);
   const { root, quality } = parseChord(symbol);
   const [lowestNote] = OPEN_STRING_NOTES;
   const rootNote = lowestNote + wrapSemitones(getPitchClass(root) - lowestNote);

@@ -28,3 +28,21 @@ export function suggestLoop(chart, barIndex) {
 }
 
 export const formatLoop = ({ startBar, endBar }) => `Bars ${startBar}–${endBar}`;
+
+/** Returns `{ label, loop }` for each section that is long enough to loop and is not the whole song. */
+export function listSectionLoops({ sections, bars }) {
+  return sections
+    .filter(({ barCount }) => barCount >= 2 && barCount < bars.length)
+    .map((section) => {
+      const loop = getSectionLoop(section);
+      return { label: section.label ?? formatLoop(loop), loop };
+    });
+}
+
+export const getSectionLoop = ({ firstBarIndex, barCount }) => ({
+  startBar: firstBarIndex + 1,
+  endBar: firstBarIndex + barCount,
+});
+
+export const isSameLoop = (loop, otherLoop) =>
+  loop?.startBar === otherLoop?.startBar && loop?.endBar === otherLoop?.endBar;

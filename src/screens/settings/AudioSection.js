@@ -1,3 +1,14 @@
+import { OutputDelayRow } from '../../components/music/OutputDelayRow';
+import { CardList } from '../../components/ui/Card';
+import { SectionLabel } from '../../components/ui/SectionLabel';
+
 export function AudioSection() {
-  return null;
+  return (
+    <>
+      <SectionLabel label="Sound" />
+      <CardList>
+        <OutputDelayRow />
+      </CardList>
+    </>
+  );
 }

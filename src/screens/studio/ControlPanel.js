@@ -1,13 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
 import { ScrollView } from 'react-native';
 import { FeaturedCard } from '../../components/ui/Card';
 import { Row } from '../../components/ui/Stack';
 import { sizes, spacingScale } from '../../constants/tokens';
 import { useStyles } from '../../hooks/useStyles';
+import { ClickButton } from './ClickButton';
 import { KeyControls } from './controls/KeyControls';
 import { LoopSteppers } from './controls/LoopSteppers';
+import { SectionLoops } from './controls/SectionLoops';
 import { SpeedControl } from './controls/SpeedControl';
+import { TrackRow } from './controls/TrackRow';
+import { TrainerControls } from './controls/TrainerControls';
 import { SectionScrubber } from './SectionScrubber';
-import { LoopButton, PlayButton, RestartButton } from './TransportButtons';
+import { LoopButton, PlayButton, RestartButton, SoundButton } from './TransportButtons';
 
 const PANEL_WIDTH = 384;
 const PLAY_BUTTON_DIAMETER = 68;
@@ -15,18 +20,28 @@ const PLAY_BUTTON_DIAMETER = 68;
 /** Every control at once, beside the chart on a wide tablet. */
 export function ControlPanel({ studio, onOpenSheet }) {
   const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const { song, chart, loop, saveLoop } = studio;
   return (
     <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
       <FeaturedCard>
         <SectionScrubber studio={studio} />
-        <Row gap="lg" justify="center">
+        <Row justify="space-between">
           <RestartButton studio={studio} />
-          <PlayButton studio={studio} diameter={PLAY_BUTTON_DIAMETER} />
           <LoopButton studio={studio} onPress={() => onOpenSheet('loop')} />
+          <PlayButton studio={studio} diameter={PLAY_BUTTON_DIAMETER} />
+          <ClickButton />
+          <SoundButton studio={studio} onPress={() => onOpenSheet('sound')} />
         </Row>
       </FeaturedCard>
+      <TrackRow
+        song={song}
+        onAlign={() => navigation.navigate('TrackAlignment', { songId: song.id })}
+      />
       <SpeedControl studio={studio} />
       <LoopSteppers studio={studio} />
+      <SectionLoops chart={chart} loop={loop} onChange={saveLoop} />
+      <TrainerControls studio={studio} />
       <KeyControls studio={studio} />
     </ScrollView>
   );

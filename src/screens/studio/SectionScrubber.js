@@ -27,14 +27,15 @@ export function SectionScrubber({ studio: { chart, player, loop, speed } }) {
     useStore(player, (state) => state.barIndex),
     barCount - 1,
   );
+  const isInIntro = useStore(player, (state) => state.isInIntro);
   const sections = useMemo(() => chart.sections.filter((section) => section.barCount > 0), [chart]);
   if (barCount === 0) return null;
 
   const { seekToBar } = player.getState();
   const seekToTouch = ({ nativeEvent }) =>
     seekToBar(Math.floor((nativeEvent.locationX / width) * barCount));
-  const sectionLabel =
-    sections[findFloorIndex(sections, barIndex, (section) => section.firstBarIndex)].label;
+  const sectionIndex = findFloorIndex(sections, barIndex, (section) => section.firstBarIndex);
+  const sectionLabel = isInIntro ? 'Track intro' : sections[sectionIndex].label;
   const segments = sections.length <= MAX_SEGMENT_COUNT ? sections : [{ barCount }];
   const positionText = `Bar ${barIndex + 1} of ${barCount}`;
 

@@ -45,6 +45,13 @@ export function StudioHeader({ studio: { song, chart }, onEdit, onOpenSheet }) {
           {summary}
         </AppText>
       </Column>
+      <Button
+        label="Timing"
+        icon="timer-outline"
+        variant="raised"
+        isCompact
+        onPress={() => navigation.navigate('Timing', { songId: song.id })}
+      />
       <Button label="Edit" icon="create-outline" variant="raised" isCompact onPress={onEdit} />
       {menuButton}
     </Row>

@@ -1,23 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 import { Notice } from '../../components/ui/Notice';
+import { MAX_BUFFERED_TRACK_MINUTES } from '../../constants/audio';
 import { DEFAULT_BPM } from '../../constants/music';
 import { spacingScale } from '../../constants/tokens';
+import { useAttachTrack } from '../../hooks/useAttachTrack';
 
-function getNoticeProps(
-  { song, chart, loopSelection, isPlaying, cancelLoopSelection },
-  onOpenSheet,
-) {
-  if (loopSelection) {
-    const { firstBarIndex } = loopSelection;
+function getLoopSelectionNotice({ loopSelection, cancelLoopSelection }) {
+  if (!loopSelection) return null;
+  const { firstBarIndex } = loopSelection;
+  return {
+    icon: 'repeat',
+    message:
+      firstBarIndex === undefined
+        ? 'Tap the first bar of the loop.'
+        : `From bar ${firstBarIndex + 1}. Now tap the last bar.`,
+    action: { label: 'Cancel', onPress: cancelLoopSelection },
+  };
+}
+
+function useSoundNotice({ song, player, isPlaying }) {
+  const trackStatus = useStore(player, (state) => state.trackStatus);
+  const hasOutputFailed = useStore(player, (state) => state.hasOutputFailed);
+  const [attachTrack, isAttaching] = useAttachTrack();
+  const action = { label: 'Pick again', isBusy: isAttaching, onPress: () => attachTrack(song.id) };
+  if (hasOutputFailed)
     return {
-      icon: 'repeat',
-      message:
-        firstBarIndex === undefined
-          ? 'Tap the first bar of the loop.'
-          : `From bar ${firstBarIndex + 1}. Now tap the last bar.`,
-      action: { label: 'Cancel', onPress: cancelLoopSelection },
+      tone: 'error',
+      message: 'The sound could not start. If you are on a call, try again after it.',
     };
-  }
+  return {
+    loading: isPlaying ? { icon: 'hourglass-outline', message: 'Getting the track ready…' } : null,
+    missing: { tone: 'warning', message: 'Track not found', action },
+    unreadable: { tone: 'warning', message: 'The track can’t be played.', action },
+    tooLongToShift: {
+      tone: 'warning',
+      message: `The track is silent in this key. Only tracks up to ${MAX_BUFFERED_TRACK_MINUTES} minutes can change key.`,
+    },
+  }[trackStatus];
+}
+
+function getTimingNotice({ song, chart, isPlaying, isFirstVisit }, { onOpenSheet, navigation }) {
   if (isPlaying || chart.bars.length === 0) return null;
   if (song.bpm === null) {
     return {
@@ -26,12 +50,25 @@ function getNoticeProps(
       action: { label: 'Set tempo', onPress: () => onOpenSheet('tempo') },
     };
   }
-  return null;
+  // Later, the scrubber still says so, and the chart gets the space.
+  if (!chart.isTimingEstimated || !isFirstVisit) return null;
+  return {
+    message: 'The timing is estimated.',
+    action: {
+      label: 'Fix timing',
+      onPress: () => navigation.navigate('Timing', { songId: song.id }),
+    },
+  };
 }
 
-/** The one message above the transport: the loop selection in progress, or else the tempo prompt. */
+/** The one message above the transport: the loop selection, a sound problem or a timing prompt. */
 export function StudioNotice({ studio, onOpenSheet }) {
-  const noticeProps = getNoticeProps(studio, onOpenSheet);
+  const navigation = useNavigation();
+  const soundNotice = useSoundNotice(studio);
+  const noticeProps =
+    getLoopSelectionNotice(studio) ??
+    soundNotice ??
+    getTimingNotice(studio, { onOpenSheet, navigation });
   return noticeProps && <Notice {...noticeProps} style={styles.notice} />;
 }
 

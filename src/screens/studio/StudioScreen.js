@@ -9,9 +9,11 @@ import { Column, Row } from '../../components/ui/Stack';
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { useAppStore } from '../../contexts/StoresContext';
 import { useChartFontSize } from '../../hooks/useChartFontSize';
+import { useChordFormatter } from '../../hooks/useChordFormatter';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useSetting } from '../../hooks/useSetting';
 import { ControlPanel } from './ControlPanel';
+import { CountInOverlay } from './CountInOverlay';
 import { FingeringStrip } from './FingeringStrip';
 import { StudioSheets } from './sheets/StudioSheets';
 import { StudioHeader } from './StudioHeader';
@@ -40,16 +42,21 @@ export function StudioScreen({ route }) {
 
 function StudioChart({ studio, onEdit }) {
   const [fontSize] = useChartFontSize();
-  const { chart, player, loop, handlePressCell } = studio;
+  const { song, chart, player, loop, handlePressCell } = studio;
+  const formatChord = useChordFormatter(song, chart);
   if (chart.lines.length > 0)
     return (
-      <ChartView
-        chart={chart}
-        player={player}
-        loop={loop}
-        fontSize={fontSize}
-        onPressCell={handlePressCell}
-      />
+      <Column isFlexible>
+        <ChartView
+          formatChord={formatChord}
+          chart={chart}
+          player={player}
+          loop={loop}
+          fontSize={fontSize}
+          onPressCell={handlePressCell}
+        />
+        <CountInOverlay player={player} />
+      </Column>
     );
   return (
     <EmptyView

@@ -15,13 +15,13 @@ export function PlayButton({ studio: { chart, isPlaying, togglePlayback }, diame
   );
 }
 
-export function RestartButton({ studio: { player, loop } }) {
+export function RestartButton({ studio: { player }, variant = 'raised' }) {
   return (
     <IconButton
       icon="play-skip-back"
-      variant="raised"
+      variant={variant}
       accessibilityLabel="Back to the start"
-      onPress={() => player.getState().seekToBar(loop ? loop.startBar - 1 : 0)}
+      onPress={() => player.getState().seekToTop()}
     />
   );
 }
@@ -33,6 +33,20 @@ export function LoopButton({ studio: { chart, loop }, onPress }) {
       variant={loop ? 'active' : 'raised'}
       accessibilityLabel={loop ? `Loop: ${formatLoop(loop)}` : 'Loop'}
       isDisabled={chart.bars.length < 2}
+      onPress={onPress}
+    />
+  );
+}
+
+/** Opens the Sound sheet. Its icon says whether a track, another sound or nothing will play. */
+export function SoundButton({ studio: { song, sound }, onPress }) {
+  const playsTrack = sound.hasTrack && song.backingTrackId !== null;
+  const otherIcon = sound.hasGuitar || sound.hasClick ? 'volume-high' : 'volume-mute';
+  return (
+    <IconButton
+      icon={playsTrack ? 'headset' : otherIcon}
+      variant={playsTrack ? 'active' : 'raised'}
+      accessibilityLabel="Sound"
       onPress={onPress}
     />
   );

@@ -1,13 +1,13 @@
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Row } from '../../components/ui/Stack';
+import { Column, Row } from '../../components/ui/Stack';
 import { ValueTile } from '../../components/ui/ValueTile';
 import { radii, sizes, spacingScale } from '../../constants/tokens';
 import { useStyles } from '../../hooks/useStyles';
 import { formatPercent } from '../../lib/format';
 import { formatAccidentals } from '../../lib/music/notes';
 import { SectionScrubber } from './SectionScrubber';
-import { LoopButton, PlayButton, RestartButton } from './TransportButtons';
+import { LoopButton, PlayButton, RestartButton, SoundButton } from './TransportButtons';
 
 const MIN_WIDTH_FOR_ONE_ROW = 640;
 const MAX_NARROW_WIDTH = 350;
@@ -27,19 +27,23 @@ export function TransportDock({ studio, onOpenSheet }) {
         { paddingBottom: Math.max(bottomInset, spacingScale.sm) },
       ]}
     >
-      <View style={isOneRow && styles.scrubber}>
-        <SectionScrubber studio={studio} />
-      </View>
+      <Row gap="xs" isFlexible={isOneRow}>
+        <RestartButton studio={studio} variant="quiet" />
+        <Column isFlexible>
+          <SectionScrubber studio={studio} />
+        </Column>
+      </Row>
       <Row gap={width <= MAX_NARROW_WIDTH ? 'xs' : 'sm'} style={isOneRow && styles.controls}>
         <PlayButton
           studio={studio}
           diameter={width <= MAX_NARROW_WIDTH ? sizes.touchTarget : sizes.row}
         />
-        <RestartButton studio={studio} />
         <LoopButton studio={studio} onPress={() => onOpenSheet('loop')} />
+        <SoundButton studio={studio} onPress={() => onOpenSheet('sound')} />
         <ValueTile
           label="Speed"
           value={formatPercent(studio.speed)}
+          valueColor={studio.trainer.isOn ? 'accentSecondaryText' : undefined}
           onPress={() => onOpenSheet('speed')}
         />
         <ValueTile
@@ -65,6 +69,5 @@ const createStyles = ({ colors }) => ({
     backgroundColor: colors.surface,
   },
   oneRow: { flexDirection: 'row-reverse', alignItems: 'center', gap: spacingScale.xl },
-  scrubber: { flex: 1 },
   controls: { width: CONTROLS_WIDTH },
 });

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useAppStore, useStoreActions } from '../../contexts/StoresContext';
 import { useChart } from '../../hooks/useChart';
 import { usePlayer } from '../../hooks/usePlayer';
+import { useRecordPractice } from '../../hooks/useRecordPractice';
 import { useRunAction } from '../../hooks/useRunAction';
 import { useSetting } from '../../hooks/useSetting';
 import { UserFacingError } from '../../lib/errors';
@@ -10,6 +11,8 @@ import { DEFAULT_PRACTICE } from '../../lib/library/songSchema';
 import { changeTranspose } from '../../lib/music/songKeys';
 import { createLoopBetween, findLoopError } from '../../lib/playback/loops';
 import { findCellBarIndex } from '../../lib/playback/position';
+import { useSpeedTrainer } from './useSpeedTrainer';
+import { useStudioSound } from './useStudioSound';
 
 function useSavedLoop(savedLoop, barCount, savePractice) {
   const { showToast } = useStoreActions('toasts');
@@ -40,7 +43,11 @@ export function useStudio(song) {
 
   const chart = useChart(song);
   const loop = useSavedLoop(practice.loop, chart.bars.length, savePractice);
-  const player = usePlayer({ chart, speed: practice.speed, loop });
+  const { speed } = practice;
+  const sound = useStudioSound();
+  const trainer = useSpeedTrainer({ speed, loop, savePractice });
+  const player = usePlayer({ song, chart, speed, loop, sound, trainer: trainer.option });
+  const recordPractice = useRecordPractice();
   const isPlaying = useStore(player, (state) => state.isPlaying);
   // null, or `{ firstBarIndex }` while the user taps the two ends of a loop.
   const [loopSelection, setLoopSelection] = useState(null);
@@ -73,15 +80,18 @@ export function useStudio(song) {
     chart,
     player,
     isPlaying,
+    isFirstVisit: practice === DEFAULT_PRACTICE,
     loop,
     loopSelection,
-    speed: practice.speed,
+    speed,
+    sound,
+    trainer,
     keepsShapes,
     handlePressCell,
     saveKeepsShapes,
     saveLoop,
     saveSong,
-    saveSpeed: (speed) => savePractice({ speed }),
+    saveSpeed: (nextSpeed) => savePractice({ speed: nextSpeed }),
     shiftKey: (semitones) =>
       saveSong((current) => changeTranspose(current, current.transpose + semitones, keepsShapes)),
     cancelLoopSelection: () => setLoopSelection(null),
@@ -97,6 +107,7 @@ export function useStudio(song) {
       } else {
         player.getState().startPlayback();
         savePractice({});
+        recordPractice();
       }
     },
   };

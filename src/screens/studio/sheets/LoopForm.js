@@ -4,6 +4,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { FLEXIBLE, Row } from '../../../components/ui/Stack';
 import { TextField } from '../../../components/ui/TextField';
 import { findLoopError, suggestLoop } from '../../../lib/playback/loops';
+import { SectionLoops } from '../controls/SectionLoops';
 
 /** Sets the loop by bar numbers, or starts choosing it in the chart. */
 export function LoopForm({ studio, onDone }) {
@@ -38,6 +39,7 @@ export function LoopForm({ studio, onDone }) {
 
   return (
     <>
+      <SectionLoops chart={chart} loop={loop} onChange={applyLoop} />
       <Row gap="md">
         {renderField('startBar', 'First bar')}
         {renderField('endBar', 'Last bar')}

@@ -6,9 +6,11 @@ import { Button } from '../../../components/ui/Button';
 import { useSongActions } from '../../../hooks/useSongActions';
 import { KeyControls } from '../controls/KeyControls';
 import { SpeedControl } from '../controls/SpeedControl';
+import { TrainerControls } from '../controls/TrainerControls';
 import { ChordSheet } from './ChordSheet';
 import { DisplayRows } from './DisplayRows';
 import { LoopForm } from './LoopForm';
+import { SoundSheet } from './SoundSheet';
 import { TempoForm } from './TempoForm';
 
 /** Every sheet of the studio. At most one, `sheet.name`, is visible. */
@@ -17,6 +19,7 @@ export function StudioSheets({ studio, sheet, onEdit, onOpenSheet, onClose }) {
   const { duplicateSong, deleteSong } = useSongActions();
   const { song, chart } = studio;
   const getSheetProps = (name) => ({ isVisible: sheet.name === name, onClose });
+  const openScreen = (name) => navigation.navigate(name, { songId: song.id });
 
   async function handleDelete() {
     if (await deleteSong(song)) navigation.goBack();
@@ -24,9 +27,13 @@ export function StudioSheets({ studio, sheet, onEdit, onOpenSheet, onClose }) {
 
   const menuActions = [
     { label: 'Edit song', icon: 'create-outline', onPress: onEdit },
+    { label: 'Backing track', icon: 'headset-outline', onPress: () => onOpenSheet('sound') },
     { label: 'Tempo', icon: 'speedometer-outline', onPress: () => onOpenSheet('tempo') },
+    { label: 'Timing', icon: 'timer-outline', onPress: () => openScreen('Timing') },
     { label: 'Chords in this song', icon: 'grid-outline', onPress: () => onOpenSheet('chord') },
     { label: 'Display', icon: 'text-outline', onPress: () => onOpenSheet('display') },
+    { label: 'Tuner', icon: 'pulse-outline', onPress: () => navigation.navigate('Tuner') },
+    { label: 'Share', icon: 'share-outline', onPress: () => openScreen('ShareSong') },
     { label: 'Duplicate', icon: 'copy-outline', onPress: () => duplicateSong(song) },
     { label: 'Delete', icon: 'trash-outline', isDestructive: true, onPress: handleDelete },
   ];
@@ -54,6 +61,7 @@ export function StudioSheets({ studio, sheet, onEdit, onOpenSheet, onClose }) {
         {...getSheetProps('speed')}
       >
         <SpeedControl studio={studio} />
+        <TrainerControls studio={studio} />
         <Button
           label="Back to 100%"
           variant="raised"
@@ -78,7 +86,9 @@ export function StudioSheets({ studio, sheet, onEdit, onOpenSheet, onClose }) {
       <BottomSheet title="Display" doneLabel="Done" {...getSheetProps('display')}>
         <DisplayRows />
       </BottomSheet>
+      <SoundSheet song={song} {...getSheetProps('sound')} />
       <ChordSheet
+        capo={song.capo}
         chart={chart}
         symbol={sheet.symbol}
         onSelectSymbol={(symbol) => onOpenSheet('chord', symbol)}

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { OutputDelayRow } from '../../../components/music/OutputDelayRow';
+import { BottomSheet } from '../../../components/ui/BottomSheet';
+import { CardList } from '../../../components/ui/Card';
+import { ListRow } from '../../../components/ui/ListRow';
+import { SwitchRow } from '../../../components/ui/SwitchRow';
+import { useStoreActions } from '../../../contexts/StoresContext';
+import { useRunAction } from '../../../hooks/useRunAction';
+import { useSetting } from '../../../hooks/useSetting';
+import { useSongTrack } from '../../../hooks/useSongTrack';
+import { TrackRow } from '../controls/TrackRow';
+
+function SettingSwitch({ name, ...rowProps }) {
+  const [isOn, saveIsOn] = useSetting(name);
+  return <SwitchRow isOn={isOn} onChange={saveIsOn} {...rowProps} />;
+}
+
+export function SoundSheet({ song, onClose, ...sheetProps }) {
+  const navigation = useNavigation();
+  const runAction = useRunAction();
+  const { removeTrack } = useStoreActions('tracks');
+  const { track, isMissing } = useSongTrack(song);
+  const hasTrack = Boolean(track) && !isMissing;
+  const opensAlignmentRef = useRef(false);
+  // An attachment that finishes after the sheet was closed must not affect its next opening.
+  useEffect(() => {
+    if (sheetProps.isVisible) opensAlignmentRef.current = false;
+  }, [sheetProps.isVisible]);
+
+  function handleAlign() {
+    opensAlignmentRef.current = true;
+    onClose();
+  }
+
+  function handleClosed() {
+    if (opensAlignmentRef.current) navigation.navigate('TrackAlignment', { songId: song.id });
+  }
+
+  return (
+    <BottomSheet
+      title="Sound"
+      subtitle="What you play along with"
+      doneLabel="Done"
+      onClose={onClose}
+      onClosed={handleClosed}
+      {...sheetProps}
+    >
+      <CardList>
+        <TrackRow song={song} onAlign={handleAlign} />
+        {hasTrack && <SettingSwitch name="studioPlaysTrack" title="Play the track" />}
+        {isMissing && (
+          <ListRow
+            title="Remove track"
+            titleColor="error"
+            trailing={null}
+            onPress={() => runAction(() => removeTrack(song.id))}
+          />
+        )}
+      </CardList>
+      <CardList>
+        <SettingSwitch
+          name="studioPlaysGuitar"
+          title="Strumming guitar"
+          subtitle="Plays the chords when no track is playing"
+        />
+        <SettingSwitch
+          name="studioPlaysClick"
+          title="Click"
+          subtitle="With an accent on the first beat"
+        />
+        <SettingSwitch name="studioCountsIn" title="Count-in" subtitle="One bar before you start" />
+      </CardList>
+      <CardList>
+        <OutputDelayRow />
+      </CardList>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,31 @@
+import { createTestSong } from './songFixtures';
+
+/** Returns a song in G of `barCount` bars of 4/4. At the default tempo a bar lasts 1 s. */
+export const createBarSong = (barCount, fields) =>
+  createTestSong({
+    title: 'Drill',
+    chordPro: '| [G] | [C] | [D] | [G] |\n'.repeat(barCount / 4),
+    originalKey: 'G',
+    bpm: 240,
+    ...fields,
+  });
+
+/** Opens `song` in the studio, with the `loop` and `speed` of `practice`. */
+export async function openStudio(app, song, { practice, settings } = {}) {
+  const records = { practice: [{ id: song.id, loop: null, speed: 1, updatedAt: 1, ...practice }] };
+  await app.launch({ songs: [song], records, settings });
+  await app.pressControl(song.title);
+}
+
+/** Picks `content` as the track of the open song, which leads to the alignment screen. */
+export async function pickTrack(app, content, name = 'track.wav') {
+  await app.pressControl('Sound');
+  await app.pickFiles('Add a backing track', { name, content });
+}
+
+export async function openStudioWithTrack(app, song, content, options) {
+  await openStudio(app, song, options);
+  await pickTrack(app, content);
+  await app.pressControl('Save alignment');
+  await app.getControl('Position', 'slider').waitFor();
+}
