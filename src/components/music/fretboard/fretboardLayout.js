@@ -1,0 +1,49 @@
+import { sizes } from '../../../constants/tokens';
+import { clampNumber, createRange } from '../../../lib/numbers';
+
+/** String numbers from top to bottom: the high E is string 1. */
+export const STRING_NUMBERS = createRange(1, 6);
+export const STRING_SPACING = sizes.touchTarget;
+export const OPEN_COLUMN_WIDTH = sizes.touchTarget;
+export const NECK_HEIGHT = STRING_NUMBERS.length * STRING_SPACING;
+
+/**
+ * Lays out frets `firstFret` to `lastFret` in `viewportWidth`. No fret is narrower than a touch
+ * target, so the neck may scroll. `pages` are overlapping fret ranges that each fill the viewport.
+ */
+export function createNeckLayout({ firstFret, lastFret, viewportWidth, isMirrored }) {
+  const frets = createRange(firstFret, lastFret);
+  const visibleCount = clampNumber(Math.floor(viewportWidth / sizes.touchTarget), 1, frets.length);
+  const fretWidth = viewportWidth / visibleCount;
+  const hiddenCount = frets.length - visibleCount;
+  const pageCount = Math.ceil(frets.length / visibleCount);
+
+  /** Returns the scroll offset at which `fret` is the lowest visible fret, as far as possible. */
+  function getScrollOffset(fret) {
+    const skippedCount = clampNumber(fret - firstFret, 0, hiddenCount);
+    return (isMirrored ? hiddenCount - skippedCount : skippedCount) * fretWidth;
+  }
+
+  const pages = createRange(0, pageCount - 1).map((pageIndex) => {
+    const lowFret = firstFret + Math.round((hiddenCount * pageIndex) / Math.max(1, pageCount - 1));
+    return { lowFret, highFret: lowFret + visibleCount - 1, offset: getScrollOffset(lowFret) };
+  });
+
+  return {
+    frets: isMirrored ? frets.reverse() : frets,
+    fretWidth,
+    pages: isMirrored ? pages.reverse() : pages,
+    /** Returns the offset nearest to the nut that displays all of `targetFrets`, or the lowest ones. */
+    getOffsetForFrets(targetFrets) {
+      const stoppedFrets = targetFrets.filter((fret) => fret > 0);
+      if (stoppedFrets.length === 0) return getScrollOffset(firstFret);
+      const lowFret = Math.max(...stoppedFrets) - visibleCount + 1;
+      return getScrollOffset(Math.min(lowFret, ...stoppedFrets));
+    },
+  };
+}
+
+export function findNearestPage(pages, offset) {
+  const getDistance = (page) => Math.abs(page.offset - offset);
+  return pages.reduce((nearest, page) => (getDistance(page) < getDistance(nearest) ? page : nearest));
+}
