@@ -1,1 +1,5 @@
-export const learningSettings = {};
+import { z } from 'zod';
+
+export const learningSettings = {
+  answersByMicrophone: z.boolean().default(false),
+};

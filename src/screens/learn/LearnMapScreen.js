@@ -1,17 +1,67 @@
-import { EmptyView } from '../../components/ui/EmptyView';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { Screen } from '../../components/ui/Screen';
+import { Column, Row } from '../../components/ui/Stack';
 import { TabHeader } from '../../components/ui/TabHeader';
+import { COURSE_UNITS } from '../../constants/curriculum';
+import { spacingScale } from '../../constants/tokens';
+import { useStyles } from '../../hooks/useStyles';
+import { listMapItems } from '../../lib/learning/progress/lessonProgress';
+import { useCourseEntries } from './hooks/useLessons';
+import { LessonRow } from './map/LessonRow';
+import { LockedLessonSheet } from './map/LockedLessonSheet';
+import { MapOverview } from './map/MapOverview';
+import { UnitHeading } from './map/UnitHeading';
+
+const MIN_WIDTH_FOR_TWO_COLUMNS = 700;
+
+const getItemKey = (item) => item.key;
+const getItemType = (item) => item.type;
 
 export function LearnMapScreen({ navigation }) {
+  const styles = useStyles(createStyles);
+  const hasTwoColumns = useWindowDimensions().width >= MIN_WIDTH_FOR_TWO_COLUMNS;
+  const entries = useCourseEntries();
+  const items = useMemo(() => listMapItems(COURSE_UNITS, entries), [entries]);
+  const currentEntry = entries.find(({ state }) => state === 'open');
+  const [sheet, setSheet] = useState({ entry: null, isVisible: false });
+
+  const openLesson = ({ lesson }) => navigation.navigate('Lesson', { lessonId: lesson.id });
+  const handlePressEntry = (entry) => (entry.state === 'locked' ? setSheet({ entry, isVisible: true }) : openLesson(entry));
+  const renderItem = ({ item }) =>
+    item.type === 'unit' ? <UnitHeading {...item.summary} unit={item.unit} /> : (
+      <LessonRow entry={item.entry} isCurrent={item.entry === currentEntry} isFirst={item.isFirst} isLast={item.isLast} onPress={handlePressEntry} />
+    );
+  const overview = <MapOverview entries={entries} currentEntry={currentEntry} onOpenLesson={openLesson} />;
+
   return (
     <Screen hasBottomBar>
       <TabHeader title="Learn" />
-      <EmptyView
-        icon="school-outline"
-        title="Lessons are on their way"
-        message="Until then, pick a song and practise it bar by bar."
-        action={{ label: 'Open your library', onPress: () => navigation.navigate('Library') }}
-      />
+      <Row isFlexible align="stretch">
+        {hasTwoColumns && (
+          <Column isFlexible>
+            <ScrollView contentContainerStyle={styles.content}>{overview}</ScrollView>
+          </Column>
+        )}
+        <Column isFlexible>
+          <FlashList
+            data={items}
+            keyExtractor={getItemKey}
+            getItemType={getItemType}
+            renderItem={renderItem}
+            ListHeaderComponent={hasTwoColumns ? null : overview}
+            contentContainerStyle={styles.content}
+          />
+        </Column>
+      </Row>
+      {sheet.entry && (
+        <LockedLessonSheet {...sheet} previousEntry={entries[sheet.entry.number - 2]} onClose={() => setSheet({ ...sheet, isVisible: false })} />
+      )}
     </Screen>
   );
 }
+
+const createStyles = ({ gutter }) => ({
+  content: { paddingHorizontal: gutter, paddingTop: spacingScale.xs, paddingBottom: spacingScale.xl },
+});

@@ -8,18 +8,18 @@ const INLAY_RADIUS = 6;
 const NUT_WIDTH = 6;
 const FRET_WIRE_WIDTH = 2;
 // Vertical positions of a fret's inlays, in string spacings from the top edge.
-const INLAY_ROWS = { 3: [3], 5: [3], 7: [3], 9: [3], 12: [2, 4], 15: [3] };
+const INLAY_ROWS = { 3: [3], 5: [3], 7: [3], 9: [3], 12: [2, 4] };
 
 const getStringThickness = (string) => 0.7 + 0.4 * string;
 
 /** The board, frets, inlays and strings. `frets` is in display order. */
-export const NeckDrawing = memo(function NeckDrawing({ frets, fretWidth, highlightedStrings, isMirrored }) {
+export const NeckDrawing = memo(function NeckDrawing({ frets, fretWidth, highlightedString, isMirrored }) {
   const { colors } = useAppearance();
   const width = frets.length * fretWidth;
   const wirePath = frets.slice(1).map((_, index) => `M${(index + 1) * fretWidth} 0v${NECK_HEIGHT}`).join('');
 
   function renderString(string) {
-    const isHighlighted = highlightedStrings.includes(string);
+    const isHighlighted = string === highlightedString;
     const top = (string - 1) * STRING_SPACING;
     return (
       <G key={string}>
@@ -43,9 +43,8 @@ export const NeckDrawing = memo(function NeckDrawing({ frets, fretWidth, highlig
         )),
       )}
       {STRING_NUMBERS.map(renderString)}
-      {frets.includes(1) && (
+      
         <Rect x={isMirrored ? width - NUT_WIDTH : 0} width={NUT_WIDTH} height={NECK_HEIGHT} rx={2} fill={colors.text} fillOpacity={0.9} />
-      )}
     </Svg>
   );
 });

@@ -13,7 +13,6 @@ const TONES = {
   selected: { fill: 'text', text: 'background', hasHalo: true },
   correct: { fill: 'success', text: 'background', hasHalo: true, icon: 'checkmark' },
   wrong: { fill: 'error', text: 'background', hasHalo: true, icon: 'close' },
-  muted: { fill: 'transparent', text: 'textMuted' },
 };
 
 /** A labelled dot that fills one touch target. `tone` is a key of TONES. */

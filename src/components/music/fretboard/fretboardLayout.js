@@ -1,6 +1,8 @@
 import { sizes } from '../../../constants/tokens';
 import { clampNumber, createRange } from '../../../lib/numbers';
 
+const FIRST_FRET = 1;
+
 /** String numbers from top to bottom: the high E is string 1. */
 export const STRING_NUMBERS = createRange(1, 6);
 export const STRING_SPACING = sizes.touchTarget;
@@ -8,11 +10,11 @@ export const OPEN_COLUMN_WIDTH = sizes.touchTarget;
 export const NECK_HEIGHT = STRING_NUMBERS.length * STRING_SPACING;
 
 /**
- * Lays out frets `firstFret` to `lastFret` in `viewportWidth`. No fret is narrower than a touch
+ * Lays out frets 1 to `lastFret` in `viewportWidth`. No fret is narrower than a touch
  * target, so the neck may scroll. `pages` are overlapping fret ranges that each fill the viewport.
  */
-export function createNeckLayout({ firstFret, lastFret, viewportWidth, isMirrored }) {
-  const frets = createRange(firstFret, lastFret);
+export function createNeckLayout({ lastFret, viewportWidth, isMirrored }) {
+  const frets = createRange(FIRST_FRET, lastFret);
   const visibleCount = clampNumber(Math.floor(viewportWidth / sizes.touchTarget), 1, frets.length);
   const fretWidth = viewportWidth / visibleCount;
   const hiddenCount = frets.length - visibleCount;
@@ -20,12 +22,12 @@ export function createNeckLayout({ firstFret, lastFret, viewportWidth, isMirrore
 
   /** Returns the scroll offset at which `fret` is the lowest visible fret, as far as possible. */
   function getScrollOffset(fret) {
-    const skippedCount = clampNumber(fret - firstFret, 0, hiddenCount);
+    const skippedCount = clampNumber(fret - FIRST_FRET, 0, hiddenCount);
     return (isMirrored ? hiddenCount - skippedCount : skippedCount) * fretWidth;
   }
 
   const pages = createRange(0, pageCount - 1).map((pageIndex) => {
-    const lowFret = firstFret + Math.round((hiddenCount * pageIndex) / Math.max(1, pageCount - 1));
+    const lowFret = FIRST_FRET + Math.round((hiddenCount * pageIndex) / Math.max(1, pageCount - 1));
     return { lowFret, highFret: lowFret + visibleCount - 1, offset: getScrollOffset(lowFret) };
   });
 
@@ -36,7 +38,7 @@ export function createNeckLayout({ firstFret, lastFret, viewportWidth, isMirrore
     /** Returns the offset nearest to the nut that displays all of `targetFrets`, or the lowest ones. */
     getOffsetForFrets(targetFrets) {
       const stoppedFrets = targetFrets.filter((fret) => fret > 0);
-      if (stoppedFrets.length === 0) return getScrollOffset(firstFret);
+      if (stoppedFrets.length === 0) return getScrollOffset(FIRST_FRET);
       const lowFret = Math.max(...stoppedFrets) - visibleCount + 1;
       return getScrollOffset(Math.min(lowFret, ...stoppedFrets));
     },

@@ -1,7 +1,7 @@
 import { createNeckLayout } from './fretboardLayout';
 
 const createLayout = (options) =>
-  createNeckLayout({ firstFret: 1, lastFret: 12, viewportWidth: 308, isMirrored: false, ...options });
+  createNeckLayout({ lastFret: 12, viewportWidth: 308, isMirrored: false, ...options });
 
 it.each([244, 314, 600])('keeps frets at least 44 wide in a viewport of %d', (viewportWidth) => {
   expect(createLayout({ viewportWidth }).fretWidth).toBeGreaterThanOrEqual(44);

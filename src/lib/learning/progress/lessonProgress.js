@@ -68,3 +68,16 @@ export function summarizeEntries(entries) {
     averageScore: doneEntries.length > 0 ? Math.round(scoreSum / doneEntries.length) : null,
   };
 }
+
+export const listUnitEntries = (unit, entries) => entries.filter(({ lesson }) => lesson.unit === unit.number);
+
+/** Returns the rows of the map: for each of `units`, an item of type "unit" and then its "lesson" items. */
+export function listMapItems(units, entries) {
+  return units.flatMap((unit) => {
+    const unitEntries = listUnitEntries(unit, entries);
+    return [
+      { type: 'unit', key: `unit-${unit.number}`, unit, summary: summarizeEntries(unitEntries) },
+      ...unitEntries.map((entry, index) => ({ type: 'lesson', key: entry.lesson.id, entry, isFirst: index === 0, isLast: index === unitEntries.length - 1 })),
+    ];
+  });
+}

@@ -1,0 +1,11 @@
+import { calculateScore } from '../rounds';
+
+/** Returns `{ correctCount, questionCount, score, hasPassed }` for outcomes with `isCorrect`. */
+export function getRoundResult(outcomes, passScore = 0) {
+  const correctCount = outcomes.filter(({ isCorrect }) => isCorrect).length;
+  const score = calculateScore(correctCount, outcomes.length);
+  return { correctCount, questionCount: outcomes.length, score, hasPassed: score >= passScore };
+}
+
+/** Returns the fewest correct answers of `questionCount` that reach `passScore`. */
+export const getPassCount = (questionCount, passScore) => Math.ceil((questionCount * passScore) / 100);

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { Button } from '../../components/ui/Button';
+import { Screen, ScreenFooter } from '../../components/ui/Screen';
+import { FLEXIBLE, Row } from '../../components/ui/Stack';
+import { useAppStore, useStoreActions } from '../../contexts/StoresContext';
+import { useRunAction } from '../../hooks/useRunAction';
+import { listLessonPages } from '../../lib/learning/progress/describeProgress';
+import { EMPTY_PROGRESS } from '../../lib/learning/progress/lessonProgress';
+import { StepHeader } from './common/StepHeader';
+import { useRouteLesson } from './hooks/useLessons';
+import { LessonPage } from './lesson/LessonPage';
+
+function getOverline(lesson, isPreview) {
+  if (lesson.builtIn) return `Unit ${lesson.unit} · Lesson ${lesson.order}`;
+  return isPreview ? `Preview · ${lesson.title}` : lesson.title;
+}
+
+/** The pages of a lesson. See useRouteLesson for `route.params`. */
+export function LessonScreen({ route, navigation }) {
+  const { lesson, isPreview } = useRouteLesson(route.params);
+  const progress = useAppStore('lessonProgress', ({ progressById }) => (!isPreview && progressById.get(lesson.id)) || EMPTY_PROGRESS);
+  const { savePageIndex } = useStoreActions('lessonProgress');
+  const runAction = useRunAction();
+  const pages = listLessonPages(lesson);
+  const [pageIndex, setPageIndex] = useState(Math.min(progress.pageIndex, pages.length - 1));
+  const isLastPage = pageIndex === pages.length - 1;
+  const canSkip = pageIndex === 0 && !isLastPage && (isPreview || progress.attempts > 0);
+
+  function showPage(nextIndex) {
+    setPageIndex(nextIndex);
+    if (!isPreview) runAction(() => savePageIndex(lesson.id, nextIndex));
+  }
+  const startQuestions = () => navigation.replace('Exercise', route.params);
+
+  const footer = (
+    <ScreenFooter>
+      <Row gap="sm">
+        {pageIndex > 0 && <Button label="Back" accessibilityLabel="Previous page" variant="raised" onPress={() => showPage(pageIndex - 1)} />}
+        {canSkip && <Button label="Questions" accessibilityLabel="Skip to the questions" variant="raised" onPress={startQuestions} />}
+        {isLastPage ? <Button label="Start the questions" onPress={startQuestions} style={FLEXIBLE} /> : (
+          <Button label="Next page" onPress={() => showPage(pageIndex + 1)} style={FLEXIBLE} />
+        )}
+      </Row>
+    </ScreenFooter>
+  );
+
+  return (
+    <Screen>
+      <StepHeader accessibilityLabel="Page" stepIndex={pageIndex} stepColors={pages.map((_, index) => (index <= pageIndex ? 'accent' : 'outline'))} />
+      <LessonPage key={pageIndex} page={pages[pageIndex]} overline={getOverline(lesson, isPreview)} passScore={lesson.passScore} footer={footer} />
+    </Screen>
+  );
+}

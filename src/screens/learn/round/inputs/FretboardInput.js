@@ -1,0 +1,41 @@
+import { Fretboard } from '../../../../components/music/fretboard/Fretboard';
+import { Column } from '../../../../components/ui/Stack';
+import { getMidiNote, getPositionName } from '../../../../lib/learning/fretboard';
+import { findNearestPosition } from '../../../../lib/learning/progress/revealAnswer';
+import { listFrets, toBoardMarkers } from '../../figures/figureMarkers';
+import { MicrophoneAnswer } from './MicrophoneAnswer';
+
+const MIN_LAST_FRET = 3;
+
+function listRevealedMarkers({ question, answer, isCorrect }) {
+  const createMarker = (position, tone) => ({ ...position, tone, label: getPositionName(position) });
+  const correctMarkers = question.input.correctPositions.map((position) => createMarker(position, 'correct'));
+  return answer.position && !isCorrect ? [...correctMarkers, createMarker(answer.position, 'wrong')] : correctMarkers;
+}
+
+/** Takes a tap, or a note played on the guitar. Positions keep sounding after the answer is locked. */
+export function FretboardInput({ question: { figure, input }, outcome, player, onAnswer }) {
+  const givenMarkers = figure?.kind === 'fretboard' ? toBoardMarkers(figure.markers) : [];
+  const focusedPositions = outcome
+    ? [findNearestPosition(input.correctPositions, outcome.answer.position)]
+    : givenMarkers;
+
+  function handlePressPosition(position) {
+    player.playNotes([getMidiNote(position)]);
+    onAnswer({ position });
+  }
+
+  return (
+    <Column gap="md">
+      <Fretboard
+        lastFret={Math.max(input.maxFret, MIN_LAST_FRET)}
+        markers={outcome ? [...givenMarkers, ...listRevealedMarkers(outcome)] : givenMarkers}
+        focusedFrets={listFrets(focusedPositions)}
+        highlightedString={input.highlightedString}
+        hidesStringNames={input.hidesStringNames && !outcome}
+        onPressPosition={handlePressPosition}
+      />
+      {!outcome && <MicrophoneAnswer isPaused={player.playingKey !== null} onNote={(midiNote) => onAnswer({ midiNote })} />}
+    </Column>
+  );
+}
