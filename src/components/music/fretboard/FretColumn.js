@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { spacingScale } from '../../../constants/tokens';
-import { getPositionName } from '../../../lib/learning/fretboard';
+import { getPositionName, STRING_NUMBERS } from '../../../lib/learning/fretboard';
 import { AppText } from '../../ui/AppText';
 import { Touchable } from '../../ui/Touchable';
-import { STRING_NUMBERS, STRING_SPACING } from './fretboardLayout';
+import { STRING_SPACING } from './fretboardLayout';
 import { NoteMarker } from './NoteMarker';
 
 const SPOKEN_TONES = { root: 'root', correct: 'right answer', wrong: 'wrong answer' };

@@ -2,7 +2,8 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { useAppearance } from '../../../contexts/AppearanceContext';
-import { NECK_HEIGHT, STRING_NUMBERS, STRING_SPACING } from './fretboardLayout';
+import { STRING_NUMBERS } from '../../../lib/learning/fretboard';
+import { NECK_HEIGHT, STRING_SPACING } from './fretboardLayout';
 
 const INLAY_RADIUS = 6;
 const NUT_WIDTH = 6;

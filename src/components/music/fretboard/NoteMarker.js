@@ -6,6 +6,7 @@ import { Icon } from '../../ui/Icon';
 
 const DOT_DIAMETER = 34;
 const BADGE_DIAMETER = 18;
+const SMALL_LINE_HEIGHT = 12;
 const MAX_LARGE_LABEL_LENGTH = 2;
 const TONES = {
   note: { fill: 'accentFill', text: 'onAccent' },
@@ -15,15 +16,15 @@ const TONES = {
   wrong: { fill: 'error', text: 'background', hasHalo: true, icon: 'close' },
 };
 
-/** A labelled dot that fills one touch target. `tone` is a key of TONES. */
+/** A labelled dot that fills one touch target. `tone` is a key of TONES. "F♯ / G♭" takes two lines. */
 export function NoteMarker({ label = '', tone = 'note' }) {
   const { colors } = useAppearance();
   const { fill, text, hasHalo, icon } = TONES[tone];
   return (
     <View style={[styles.circle, styles.halo, hasHalo && { backgroundColor: colors[fill] + alphaSuffixes.tint }]}>
       <View style={[styles.circle, styles.dot, { backgroundColor: colors[fill] }]}>
-        <AppText variant={label.length > MAX_LARGE_LABEL_LENGTH ? 'micro' : 'button'} color={text} numberOfLines={1} maxFontSizeMultiplier={1}>
-          {label}
+        <AppText variant={label.length > MAX_LARGE_LABEL_LENGTH ? 'micro' : 'button'} color={text} align="center" maxFontSizeMultiplier={1} style={label.length > MAX_LARGE_LABEL_LENGTH && styles.smallLabel}>
+          {label.replace(' / ', '\n')}
         </AppText>
       </View>
       {icon && (
@@ -37,6 +38,7 @@ export function NoteMarker({ label = '', tone = 'note' }) {
 
 const styles = StyleSheet.create({
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
+  smallLabel: { lineHeight: SMALL_LINE_HEIGHT },
   halo: { width: sizes.touchTarget, height: sizes.touchTarget },
   dot: { width: DOT_DIAMETER, height: DOT_DIAMETER },
   badge: { position: 'absolute', top: 0, right: 0, width: BADGE_DIAMETER, height: BADGE_DIAMETER, borderWidth: sizes.outline },

@@ -1,10 +1,9 @@
 import { sizes } from '../../../constants/tokens';
+import { STRING_NUMBERS } from '../../../lib/learning/fretboard';
 import { clampNumber, createRange } from '../../../lib/numbers';
 
 const FIRST_FRET = 1;
 
-/** String numbers from top to bottom: the high E is string 1. */
-export const STRING_NUMBERS = createRange(1, 6);
 export const STRING_SPACING = sizes.touchTarget;
 export const OPEN_COLUMN_WIDTH = sizes.touchTarget;
 export const NECK_HEIGHT = STRING_NUMBERS.length * STRING_SPACING;

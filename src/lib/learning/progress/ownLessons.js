@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { EXERCISE_TYPE_OPTIONS } from '../exerciseTypes';
-import { DEFAULT_PASS_SCORE, lessonSchema } from '../lessonSchema';
+import { DEFAULT_PASS_SCORE, LESSON_LIMITS, lessonSchema } from '../lessonSchema';
+
+const COPY_SUFFIX = ' (copy)';
 
 export const BLANK_PAGE = { title: '', text: '', figure: null };
 
@@ -35,6 +37,8 @@ export function createBlankLesson(id) {
     passScore: DEFAULT_PASS_SCORE,
   };
 }
+
+export const getLessonCopyTitle = (title) => title.slice(0, LESSON_LIMITS.titleLength - COPY_SUFFIX.length) + COPY_SUFFIX;
 
 /** Returns the lessons of the records that are not deleted, in the user's order. */
 export function listOwnLessons(recordsById) {

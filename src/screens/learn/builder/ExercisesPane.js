@@ -3,7 +3,7 @@ import { useFieldArray, useWatch } from 'react-hook-form';
 import { ActionSheet } from '../../../components/ui/ActionSheet';
 import { EmptyView } from '../../../components/ui/EmptyView';
 import { createExercise, EXERCISE_TYPE_OPTIONS, getExerciseLabel, listExerciseFields } from '../../../lib/learning/exerciseTypes';
-import { MAX_EXERCISE_COUNT } from '../../../lib/learning/lessonSchema';
+import { LESSON_LIMITS } from '../../../lib/learning/lessonSchema';
 import { removeEmphasis } from '../common/RichText';
 import { FormField } from './fields/FormField';
 import { ItemList } from './ItemList';
@@ -32,7 +32,7 @@ export function ExercisesPane({ openIndex, onOpenIndex }) {
         name="exercises"
         noun="Exercise"
         fieldArray={fieldArray}
-        maxCount={MAX_EXERCISE_COUNT}
+        maxCount={LESSON_LIMITS.exerciseCount}
         openIndex={openIndex}
         onOpenIndex={onOpenIndex}
         getTitle={getExerciseTitle}

@@ -1,5 +1,5 @@
 import { useFieldArray } from 'react-hook-form';
-import { MAX_PAGE_COUNT } from '../../../lib/learning/lessonSchema';
+import { LESSON_LIMITS } from '../../../lib/learning/lessonSchema';
 import { BLANK_PAGE } from '../../../lib/learning/progress/ownLessons';
 import { DiagramField } from './fields/DiagramField';
 import { FormField } from './fields/FormField';
@@ -9,7 +9,7 @@ const getPageTitle = (page) => page.title.trim() || 'Untitled page';
 
 const renderPageEditor = (index) => (
   <>
-    <FormField name={`pages.${index}.title`} kind="text" label="Page title" />
+    <FormField name={`pages.${index}.title`} kind="text" label="Page heading" />
     <FormField name={`pages.${index}.text`} kind="text" label="Page text" isMultiline hint="Put **two stars** around words to make them bold." />
     <DiagramField name={`pages.${index}.figure`} />
   </>
@@ -23,5 +23,5 @@ export function PagesPane({ openIndex, onOpenIndex }) {
     onOpenIndex(fieldArray.fields.length);
   }
 
-  return <ItemList name="pages" noun="Page" fieldArray={fieldArray} maxCount={MAX_PAGE_COUNT} openIndex={openIndex} onOpenIndex={onOpenIndex} getTitle={getPageTitle} renderEditor={renderPageEditor} onAdd={addPage} />;
+  return <ItemList name="pages" noun="Page" fieldArray={fieldArray} maxCount={LESSON_LIMITS.pageCount} openIndex={openIndex} onOpenIndex={onOpenIndex} getTitle={getPageTitle} renderEditor={renderPageEditor} onAdd={addPage} />;
 }

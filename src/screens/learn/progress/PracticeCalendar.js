@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';
-import { FLEXIBLE, Row } from '../../../components/ui/Stack';
+import { Column, FLEXIBLE, Row } from '../../../components/ui/Stack';
 import { alphaSuffixes, radii, sizes } from '../../../constants/tokens';
 import { useAppStore } from '../../../contexts/StoresContext';
 import { useStyles } from '../../../hooks/useStyles';
@@ -45,7 +45,7 @@ export function PracticeCalendar() {
           <AppText key={dayId} variant="micro" color="textSecondary" align="center" style={FLEXIBLE}>{formatDay(dayId, 'EEEEE')}</AppText>
         ))}
       </Row>
-      {weeks.map((week) => <Row key={week[0]} gap="xs" style={styles.week}>{week.map(renderDay)}</Row>)}
+      <Column gap="xs">{weeks.map((week) => <Row key={week[0]} gap="xs">{week.map(renderDay)}</Row>)}</Column>
       <AppText variant="caption" color="textSecondary">
         {dayIds.has(todayId) ? 'Today counts. See you tomorrow.' : 'Finish a round of questions or practise a song to count today.'}
       </AppText>
@@ -54,7 +54,6 @@ export function PracticeCalendar() {
 }
 
 const createStyles = ({ colors }) => ({
-  week: { marginVertical: -4 },
   day: { flex: 1, height: DAY_HEIGHT, alignItems: 'center', justifyContent: 'center', borderRadius: radii.badge },
   practised: { backgroundColor: colors.warning + alphaSuffixes.tint },
   today: { borderWidth: sizes.outline, borderColor: colors.accentText },

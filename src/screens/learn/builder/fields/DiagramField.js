@@ -47,7 +47,9 @@ export function DiagramField({ name }) {
     player.playNotes([getMidiNote(nextPosition)]);
     setPosition(nextPosition);
     if (markers.some((marker) => isSamePosition(marker, nextPosition))) return;
-    setMarkers([...markers, { ...nextPosition, label: getPositionName(nextPosition) }]);
+    // Of the two names of an accidental, only one fits a label.
+    const [label] = getPositionName(nextPosition).split(' / ');
+    setMarkers([...markers, { ...nextPosition, label }]);
   }
 
   return (

@@ -20,8 +20,8 @@ export function RhythmInput({ question: { input }, outcome, player, onAnswer }) 
   const [hasEmptyTake, setHasEmptyTake] = useState(false);
   const isRunning = player.playingKey === AUDIO_KEY;
   const clickIndex = useTimedIndex(audio.clicks.timesMs, isRunning);
-  const beatsPerBar = audio.clicks.timesMs.filter((timeMs) => timeMs < countInMs).length;
-  const isCountingIn = clickIndex < beatsPerBar;
+  const clicksPerBar = audio.clicks.timesMs.filter((timeMs) => timeMs < countInMs).length;
+  const isCountingIn = clickIndex < clicksPerBar;
 
   function finishTake() {
     const { tapTimesMs } = takeRef.current;
@@ -43,7 +43,7 @@ export function RhythmInput({ question: { input }, outcome, player, onAnswer }) 
   return (
     <Column gap="sm">
       <Tile tint={isRunning && !isCountingIn ? 'accentSecondaryText' : 'accentText'} accessibilityLabel={isRunning ? 'Tap pad' : 'Start the count-in'} haptic={null} onPressIn={handlePressIn} style={styles.pad}>
-        {isRunning ? <AppText variant="hero" isTabular>{(Math.max(0, clickIndex) % beatsPerBar) + 1}</AppText> : <Icon name="finger-print" size="xxl" color="accentText" />}
+        {isRunning ? <AppText variant="hero" isTabular>{(Math.max(0, clickIndex) % clicksPerBar) + 1}</AppText> : <Icon name="finger-print" size="xxl" color="accentText" />}
         <AppText variant="heading">{getPadTitle(isRunning, isCountingIn)}</AppText>
         {!isRunning && (
           <AppText variant="caption" color="textSecondary" align="center">
