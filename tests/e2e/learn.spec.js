@@ -6,7 +6,9 @@ import { LearnPage } from '../support/LearnPage';
 import { createOwnLessonRecord, createTestLesson } from '../support/lessonFixtures';
 
 const [FIRST_LESSON] = COURSE_LESSONS;
-const NOTE_LESSON = createTestLesson({ exercises: [{ ...createExercise('tapNote'), notes: ['A'], strings: [5] }] });
+const NOTE_LESSON = createTestLesson({
+  exercises: [{ ...createExercise('tapNote'), notes: ['A'], strings: [5] }],
+});
 
 const test = appTest.extend({
   learn: async ({ app }, provideFixture) => {
@@ -25,7 +27,10 @@ async function startFirstRound(learn) {
 }
 
 async function openOwnLessons(learn, lessons = [], options = {}) {
-  await learn.app.launch({ records: { ownLessons: lessons.map(createOwnLessonRecord) }, ...options });
+  await learn.app.launch({
+    records: { ownLessons: lessons.map(createOwnLessonRecord) },
+    ...options,
+  });
   await learn.openMap();
   await learn.app.pressControl('My lessons');
 }
@@ -38,7 +43,10 @@ async function startOwnRound(learn, lesson, options) {
 }
 
 test.describe('course', () => {
-  test('acceptance check 7: 80% in lesson 1 opens lesson 2, also after a restart', async ({ app, learn }) => {
+  test('acceptance check 7: 80% in lesson 1 opens lesson 2, also after a restart', async ({
+    app,
+    learn,
+  }) => {
     await learn.answerRound(await startFirstRound(learn), 8);
     await expect(app.getAll('score')).toHaveText('80%');
     await app.pressControl('Back to the map');
@@ -101,12 +109,16 @@ test.describe('runner', () => {
   });
 
   test('a rhythm tapped in time is correct', async ({ app, learn }) => {
-    const lesson = createTestLesson({ exercises: [{ ...createExercise('tapRhythm'), patterns: ['D-DUD---'] }] });
+    const lesson = createTestLesson({
+      exercises: [{ ...createExercise('tapRhythm'), patterns: ['D-DUD---'] }],
+    });
     await learn.answerRound(await startOwnRound(learn, lesson));
     await expect(app.getAll('score')).toHaveText('100%');
   });
 
-  test('fret 12 has a 44-point target left of the nut for a left-handed player', async ({ learn }) => {
+  test('fret 12 has a 44-point target left of the nut for a left-handed player', async ({
+    learn,
+  }) => {
     await startOwnRound(learn, NOTE_LESSON, { settings: { isLeftHanded: true } });
     const fret12 = learn.getPosition({ string: 5, fret: 12 });
     await learn.app.pressControl(/^Frets \d+–12$/, 'radio');
@@ -130,7 +142,9 @@ test.describe('runner', () => {
   });
 
   test('a refused microphone is explained and tapping still works', async ({ app, learn }) => {
-    const questions = await startOwnRound(learn, NOTE_LESSON, { controls: { microphone: 'refused' } });
+    const questions = await startOwnRound(learn, NOTE_LESSON, {
+      controls: { microphone: 'refused' },
+    });
     await app.pressControl('Answer on my guitar', 'switch');
     await expect(app.getText('isn’t allowed to use the microphone')).toBeVisible();
     await learn.answerRound(questions);
@@ -193,7 +207,11 @@ test.describe('builder', () => {
     await app.pressControl('Save lesson');
     await expect(app.getText('3 pages')).toBeVisible();
     const [{ lesson }] = await app.readRecords('ownLessons');
-    expect(lesson.pages.map(({ title, text }) => [title, text])).toEqual([['Two', 'Text Two'], ['One', 'Text One'], ['Three', 'Text One']]);
+    expect(lesson.pages.map(({ title, text }) => [title, text])).toEqual([
+      ['Two', 'Text Two'],
+      ['One', 'Text One'],
+      ['Three', 'Text One'],
+    ]);
   });
 
   test('a deleted lesson comes back with Undo', async ({ app, learn }) => {

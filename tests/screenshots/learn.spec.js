@@ -2,10 +2,29 @@ import { COURSE_LESSONS } from '../../src/constants/curriculum';
 import { createExercise } from '../../src/lib/learning/exerciseTypes';
 import { defineScreenshots } from '../support/defineScreenshots';
 import { LearnPage } from '../support/LearnPage';
-import { createCourseProgress, createOwnLessonRecord, createTestLesson } from '../support/lessonFixtures';
+import {
+  createCourseProgress,
+  createOwnLessonRecord,
+  createTestLesson,
+} from '../support/lessonFixtures';
 
-const PRACTICE_DAYS = ['2026-12-29', '2027-01-04', '2027-01-05', '2027-01-11', '2027-01-12', '2027-01-13'];
-const QUESTION_TYPES = ['tapNote', 'nameChord', 'buildChord', 'buildScale', 'identifyAudio', 'tapRhythm', 'countBars'];
+const PRACTICE_DAYS = [
+  '2026-12-29',
+  '2027-01-04',
+  '2027-01-05',
+  '2027-01-11',
+  '2027-01-12',
+  '2027-01-13',
+];
+const QUESTION_TYPES = [
+  'tapNote',
+  'nameChord',
+  'buildChord',
+  'buildScale',
+  'identifyAudio',
+  'tapRhythm',
+  'countBars',
+];
 
 async function openMap({ app, launch }, records, options) {
   const learn = new LearnPage(app);
@@ -17,8 +36,20 @@ async function openMap({ app, launch }, records, options) {
 
 defineScreenshots('map, progress and reference', async (scenario) => {
   const { app, capture } = scenario;
-  const reviewItem = { id: 'missed', lessonId: COURSE_LESSONS[0].id, seed: 1, questionIndex: 0, correctCount: 0, dueDayId: '2027-01-14', updatedAt: 1 };
-  const learn = await openMap(scenario, { lessonProgress: createCourseProgress(2), practiceDays: PRACTICE_DAYS.map((id) => ({ id })), reviewItems: [reviewItem] });
+  const reviewItem = {
+    id: 'missed',
+    lessonId: COURSE_LESSONS[0].id,
+    seed: 1,
+    questionIndex: 0,
+    correctCount: 0,
+    dueDayId: '2027-01-14',
+    updatedAt: 1,
+  };
+  const learn = await openMap(scenario, {
+    lessonProgress: createCourseProgress(2),
+    practiceDays: PRACTICE_DAYS.map((id) => ({ id })),
+    reviewItems: [reviewItem],
+  });
   await capture('learn-map');
   await app.pressControl('Progress');
   await capture('learn-progress');
@@ -52,8 +83,14 @@ defineScreenshots('lesson and results', async (scenario) => {
 
 defineScreenshots('question types', async (scenario) => {
   const { app, capture } = scenario;
-  const lessons = QUESTION_TYPES.map((type) => createTestLesson({ title: type, exercises: [createExercise(type)] }));
-  const learn = await openMap(scenario, { ownLessons: lessons.map(createOwnLessonRecord) }, { controls: { microphone: 'refused' }, settings: { answersByMicrophone: true } });
+  const lessons = QUESTION_TYPES.map((type) =>
+    createTestLesson({ title: type, exercises: [createExercise(type)] }),
+  );
+  const learn = await openMap(
+    scenario,
+    { ownLessons: lessons.map(createOwnLessonRecord) },
+    { controls: { microphone: 'refused' }, settings: { answersByMicrophone: true } },
+  );
   await app.pressControl('My lessons');
   for (const lesson of lessons) {
     await app.pressControl(lesson.title);
@@ -95,9 +132,19 @@ defineScreenshots('builder', async (scenario) => {
 
 defineScreenshots('own lessons', async (scenario) => {
   const { app, capture } = scenario;
-  const lessons = ['Power chords', 'Every chord in the songs for Saturday’s set at the Fox and Hounds'].map((title, order) => createTestLesson({ title, order }));
-  const draft = { id: 'Barre chords', lesson: createTestLesson({ title: 'Barre chords' }), updatedAt: 1 };
-  await openMap(scenario, { ownLessons: lessons.map(createOwnLessonRecord), lessonDrafts: [draft] });
+  const lessons = [
+    'Power chords',
+    'Every chord in the songs for Saturday’s set at the Fox and Hounds',
+  ].map((title, order) => createTestLesson({ title, order }));
+  const draft = {
+    id: 'Barre chords',
+    lesson: createTestLesson({ title: 'Barre chords' }),
+    updatedAt: 1,
+  };
+  await openMap(scenario, {
+    ownLessons: lessons.map(createOwnLessonRecord),
+    lessonDrafts: [draft],
+  });
   await app.pressControl('My lessons');
   await capture('learn-own-list');
 });

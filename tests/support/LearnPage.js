@@ -41,7 +41,9 @@ export class LearnPage {
     const pageCount = listLessonPages(lesson).length;
     for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
       await onPage?.(pageIndex);
-      await this.app.pressControl(pageIndex === pageCount - 1 ? 'Start the questions' : 'Next page');
+      await this.app.pressControl(
+        pageIndex === pageCount - 1 ? 'Start the questions' : 'Next page',
+      );
     }
   }
 
@@ -70,7 +72,10 @@ export class LearnPage {
   }
 
   pressOption(label) {
-    return this.app.getAll('option').and(this.page.getByLabel(label, { exact: true })).click();
+    return this.app
+      .getAll('option')
+      .and(this.page.getByLabel(label, { exact: true }))
+      .click();
   }
 
   chooseOption({ options, correctId }, isCorrect) {
@@ -79,7 +84,8 @@ export class LearnPage {
 
   async selectOptions({ options, correctIds }, isCorrect) {
     const wrongId = options.find(({ id }) => !correctIds.includes(id)).id;
-    for (const id of isCorrect ? correctIds : [wrongId, ...correctIds.slice(1)]) await this.pressOption(id);
+    for (const id of isCorrect ? correctIds : [wrongId, ...correctIds.slice(1)])
+      await this.pressOption(id);
     await this.app.pressControl('Check');
   }
 
@@ -90,13 +96,22 @@ export class LearnPage {
   }
 
   getPosition({ string, fret }) {
-    return this.app.getControl(new RegExp(`^String ${string}, ${fret === 0 ? 'open' : `fret ${fret}`}(,|$)`));
+    return this.app.getControl(
+      new RegExp(`^String ${string}, ${fret === 0 ? 'open' : `fret ${fret}`}(,|$)`),
+    );
   }
 
   tapAnswerPosition({ correctPositions }, isCorrect) {
     const [{ string, fret }] = correctPositions;
-    const wrongPosition = [{ string, fret: Math.abs(fret - 1) }, ...STRING_NUMBERS.map((otherString) => ({ string: otherString, fret }))]
-      .find((position) => !correctPositions.some((item) => item.string === position.string && item.fret === position.fret));
+    const wrongPosition = [
+      { string, fret: Math.abs(fret - 1) },
+      ...STRING_NUMBERS.map((otherString) => ({ string: otherString, fret })),
+    ].find(
+      (position) =>
+        !correctPositions.some(
+          (item) => item.string === position.string && item.fret === position.fret,
+        ),
+    );
     return this.getPosition(isCorrect ? { string, fret } : wrongPosition).click();
   }
 

@@ -15,7 +15,12 @@ export function createTestLesson({ title = 'Power chords', ...fields } = {}) {
   return { ...createBlankLesson(title), title, pages, exercises: [FIFTH_QUESTION], ...fields };
 }
 
-export const createOwnLessonRecord = (lesson) => ({ id: lesson.id, lesson, deleted: false, updatedAt: 1 });
+export const createOwnLessonRecord = (lesson) => ({
+  id: lesson.id,
+  lesson,
+  deleted: false,
+  updatedAt: 1,
+});
 
 /** Returns the progress records of a learner who has passed the first `doneCount` lessons. */
 export function createCourseProgress(doneCount) {

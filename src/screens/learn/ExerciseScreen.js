@@ -26,7 +26,14 @@ export function ExerciseScreen({ route, navigation }) {
     <RoundRunner
       round={round}
       passScore={lesson.passScore}
-      renderResult={() => <LessonResult round={round} lesson={lesson} isPreview={isPreview} onReread={() => navigation.replace('Lesson', route.params)} />}
+      renderResult={() => (
+        <LessonResult
+          round={round}
+          lesson={lesson}
+          isPreview={isPreview}
+          onReread={() => navigation.replace('Lesson', route.params)}
+        />
+      )}
     />
   );
 }

@@ -28,12 +28,23 @@ export function LearnMapScreen({ navigation }) {
   const [sheet, setSheet] = useState({ entry: null, isVisible: false });
 
   const openLesson = ({ lesson }) => navigation.navigate('Lesson', { lessonId: lesson.id });
-  const handlePressEntry = (entry) => (entry.state === 'locked' ? setSheet({ entry, isVisible: true }) : openLesson(entry));
+  const handlePressEntry = (entry) =>
+    entry.state === 'locked' ? setSheet({ entry, isVisible: true }) : openLesson(entry);
   const renderItem = ({ item }) =>
-    item.type === 'unit' ? <UnitHeading {...item.summary} unit={item.unit} /> : (
-      <LessonRow entry={item.entry} isCurrent={item.entry === currentEntry} isFirst={item.isFirst} isLast={item.isLast} onPress={handlePressEntry} />
+    item.type === 'unit' ? (
+      <UnitHeading {...item.summary} unit={item.unit} />
+    ) : (
+      <LessonRow
+        entry={item.entry}
+        isCurrent={item.entry === currentEntry}
+        isFirst={item.isFirst}
+        isLast={item.isLast}
+        onPress={handlePressEntry}
+      />
     );
-  const overview = <MapOverview entries={entries} currentEntry={currentEntry} onOpenLesson={openLesson} />;
+  const overview = (
+    <MapOverview entries={entries} currentEntry={currentEntry} onOpenLesson={openLesson} />
+  );
 
   return (
     <Screen hasBottomBar>
@@ -56,12 +67,20 @@ export function LearnMapScreen({ navigation }) {
         </Column>
       </Row>
       {sheet.entry && (
-        <LockedLessonSheet {...sheet} previousEntry={entries[sheet.entry.number - 2]} onClose={() => setSheet({ ...sheet, isVisible: false })} />
+        <LockedLessonSheet
+          {...sheet}
+          previousEntry={entries[sheet.entry.number - 2]}
+          onClose={() => setSheet({ ...sheet, isVisible: false })}
+        />
       )}
     </Screen>
   );
 }
 
 const createStyles = ({ gutter }) => ({
-  content: { paddingHorizontal: gutter, paddingTop: spacingScale.xs, paddingBottom: spacingScale.xl },
+  content: {
+    paddingHorizontal: gutter,
+    paddingTop: spacingScale.xs,
+    paddingBottom: spacingScale.xl,
+  },
 });

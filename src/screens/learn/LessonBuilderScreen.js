@@ -43,39 +43,81 @@ export function LessonBuilderScreen({ route, navigation }) {
     setVisibleSheet('issues');
   }
   function selectIssue({ path: [fieldName, index] }) {
-    setSelection({ pane: ['pages', 'exercises'].includes(fieldName) ? fieldName : 'details', index });
+    setSelection({
+      pane: ['pages', 'exercises'].includes(fieldName) ? fieldName : 'details',
+      index,
+    });
     closeSheet();
   }
 
   const footer = (
     <ScreenFooter>
-      {hasDraftFailed && <Notice tone="error" message="Your latest changes couldn’t be kept. Your device may be out of storage space." />}
+      {hasDraftFailed && (
+        <Notice
+          tone="error"
+          message="Your latest changes couldn’t be kept. Your device may be out of storage space."
+        />
+      )}
       <Row gap="sm">
-        <Button label="Preview" icon="eye-outline" variant="raised" onPress={form.handleSubmit(previewLesson, showIssues)} />
-        <Button label="Save lesson" isBusy={isSaving} onPress={form.handleSubmit((lesson) => storeLesson(lesson), showIssues)} style={FLEXIBLE} />
+        <Button
+          label="Preview"
+          icon="eye-outline"
+          variant="raised"
+          onPress={form.handleSubmit(previewLesson, showIssues)}
+        />
+        <Button
+          label="Save lesson"
+          isBusy={isSaving}
+          onPress={form.handleSubmit((lesson) => storeLesson(lesson), showIssues)}
+          style={FLEXIBLE}
+        />
       </Row>
     </ScreenFooter>
   );
 
   return (
     <Screen>
-      <ScreenHeader title={isNew ? 'New lesson' : 'Edit lesson'} subtitle={hasDraft && !hasDraftFailed && 'Draft kept'}>
-        {hasDraft && <IconButton icon="trash-outline" accessibilityLabel="Discard draft" onPress={() => setVisibleSheet('discard')} />}
+      <ScreenHeader
+        title={isNew ? 'New lesson' : 'Edit lesson'}
+        subtitle={hasDraft && !hasDraftFailed && 'Draft kept'}
+      >
+        {hasDraft && (
+          <IconButton
+            icon="trash-outline"
+            accessibilityLabel="Discard draft"
+            onPress={() => setVisibleSheet('discard')}
+          />
+        )}
       </ScreenHeader>
       <FormProvider {...form}>
         <BuilderPanes selection={selection} onSelect={setSelection} footer={footer} />
       </FormProvider>
-      <MissingPartsSheet issues={issues} isVisible={visibleSheet === 'issues'} onSelect={selectIssue} onClose={closeSheet} />
+      <MissingPartsSheet
+        issues={issues}
+        isVisible={visibleSheet === 'issues'}
+        onSelect={selectIssue}
+        onClose={closeSheet}
+      />
       <ConfirmSheet
         title="Discard this draft?"
-        message={isNew ? 'Everything you wrote in this lesson will be removed.' : 'The lesson goes back to how you last saved it.'}
+        message={
+          isNew
+            ? 'Everything you wrote in this lesson will be removed.'
+            : 'The lesson goes back to how you last saved it.'
+        }
         confirmLabel="Discard"
         cancelLabel="Keep editing"
         isVisible={visibleSheet === 'discard'}
         onConfirm={discardDraft}
         onClose={closeSheet}
       />
-      <ConfirmSheet title="Leave without your latest changes?" message="They couldn’t be kept on this device." confirmLabel="Leave" cancelLabel="Keep editing" {...confirmProps} />
+      <ConfirmSheet
+        title="Leave without your latest changes?"
+        message="They couldn’t be kept on this device."
+        confirmLabel="Leave"
+        cancelLabel="Keep editing"
+        {...confirmProps}
+      />
     </Screen>
   );
 }

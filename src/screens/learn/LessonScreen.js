@@ -18,7 +18,10 @@ function getOverline(lesson, isPreview) {
 /** The pages of a lesson. See useRouteLesson for `route.params`. */
 export function LessonScreen({ route, navigation }) {
   const { lesson, isPreview } = useRouteLesson(route.params);
-  const progress = useAppStore('lessonProgress', ({ progressById }) => (!isPreview && progressById.get(lesson.id)) || EMPTY_PROGRESS);
+  const progress = useAppStore(
+    'lessonProgress',
+    ({ progressById }) => (!isPreview && progressById.get(lesson.id)) || EMPTY_PROGRESS,
+  );
   const { savePageIndex } = useStoreActions('lessonProgress');
   const runAction = useRunAction();
   const pages = listLessonPages(lesson);
@@ -35,9 +38,25 @@ export function LessonScreen({ route, navigation }) {
   const footer = (
     <ScreenFooter>
       <Row gap="sm">
-        {pageIndex > 0 && <Button label="Back" accessibilityLabel="Previous page" variant="raised" onPress={() => showPage(pageIndex - 1)} />}
-        {canSkip && <Button label="Questions" accessibilityLabel="Skip to the questions" variant="raised" onPress={startQuestions} />}
-        {isLastPage ? <Button label="Start the questions" onPress={startQuestions} style={FLEXIBLE} /> : (
+        {pageIndex > 0 && (
+          <Button
+            label="Back"
+            accessibilityLabel="Previous page"
+            variant="raised"
+            onPress={() => showPage(pageIndex - 1)}
+          />
+        )}
+        {canSkip && (
+          <Button
+            label="Questions"
+            accessibilityLabel="Skip to the questions"
+            variant="raised"
+            onPress={startQuestions}
+          />
+        )}
+        {isLastPage ? (
+          <Button label="Start the questions" onPress={startQuestions} style={FLEXIBLE} />
+        ) : (
           <Button label="Next page" onPress={() => showPage(pageIndex + 1)} style={FLEXIBLE} />
         )}
       </Row>
@@ -46,8 +65,18 @@ export function LessonScreen({ route, navigation }) {
 
   return (
     <Screen>
-      <StepHeader accessibilityLabel="Page" stepIndex={pageIndex} stepColors={pages.map((_, index) => (index <= pageIndex ? 'accent' : 'outline'))} />
-      <LessonPage key={pageIndex} page={pages[pageIndex]} overline={getOverline(lesson, isPreview)} passScore={lesson.passScore} footer={footer} />
+      <StepHeader
+        accessibilityLabel="Page"
+        stepIndex={pageIndex}
+        stepColors={pages.map((_, index) => (index <= pageIndex ? 'accent' : 'outline'))}
+      />
+      <LessonPage
+        key={pageIndex}
+        page={pages[pageIndex]}
+        overline={getOverline(lesson, isPreview)}
+        passScore={lesson.passScore}
+        footer={footer}
+      />
     </Screen>
   );
 }

@@ -29,7 +29,14 @@ export function OwnLessonsScreen({ navigation }) {
   const draftCards = drafts.length > 0 && (
     <Column gap="sm" style={styles.drafts}>
       {drafts.map(({ id, lesson }) => (
-        <IconCard key={id} icon="create" color="warning" overline={recordsById.has(id) ? 'Unsaved changes' : 'Draft'} title={lesson.title.trim() || 'Untitled lesson'} onPress={() => openBuilder(id)} />
+        <IconCard
+          key={id}
+          icon="create"
+          color="warning"
+          overline={recordsById.has(id) ? 'Unsaved changes' : 'Draft'}
+          title={lesson.title.trim() || 'Untitled lesson'}
+          onPress={() => openBuilder(id)}
+        />
       ))}
     </Column>
   );
@@ -39,14 +46,26 @@ export function OwnLessonsScreen({ navigation }) {
       <ScreenHeader title="My lessons" />
       {lessons.length + drafts.length === 0 ? (
         <ScreenBody>
-          <EmptyView icon="create-outline" color="violet" title="Build your own lesson" message="Write a few pages, draw on the fretboard and add questions. Drill what you keep forgetting, in your own words." />
+          <EmptyView
+            icon="create-outline"
+            color="violet"
+            title="Build your own lesson"
+            message="Write a few pages, draw on the fretboard and add questions. Drill what you keep forgetting, in your own words."
+          />
         </ScreenBody>
       ) : (
         <ReorderableList
           items={lessons}
           getItemLabel={(lesson) => lesson.title}
           onMove={(fromIndex, toIndex) => runAction(() => moveLesson(fromIndex, toIndex))}
-          renderItem={({ item, handle, isDragging }) => <OwnLessonRow lesson={item} handle={handle} isDragging={isDragging} onShowMenu={() => setMenu({ lesson: item, isVisible: true })} />}
+          renderItem={({ item, handle, isDragging }) => (
+            <OwnLessonRow
+              lesson={item}
+              handle={handle}
+              isDragging={isDragging}
+              onShowMenu={() => setMenu({ lesson: item, isVisible: true })}
+            />
+          )}
           ListHeaderComponent={draftCards || null}
           contentContainerStyle={styles.list}
         />
@@ -54,12 +73,19 @@ export function OwnLessonsScreen({ navigation }) {
       <ScreenFooter>
         <Button label="New lesson" icon="add" onPress={() => openBuilder(createId())} />
       </ScreenFooter>
-      {menu.lesson && <OwnLessonMenu {...menu} onClose={() => setMenu({ ...menu, isVisible: false })} />}
+      {menu.lesson && (
+        <OwnLessonMenu {...menu} onClose={() => setMenu({ ...menu, isVisible: false })} />
+      )}
     </Screen>
   );
 }
 
 const createStyles = ({ gutter }) => ({
-  list: { width: '100%', maxWidth: sizes.contentWidth + 2 * gutter, alignSelf: 'center', paddingHorizontal: gutter },
+  list: {
+    width: '100%',
+    maxWidth: sizes.contentWidth + 2 * gutter,
+    alignSelf: 'center',
+    paddingHorizontal: gutter,
+  },
   drafts: { paddingBottom: spacingScale.lg },
 });

@@ -25,10 +25,14 @@ function StreakCard() {
       <Row gap="lg">
         <IconCircle name={streak > 0 ? 'flame' : 'flame-outline'} color="warning" isLarge />
         <Column isFlexible>
-          <AppText variant="overline" color="warning">Streak</AppText>
+          <AppText variant="overline" color="warning">
+            Streak
+          </AppText>
           <AppText variant="display">{formatCount(streak, 'day')}</AppText>
           <AppText variant="caption" color="textSecondary">
-            {dayIds.size > 0 ? `Longest: ${formatCount(getLongestStreak(dayIds), 'day')}` : 'A few minutes a day is all it takes'}
+            {dayIds.size > 0
+              ? `Longest: ${formatCount(getLongestStreak(dayIds), 'day')}`
+              : 'A few minutes a day is all it takes'}
           </AppText>
         </Column>
       </Row>
@@ -42,14 +46,21 @@ function UnitProgress({ unit, entries }) {
     <Column gap="sm">
       <Row align="flex-end" gap="sm">
         <Column isFlexible>
-          <AppText variant="overline" color={getUnitColor(unit.number)}>{`Unit ${unit.number} · ${unit.subject}`}</AppText>
+          <AppText
+            variant="overline"
+            color={getUnitColor(unit.number)}
+          >{`Unit ${unit.number} · ${unit.subject}`}</AppText>
           <AppText variant="bodyStrong">{unit.title}</AppText>
         </Column>
         <AppText variant="caption" color="textSecondary" isTabular>
           {joinDetails(averageScore !== null && `${averageScore}%`, `${doneCount}/${lessonCount}`)}
         </AppText>
       </Row>
-      <SegmentedProgress accessibilityLabel={`Unit ${unit.number}`} value={doneCount} total={lessonCount} />
+      <SegmentedProgress
+        accessibilityLabel={`Unit ${unit.number}`}
+        value={doneCount}
+        total={lessonCount}
+      />
     </Column>
   );
 }
@@ -65,10 +76,20 @@ export function ProgressScreen() {
   return (
     <Screen>
       <ScreenHeader title="Your progress" />
-      <SplitBody lead={<Column gap="md"><StreakCard /><StatCard stats={stats} /><PracticeCalendar /></Column>}>
+      <SplitBody
+        lead={
+          <Column gap="md">
+            <StreakCard />
+            <StatCard stats={stats} />
+            <PracticeCalendar />
+          </Column>
+        }
+      >
         <Card>
           <Column gap="xl">
-            {COURSE_UNITS.map((unit) => <UnitProgress key={unit.number} unit={unit} entries={entries} />)}
+            {COURSE_UNITS.map((unit) => (
+              <UnitProgress key={unit.number} unit={unit} entries={entries} />
+            ))}
           </Column>
         </Card>
       </SplitBody>

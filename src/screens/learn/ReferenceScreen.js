@@ -5,15 +5,33 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { Column, Row } from '../../components/ui/Stack';
 import { ValueTile } from '../../components/ui/ValueTile';
-import { getChordReference, getScaleReference, REFERENCE_CHORD_TYPES, REFERENCE_ROOTS, REFERENCE_SCALE_TYPES } from '../../lib/learning/reference';
+import {
+  getChordReference,
+  getScaleReference,
+  REFERENCE_CHORD_TYPES,
+  REFERENCE_ROOTS,
+  REFERENCE_SCALE_TYPES,
+} from '../../lib/learning/reference';
 import { SplitBody } from './common/SplitBody';
 import { useIsSplit } from './hooks/useIsSplit';
 import { ReferenceDetails } from './reference/ReferenceDetails';
 import { ReferencePickers } from './reference/ReferencePickers';
 
 const KINDS = [
-  { value: 'chord', label: 'Chords', typeLabel: 'Chord', types: REFERENCE_CHORD_TYPES, getReference: getChordReference },
-  { value: 'scale', label: 'Scales', typeLabel: 'Scale', types: REFERENCE_SCALE_TYPES, getReference: getScaleReference },
+  {
+    value: 'chord',
+    label: 'Chords',
+    typeLabel: 'Chord',
+    types: REFERENCE_CHORD_TYPES,
+    getReference: getChordReference,
+  },
+  {
+    value: 'scale',
+    label: 'Scales',
+    typeLabel: 'Scale',
+    types: REFERENCE_SCALE_TYPES,
+    getReference: getScaleReference,
+  },
 ];
 
 const getLabel = (options, value) => options.find((option) => option.value === value).label;
@@ -29,15 +47,39 @@ export function ReferenceScreen() {
   const reference = getReference(root, type);
 
   const pickers = (
-    <ReferencePickers root={root} onChangeRoot={setRoot} typeLabel={typeLabel} types={types} type={type} onChangeType={(value) => setTypeByKind({ ...typeByKind, [kindValue]: value })} />
+    <ReferencePickers
+      root={root}
+      onChangeRoot={setRoot}
+      typeLabel={typeLabel}
+      types={types}
+      type={type}
+      onChangeType={(value) => setTypeByKind({ ...typeByKind, [kindValue]: value })}
+    />
   );
   const lead = (
     <Column gap="sm">
-      <SegmentedControl accessibilityLabel="Look up" options={KINDS} value={kindValue} onChange={setKindValue} />
-      {isSplit ? pickers : (
+      <SegmentedControl
+        accessibilityLabel="Look up"
+        options={KINDS}
+        value={kindValue}
+        onChange={setKindValue}
+      />
+      {isSplit ? (
+        pickers
+      ) : (
         <Row gap="sm">
-          <ValueTile label="Root" value={getLabel(REFERENCE_ROOTS, root)} valueColor="accentText" onPress={() => setIsSheetVisible(true)} />
-          <ValueTile label={typeLabel} value={getLabel(types, type)} valueColor="accentText" onPress={() => setIsSheetVisible(true)} />
+          <ValueTile
+            label="Root"
+            value={getLabel(REFERENCE_ROOTS, root)}
+            valueColor="accentText"
+            onPress={() => setIsSheetVisible(true)}
+          />
+          <ValueTile
+            label={typeLabel}
+            value={getLabel(types, type)}
+            valueColor="accentText"
+            onPress={() => setIsSheetVisible(true)}
+          />
         </Row>
       )}
     </Column>
@@ -49,7 +91,14 @@ export function ReferenceScreen() {
       <SplitBody lead={lead}>
         <ReferenceDetails reference={reference} />
       </SplitBody>
-      <BottomSheet title={reference.title} doneLabel="Done" isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)}>{pickers}</BottomSheet>
+      <BottomSheet
+        title={reference.title}
+        doneLabel="Done"
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      >
+        {pickers}
+      </BottomSheet>
     </Screen>
   );
 }

@@ -14,7 +14,8 @@ export function ReviewScreen({ navigation }) {
   const { recordReview } = useStoreActions('review');
   const { recordPractice } = useStoreActions('practiceDays');
   const round = useRound({
-    generateQuestions: () => items.map((item) => regenerateQuestion(item, lessonsById.get(item.lessonId))),
+    generateQuestions: () =>
+      items.map((item) => regenerateQuestion(item, lessonsById.get(item.lessonId))),
     async saveRound({ outcomes }) {
       await recordReview(items, outcomes);
       await recordPractice();
@@ -28,7 +29,11 @@ export function ReviewScreen({ navigation }) {
       isSuccess={isPerfect}
       ringLabel="Reviewed"
       title="Review done"
-      message={isPerfect ? 'Get a question right on three different days and it leaves your review.' : 'The ones you missed come back tomorrow.'}
+      message={
+        isPerfect
+          ? 'Get a question right on three different days and it leaves your review.'
+          : 'The ones you missed come back tomorrow.'
+      }
       primaryAction={{ label: 'Back to the map', onPress: () => navigation.goBack() }}
     />
   );

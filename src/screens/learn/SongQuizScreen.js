@@ -15,7 +15,10 @@ export function SongQuizScreen({ route, navigation }) {
   const song = useAppStore('songs', ({ songsById }) => songsById.get(route.params.songId));
   const chart = useChart(song);
   const { recordPractice } = useStoreActions('practiceDays');
-  const round = useRound({ generateQuestions: (seed) => generateSongQuiz(chart, seed), saveRound: recordPractice });
+  const round = useRound({
+    generateQuestions: (seed) => generateSongQuiz(chart, seed),
+    saveRound: recordPractice,
+  });
 
   if (round.questions.length === 0) {
     return (
@@ -25,7 +28,10 @@ export function SongQuizScreen({ route, navigation }) {
           icon="help-circle-outline"
           title="No chords to ask about"
           message="Add some chords to this song, and the quiz will ask about its key and how they are built."
-          action={{ label: 'Edit the song', onPress: () => navigation.replace('SongEditor', { songId: song.id }) }}
+          action={{
+            label: 'Edit the song',
+            onPress: () => navigation.replace('SongEditor', { songId: song.id }),
+          }}
         />
       </Screen>
     );

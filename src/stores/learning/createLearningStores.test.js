@@ -3,7 +3,11 @@ import { loadStores, loadTestStores } from '../../../tests/support/loadTestStore
 import { createBlankLesson } from '../../lib/learning/progress/ownLessons';
 
 const EXPORTED_STORE_NAMES = ['lessonProgress', 'practiceDays', 'review', 'ownLessons'];
-const MISSED_ROUND = { lessonId: 'a', seed: 1, outcomes: [{ question: { id: 'q' }, isCorrect: false }] };
+const MISSED_ROUND = {
+  lessonId: 'a',
+  seed: 1,
+  outcomes: [{ question: { id: 'q' }, isCorrect: false }],
+};
 
 const listTitles = (stores) => stores.ownLessons.getState().lessons.map(({ title }) => title);
 
@@ -18,7 +22,8 @@ async function loadUsedStores() {
 
 async function loadLessons(...titles) {
   const { stores, services } = await loadTestStores();
-  for (const title of titles) await stores.ownLessons.getState().saveLesson(createTestLesson({ title }));
+  for (const title of titles)
+    await stores.ownLessons.getState().saveLesson(createTestLesson({ title }));
   return { stores, services, ...stores.ownLessons.getState() };
 }
 
@@ -41,7 +46,9 @@ describe.each(EXPORTED_STORE_NAMES)('%s', (storeName) => {
   it('imports nothing if one record is invalid', async () => {
     const records = exportRecords((await loadUsedStores()).stores);
     const { stores } = await loadTestStores();
-    await expect(stores[storeName].getState().importRecords([...records, { id: 'invalid' }])).rejects.toThrow();
+    await expect(
+      stores[storeName].getState().importRecords([...records, { id: 'invalid' }]),
+    ).rejects.toThrow();
     expect(exportRecords(stores)).toEqual([]);
   });
 });
@@ -81,6 +88,8 @@ describe('own lessons', () => {
     const { stores, services } = await loadTestStores();
     const lesson = createBlankLesson('a');
     await stores.lessonDrafts.getState().saveDraft(lesson);
-    expect((await loadStores(services)).lessonDrafts.getState().draftsById.get('a').lesson).toEqual(lesson);
+    expect((await loadStores(services)).lessonDrafts.getState().draftsById.get('a').lesson).toEqual(
+      lesson,
+    );
   });
 });

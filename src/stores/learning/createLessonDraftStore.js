@@ -14,7 +14,10 @@ export function createLessonDraftStore({ database, clock }) {
     return {
       draftsById: new Map(),
       loadState: collection.loadRecords,
-      saveDraft: (lesson) => collection.saveRecords(() => [{ id: lesson.id, lesson, updatedAt: clock.getTimestampMs() }]),
+      saveDraft: (lesson) =>
+        collection.saveRecords(() => [
+          { id: lesson.id, lesson, updatedAt: clock.getTimestampMs() },
+        ]),
       removeDraft: (lessonId) => collection.removeRecords([lessonId]),
     };
   });

@@ -1,5 +1,10 @@
 import { createStore } from 'zustand/vanilla';
-import { getLessonCopyTitle, listOwnLessons, ownLessonSchema, reorderLessons } from '../../lib/learning/progress/ownLessons';
+import {
+  getLessonCopyTitle,
+  listOwnLessons,
+  ownLessonSchema,
+  reorderLessons,
+} from '../../lib/learning/progress/ownLessons';
 import { selectNewerRecords } from '../../lib/learning/progress/selectNewerRecords';
 import { createCollection } from '../createCollection';
 
@@ -11,9 +16,18 @@ export function createOwnLessonStore({ database, clock, createId }) {
       schema: ownLessonSchema,
       onChange: (recordsById) => setState({ recordsById, lessons: listOwnLessons(recordsById) }),
     });
-    const createRecord = (lesson, deleted = false) => ({ id: lesson.id, lesson, deleted, updatedAt: clock.getTimestampMs() });
+    const createRecord = (lesson, deleted = false) => ({
+      id: lesson.id,
+      lesson,
+      deleted,
+      updatedAt: clock.getTimestampMs(),
+    });
+    const listKeptRecords = () =>
+      Array.from(getState().recordsById.values()).filter(({ deleted }) => !deleted);
     const setDeleted = (lessonId, deleted) =>
-      collection.saveRecords((recordsById) => [createRecord(recordsById.get(lessonId).lesson, deleted)]);
+      collection.saveRecords((recordsById) => [
+        createRecord(recordsById.get(lessonId).lesson, deleted),
+      ]);
 
     /** Adds `lesson` at the end of the list, or replaces the lesson with its id at the same index. */
     async function saveLesson(lesson) {
@@ -31,14 +45,25 @@ export function createOwnLessonStore({ database, clock, createId }) {
       lessons: [],
       loadState: collection.loadRecords,
       saveLesson,
-      duplicateLesson: (lesson) => saveLesson({ ...lesson, id: createId(), title: getLessonCopyTitle(lesson.title) }),
+      duplicateLesson: (lesson) =>
+        saveLesson({ ...lesson, id: createId(), title: getLessonCopyTitle(lesson.title) }),
       deleteLesson: (lessonId) => setDeleted(lessonId, true),
       restoreLesson: (lessonId) => setDeleted(lessonId, false),
       moveLesson: (fromIndex, toIndex) =>
-        collection.saveRecords(() => reorderLessons(getState().lessons, fromIndex, toIndex).map((lesson) => createRecord(lesson))),
-      exportRecords: () => Array.from(getState().recordsById.values()).filter(({ deleted }) => !deleted),
+        collection.saveRecords(() =>
+          reorderLessons(getState().lessons, fromIndex, toIndex).map((lesson) =>
+            createRecord(lesson),
+          ),
+        ),
+      exportRecords: listKeptRecords,
+      /** An imported lesson replaces a deleted one, since an export is the only way to get it back. */
       importRecords: (records) =>
-        collection.saveRecords((recordsById) => selectNewerRecords(recordsById, ownLessonSchema.array().parse(records))),
+        collection.saveRecords(() =>
+          selectNewerRecords(
+            new Map(listKeptRecords().map((record) => [record.id, record])),
+            ownLessonSchema.array().parse(records),
+          ),
+        ),
     };
   });
 }

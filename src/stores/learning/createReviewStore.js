@@ -1,6 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 import { getDayId } from '../../lib/learning/progress/practiceDays';
-import { createReviewItems, rescheduleItem, reviewItemSchema } from '../../lib/learning/progress/reviewQueue';
+import {
+  createReviewItems,
+  rescheduleItem,
+  reviewItemSchema,
+} from '../../lib/learning/progress/reviewQueue';
 import { selectNewerRecords } from '../../lib/learning/progress/selectNewerRecords';
 import { createCollection } from '../createCollection';
 
@@ -16,7 +20,9 @@ export function createReviewStore({ database, clock }) {
 
     function saveItems(getItems) {
       const updatedAt = clock.getTimestampMs();
-      return collection.saveRecords(() => getItems(getDayId(updatedAt)).map((item) => ({ ...item, updatedAt })));
+      return collection.saveRecords(() =>
+        getItems(getDayId(updatedAt)).map((item) => ({ ...item, updatedAt })),
+      );
     }
 
     return {
@@ -26,10 +32,14 @@ export function createReviewStore({ database, clock }) {
       addMissedQuestions: (round) => saveItems((todayId) => createReviewItems(round, todayId)),
       /** `outcomes[index]` is the answer to `items[index]`. */
       recordReview: (items, outcomes) =>
-        saveItems((todayId) => outcomes.map(({ isCorrect }, index) => rescheduleItem(items[index], isCorrect, todayId))),
+        saveItems((todayId) =>
+          outcomes.map(({ isCorrect }, index) => rescheduleItem(items[index], isCorrect, todayId)),
+        ),
       exportRecords: () => getState().items,
       importRecords: (records) =>
-        collection.saveRecords((itemsById) => selectNewerRecords(itemsById, reviewItemSchema.array().parse(records))),
+        collection.saveRecords((itemsById) =>
+          selectNewerRecords(itemsById, reviewItemSchema.array().parse(records)),
+        ),
     };
   });
 }

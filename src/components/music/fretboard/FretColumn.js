@@ -16,15 +16,31 @@ function getCellLabel({ string, fret }, marker) {
 }
 
 /** The six touch targets of one `fret` above its number. Fret 0 displays the string names. */
-export function FretColumn({ fret, width, markers, highlightedString, hidesStringNames, onPressPosition }) {
+export function FretColumn({
+  fret,
+  width,
+  markers,
+  highlightedString,
+  hidesStringNames,
+  onPressPosition,
+}) {
   function renderCell(string) {
     const position = { string, fret };
     const marker = markers.findLast((item) => item.string === string && item.fret === fret);
     return (
-      <Touchable key={string} accessibilityLabel={getCellLabel(position, marker)} onPress={() => onPressPosition(position)} style={styles.cell}>
+      <Touchable
+        key={string}
+        accessibilityLabel={getCellLabel(position, marker)}
+        onPress={() => onPressPosition(position)}
+        style={styles.cell}
+      >
         {marker && <NoteMarker label={marker.label} tone={marker.tone} />}
         {!marker && fret === 0 && (
-          <AppText variant="bodyStrong" color={string === highlightedString ? 'accentText' : 'textMuted'} maxFontSizeMultiplier={1.2}>
+          <AppText
+            variant="bodyStrong"
+            color={string === highlightedString ? 'accentText' : 'textMuted'}
+            maxFontSizeMultiplier={1.2}
+          >
             {hidesStringNames ? '○' : getPositionName(position)}
           </AppText>
         )}
@@ -35,7 +51,14 @@ export function FretColumn({ fret, width, markers, highlightedString, hidesStrin
   return (
     <View style={{ width }}>
       {STRING_NUMBERS.map(renderCell)}
-      <AppText aria-hidden variant="micro" color="textMuted" align="center" maxFontSizeMultiplier={1.2} style={styles.number}>
+      <AppText
+        aria-hidden
+        variant="micro"
+        color="textMuted"
+        align="center"
+        maxFontSizeMultiplier={1.2}
+        style={styles.number}
+      >
         {fret === 0 ? 'OPEN' : fret}
       </AppText>
     </View>

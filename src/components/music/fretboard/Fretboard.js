@@ -5,7 +5,12 @@ import { useSetting } from '../../../hooks/useSetting';
 import { MAX_FRET } from '../../../lib/learning/fretboard';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Column, Row } from '../../ui/Stack';
-import { createNeckLayout, findNearestPage, NECK_HEIGHT, OPEN_COLUMN_WIDTH } from './fretboardLayout';
+import {
+  createNeckLayout,
+  findNearestPage,
+  NECK_HEIGHT,
+  OPEN_COLUMN_WIDTH,
+} from './fretboardLayout';
 import { FretColumn } from './FretColumn';
 import { NeckDrawing } from './NeckDrawing';
 
@@ -20,7 +25,8 @@ const SCROLL_EVENT_INTERVAL_MS = 50;
 export function Fretboard(props) {
   const [width, setWidth] = useState(0);
   // A screen that is covered by another one may report a width of 0.
-  const handleLayout = ({ nativeEvent }) => setWidth((current) => nativeEvent.layout.width || current);
+  const handleLayout = ({ nativeEvent }) =>
+    setWidth((current) => nativeEvent.layout.width || current);
   return (
     <Column testID="fretboard" gap="sm" onLayout={handleLayout} style={styles.board}>
       {width > 0 && <MeasuredFretboard width={width} {...props} />}
@@ -44,7 +50,8 @@ function MeasuredFretboard({ width, lastFret = MAX_FRET, focusedFrets = [], ...c
     scrollRef.current.scrollTo({ x: focusOffset, animated: true });
   }, [focusOffset, focusKey]);
 
-  const showPage = (fret) => scrollRef.current.scrollTo({ x: pages.find(({ lowFret }) => lowFret === fret).offset });
+  const showPage = (fret) =>
+    scrollRef.current.scrollTo({ x: pages.find(({ lowFret }) => lowFret === fret).offset });
 
   return (
     <>
@@ -58,10 +65,19 @@ function MeasuredFretboard({ width, lastFret = MAX_FRET, focusedFrets = [], ...c
           keyboardShouldPersistTaps="handled"
           snapToInterval={fretWidth}
           scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
-          onContentSizeChange={() => scrollRef.current?.scrollTo({ x: focusOffset, animated: false })}
-          onScroll={({ nativeEvent }) => setPageFret(findNearestPage(pages, nativeEvent.contentOffset.x).lowFret)}
+          onContentSizeChange={() =>
+            scrollRef.current?.scrollTo({ x: focusOffset, animated: false })
+          }
+          onScroll={({ nativeEvent }) =>
+            setPageFret(findNearestPage(pages, nativeEvent.contentOffset.x).lowFret)
+          }
         >
-          <NeckDrawing frets={frets} fretWidth={fretWidth} highlightedString={columnProps.highlightedString} isMirrored={isMirrored} />
+          <NeckDrawing
+            frets={frets}
+            fretWidth={fretWidth}
+            highlightedString={columnProps.highlightedString}
+            isMirrored={isMirrored}
+          />
           {frets.map((fret) => (
             <FretColumn key={fret} fret={fret} width={fretWidth} {...columnProps} />
           ))}
@@ -70,7 +86,10 @@ function MeasuredFretboard({ width, lastFret = MAX_FRET, focusedFrets = [], ...c
       {pages.length > 1 && (
         <SegmentedControl
           accessibilityLabel="Visible frets"
-          options={pages.map(({ lowFret, highFret }) => ({ value: lowFret, label: `Frets ${lowFret}–${highFret}` }))}
+          options={pages.map(({ lowFret, highFret }) => ({
+            value: lowFret,
+            label: `Frets ${lowFret}–${highFret}`,
+          }))}
           value={pageFret}
           onChange={showPage}
         />

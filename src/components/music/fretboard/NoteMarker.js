@@ -21,14 +21,32 @@ export function NoteMarker({ label = '', tone = 'note' }) {
   const { colors } = useAppearance();
   const { fill, text, hasHalo, icon } = TONES[tone];
   return (
-    <View style={[styles.circle, styles.halo, hasHalo && { backgroundColor: colors[fill] + alphaSuffixes.tint }]}>
+    <View
+      style={[
+        styles.circle,
+        styles.halo,
+        hasHalo && { backgroundColor: colors[fill] + alphaSuffixes.tint },
+      ]}
+    >
       <View style={[styles.circle, styles.dot, { backgroundColor: colors[fill] }]}>
-        <AppText variant={label.length > MAX_LARGE_LABEL_LENGTH ? 'micro' : 'button'} color={text} align="center" maxFontSizeMultiplier={1} style={label.length > MAX_LARGE_LABEL_LENGTH && styles.smallLabel}>
+        <AppText
+          variant={label.length > MAX_LARGE_LABEL_LENGTH ? 'micro' : 'button'}
+          color={text}
+          align="center"
+          maxFontSizeMultiplier={1}
+          style={label.length > MAX_LARGE_LABEL_LENGTH && styles.smallLabel}
+        >
           {label.replace(' / ', '\n')}
         </AppText>
       </View>
       {icon && (
-        <View style={[styles.circle, styles.badge, { backgroundColor: colors.background, borderColor: colors[fill] }]}>
+        <View
+          style={[
+            styles.circle,
+            styles.badge,
+            { backgroundColor: colors.background, borderColor: colors[fill] },
+          ]}
+        >
           <Icon name={icon} color={fill} size="xs" />
         </View>
       )}
@@ -41,5 +59,12 @@ const styles = StyleSheet.create({
   smallLabel: { lineHeight: SMALL_LINE_HEIGHT },
   halo: { width: sizes.touchTarget, height: sizes.touchTarget },
   dot: { width: DOT_DIAMETER, height: DOT_DIAMETER },
-  badge: { position: 'absolute', top: 0, right: 0, width: BADGE_DIAMETER, height: BADGE_DIAMETER, borderWidth: sizes.outline },
+  badge: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: BADGE_DIAMETER,
+    height: BADGE_DIAMETER,
+    borderWidth: sizes.outline,
+  },
 });

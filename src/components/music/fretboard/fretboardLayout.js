@@ -46,5 +46,7 @@ export function createNeckLayout({ lastFret, viewportWidth, isMirrored }) {
 
 export function findNearestPage(pages, offset) {
   const getDistance = (page) => Math.abs(page.offset - offset);
-  return pages.reduce((nearest, page) => (getDistance(page) < getDistance(nearest) ? page : nearest));
+  return pages.reduce((nearest, page) =>
+    getDistance(page) < getDistance(nearest) ? page : nearest,
+  );
 }

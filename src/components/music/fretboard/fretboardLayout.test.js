@@ -9,7 +9,11 @@ it.each([244, 314, 600])('keeps frets at least 44 wide in a viewport of %d', (vi
 
 it('covers every fret with its pages', () => {
   const { pages } = createLayout({ viewportWidth: 244 });
-  expect(pages.map(({ lowFret, highFret }) => [lowFret, highFret])).toEqual([[1, 5], [5, 9], [8, 12]]);
+  expect(pages.map(({ lowFret, highFret }) => [lowFret, highFret])).toEqual([
+    [1, 5],
+    [5, 9],
+    [8, 12],
+  ]);
 });
 
 it('scrolls only as far as the highest target fret', () => {

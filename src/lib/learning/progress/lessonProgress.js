@@ -69,7 +69,8 @@ export function summarizeEntries(entries) {
   };
 }
 
-export const listUnitEntries = (unit, entries) => entries.filter(({ lesson }) => lesson.unit === unit.number);
+export const listUnitEntries = (unit, entries) =>
+  entries.filter(({ lesson }) => lesson.unit === unit.number);
 
 /** Returns the rows of the map: for each of `units`, an item of type "unit" and then its "lesson" items. */
 export function listMapItems(units, entries) {
@@ -77,7 +78,13 @@ export function listMapItems(units, entries) {
     const unitEntries = listUnitEntries(unit, entries);
     return [
       { type: 'unit', key: `unit-${unit.number}`, unit, summary: summarizeEntries(unitEntries) },
-      ...unitEntries.map((entry, index) => ({ type: 'lesson', key: entry.lesson.id, entry, isFirst: index === 0, isLast: index === unitEntries.length - 1 })),
+      ...unitEntries.map((entry, index) => ({
+        type: 'lesson',
+        key: entry.lesson.id,
+        entry,
+        isFirst: index === 0,
+        isLast: index === unitEntries.length - 1,
+      })),
     ];
   });
 }

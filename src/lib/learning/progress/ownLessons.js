@@ -1,15 +1,24 @@
 import { z } from 'zod';
 import { EXERCISE_TYPE_OPTIONS } from '../exerciseTypes';
-import { DEFAULT_PASS_SCORE, LESSON_LIMITS, lessonSchema } from '../lessonSchema';
+import { DEFAULT_PASS_SCORE, lessonSchema } from '../lessonSchema';
 
 const COPY_SUFFIX = ' (copy)';
 
+export const LESSON_LIMITS = { titleLength: 80, pageCount: 12, exerciseCount: 40 };
 export const BLANK_PAGE = { title: '', text: '', figure: null };
 
-/** A lesson that the user built. A deleted one is kept for undo and against older exports. */
+/** A lesson that the user built. A deleted one is kept for undo. */
 export const ownLessonSchema = z
-  .object({ id: z.string().min(1), lesson: lessonSchema, deleted: z.boolean(), updatedAt: z.number() })
-  .refine(({ id, lesson }) => id === lesson.id && !lesson.builtIn, 'id must equal lesson.id, and lesson.builtIn must be false');
+  .object({
+    id: z.string().min(1),
+    lesson: lessonSchema,
+    deleted: z.boolean(),
+    updatedAt: z.number(),
+  })
+  .refine(
+    ({ id, lesson }) => id === lesson.id && !lesson.builtIn,
+    'id must equal lesson.id, and lesson.builtIn must be false',
+  );
 
 /** The builder's unfinished values. It checks only the structure that the form depends on. */
 export const lessonDraftSchema = z.object({
@@ -17,7 +26,9 @@ export const lessonDraftSchema = z.object({
   lesson: z.looseObject({
     title: z.string(),
     pages: z.array(z.looseObject({ title: z.string(), text: z.string() })),
-    exercises: z.array(z.looseObject({ type: z.enum(EXERCISE_TYPE_OPTIONS.map(({ value }) => value)) })),
+    exercises: z.array(
+      z.looseObject({ type: z.enum(EXERCISE_TYPE_OPTIONS.map(({ value }) => value)) }),
+    ),
   }),
   updatedAt: z.number(),
 });
@@ -38,7 +49,8 @@ export function createBlankLesson(id) {
   };
 }
 
-export const getLessonCopyTitle = (title) => title.slice(0, LESSON_LIMITS.titleLength - COPY_SUFFIX.length) + COPY_SUFFIX;
+export const getLessonCopyTitle = (title) =>
+  title.slice(0, LESSON_LIMITS.titleLength - COPY_SUFFIX.length) + COPY_SUFFIX;
 
 /** Returns the lessons of the records that are not deleted, in the user's order. */
 export function listOwnLessons(recordsById) {
@@ -52,5 +64,7 @@ export function listOwnLessons(recordsById) {
 export function reorderLessons(lessons, fromIndex, toIndex) {
   const movedLessons = lessons.filter((_, index) => index !== fromIndex);
   movedLessons.splice(toIndex, 0, lessons[fromIndex]);
-  return movedLessons.flatMap((lesson, index) => (lesson.order === index + 1 ? [] : [{ ...lesson, order: index + 1 }]));
+  return movedLessons.flatMap((lesson, index) =>
+    lesson.order === index + 1 ? [] : [{ ...lesson, order: index + 1 }],
+  );
 }

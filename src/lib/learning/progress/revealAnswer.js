@@ -2,7 +2,9 @@
 export function findNearestPosition(positions, origin) {
   if (!origin) return positions[0];
   const getDistance = ({ string, fret }) => Math.hypot(string - origin.string, fret - origin.fret);
-  return positions.reduce((nearest, position) => (getDistance(position) < getDistance(nearest) ? position : nearest));
+  return positions.reduce((nearest, position) =>
+    getDistance(position) < getDistance(nearest) ? position : nearest,
+  );
 }
 
 /** Returns "correct", "wrong", "missed" (right but not chosen) or "idle" for an option of a graded question. */
@@ -13,4 +15,5 @@ export function getOptionState(optionId, chosenIds, correctIds) {
 }
 
 /** Removes `value` from `values` if it is present, and appends it otherwise. */
-export const toggleValue = (values, value) => (values.includes(value) ? values.filter((item) => item !== value) : [...values, value]);
+export const toggleValue = (values, value) =>
+  values.includes(value) ? values.filter((item) => item !== value) : [...values, value];

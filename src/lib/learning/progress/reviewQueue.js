@@ -24,7 +24,9 @@ export const reviewItemSchema = z.object({
 /** Returns an item, due on `todayId`, for each wrong answer in the `outcomes` of a round. */
 export function createReviewItems({ lessonId, seed, outcomes }, todayId) {
   return outcomes.flatMap(({ question, isCorrect }, questionIndex) =>
-    isCorrect ? [] : [{ id: question.id, lessonId, seed, questionIndex, correctCount: 0, dueDayId: todayId }],
+    isCorrect
+      ? []
+      : [{ id: question.id, lessonId, seed, questionIndex, correctCount: 0, dueDayId: todayId }],
   );
 }
 
@@ -42,7 +44,10 @@ export function rescheduleItem(item, isCorrect, todayId) {
 /** Returns the items of the next review, longest overdue first. Items of deleted lessons are skipped. */
 export function listDueItems(items, lessonsById, todayId) {
   return items
-    .filter(({ dueDayId, lessonId }) => dueDayId !== null && dueDayId <= todayId && lessonsById.has(lessonId))
+    .filter(
+      ({ dueDayId, lessonId }) =>
+        dueDayId !== null && dueDayId <= todayId && lessonsById.has(lessonId),
+    )
     .sort((a, b) => a.dueDayId.localeCompare(b.dueDayId) || a.updatedAt - b.updatedAt)
     .slice(0, MAX_REVIEW_LENGTH);
 }
@@ -50,5 +55,7 @@ export function listDueItems(items, lessonsById, todayId) {
 export function regenerateQuestion({ id, seed, questionIndex }, lesson) {
   const questions = generateRound(lesson, seed);
   // An edited lesson may no longer produce the question, and its round may be shorter.
-  return questions.find((question) => question.id === id) ?? questions[questionIndex % questions.length];
+  return (
+    questions.find((question) => question.id === id) ?? questions[questionIndex % questions.length]
+  );
 }

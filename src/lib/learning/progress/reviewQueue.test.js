@@ -8,7 +8,11 @@ const [LESSON] = COURSE_LESSONS;
 const LESSONS_BY_ID = new Map([[LESSON.id, LESSON]]);
 const QUESTIONS = generateRound(LESSON, 7);
 const [ITEM] = createReviewItems(
-  { lessonId: LESSON.id, seed: 7, outcomes: QUESTIONS.map((question, index) => ({ question, isCorrect: index !== 4 })) },
+  {
+    lessonId: LESSON.id,
+    seed: 7,
+    outcomes: QUESTIONS.map((question, index) => ({ question, isCorrect: index !== 4 })),
+  },
   TODAY_ID,
 );
 
@@ -24,11 +28,18 @@ it('clears an item after correct answers on three days', () => {
   const first = rescheduleItem(ITEM, true, TODAY_ID);
   const second = rescheduleItem(first, true, first.dueDayId);
   const third = rescheduleItem(second, true, second.dueDayId);
-  expect([first, second, third].map(({ dueDayId }) => dueDayId)).toEqual(['2027-01-11', '2027-01-14', null]);
+  expect([first, second, third].map(({ dueDayId }) => dueDayId)).toEqual([
+    '2027-01-11',
+    '2027-01-14',
+    null,
+  ]);
 });
 
 it('restarts the schedule tomorrow after a wrong answer', () => {
-  expect(rescheduleItem({ ...ITEM, correctCount: 2 }, false, TODAY_ID)).toMatchObject({ correctCount: 0, dueDayId: '2027-01-11' });
+  expect(rescheduleItem({ ...ITEM, correctCount: 2 }, false, TODAY_ID)).toMatchObject({
+    correctCount: 0,
+    dueDayId: '2027-01-11',
+  });
 });
 
 it.each([

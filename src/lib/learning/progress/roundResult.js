@@ -1,5 +1,10 @@
 import { calculateScore } from '../rounds';
 
+const SEED_RANGE = 2 ** 31;
+
+/** Returns the seed of a round that starts at `timestampMs`. */
+export const getRoundSeed = (timestampMs) => timestampMs % SEED_RANGE;
+
 /** Returns `{ correctCount, questionCount, score, hasPassed }` for outcomes with `isCorrect`. */
 export function getRoundResult(outcomes, passScore = 0) {
   const correctCount = outcomes.filter(({ isCorrect }) => isCorrect).length;
@@ -8,4 +13,5 @@ export function getRoundResult(outcomes, passScore = 0) {
 }
 
 /** Returns the fewest correct answers of `questionCount` that reach `passScore`. */
-export const getPassCount = (questionCount, passScore) => Math.ceil((questionCount * passScore) / 100);
+export const getPassCount = (questionCount, passScore) =>
+  Math.ceil((questionCount * passScore) / 100);

@@ -1,6 +1,7 @@
 import { getPassCount, getRoundResult } from './roundResult';
 
-const createOutcomes = (correctCount, questionCount) => Array.from({ length: questionCount }, (_, index) => ({ isCorrect: index < correctCount }));
+const createOutcomes = (correctCount, questionCount) =>
+  Array.from({ length: questionCount }, (_, index) => ({ isCorrect: index < correctCount }));
 
 it.each([
   [8, true],

@@ -19,7 +19,12 @@ export function BuilderPanes({ selection: { pane, index }, onSelect, footer }) {
   return (
     <>
       <Column style={styles.switcher}>
-        <SegmentedControl accessibilityLabel="Part of the lesson" options={PANES} value={pane} onChange={(value) => onSelect({ pane: value, index: 0 })} />
+        <SegmentedControl
+          accessibilityLabel="Part of the lesson"
+          options={PANES}
+          value={pane}
+          onChange={(value) => onSelect({ pane: value, index: 0 })}
+        />
       </Column>
       <Pane openIndex={index} onOpenIndex={(nextIndex) => onSelect({ pane, index: nextIndex })} />
       {footer}
@@ -28,5 +33,11 @@ export function BuilderPanes({ selection: { pane, index }, onSelect, footer }) {
 }
 
 const createStyles = ({ gutter }) => ({
-  switcher: { width: '100%', maxWidth: sizes.contentWidth + 2 * gutter, alignSelf: 'center', paddingHorizontal: gutter, paddingBottom: spacingScale.sm },
+  switcher: {
+    width: '100%',
+    maxWidth: sizes.contentWidth + 2 * gutter,
+    alignSelf: 'center',
+    paddingHorizontal: gutter,
+    paddingBottom: spacingScale.sm,
+  },
 });

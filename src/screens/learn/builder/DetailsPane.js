@@ -5,9 +5,24 @@ const FIELDS = [
   { name: 'title', kind: 'text', label: 'Lesson title', placeholder: 'Notes on the A string' },
   { name: 'summary', kind: 'text', label: 'What it teaches (optional)' },
   { name: 'task', kind: 'text', label: 'Closing task on the guitar (optional)', isMultiline: true },
-  { name: 'passScore', kind: 'number', label: 'Pass mark', unit: '%', minimum: 0, maximum: 100, step: 5, hint: 'The score that counts as a pass.' },
+  {
+    name: 'passScore',
+    kind: 'number',
+    label: 'Pass mark',
+    unit: '%',
+    minimum: 0,
+    maximum: 100,
+    step: 5,
+    hint: 'The score that counts as a pass.',
+  },
 ];
 
 export function DetailsPane() {
-  return <ScreenBody>{FIELDS.map((field) => <FormField key={field.name} {...field} />)}</ScreenBody>;
+  return (
+    <ScreenBody>
+      {FIELDS.map((field) => (
+        <FormField key={field.name} {...field} />
+      ))}
+    </ScreenBody>
+  );
 }

@@ -2,19 +2,33 @@ import { useState } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { ActionSheet } from '../../../components/ui/ActionSheet';
 import { EmptyView } from '../../../components/ui/EmptyView';
-import { createExercise, EXERCISE_TYPE_OPTIONS, getExerciseLabel, listExerciseFields } from '../../../lib/learning/exerciseTypes';
-import { LESSON_LIMITS } from '../../../lib/learning/lessonSchema';
+import {
+  createExercise,
+  EXERCISE_TYPE_OPTIONS,
+  getExerciseLabel,
+  listExerciseFields,
+} from '../../../lib/learning/exerciseTypes';
+import { LESSON_LIMITS } from '../../../lib/learning/progress/ownLessons';
 import { removeEmphasis } from '../common/RichText';
 import { FormField } from './fields/FormField';
 import { ItemList } from './ItemList';
 
-const EMPTY_VIEW = <EmptyView icon="help" title="No exercises yet" message="Write your own questions, or pick a drill that makes new ones for every attempt. A round has up to ten." />;
+const EMPTY_VIEW = (
+  <EmptyView
+    icon="help"
+    title="No exercises yet"
+    message="Write your own questions, or pick a drill that makes new ones for every attempt. A round has up to ten."
+  />
+);
 
-const getExerciseTitle = ({ type, prompt }) => removeEmphasis(prompt?.trim() || getExerciseLabel(type));
+const getExerciseTitle = ({ type, prompt }) =>
+  removeEmphasis(prompt?.trim() || getExerciseLabel(type));
 
 function ExerciseEditor({ name }) {
   const exercise = useWatch({ name });
-  return listExerciseFields(exercise).map((field) => <FormField key={field.name} {...field} name={`${name}.${field.name}`} />);
+  return listExerciseFields(exercise).map((field) => (
+    <FormField key={field.name} {...field} name={`${name}.${field.name}`} />
+  ));
 }
 
 export function ExercisesPane({ openIndex, onOpenIndex }) {
@@ -42,7 +56,11 @@ export function ExercisesPane({ openIndex, onOpenIndex }) {
       />
       <ActionSheet
         title="Add an exercise"
-        actions={EXERCISE_TYPE_OPTIONS.map(({ value, label, description }) => ({ label, subtitle: description, onPress: () => addExercise(value) }))}
+        actions={EXERCISE_TYPE_OPTIONS.map(({ value, label, description }) => ({
+          label,
+          subtitle: description,
+          onPress: () => addExercise(value),
+        }))}
         isVisible={isPickerVisible}
         onClose={() => setIsPickerVisible(false)}
       />

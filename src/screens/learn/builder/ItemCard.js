@@ -7,12 +7,28 @@ import { Row } from '../../../components/ui/Stack';
 import { spacingScale } from '../../../constants/tokens';
 
 /** A page or exercise in the builder's list. An action whose handler is null is disabled. */
-export function ItemCard({ label, title, isOpen, hasError, onToggle, onMoveUp, onMoveDown, onDuplicate, onRemove, children }) {
+export function ItemCard({
+  label,
+  title,
+  isOpen,
+  hasError,
+  onToggle,
+  onMoveUp,
+  onMoveDown,
+  onDuplicate,
+  onRemove,
+  children,
+}) {
   const actions = [
     { icon: 'arrow-up', accessibilityLabel: `Move ${label} up`, onPress: onMoveUp },
     { icon: 'arrow-down', accessibilityLabel: `Move ${label} down`, onPress: onMoveDown },
     { icon: 'copy-outline', accessibilityLabel: `Duplicate ${label}`, onPress: onDuplicate },
-    { icon: 'trash-outline', accessibilityLabel: `Remove ${label}`, onPress: onRemove, variant: 'destructive' },
+    {
+      icon: 'trash-outline',
+      accessibilityLabel: `Remove ${label}`,
+      onPress: onRemove,
+      variant: 'destructive',
+    },
   ];
   const trailing = (
     <Row gap="sm">
@@ -22,12 +38,25 @@ export function ItemCard({ label, title, isOpen, hasError, onToggle, onMoveUp, o
   );
   return (
     <Card isSelected={isOpen && !children} style={[styles.card, isOpen && styles.open]}>
-      <ListRow title={title} subtitle={hasError ? `${label} · not finished` : label} accessibilityLabel={`${label}: ${title}`} aria-expanded={isOpen} trailing={trailing} onPress={onToggle} />
+      <ListRow
+        title={title}
+        subtitle={hasError ? `${label} · not finished` : label}
+        accessibilityLabel={`${label}: ${title}`}
+        aria-expanded={isOpen}
+        trailing={trailing}
+        onPress={onToggle}
+      />
       {children}
       {isOpen && (
         <Row gap="sm" justify="flex-end">
           {actions.map(({ accessibilityLabel, ...action }) => (
-            <IconButton key={action.icon} accessibilityLabel={accessibilityLabel} variant="raised" isDisabled={!action.onPress} {...action} />
+            <IconButton
+              key={action.icon}
+              accessibilityLabel={accessibilityLabel}
+              variant="raised"
+              isDisabled={!action.onPress}
+              {...action}
+            />
           ))}
         </Row>
       )}

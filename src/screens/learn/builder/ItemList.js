@@ -13,7 +13,18 @@ const FILLING = { flexGrow: 1 };
  * The pages or exercises at the field `name`, of which one is open. `fieldArray` comes from
  * useFieldArray, `noun` names one item, and `renderEditor(index)` returns its fields.
  */
-export function ItemList({ name, noun, fieldArray, maxCount, openIndex, onOpenIndex, getTitle, renderEditor, emptyView, onAdd }) {
+export function ItemList({
+  name,
+  noun,
+  fieldArray,
+  maxCount,
+  openIndex,
+  onOpenIndex,
+  getTitle,
+  renderEditor,
+  emptyView,
+  onAdd,
+}) {
   const { fields, move, insert, remove } = fieldArray;
   const { getValues } = useFormContext();
   const items = useWatch({ name });
@@ -60,15 +71,30 @@ export function ItemList({ name, noun, fieldArray, maxCount, openIndex, onOpenIn
         </ItemCard>
       ))}
       {removed && !isFull && (
-        <Notice icon="trash-outline" message={`Removed “${getTitle(removed.item)}”`} action={{ label: 'Undo', onPress: () => insertItem(Math.min(removed.index, fields.length), removed.item) }} />
+        <Notice
+          icon="trash-outline"
+          message={`Removed “${getTitle(removed.item)}”`}
+          action={{
+            label: 'Undo',
+            onPress: () => insertItem(Math.min(removed.index, fields.length), removed.item),
+          }}
+        />
       )}
-      {isFull ? <Notice message={`A lesson holds up to ${maxCount} ${name}.`} /> : <Button label={`Add ${noun.toLowerCase()}`} icon="add" variant="tinted" onPress={onAdd} />}
+      {isFull ? (
+        <Notice message={`A lesson holds up to ${maxCount} ${name}.`} />
+      ) : (
+        <Button label={`Add ${noun.toLowerCase()}`} icon="add" variant="tinted" onPress={onAdd} />
+      )}
     </Column>
   );
   const openField = fields[openIndex];
   return (
     <SplitBody lead={lead}>
-      {isSplit && openField && <Column key={`${openField.id}-${openIndex}`} gap="md" style={FILLING}>{renderEditor(openIndex)}</Column>}
+      {isSplit && openField && (
+        <Column key={`${openField.id}-${openIndex}`} gap="md" style={FILLING}>
+          {renderEditor(openIndex)}
+        </Column>
+      )}
     </SplitBody>
   );
 }

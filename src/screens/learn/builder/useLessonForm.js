@@ -8,7 +8,10 @@ import { createBlankLesson } from '../../../lib/learning/progress/ownLessons';
 
 /** The form of `lessonId`, which opens on its draft if there is one and stores every change as the draft. */
 export function useLessonForm(lessonId) {
-  const savedLesson = useAppStore('ownLessons', ({ recordsById }) => recordsById.get(lessonId)?.lesson);
+  const savedLesson = useAppStore(
+    'ownLessons',
+    ({ recordsById }) => recordsById.get(lessonId)?.lesson,
+  );
   const draft = useAppStore('lessonDrafts', ({ draftsById }) => draftsById.get(lessonId));
   const { saveDraft } = useStoreActions('lessonDrafts');
   const [hasDraftFailed, setHasDraftFailed] = useState(false);

@@ -7,12 +7,21 @@ const PARAGRAPH_BREAK_PATTERN = /\n\s*\n/;
 export const removeEmphasis = (text) => text.split(EMPHASIS_PATTERN).join('');
 
 /** One paragraph in which `**text**` is set in `emphasisVariant` and `emphasisColor`. */
-export function EmphasizedText({ text, emphasisVariant = 'bodyStrong', emphasisColor = 'text', ...textProps }) {
+export function EmphasizedText({
+  text,
+  emphasisVariant = 'bodyStrong',
+  emphasisColor = 'text',
+  ...textProps
+}) {
   return (
     <AppText color="textSecondary" {...textProps}>
       {text.split(EMPHASIS_PATTERN).map((part, index) =>
-        index % 2 === 0 ? part : (
-          <AppText key={index} variant={emphasisVariant} color={emphasisColor}>{part}</AppText>
+        index % 2 === 0 ? (
+          part
+        ) : (
+          <AppText key={index} variant={emphasisVariant} color={emphasisColor}>
+            {part}
+          </AppText>
         ),
       )}
     </AppText>

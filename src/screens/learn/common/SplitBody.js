@@ -14,7 +14,12 @@ export function SplitBody({ lead, footer, children, ...scrollProps }) {
   if (!isSplit || !children) {
     return (
       <>
-        <ScrollView keyboardShouldPersistTaps="handled" style={FLEXIBLE} contentContainerStyle={[styles.content, styles.readable]} {...scrollProps}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={FLEXIBLE}
+          contentContainerStyle={[styles.content, styles.readable]}
+          {...scrollProps}
+        >
           {lead}
           {children}
         </ScrollView>
@@ -25,11 +30,20 @@ export function SplitBody({ lead, footer, children, ...scrollProps }) {
   return (
     <Row isFlexible align="stretch">
       <Column style={styles.leadColumn}>
-        <ScrollView keyboardShouldPersistTaps="handled" style={FLEXIBLE} contentContainerStyle={styles.content}>{lead}</ScrollView>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={FLEXIBLE}
+          contentContainerStyle={styles.content}
+        >
+          {lead}
+        </ScrollView>
         {footer}
       </Column>
       <Column style={styles.mainColumn}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, styles.readable, styles.centered]}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, styles.readable, styles.centered]}
+        >
           {children}
         </ScrollView>
       </Column>
@@ -38,7 +52,12 @@ export function SplitBody({ lead, footer, children, ...scrollProps }) {
 }
 
 const createStyles = ({ colors, gutter }) => ({
-  content: { gap: spacingScale.lg, paddingHorizontal: gutter, paddingTop: spacingScale.sm, paddingBottom: spacingScale.lg },
+  content: {
+    gap: spacingScale.lg,
+    paddingHorizontal: gutter,
+    paddingTop: spacingScale.sm,
+    paddingBottom: spacingScale.lg,
+  },
   readable: { width: '100%', maxWidth: sizes.contentWidth + 2 * gutter, alignSelf: 'center' },
   centered: { flexGrow: 1, justifyContent: 'center' },
   leadColumn: { flex: 2 },

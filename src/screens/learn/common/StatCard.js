@@ -10,9 +10,19 @@ export function StatCard({ stats }) {
   return (
     <Card style={styles.card}>
       {stats.filter(Boolean).map(({ label, value, color }, index) => (
-        <Column key={label} accessible aria-label={`${label}: ${value}`} isFlexible style={index > 0 && styles.divided}>
-          <AppText variant="title" color={color} align="center" isTabular>{value}</AppText>
-          <AppText variant="overline" color="textMuted" align="center" maxFontSizeMultiplier={1.2}>{label}</AppText>
+        <Column
+          key={label}
+          accessible
+          aria-label={`${label}: ${value}`}
+          isFlexible
+          style={index > 0 && styles.divided}
+        >
+          <AppText variant="title" color={color} align="center" isTabular>
+            {value}
+          </AppText>
+          <AppText variant="overline" color="textMuted" align="center" maxFontSizeMultiplier={1.2}>
+            {label}
+          </AppText>
         </Column>
       ))}
     </Card>

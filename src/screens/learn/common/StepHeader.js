@@ -15,7 +15,15 @@ export function StepHeader({ accessibilityLabel, stepColors, stepIndex }) {
   return (
     <Row gap="md" style={[styles.header, { paddingRight: gutter }]}>
       <IconButton icon="close" accessibilityLabel="Close" onPress={() => navigation.goBack()} />
-      <Row role="progressbar" aria-label={accessibilityLabel} aria-valuemin={0} aria-valuemax={stepColors.length} aria-valuenow={stepIndex + 1} gap="xs" isFlexible>
+      <Row
+        role="progressbar"
+        aria-label={accessibilityLabel}
+        aria-valuemin={0}
+        aria-valuemax={stepColors.length}
+        aria-valuenow={stepIndex + 1}
+        gap="xs"
+        isFlexible
+      >
         {stepColors.map((color, index) => (
           <View key={index} style={[styles.segment, { backgroundColor: colors[color] }]} />
         ))}

@@ -13,8 +13,11 @@ export function Tile({ tint, style, ...tileProps }) {
       : { backgroundColor: colors.surface, borderColor: colors.outline },
     style,
   ];
-  if (!tileProps.onPress && !tileProps.onPressIn) return <View accessible style={tileStyle} {...tileProps} />;
-  return <Touchable accessibilityLabel={tileProps.accessibilityLabel} style={tileStyle} {...tileProps} />;
+  if (!tileProps.onPress && !tileProps.onPressIn)
+    return <View accessible style={tileStyle} {...tileProps} />;
+  return (
+    <Touchable accessibilityLabel={tileProps.accessibilityLabel} style={tileStyle} {...tileProps} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -12,11 +12,17 @@ export function ChartFigure({ figure }) {
     <Card style={styles.card}>
       {figure.rows.map(({ label, bars, lyrics }, rowIndex) => (
         <Column key={rowIndex} gap="xs">
-          {label ? <AppText variant="overline" color="violet">{label}</AppText> : null}
+          {label ? (
+            <AppText variant="overline" color="violet">
+              {label}
+            </AppText>
+          ) : null}
           <Row align="stretch" style={styles.row}>
             {bars.map((bar, barIndex) => (
               <Column key={barIndex} accessible isFlexible style={styles.bar}>
-                <AppText variant="button" color="accentText">{bar}</AppText>
+                <AppText variant="button" color="accentText">
+                  {bar}
+                </AppText>
                 {lyrics && <AppText variant="caption">{lyrics[barIndex]}</AppText>}
               </Column>
             ))}
@@ -30,5 +36,11 @@ export function ChartFigure({ figure }) {
 const createStyles = ({ colors }) => ({
   card: { padding: spacingScale.md },
   row: { borderRightWidth: BAR_LINE_WIDTH, borderColor: colors.textMuted },
-  bar: { minHeight: sizes.iconCircle, justifyContent: 'center', paddingLeft: spacingScale.sm, borderLeftWidth: BAR_LINE_WIDTH, borderColor: colors.textMuted },
+  bar: {
+    minHeight: sizes.iconCircle,
+    justifyContent: 'center',
+    paddingLeft: spacingScale.sm,
+    borderLeftWidth: BAR_LINE_WIDTH,
+    borderColor: colors.textMuted,
+  },
 });

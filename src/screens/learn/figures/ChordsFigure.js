@@ -27,13 +27,24 @@ export function ChordsFigure({ figure: { symbols, hidesNames }, player }) {
         onPress={() => player.playAudio(getSoundAudio({ chords: symbol }), audioKey)}
       >
         <Row gap="xs">
-          <AppText variant={hidesNames ? 'captionStrong' : 'heading'} color="accentText">{name}</AppText>
+          <AppText variant={hidesNames ? 'captionStrong' : 'heading'} color="accentText">
+            {name}
+          </AppText>
           <Icon name="volume-medium" size="sm" color="textSecondary" />
         </Row>
-        <FingeringDiagram fingering={fingering} width={symbols.length === 1 ? SINGLE_DIAGRAM_WIDTH : DIAGRAM_WIDTH} isHighlighted={isPlaying} isMirrored={isLeftHanded} />
+        <FingeringDiagram
+          fingering={fingering}
+          width={symbols.length === 1 ? SINGLE_DIAGRAM_WIDTH : DIAGRAM_WIDTH}
+          isHighlighted={isPlaying}
+          isMirrored={isLeftHanded}
+        />
       </Tile>
     );
   }
 
-  return <Row gap="sm" justify="center" style={WRAPPING}>{symbols.map(renderChord)}</Row>;
+  return (
+    <Row gap="sm" justify="center" style={WRAPPING}>
+      {symbols.map(renderChord)}
+    </Row>
+  );
 }

@@ -8,20 +8,31 @@ import { Column, FLEXIBLE } from '../../../components/ui/Stack';
 import { Card } from '../../../components/ui/Card';
 import { spacingScale } from '../../../constants/tokens';
 import { StyleSheet } from 'react-native';
-import { describePosition, getMidiNote, getPositionName, MAX_FRET } from '../../../lib/learning/fretboard';
+import {
+  describePosition,
+  getMidiNote,
+  getPositionName,
+  MAX_FRET,
+} from '../../../lib/learning/fretboard';
 import { isSamePosition, listFrets, toBoardMarkers } from './figureMarkers';
 
 const SHORT_NECK_LAST_FRET = 5;
 const NOTE_LABEL_PATTERN = /^[A-G][♭♯]*$/;
 
 /** A fretboard on which every position sounds. Outside a question it also names the tapped note. */
-export function FretboardFigure({ figure, player, isInQuestion = false, focusedFrets = listFrets(figure.markers) }) {
+export function FretboardFigure({
+  figure,
+  player,
+  isInQuestion = false,
+  focusedFrets = listFrets(figure.markers),
+}) {
   const [position, setPosition] = useState(null);
   const markers = toBoardMarkers(figure.markers);
   const fitsShortNeck = isInQuestion && markers.every(({ fret }) => fret <= SHORT_NECK_LAST_FRET);
   const markerLabel = position && markers.find((marker) => isSamePosition(marker, position))?.label;
   // A marker's own spelling is preferred, because it follows the key of the figure.
-  const noteName = position && (NOTE_LABEL_PATTERN.test(markerLabel) ? markerLabel : getPositionName(position));
+  const noteName =
+    position && (NOTE_LABEL_PATTERN.test(markerLabel) ? markerLabel : getPositionName(position));
 
   function playPosition(nextPosition) {
     player.playNotes([getMidiNote(nextPosition)]);
@@ -32,7 +43,11 @@ export function FretboardFigure({ figure, player, isInQuestion = false, focusedF
     <Column gap="md">
       <Fretboard
         lastFret={fitsShortNeck ? SHORT_NECK_LAST_FRET : MAX_FRET}
-        markers={position ? [...markers, { ...position, label: markerLabel || noteName, tone: 'selected' }] : markers}
+        markers={
+          position
+            ? [...markers, { ...position, label: markerLabel || noteName, tone: 'selected' }]
+            : markers
+        }
         focusedFrets={focusedFrets}
         hidesStringNames={figure.hidesStringNames}
         onPressPosition={playPosition}
@@ -42,13 +57,22 @@ export function FretboardFigure({ figure, player, isInQuestion = false, focusedF
           {position ? (
             <>
               <NoteMarker label={noteName} tone="selected" />
-              <AppText variant="bodyStrong" style={FLEXIBLE}>{describePosition(position)}</AppText>
-              <IconButton icon="volume-high" variant="raised" accessibilityLabel={`Hear ${noteName} again`} onPress={() => playPosition(position)} />
+              <AppText variant="bodyStrong" style={FLEXIBLE}>
+                {describePosition(position)}
+              </AppText>
+              <IconButton
+                icon="volume-high"
+                variant="raised"
+                accessibilityLabel={`Hear ${noteName} again`}
+                onPress={() => playPosition(position)}
+              />
             </>
           ) : (
             <>
               <IconCircle name="hand-left-outline" color="accentSecondaryText" />
-              <AppText color="textSecondary" style={FLEXIBLE}>Tap any note to hear it.</AppText>
+              <AppText color="textSecondary" style={FLEXIBLE}>
+                Tap any note to hear it.
+              </AppText>
             </>
           )}
         </Card>
@@ -58,5 +82,11 @@ export function FretboardFigure({ figure, player, isInQuestion = false, focusedF
 }
 
 const styles = StyleSheet.create({
-  readout: { flexDirection: 'row', alignItems: 'center', minHeight: 62, paddingVertical: spacingScale.sm, paddingHorizontal: spacingScale.md },
+  readout: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 62,
+    paddingVertical: spacingScale.sm,
+    paddingHorizontal: spacingScale.md,
+  },
 });

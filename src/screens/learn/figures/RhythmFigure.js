@@ -20,14 +20,23 @@ const ACTIONS = {
   rest: { icon: null, label: 'rest' },
 };
 
-const describeBar = (cells) => cells.map(({ count, action }) => `${count === '&' ? 'and' : count} ${ACTIONS[action].label}`).join(', ');
+const describeBar = (cells) =>
+  cells
+    .map(({ count, action }) => `${count === '&' ? 'and' : count} ${ACTIONS[action].label}`)
+    .join(', ');
 
 export function RhythmFigure({ figure, player }) {
   const styles = useStyles(createStyles);
   const bars = listRhythmBars(figure);
   const cells = bars.flat();
   const isPlaying = player.playingKey === AUDIO_KEY;
-  const currentCell = cells[useTimedIndex(cells.map(({ atMs }) => atMs), isPlaying)];
+  const currentCell =
+    cells[
+      useTimedIndex(
+        cells.map(({ atMs }) => atMs),
+        isPlaying,
+      )
+    ];
 
   function renderCell(cell) {
     const { icon, isAttack } = ACTIONS[cell.action];
@@ -35,10 +44,24 @@ export function RhythmFigure({ figure, player }) {
     const isCurrent = cell === currentCell;
     return (
       <Column key={cell.atMs} gap="xs" isFlexible>
-        <View style={[styles.cell, cell.action === 'rest' && styles.rest, isCurrent && styles.current]}>
-          {icon && <Icon name={icon} size={cell.action === 'play' ? 'sm' : 'md'} color={isCurrent ? 'onAccent' : iconColor} />}
+        <View
+          style={[styles.cell, cell.action === 'rest' && styles.rest, isCurrent && styles.current]}
+        >
+          {icon && (
+            <Icon
+              name={icon}
+              size={cell.action === 'play' ? 'sm' : 'md'}
+              color={isCurrent ? 'onAccent' : iconColor}
+            />
+          )}
         </View>
-        <AppText variant={cell.isBeat ? 'captionStrong' : 'caption'} color={cell.isBeat ? 'text' : 'textMuted'} align="center">{cell.count}</AppText>
+        <AppText
+          variant={cell.isBeat ? 'captionStrong' : 'caption'}
+          color={cell.isBeat ? 'text' : 'textMuted'}
+          align="center"
+        >
+          {cell.count}
+        </AppText>
       </Column>
     );
   }
@@ -46,11 +69,22 @@ export function RhythmFigure({ figure, player }) {
   return (
     <Card style={styles.card}>
       <Row justify="space-between" gap="sm">
-        <AppText variant="overline" color="textSecondary">{`${figure.timeSignature} · ${figure.bpm} BPM`}</AppText>
-        <Button label={isPlaying ? 'Stop' : 'Hear it'} icon={isPlaying ? 'stop' : 'play'} variant="active" isCompact onPress={() => player.toggleAudio(getRhythmAudio(figure), AUDIO_KEY)} />
+        <AppText
+          variant="overline"
+          color="textSecondary"
+        >{`${figure.timeSignature} · ${figure.bpm} BPM`}</AppText>
+        <Button
+          label={isPlaying ? 'Stop' : 'Hear it'}
+          icon={isPlaying ? 'stop' : 'play'}
+          variant="active"
+          isCompact
+          onPress={() => player.toggleAudio(getRhythmAudio(figure), AUDIO_KEY)}
+        />
       </Row>
       {bars.map((bar, index) => (
-        <Row key={index} accessible aria-label={`Bar ${index + 1}: ${describeBar(bar)}`} gap="xs">{bar.map(renderCell)}</Row>
+        <Row key={index} accessible aria-label={`Bar ${index + 1}: ${describeBar(bar)}`} gap="xs">
+          {bar.map(renderCell)}
+        </Row>
       ))}
     </Card>
   );
@@ -58,7 +92,18 @@ export function RhythmFigure({ figure, player }) {
 
 const createStyles = ({ colors }) => ({
   card: { padding: spacingScale.md },
-  cell: { height: CELL_HEIGHT, alignItems: 'center', justifyContent: 'center', borderRadius: radii.badge, backgroundColor: colors.surfaceElevated },
-  rest: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.outline, backgroundColor: colors.transparent },
+  cell: {
+    height: CELL_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.badge,
+    backgroundColor: colors.surfaceElevated,
+  },
+  rest: {
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+    backgroundColor: colors.transparent,
+  },
   current: { backgroundColor: colors.accentFill },
 });

@@ -22,19 +22,29 @@ export function RowFigure({ figure, player }) {
         onPress={audio && (() => player.playAudio(audio, audioKey))}
         style={styles.item}
       >
-        <AppText variant="heading" color={audio ? 'accentSecondaryText' : 'text'} align="center">{label}</AppText>
-        {caption ? <AppText variant="caption" color="textSecondary" align="center">{caption}</AppText> : null}
+        <AppText variant="heading" color={audio ? 'accentSecondaryText' : 'text'} align="center">
+          {label}
+        </AppText>
+        {caption ? (
+          <AppText variant="caption" color="textSecondary" align="center">
+            {caption}
+          </AppText>
+        ) : null}
       </Tile>
     );
   }
 
   return (
     <Column gap="md">
-      <Row gap="sm" align="stretch" justify="center" style={WRAPPING}>{figure.items.map(renderItem)}</Row>
+      <Row gap="sm" align="stretch" justify="center" style={WRAPPING}>
+        {figure.items.map(renderItem)}
+      </Row>
       {audios.some(Boolean) && (
         <Row gap="xs" justify="center">
           <Icon name="volume-medium" size="sm" color="textMuted" />
-          <AppText variant="caption" color="textMuted">Tap to hear</AppText>
+          <AppText variant="caption" color="textMuted">
+            Tap to hear
+          </AppText>
         </Row>
       )}
     </Column>
@@ -42,5 +52,10 @@ export function RowFigure({ figure, player }) {
 }
 
 const styles = StyleSheet.create({
-  item: { minWidth: MIN_ITEM_SIDE, minHeight: MIN_ITEM_SIDE, maxWidth: '100%', paddingHorizontal: spacingScale.sm },
+  item: {
+    minWidth: MIN_ITEM_SIDE,
+    minHeight: MIN_ITEM_SIDE,
+    maxWidth: '100%',
+    paddingHorizontal: spacingScale.sm,
+  },
 });

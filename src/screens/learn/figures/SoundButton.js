@@ -16,7 +16,9 @@ export function SoundButton({ label, audio, audioKey, player }) {
       style={styles.button}
     >
       <IconCircle name={isPlaying ? 'stop' : 'play'} color="accentSecondaryText" />
-      <AppText variant="bodyStrong" style={FLEXIBLE}>{label}</AppText>
+      <AppText variant="bodyStrong" style={FLEXIBLE}>
+        {label}
+      </AppText>
     </Tile>
   );
 }

@@ -6,7 +6,13 @@ export function SoundsFigure({ figure, player }) {
   return (
     <Column gap="sm">
       {figure.sounds.map((sound, index) => (
-        <SoundButton key={index} label={sound.label} audio={getSoundAudio(sound)} audioKey={`sound-${index}`} player={player} />
+        <SoundButton
+          key={index}
+          label={sound.label}
+          audio={getSoundAudio(sound)}
+          audioKey={`sound-${index}`}
+          player={player}
+        />
       ))}
     </Column>
   );

@@ -27,9 +27,15 @@ export function useLessonAudio() {
     }
     if (clicks) stopFunctions.push(synthesizer.playClicks(clicks));
     for (const { atMs, midiNotes, intervalMs } of strums) {
-      scheduleTask(() => stopFunctions.push(synthesizer.playNotes(midiNotes, { intervalMs })), atMs);
+      scheduleTask(
+        () => stopFunctions.push(synthesizer.playNotes(midiNotes, { intervalMs })),
+        atMs,
+      );
     }
-    scheduleTask(() => { setPlayingKey(null); onEnd?.(); }, durationMs);
+    scheduleTask(() => {
+      setPlayingKey(null);
+      onEnd?.();
+    }, durationMs);
     setPlayingKey(key);
   }
 

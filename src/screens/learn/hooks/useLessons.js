@@ -12,7 +12,10 @@ export function useCourseEntries() {
 /** Returns a Map of the course's lessons and the user's own. */
 export function useLessonsById() {
   const ownLessons = useAppStore('ownLessons', (state) => state.lessons);
-  return useMemo(() => new Map([...ownLessons, ...COURSE_LESSONS].map((lesson) => [lesson.id, lesson])), [ownLessons]);
+  return useMemo(
+    () => new Map([...ownLessons, ...COURSE_LESSONS].map((lesson) => [lesson.id, lesson])),
+    [ownLessons],
+  );
 }
 
 /** Resolves route `params`, which are `{ lessonId }` or the builder's `{ previewLesson }`. */

@@ -18,13 +18,25 @@ function ClosingTask({ text, passScore }) {
           <IconCircle name="musical-notes" />
           <Column isFlexible>
             <AppText variant="heading">Your turn</AppText>
-            <AppText variant="caption" color="textSecondary">Not scored. Take your time.</AppText>
+            <AppText variant="caption" color="textSecondary">
+              Not scored. Take your time.
+            </AppText>
           </Column>
         </Row>
         <RichText text={text} />
       </FeaturedCard>
-      <IconCard icon="pulse" color="accentSecondaryText" overline="Before you play" title="Tune your guitar" onPress={() => navigation.navigate('Tuner')} />
-      <AppText variant="caption" color="textSecondary" align="center">{`The questions come next. The pass mark is ${passScore}%.`}</AppText>
+      <IconCard
+        icon="pulse"
+        color="accentSecondaryText"
+        overline="Before you play"
+        title="Tune your guitar"
+        onPress={() => navigation.navigate('Tuner')}
+      />
+      <AppText
+        variant="caption"
+        color="textSecondary"
+        align="center"
+      >{`The questions come next. The pass mark is ${passScore}%.`}</AppText>
     </Column>
   );
 }
@@ -35,15 +47,23 @@ export function LessonPage({ page, overline, passScore, footer }) {
   const lead = (
     <Column gap="sm">
       <Column gap="xs">
-        <AppText variant="overline" color="accentText" numberOfLines={1}>{overline}</AppText>
-        <AppText role="heading" variant="largeTitle">{page.title}</AppText>
+        <AppText variant="overline" color="accentText" numberOfLines={1}>
+          {overline}
+        </AppText>
+        <AppText role="heading" variant="largeTitle">
+          {page.title}
+        </AppText>
       </Column>
       {!page.isTask && <RichText text={page.text} />}
     </Column>
   );
   return (
     <SplitBody lead={lead} footer={footer}>
-      {page.isTask ? <ClosingTask text={page.text} passScore={passScore} /> : page.figure && <Figure figure={page.figure} player={player} />}
+      {page.isTask ? (
+        <ClosingTask text={page.text} passScore={passScore} />
+      ) : (
+        page.figure && <Figure figure={page.figure} player={player} />
+      )}
     </SplitBody>
   );
 }

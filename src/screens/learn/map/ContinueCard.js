@@ -22,22 +22,43 @@ export function ContinueCard({ entries, currentEntry, onOpenLesson }) {
     <FeaturedCard>
       <Row gap="md">
         <Column isFlexible gap="xs">
-          <AppText variant="overline" color="accentText">{currentEntry ? `${verb} · Lesson ${currentEntry.number}` : 'Course complete'}</AppText>
-          <AppText variant="title">{currentEntry?.lesson.title ?? 'You can work out any chart'}</AppText>
+          <AppText variant="overline" color="accentText">
+            {currentEntry ? `${verb} · Lesson ${currentEntry.number}` : 'Course complete'}
+          </AppText>
+          <AppText variant="title">
+            {currentEntry?.lesson.title ?? 'You can work out any chart'}
+          </AppText>
           <Row gap="xs" style={WRAPPING}>
             {streak > 0 && <Icon name="flame" size="sm" color="warning" />}
-            {streak > 0 && <AppText variant="captionStrong" color="warning">{`${streak}-day streak ·`}</AppText>}
-            <AppText variant="caption" color="textSecondary">{`${doneCount} of ${lessonCount} lessons`}</AppText>
+            {streak > 0 && (
+              <AppText variant="captionStrong" color="warning">{`${streak}-day streak ·`}</AppText>
+            )}
+            <AppText
+              variant="caption"
+              color="textSecondary"
+            >{`${doneCount} of ${lessonCount} lessons`}</AppText>
           </Row>
         </Column>
-        <ProgressRing ratio={doneCount / lessonCount} diameter={RING_DIAMETER} thickness={RING_THICKNESS}>
-          <AppText variant="captionStrong" maxFontSizeMultiplier={1.1}>{formatPercent(doneCount / lessonCount)}</AppText>
+        <ProgressRing
+          ratio={doneCount / lessonCount}
+          diameter={RING_DIAMETER}
+          thickness={RING_THICKNESS}
+        >
+          <AppText variant="captionStrong" maxFontSizeMultiplier={1.1}>
+            {formatPercent(doneCount / lessonCount)}
+          </AppText>
         </ProgressRing>
       </Row>
       {currentEntry ? (
-        <Button label={hasStarted ? 'Continue lesson' : 'Start lesson'} icon="play" onPress={() => onOpenLesson(currentEntry)} />
+        <Button
+          label={hasStarted ? 'Continue lesson' : 'Start lesson'}
+          icon="play"
+          onPress={() => onOpenLesson(currentEntry)}
+        />
       ) : (
-        <AppText color="textSecondary">Keep it fresh: open one of your own songs and choose “Quiz me on this song”.</AppText>
+        <AppText color="textSecondary">
+          Keep it fresh: open one of your own songs and choose “Quiz me on this song”.
+        </AppText>
       )}
     </FeaturedCard>
   );

@@ -19,19 +19,33 @@ const STATE_ICONS = {
 export function LessonRow({ entry, isCurrent, isFirst, isLast, onPress }) {
   const styles = useStyles(createStyles);
   const { lesson, number, state, progress } = entry;
-  const subtitle = state === 'locked' ? `Pass lesson ${number - 1} to open` : describeProgress(lesson, progress);
+  const subtitle =
+    state === 'locked' ? `Pass lesson ${number - 1} to open` : describeProgress(lesson, progress);
   return (
-    <Touchable accessibilityLabel={`Lesson ${number}, ${lesson.title}, ${state}`} accessibilityHint={subtitle} onPress={() => onPress(entry)} style={styles.row}>
+    <Touchable
+      accessibilityLabel={`Lesson ${number}, ${lesson.title}, ${state}`}
+      accessibilityHint={subtitle}
+      onPress={() => onPress(entry)}
+      style={styles.row}
+    >
       <Column align="center">
-        <View style={[styles.line, state !== 'locked' && styles.reachedLine, isFirst && styles.hidden]} />
+        <View
+          style={[styles.line, state !== 'locked' && styles.reachedLine, isFirst && styles.hidden]}
+        />
         <View style={[styles.node, styles[state]]}>
           <Icon {...STATE_ICONS[state]} />
         </View>
-        <View style={[styles.line, state === 'done' && styles.reachedLine, isLast && styles.hidden]} />
+        <View
+          style={[styles.line, state === 'done' && styles.reachedLine, isLast && styles.hidden]}
+        />
       </Column>
       <Column isFlexible style={styles.text}>
-        <AppText variant="bodyStrong" color={state === 'locked' ? 'textSecondary' : 'text'}>{lesson.title}</AppText>
-        <AppText variant="caption" color={state === 'locked' ? 'textMuted' : 'textSecondary'}>{subtitle}</AppText>
+        <AppText variant="bodyStrong" color={state === 'locked' ? 'textSecondary' : 'text'}>
+          {lesson.title}
+        </AppText>
+        <AppText variant="caption" color={state === 'locked' ? 'textMuted' : 'textSecondary'}>
+          {subtitle}
+        </AppText>
       </Column>
       {isCurrent && <Badge label="Up next" color="accentText" style={styles.badge} />}
     </Touchable>
@@ -39,11 +53,23 @@ export function LessonRow({ entry, isCurrent, isFirst, isLast, onPress }) {
 }
 
 const createStyles = ({ colors }) => ({
-  row: { flexDirection: 'row', gap: spacingScale.md, minHeight: ROW_HEIGHT, paddingLeft: spacingScale.sm },
+  row: {
+    flexDirection: 'row',
+    gap: spacingScale.md,
+    minHeight: ROW_HEIGHT,
+    paddingLeft: spacingScale.sm,
+  },
   line: { flex: 1, width: LINE_WIDTH, backgroundColor: colors.outline },
   reachedLine: { backgroundColor: colors.success },
   hidden: { opacity: 0 },
-  node: { width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center', borderRadius: radii.full, borderWidth: LINE_WIDTH },
+  node: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    borderWidth: LINE_WIDTH,
+  },
   done: { borderColor: colors.success, backgroundColor: colors.success + alphaSuffixes.tint },
   open: { borderColor: colors.accent, backgroundColor: colors.accentFill },
   locked: { borderColor: colors.outline, backgroundColor: colors.surface },

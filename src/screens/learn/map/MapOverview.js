@@ -27,13 +27,26 @@ export function MapOverview(continueProps) {
     <Column gap="md">
       <ContinueCard {...continueProps} />
       {dueCount > 0 && (
-        <IconCard icon="refresh" color="rose" overline="Daily review" title={`${formatCount(dueCount, 'question')} to revisit`} onPress={() => navigation.navigate('Review')} />
+        <IconCard
+          icon="refresh"
+          color="rose"
+          overline="Daily review"
+          title={`${formatCount(dueCount, 'question')} to revisit`}
+          onPress={() => navigation.navigate('Review')}
+        />
       )}
       <Row gap="sm" align="stretch">
         {SHORTCUTS.map(({ routeName, label, icon, color }) => (
-          <Tile key={routeName} accessibilityLabel={label} onPress={() => navigation.navigate(routeName)} style={styles.shortcut}>
+          <Tile
+            key={routeName}
+            accessibilityLabel={label}
+            onPress={() => navigation.navigate(routeName)}
+            style={styles.shortcut}
+          >
             <Icon name={icon} color={color} />
-            <AppText variant="captionStrong" align="center">{label}</AppText>
+            <AppText variant="captionStrong" align="center">
+              {label}
+            </AppText>
           </Tile>
         ))}
       </Row>

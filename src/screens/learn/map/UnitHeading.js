@@ -9,11 +9,21 @@ export function UnitHeading({ unit, doneCount, lessonCount }) {
   const styles = useStyles(createStyles);
   return (
     <Row gap="md" style={styles.row}>
-      <AppText role="heading" variant="overline" color={getUnitColor(unit.number)} style={styles.title}>
+      <AppText
+        role="heading"
+        variant="overline"
+        color={getUnitColor(unit.number)}
+        style={styles.title}
+      >
         {`Unit ${unit.number} · ${unit.subject}`}
       </AppText>
       <View style={styles.rule} />
-      <AppText aria-label={`${doneCount} of ${lessonCount} lessons done`} variant="captionStrong" color={doneCount === lessonCount ? 'success' : 'textSecondary'} isTabular>
+      <AppText
+        aria-label={`${doneCount} of ${lessonCount} lessons done`}
+        variant="captionStrong"
+        color={doneCount === lessonCount ? 'success' : 'textSecondary'}
+        isTabular
+      >
         {`${doneCount}/${lessonCount}`}
       </AppText>
     </Row>

@@ -16,14 +16,31 @@ export function OwnLessonMenu({ lesson, ...sheetProps }) {
 
   async function deleteWithUndo() {
     await deleteLesson(lesson.id);
-    showToast({ message: `Deleted “${lesson.title}”`, action: { label: 'Undo', onPress: () => runAction(() => restoreLesson(lesson.id)) } });
+    showToast({
+      message: `Deleted “${lesson.title}”`,
+      action: { label: 'Undo', onPress: () => runAction(() => restoreLesson(lesson.id)) },
+    });
   }
 
   const actions = [
-    { label: 'Edit', icon: 'create-outline', onPress: () => navigation.navigate('LessonBuilder', { lessonId: lesson.id }) },
-    { label: 'Preview', subtitle: 'Try it without keeping a score', icon: 'eye-outline', onPress: () => navigation.navigate('Lesson', { previewLesson: lesson }) },
+    {
+      label: 'Edit',
+      icon: 'create-outline',
+      onPress: () => navigation.navigate('LessonBuilder', { lessonId: lesson.id }),
+    },
+    {
+      label: 'Preview',
+      subtitle: 'Try it without keeping a score',
+      icon: 'eye-outline',
+      onPress: () => navigation.navigate('Lesson', { previewLesson: lesson }),
+    },
     { label: 'Duplicate', icon: 'copy-outline', onPress: () => runAction(addCopy) },
-    { label: 'Delete', icon: 'trash-outline', isDestructive: true, onPress: () => runAction(deleteWithUndo) },
+    {
+      label: 'Delete',
+      icon: 'trash-outline',
+      isDestructive: true,
+      onPress: () => runAction(deleteWithUndo),
+    },
   ];
   return <ActionSheet title={lesson.title} actions={actions} {...sheetProps} />;
 }

@@ -11,7 +11,10 @@ import { EMPTY_PROGRESS, isLessonDone } from '../../../lib/learning/progress/les
 
 export function OwnLessonRow({ lesson, handle, isDragging, onShowMenu }) {
   const navigation = useNavigation();
-  const progress = useAppStore('lessonProgress', ({ progressById }) => progressById.get(lesson.id) ?? EMPTY_PROGRESS);
+  const progress = useAppStore(
+    'lessonProgress',
+    ({ progressById }) => progressById.get(lesson.id) ?? EMPTY_PROGRESS,
+  );
   const isDone = isLessonDone(progress);
   return (
     <Card testID="own-lesson" isSelected={isDragging} style={styles.card}>
@@ -26,11 +29,22 @@ export function OwnLessonRow({ lesson, handle, isDragging, onShowMenu }) {
           onPress={() => navigation.navigate('Lesson', { lessonId: lesson.id })}
         />
       </Column>
-      <IconButton icon="ellipsis-horizontal" accessibilityLabel={`Options for ${lesson.title}`} onPress={onShowMenu} />
+      <IconButton
+        icon="ellipsis-horizontal"
+        accessibilityLabel={`Options for ${lesson.title}`}
+        onPress={onShowMenu}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 0, marginBottom: spacingScale.sm, padding: spacingScale.xs, paddingLeft: 0 },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 0,
+    marginBottom: spacingScale.sm,
+    padding: spacingScale.xs,
+    paddingLeft: 0,
+  },
 });

@@ -31,8 +31,12 @@ export function PracticeCalendar() {
         aria-label={`${formatDay(dayId, 'd MMMM')}${hasPractised ? ', practised' : ''}`}
         style={[styles.day, hasPractised && styles.practised, dayId === todayId && styles.today]}
       >
-        {hasPractised ? <Icon name="flame" size="sm" color="warning" /> : (
-          <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.2}>{formatDay(dayId, 'd')}</AppText>
+        {hasPractised ? (
+          <Icon name="flame" size="sm" color="warning" />
+        ) : (
+          <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.2}>
+            {formatDay(dayId, 'd')}
+          </AppText>
         )}
       </View>
     );
@@ -42,19 +46,41 @@ export function PracticeCalendar() {
     <Card>
       <Row aria-hidden gap="xs">
         {weeks[0].map((dayId) => (
-          <AppText key={dayId} variant="micro" color="textSecondary" align="center" style={FLEXIBLE}>{formatDay(dayId, 'EEEEE')}</AppText>
+          <AppText
+            key={dayId}
+            variant="micro"
+            color="textSecondary"
+            align="center"
+            style={FLEXIBLE}
+          >
+            {formatDay(dayId, 'EEEEE')}
+          </AppText>
         ))}
       </Row>
-      <Column gap="xs">{weeks.map((week) => <Row key={week[0]} gap="xs">{week.map(renderDay)}</Row>)}</Column>
+      <Column gap="xs">
+        {weeks.map((week) => (
+          <Row key={week[0]} gap="xs">
+            {week.map(renderDay)}
+          </Row>
+        ))}
+      </Column>
       <AppText variant="caption" color="textSecondary">
-        {dayIds.has(todayId) ? 'Today counts. See you tomorrow.' : 'Finish a round of questions or practise a song to count today.'}
+        {dayIds.has(todayId)
+          ? 'Today counts. See you tomorrow.'
+          : 'Finish a round of questions or practise a song to count today.'}
       </AppText>
     </Card>
   );
 }
 
 const createStyles = ({ colors }) => ({
-  day: { flex: 1, height: DAY_HEIGHT, alignItems: 'center', justifyContent: 'center', borderRadius: radii.badge },
+  day: {
+    flex: 1,
+    height: DAY_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.badge,
+  },
   practised: { backgroundColor: colors.warning + alphaSuffixes.tint },
   today: { borderWidth: sizes.outline, borderColor: colors.accentText },
 });

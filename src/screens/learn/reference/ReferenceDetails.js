@@ -25,7 +25,11 @@ const LABEL_FIELDS = [
 
 // A fingering lists its frets from string 6, relative to baseFret, with -1 for a muted string.
 function listMidiNotes({ frets, baseFret }) {
-  return frets.flatMap((fret, index) => (fret < 0 ? [] : [getMidiNote({ string: frets.length - index, fret: fret && fret + baseFret - 1 })]));
+  return frets.flatMap((fret, index) =>
+    fret < 0
+      ? []
+      : [getMidiNote({ string: frets.length - index, fret: fret && fret + baseFret - 1 })],
+  );
 }
 
 function ChordShapes({ fingerings, player }) {
@@ -33,10 +37,22 @@ function ChordShapes({ fingerings, player }) {
   return (
     <Column gap="sm">
       <SectionLabel label="Shapes" />
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.shapes}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.shapes}
+      >
         {fingerings.map((fingering, index) => (
-          <Tile key={index} accessibilityLabel={`Shape ${index + 1}. ${describeFingering(fingering)}`} onPress={() => player.playNotes(listMidiNotes(fingering), STRUM_INTERVAL_MS)}>
-            <FingeringDiagram fingering={fingering} width={DIAGRAM_WIDTH} isMirrored={isLeftHanded} />
+          <Tile
+            key={index}
+            accessibilityLabel={`Shape ${index + 1}. ${describeFingering(fingering)}`}
+            onPress={() => player.playNotes(listMidiNotes(fingering), STRUM_INTERVAL_MS)}
+          >
+            <FingeringDiagram
+              fingering={fingering}
+              width={DIAGRAM_WIDTH}
+              isMirrored={isLeftHanded}
+            />
           </Tile>
         ))}
       </ScrollView>
@@ -44,7 +60,9 @@ function ChordShapes({ fingerings, player }) {
   );
 }
 
-export function ReferenceDetails({ reference: { title, description, symbol, notes, markers, audio } }) {
+export function ReferenceDetails({
+  reference: { title, description, symbol, notes, markers, audio },
+}) {
   const player = useLessonAudio();
   const [labelField, setLabelField] = useState(LABEL_FIELDS[0].value);
   const isPlaying = player.playingKey === title;
@@ -53,21 +71,49 @@ export function ReferenceDetails({ reference: { title, description, symbol, note
     <Column gap="md">
       <Row gap="md">
         <Column isFlexible>
-          <AppText role="heading" variant="largeTitle">{title}</AppText>
+          <AppText role="heading" variant="largeTitle">
+            {title}
+          </AppText>
           <EmphasizedText text={description} variant="caption" emphasisVariant="captionStrong" />
         </Column>
-        <IconButton icon={isPlaying ? 'stop' : 'play'} variant="filled" diameter={sizes.button} accessibilityLabel={isPlaying ? 'Stop' : `Hear ${title}`} onPress={() => player.toggleAudio(audio, title)} />
+        <IconButton
+          icon={isPlaying ? 'stop' : 'play'}
+          variant="filled"
+          diameter={sizes.button}
+          accessibilityLabel={isPlaying ? 'Stop' : `Hear ${title}`}
+          onPress={() => player.toggleAudio(audio, title)}
+        />
       </Row>
       <Row gap="xs">
         {notes.map(({ name, degree }, index) => (
-          <Tile key={degree} testID="reference-note" tint={index === 0 && 'accentSecondaryText'} style={styles.note}>
-            <AppText variant="button" maxFontSizeMultiplier={1.2}>{name}</AppText>
-            <AppText variant="micro" color="textSecondary">{degree}</AppText>
+          <Tile
+            key={degree}
+            testID="reference-note"
+            tint={index === 0 && 'accentSecondaryText'}
+            style={styles.note}
+          >
+            <AppText variant="button" maxFontSizeMultiplier={1.2}>
+              {name}
+            </AppText>
+            <AppText variant="micro" color="textSecondary">
+              {degree}
+            </AppText>
           </Tile>
         ))}
       </Row>
-      <Fretboard markers={toBoardMarkers(markers).map((marker) => ({ ...marker, label: marker[labelField] }))} onPressPosition={(position) => player.playNotes([getMidiNote(position)])} />
-      <SegmentedControl accessibilityLabel="Label notes with" options={LABEL_FIELDS} value={labelField} onChange={setLabelField} />
+      <Fretboard
+        markers={toBoardMarkers(markers).map((marker) => ({
+          ...marker,
+          label: marker[labelField],
+        }))}
+        onPressPosition={(position) => player.playNotes([getMidiNote(position)])}
+      />
+      <SegmentedControl
+        accessibilityLabel="Label notes with"
+        options={LABEL_FIELDS}
+        value={labelField}
+        onChange={setLabelField}
+      />
       {fingerings.length > 0 && <ChordShapes fingerings={fingerings} player={player} />}
     </Column>
   );

@@ -8,9 +8,19 @@ export function ReferencePickers({ root, onChangeRoot, typeLabel, types, type, o
   return (
     <Column gap="md">
       <SectionLabel label="Root" />
-      <ChoiceGrid accessibilityLabel="Root" options={REFERENCE_ROOTS} value={root} onChange={onChangeRoot} />
+      <ChoiceGrid
+        accessibilityLabel="Root"
+        options={REFERENCE_ROOTS}
+        value={root}
+        onChange={onChangeRoot}
+      />
       <SectionLabel label={typeLabel} />
-      <ChipGroup accessibilityLabel={typeLabel} options={types} selectedValues={[type]} onPressValue={onChangeType} />
+      <ChipGroup
+        accessibilityLabel={typeLabel}
+        options={types}
+        selectedValues={[type]}
+        onPressValue={onChangeType}
+      />
     </Column>
   );
 }

@@ -16,11 +16,21 @@ const COMPARISON_INTERVAL_MS = 700;
 function getSoundAction({ question, answer, isCorrect }, player) {
   if (!isCorrect && question.input.kind === 'fretboard') {
     const correctPosition = findNearestPosition(question.input.correctPositions, answer.position);
-    const midiNotes = [answer.midiNote ?? getMidiNote(answer.position), getMidiNote(correctPosition)];
-    return { label: 'Hear both', onPress: () => player.playNotes(midiNotes, COMPARISON_INTERVAL_MS) };
+    const midiNotes = [
+      answer.midiNote ?? getMidiNote(answer.position),
+      getMidiNote(correctPosition),
+    ];
+    return {
+      label: 'Hear both',
+      onPress: () => player.playNotes(midiNotes, COMPARISON_INTERVAL_MS),
+    };
   }
   if (!question.answerAudio) return null;
-  return { label: 'Hear it', accessibilityLabel: 'Hear the answer', onPress: () => player.playAudio(question.answerAudio, 'answer') };
+  return {
+    label: 'Hear it',
+    accessibilityLabel: 'Hear the answer',
+    onPress: () => player.playAudio(question.answerAudio, 'answer'),
+  };
 }
 
 export function FeedbackPanel({ outcome, player, nextLabel, onNext }) {
@@ -33,12 +43,18 @@ export function FeedbackPanel({ outcome, player, nextLabel, onNext }) {
     <Animated.View
       testID={isCorrect ? 'feedback-correct' : 'feedback-wrong'}
       entering={FadeIn.duration(durationsMs.exit)}
-      style={[styles.panel, isCorrect ? styles.correct : styles.wrong, { maxHeight: height * MAX_HEIGHT_RATIO }]}
+      style={[
+        styles.panel,
+        isCorrect ? styles.correct : styles.wrong,
+        { maxHeight: height * MAX_HEIGHT_RATIO },
+      ]}
     >
       <ScrollView contentContainerStyle={styles.text}>
         <Row gap="md">
           <IconCircle name={isCorrect ? 'checkmark' : 'close'} color={color} />
-          <AppText variant="heading" color={color} style={FLEXIBLE}>{removeEmphasis(title)}</AppText>
+          <AppText variant="heading" color={color} style={FLEXIBLE}>
+            {removeEmphasis(title)}
+          </AppText>
         </Row>
         {explanation ? <RichText text={explanation} /> : null}
       </ScrollView>

@@ -19,7 +19,13 @@ export function QuestionAudio({ question: { audio, audioAlternative }, player })
       <SoundButton label="Listen again" audio={audio} audioKey={AUDIO_KEY} player={player} />
       {showsAlternative && <Figure figure={audioAlternative} player={player} isInQuestion />}
       {audioAlternative && !showsAlternative && (
-        <Button label="Can’t listen? Show it instead" icon="eye-outline" variant="plain" isCompact onPress={() => setShowsAlternative(true)} />
+        <Button
+          label="Can’t listen? Show it instead"
+          icon="eye-outline"
+          variant="plain"
+          isCompact
+          onPress={() => setShowsAlternative(true)}
+        />
       )}
     </Column>
   );

@@ -22,7 +22,10 @@ const MAX_LARGE_PROMPT_LENGTH = 44;
 const INPUTS = {
   choice: { Input: ChoiceInput },
   multiSelect: { Input: MultiSelectInput, isComplete: (ids) => ids.length > 0 },
-  sequence: { Input: SequenceInput, isComplete: (ids, input) => ids.length === input.correctIds.length },
+  sequence: {
+    Input: SequenceInput,
+    isComplete: (ids, input) => ids.length === input.correctIds.length,
+  },
   fretboard: { Input: FretboardInput },
   rhythm: { Input: RhythmInput },
 };
@@ -37,7 +40,8 @@ export function QuestionView({ question, outcome, status, nextLabel, onAnswer, o
   const scrollRef = useRef(null);
   // A second tap can arrive before the render that locks the input.
   const isAnsweredRef = useRef(false);
-  const promptVariant = removeEmphasis(prompt).length > MAX_LARGE_PROMPT_LENGTH ? 'title' : 'largeTitle';
+  const promptVariant =
+    removeEmphasis(prompt).length > MAX_LARGE_PROMPT_LENGTH ? 'title' : 'largeTitle';
   const isFigureInInput = input.kind === 'fretboard' && figure?.kind === 'fretboard';
 
   function handleAnswer(answer) {
@@ -50,14 +54,32 @@ export function QuestionView({ question, outcome, status, nextLabel, onAnswer, o
 
   const lead = (
     <Column gap="xs">
-      <AppText variant="overline" color={question.isReview ? 'rose' : 'accentText'}>{joinDetails(question.isReview && 'Review', heading)}</AppText>
-      <EmphasizedText testID="prompt" role="heading" text={prompt} variant={promptVariant} color="text" emphasisVariant={promptVariant} emphasisColor="accentText" />
-      {status !== '' && <AppText variant="caption" color="textSecondary">{status}</AppText>}
+      <AppText variant="overline" color={question.isReview ? 'rose' : 'accentText'}>
+        {joinDetails(question.isReview && 'Review', heading)}
+      </AppText>
+      <EmphasizedText
+        testID="prompt"
+        role="heading"
+        text={prompt}
+        variant={promptVariant}
+        color="text"
+        emphasisVariant={promptVariant}
+        emphasisColor="accentText"
+      />
+      {status !== '' && (
+        <AppText variant="caption" color="textSecondary">
+          {status}
+        </AppText>
+      )}
     </Column>
   );
   const checkFooter = isComplete && (
     <ScreenFooter>
-      <Button label="Check" isDisabled={!isComplete(selectedIds, input)} onPress={() => handleAnswer({ optionIds: selectedIds })} />
+      <Button
+        label="Check"
+        isDisabled={!isComplete(selectedIds, input)}
+        onPress={() => handleAnswer({ optionIds: selectedIds })}
+      />
     </ScreenFooter>
   );
 
@@ -67,11 +89,24 @@ export function QuestionView({ question, outcome, status, nextLabel, onAnswer, o
       // The feedback panel shrinks the viewport, which could cover the revealed answer.
       onLayout={() => outcome && scrollRef.current.scrollToEnd()}
       lead={lead}
-      footer={outcome ? <FeedbackPanel outcome={outcome} player={player} nextLabel={nextLabel} onNext={onNext} /> : checkFooter}
+      footer={
+        outcome ? (
+          <FeedbackPanel outcome={outcome} player={player} nextLabel={nextLabel} onNext={onNext} />
+        ) : (
+          checkFooter
+        )
+      }
     >
       {question.audio && <QuestionAudio question={question} player={player} />}
       {figure && !isFigureInInput && <Figure figure={figure} player={player} isInQuestion />}
-      <Input question={question} outcome={outcome} player={player} selectedIds={selectedIds} onChangeSelectedIds={setSelectedIds} onAnswer={handleAnswer} />
+      <Input
+        question={question}
+        outcome={outcome}
+        player={player}
+        selectedIds={selectedIds}
+        onChangeSelectedIds={setSelectedIds}
+        onAnswer={handleAnswer}
+      />
     </SplitBody>
   );
 }

@@ -23,7 +23,12 @@ function MissedQuestion({ outcome: { question, explanation } }) {
   const figure = question.figure ?? question.audioAlternative;
   return (
     <Card>
-      <EmphasizedText text={question.prompt} variant="bodyStrong" color="text" emphasisColor="accentText" />
+      <EmphasizedText
+        text={question.prompt}
+        variant="bodyStrong"
+        color="text"
+        emphasisColor="accentText"
+      />
       {figure && <Figure figure={figure} player={player} isInQuestion />}
       <RichText text={explanation} />
     </Card>
@@ -34,7 +39,17 @@ function MissedQuestion({ outcome: { question, explanation } }) {
  * The end of a `round`. `primaryAction` and the optional `secondaryAction` are Button props, and
  * `extraStat` is an entry of StatCard. A failed save replaces the actions until it is retried.
  */
-export function RoundResult({ round, isSuccess, ringLabel, title, message, extraStat, primaryAction, secondaryAction, children }) {
+export function RoundResult({
+  round,
+  isSuccess,
+  ringLabel,
+  title,
+  message,
+  extraStat,
+  primaryAction,
+  secondaryAction,
+  children,
+}) {
   const streak = useStreak();
   const [showsMissed, setShowsMissed] = useState(false);
   const { score, correctCount, questionCount } = getRoundResult(round.outcomes);
@@ -48,15 +63,22 @@ export function RoundResult({ round, isSuccess, ringLabel, title, message, extra
   const lead = (
     <Column gap="sm">
       <ScoreRing score={score} label={ringLabel} isSuccess={isSuccess} />
-      <AppText role="heading" variant="largeTitle" align="center">{title}</AppText>
-      <AppText color="textSecondary" align="center">{message}</AppText>
+      <AppText role="heading" variant="largeTitle" align="center">
+        {title}
+      </AppText>
+      <AppText color="textSecondary" align="center">
+        {message}
+      </AppText>
     </Column>
   );
   const footer = (
     <ScreenFooter>
       {round.saveStatus === 'failed' ? (
         <>
-          <Notice tone="error" message="This result isn’t saved yet. Free up some storage space, then save it again." />
+          <Notice
+            tone="error"
+            message="This result isn’t saved yet. Free up some storage space, then save it again."
+          />
           <Button label="Save again" onPress={round.retrySave} />
         </>
       ) : (
@@ -76,12 +98,24 @@ export function RoundResult({ round, isSuccess, ringLabel, title, message, extra
           <StatCard stats={stats} />
           {children}
           {missedOutcomes.length > 0 && (
-            <IconCard icon="refresh" color="rose" overline="Worth another look" title={formatCount(missedOutcomes.length, 'missed question')} onPress={() => setShowsMissed(true)} />
+            <IconCard
+              icon="refresh"
+              color="rose"
+              overline="Worth another look"
+              title={formatCount(missedOutcomes.length, 'missed question')}
+              onPress={() => setShowsMissed(true)}
+            />
           )}
         </Column>
       </SplitBody>
-      <BottomSheet title="What you missed" isVisible={showsMissed} onClose={() => setShowsMissed(false)}>
-        {missedOutcomes.map((outcome, index) => <MissedQuestion key={index} outcome={outcome} />)}
+      <BottomSheet
+        title="What you missed"
+        isVisible={showsMissed}
+        onClose={() => setShowsMissed(false)}
+      >
+        {missedOutcomes.map((outcome, index) => (
+          <MissedQuestion key={index} outcome={outcome} />
+        ))}
       </BottomSheet>
     </>
   );

@@ -22,12 +22,20 @@ function describeStatus({ outcomes, questions }, passScore) {
 /** Asks the questions of a `round` from useRound, then displays `renderResult()`. */
 export function RoundRunner({ round, passScore, renderResult }) {
   const { seed, questions, outcomes, questionIndex, saveStatus, isFinished } = round;
-  const { confirmProps } = useLeaveGuard(outcomes.length > 0 && ['unsaved', 'failed'].includes(saveStatus));
+  const { confirmProps } = useLeaveGuard(
+    outcomes.length > 0 && ['unsaved', 'failed'].includes(saveStatus),
+  );
   return (
     <Screen>
-      {isFinished ? renderResult() : (
+      {isFinished ? (
+        renderResult()
+      ) : (
         <>
-          <StepHeader accessibilityLabel="Question" stepIndex={questionIndex} stepColors={questions.map((_, index) => getStepColor(round, index))} />
+          <StepHeader
+            accessibilityLabel="Question"
+            stepIndex={questionIndex}
+            stepColors={questions.map((_, index) => getStepColor(round, index))}
+          />
           <QuestionView
             key={`${seed}-${questionIndex}`}
             question={questions[questionIndex]}
@@ -39,7 +47,13 @@ export function RoundRunner({ round, passScore, renderResult }) {
           />
         </>
       )}
-      <ConfirmSheet title="Leave this round?" message="Your answers in this round won’t be counted." confirmLabel="Leave round" cancelLabel="Keep going" {...confirmProps} />
+      <ConfirmSheet
+        title="Leave this round?"
+        message="Your answers in this round won’t be counted."
+        confirmLabel="Leave round"
+        cancelLabel="Keep going"
+        {...confirmProps}
+      />
     </Screen>
   );
 }

@@ -27,14 +27,33 @@ export function ScoreRing({ score, label, isSuccess }) {
     <View style={styles.frame}>
       {isSuccess && (
         <Animated.View entering={ZoomIn} style={StyleSheet.absoluteFill}>
-          <Svg aria-hidden width="100%" height="100%" viewBox={`0 0 ${FRAME.width} ${FRAME.height}`}>
-            {PICKS.map((pick) => <Path key={pick.transform} d={PICK_PATH} fill={colors[pick.color]} transform={pick.transform} />)}
+          <Svg
+            aria-hidden
+            width="100%"
+            height="100%"
+            viewBox={`0 0 ${FRAME.width} ${FRAME.height}`}
+          >
+            {PICKS.map((pick) => (
+              <Path
+                key={pick.transform}
+                d={PICK_PATH}
+                fill={colors[pick.color]}
+                transform={pick.transform}
+              />
+            ))}
           </Svg>
         </Animated.View>
       )}
-      <ProgressRing ratio={score / 100} diameter={RING_DIAMETER} thickness={RING_THICKNESS} color={color}>
+      <ProgressRing
+        ratio={score / 100}
+        diameter={RING_DIAMETER}
+        thickness={RING_THICKNESS}
+        color={color}
+      >
         <AppText testID="score" variant="hero" maxFontSizeMultiplier={1}>{`${score}%`}</AppText>
-        <AppText variant="overline" color={color} maxFontSizeMultiplier={1.2}>{label}</AppText>
+        <AppText variant="overline" color={color} maxFontSizeMultiplier={1.2}>
+          {label}
+        </AppText>
       </ProgressRing>
     </View>
   );

@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { gradeAnswer } from '../../../lib/learning/grading';
-
-const SEED_RANGE = 2 ** 31;
+import { getRoundSeed } from '../../../lib/learning/progress/roundResult';
 
 /**
  * The state of one round of `generateQuestions(seed)`. An outcome is `{ question, answer }` with the
@@ -15,8 +14,14 @@ export function useRound({ generateQuestions, saveRound }) {
   const runAction = useRunAction();
 
   function createRound() {
-    const seed = clock.getTimestampMs() % SEED_RANGE;
-    return { seed, questions: generateQuestions(seed), outcomes: [], questionIndex: 0, saveStatus: 'unsaved' };
+    const seed = getRoundSeed(clock.getTimestampMs());
+    return {
+      seed,
+      questions: generateQuestions(seed),
+      outcomes: [],
+      questionIndex: 0,
+      saveStatus: 'unsaved',
+    };
   }
   const [round, setRound] = useState(createRound);
   const { seed, questions, outcomes, questionIndex } = round;

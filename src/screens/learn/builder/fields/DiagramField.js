@@ -16,16 +16,39 @@ const MAX_LABEL_LENGTH = 3;
 function MarkerEditor({ marker, onChange, onRemove }) {
   return (
     <Row gap="sm" align="flex-end">
-      <TextField label={`Label: ${describePosition(marker)}`} value={marker.label} maxLength={MAX_LABEL_LENGTH} autoCorrect={false} onChangeText={(label) => onChange({ ...marker, label })} style={FLEXIBLE} />
-      <Button label="Root" role="checkbox" aria-checked={Boolean(marker.isRoot)} icon={marker.isRoot ? 'checkmark-circle' : 'ellipse-outline'} variant={marker.isRoot ? 'active' : 'raised'} isCompact onPress={() => onChange({ ...marker, isRoot: !marker.isRoot })} />
-      <IconButton icon="close" variant="destructive" accessibilityLabel="Remove this note" onPress={onRemove} />
+      <TextField
+        label={`Label: ${describePosition(marker)}`}
+        value={marker.label}
+        maxLength={MAX_LABEL_LENGTH}
+        autoCorrect={false}
+        onChangeText={(label) => onChange({ ...marker, label })}
+        style={FLEXIBLE}
+      />
+      <Button
+        label="Root"
+        role="checkbox"
+        aria-checked={Boolean(marker.isRoot)}
+        icon={marker.isRoot ? 'checkmark-circle' : 'ellipse-outline'}
+        variant={marker.isRoot ? 'active' : 'raised'}
+        isCompact
+        onPress={() => onChange({ ...marker, isRoot: !marker.isRoot })}
+      />
+      <IconButton
+        icon="close"
+        variant="destructive"
+        accessibilityLabel="Remove this note"
+        onPress={onRemove}
+      />
     </Row>
   );
 }
 
 /** Edits the fretboard figure at the form field `name`, which is null for a page without one. */
 export function DiagramField({ name }) {
-  const { field, fieldState: { error } } = useController({ name });
+  const {
+    field,
+    fieldState: { error },
+  } = useController({ name });
   const { value: figure, onChange } = field;
   const player = useLessonAudio();
   const [position, setPosition] = useState(null);
@@ -56,15 +79,27 @@ export function DiagramField({ name }) {
     <Column gap="sm">
       <SwitchRow title="Fretboard diagram" isOn={Boolean(figure)} onChange={toggleDiagram} />
       {figure && (
-        <FieldFrame label="Tap to add a note, or tap one to change it" errorMessage={error?.message ?? error?.markers?.message}>
+        <FieldFrame
+          label="Tap to add a note, or tap one to change it"
+          errorMessage={error?.message ?? error?.markers?.message}
+        >
           <Fretboard
-            markers={[...toBoardMarkers(otherMarkers), ...(selectedMarker ? [{ ...selectedMarker, tone: 'selected' }] : [])]}
+            markers={[
+              ...toBoardMarkers(otherMarkers),
+              ...(selectedMarker ? [{ ...selectedMarker, tone: 'selected' }] : []),
+            ]}
             focusedFrets={initialFrets}
             onPressPosition={selectPosition}
           />
         </FieldFrame>
       )}
-      {selectedMarker && <MarkerEditor marker={selectedMarker} onChange={(marker) => setMarkers([...otherMarkers, marker])} onRemove={() => setMarkers(otherMarkers)} />}
+      {selectedMarker && (
+        <MarkerEditor
+          marker={selectedMarker}
+          onChange={(marker) => setMarkers([...otherMarkers, marker])}
+          onRemove={() => setMarkers(otherMarkers)}
+        />
+      )}
     </Column>
   );
 }

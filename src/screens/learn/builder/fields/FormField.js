@@ -9,33 +9,75 @@ import { FieldFrame } from './FieldFrame';
 import { TextListControl } from './TextListControl';
 
 function NumberControl({ label, value, onChange, minimum, maximum, step = 1, unit = '' }) {
-  const handleStep = (steppedValue) => onChange(clampNumber(value + Math.sign(steppedValue - value) * step, minimum, maximum));
+  const handleStep = (steppedValue) =>
+    onChange(clampNumber(value + Math.sign(steppedValue - value) * step, minimum, maximum));
   return (
     <Stepper label={label} value={value} minimum={minimum} maximum={maximum} onChange={handleStep}>
-      <AppText variant="heading" align="center" isTabular aria-live="polite" style={NUMBER_STYLE}>{`${value}${unit}`}</AppText>
+      <AppText
+        variant="heading"
+        align="center"
+        isTabular
+        aria-live="polite"
+        style={NUMBER_STYLE}
+      >{`${value}${unit}`}</AppText>
     </Stepper>
   );
 }
 
-const SelectControl = ({ label, options, value, onChange }) => <ChipGroup accessibilityLabel={label} options={options} selectedValues={[value]} onPressValue={onChange} />;
+const SelectControl = ({ label, options, value, onChange }) => (
+  <ChipGroup
+    accessibilityLabel={label}
+    options={options}
+    selectedValues={[value]}
+    onPressValue={onChange}
+  />
+);
 
 const MultiSelectControl = ({ label, options, value, onChange }) => (
-  <ChipGroup accessibilityLabel={label} options={options} selectedValues={value} isMultiple onPressValue={(optionValue) => onChange(toggleValue(value, optionValue))} />
+  <ChipGroup
+    accessibilityLabel={label}
+    options={options}
+    selectedValues={value}
+    isMultiple
+    onPressValue={(optionValue) => onChange(toggleValue(value, optionValue))}
+  />
 );
 
 const TextControl = ({ label, value, onChange, maxLength, isMultiline, placeholder, error }) => (
-  <TextField label={label} isLabelHidden value={value} onChangeText={onChange} maxLength={maxLength} isMultiline={isMultiline} placeholder={placeholder} error={error?.message} />
+  <TextField
+    label={label}
+    isLabelHidden
+    value={value}
+    onChangeText={onChange}
+    maxLength={maxLength}
+    isMultiline={isMultiline}
+    placeholder={placeholder}
+    error={error?.message}
+  />
 );
 
 const NUMBER_STYLE = { minWidth: 56 };
-const CONTROLS = { text: TextControl, textList: TextListControl, number: NumberControl, select: SelectControl, multiSelect: MultiSelectControl };
+const CONTROLS = {
+  text: TextControl,
+  textList: TextListControl,
+  number: NumberControl,
+  select: SelectControl,
+  multiSelect: MultiSelectControl,
+};
 
 /** Binds the form field `name` to the control for a field descriptor (docs/lesson-format.md). */
 export function FormField({ name, kind, hint, ...descriptor }) {
-  const { field, fieldState: { error } } = useController({ name });
+  const {
+    field,
+    fieldState: { error },
+  } = useController({ name });
   const Control = CONTROLS[kind];
   return (
-    <FieldFrame label={descriptor.label} hint={hint} errorMessage={kind === 'text' ? null : (error?.message ?? error?.root?.message)}>
+    <FieldFrame
+      label={descriptor.label}
+      hint={hint}
+      errorMessage={kind === 'text' ? null : (error?.message ?? error?.root?.message)}
+    >
       <Control {...descriptor} value={field.value} onChange={field.onChange} error={error} />
     </FieldFrame>
   );

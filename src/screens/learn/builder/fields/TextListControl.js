@@ -3,10 +3,24 @@ import { IconButton } from '../../../../components/ui/IconButton';
 import { Column } from '../../../../components/ui/Stack';
 import { TextField } from '../../../../components/ui/TextField';
 
-export function TextListControl({ itemLabel, value: texts, onChange, minCount, maxCount, maxLength, error }) {
+export function TextListControl({
+  itemLabel,
+  value: texts,
+  onChange,
+  minCount,
+  maxCount,
+  maxLength,
+  error,
+}) {
   function renderItem(text, index) {
     const label = `${itemLabel} ${index + 1}`;
-    const removeButton = <IconButton icon="close" accessibilityLabel={`Remove ${label}`} onPress={() => onChange(texts.filter((_, textIndex) => textIndex !== index))} />;
+    const removeButton = (
+      <IconButton
+        icon="close"
+        accessibilityLabel={`Remove ${label}`}
+        onPress={() => onChange(texts.filter((_, textIndex) => textIndex !== index))}
+      />
+    );
     return (
       <TextField
         key={index}
@@ -17,7 +31,9 @@ export function TextListControl({ itemLabel, value: texts, onChange, minCount, m
         maxLength={maxLength}
         error={error?.[index]?.message}
         trailing={texts.length > minCount && removeButton}
-        onChangeText={(nextText) => onChange(texts.map((item, textIndex) => (textIndex === index ? nextText : item)))}
+        onChangeText={(nextText) =>
+          onChange(texts.map((item, textIndex) => (textIndex === index ? nextText : item)))
+        }
       />
     );
   }
@@ -25,7 +41,15 @@ export function TextListControl({ itemLabel, value: texts, onChange, minCount, m
   return (
     <Column gap="sm">
       {texts.map(renderItem)}
-      {texts.length < maxCount && <Button label={`Add ${itemLabel.toLowerCase()}`} icon="add" variant="raised" isCompact onPress={() => onChange([...texts, ''])} />}
+      {texts.length < maxCount && (
+        <Button
+          label={`Add ${itemLabel.toLowerCase()}`}
+          icon="add"
+          variant="raised"
+          isCompact
+          onPress={() => onChange([...texts, ''])}
+        />
+      )}
     </Column>
   );
 }

@@ -12,7 +12,14 @@ function OptionGrid({ options, getOptionProps, ...rowProps }) {
   return (
     <Row gap="sm" align="stretch" style={WRAPPING} {...rowProps}>
       {options.map(({ id, label }) => (
-        <OptionTile key={id} testID="option" label={label} isLarge={isGrid} style={isGrid ? styles.half : styles.full} {...getOptionProps(id)} />
+        <OptionTile
+          key={id}
+          testID="option"
+          label={label}
+          isLarge={isGrid}
+          style={isGrid ? styles.half : styles.full}
+          {...getOptionProps(id)}
+        />
       ))}
     </Row>
   );
@@ -20,11 +27,18 @@ function OptionGrid({ options, getOptionProps, ...rowProps }) {
 
 export function ChoiceInput({ question: { input }, outcome, onAnswer }) {
   const getOptionProps = (optionId) =>
-    outcome ? { state: getOptionState(optionId, [outcome.answer.optionId], [input.correctId]) } : { onPress: () => onAnswer({ optionId }) };
+    outcome
+      ? { state: getOptionState(optionId, [outcome.answer.optionId], [input.correctId]) }
+      : { onPress: () => onAnswer({ optionId }) };
   return <OptionGrid options={input.options} getOptionProps={getOptionProps} />;
 }
 
-export function MultiSelectInput({ question: { input }, outcome, selectedIds, onChangeSelectedIds }) {
+export function MultiSelectInput({
+  question: { input },
+  outcome,
+  selectedIds,
+  onChangeSelectedIds,
+}) {
   function getOptionProps(optionId) {
     if (outcome) return { state: getOptionState(optionId, selectedIds, input.correctIds) };
     const isSelected = selectedIds.includes(optionId);
@@ -37,7 +51,9 @@ export function MultiSelectInput({ question: { input }, outcome, selectedIds, on
   }
   return (
     <Column gap="sm">
-      <AppText variant="overline" color="textMuted">Choose all that belong</AppText>
+      <AppText variant="overline" color="textMuted">
+        Choose all that belong
+      </AppText>
       <OptionGrid options={input.options} getOptionProps={getOptionProps} />
     </Column>
   );

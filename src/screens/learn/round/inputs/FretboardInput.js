@@ -8,9 +8,17 @@ import { MicrophoneAnswer } from './MicrophoneAnswer';
 const MIN_LAST_FRET = 3;
 
 function listRevealedMarkers({ question, answer, isCorrect }) {
-  const createMarker = (position, tone) => ({ ...position, tone, label: getPositionName(position) });
-  const correctMarkers = question.input.correctPositions.map((position) => createMarker(position, 'correct'));
-  return answer.position && !isCorrect ? [...correctMarkers, createMarker(answer.position, 'wrong')] : correctMarkers;
+  const createMarker = (position, tone) => ({
+    ...position,
+    tone,
+    label: getPositionName(position),
+  });
+  const correctMarkers = question.input.correctPositions.map((position) =>
+    createMarker(position, 'correct'),
+  );
+  return answer.position && !isCorrect
+    ? [...correctMarkers, createMarker(answer.position, 'wrong')]
+    : correctMarkers;
 }
 
 /** Takes a tap, or a note played on the guitar. Positions keep sounding after the answer is locked. */
@@ -35,7 +43,12 @@ export function FretboardInput({ question: { figure, input }, outcome, player, o
         hidesStringNames={input.hidesStringNames && !outcome}
         onPressPosition={handlePressPosition}
       />
-      {!outcome && <MicrophoneAnswer isPaused={player.playingKey !== null} onNote={(midiNote) => onAnswer({ midiNote })} />}
+      {!outcome && (
+        <MicrophoneAnswer
+          isPaused={player.playingKey !== null}
+          onNote={(midiNote) => onAnswer({ midiNote })}
+        />
+      )}
     </Column>
   );
 }

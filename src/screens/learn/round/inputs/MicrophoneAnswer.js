@@ -27,12 +27,35 @@ function ListeningStatus({ onNote }) {
   }
 
   if (status === 'refused') {
-    return <Notice tone="warning" icon="mic-off" message="Strumcue isn’t allowed to use the microphone. You can still tap your answer." action={{ label: 'Open settings', onPress: openSettings }} />;
+    return (
+      <Notice
+        tone="warning"
+        icon="mic-off"
+        message="Strumcue isn’t allowed to use the microphone. You can still tap your answer."
+        action={{ label: 'Open settings', onPress: openSettings }}
+      />
+    );
   }
   if (status === 'unavailable') {
-    return <Notice tone="warning" icon="mic-off" message="The microphone isn’t available right now. You can still tap your answer." action={{ label: 'Try again', onPress: retryListening }} />;
+    return (
+      <Notice
+        tone="warning"
+        icon="mic-off"
+        message="The microphone isn’t available right now. You can still tap your answer."
+        action={{ label: 'Try again', onPress: retryListening }}
+      />
+    );
   }
-  return <Notice icon="ear" message={status === 'listening' ? 'Listening. Play one note and let it ring.' : 'Turning on the microphone…'} />;
+  return (
+    <Notice
+      icon="ear"
+      message={
+        status === 'listening'
+          ? 'Listening. Play one note and let it ring.'
+          : 'Turning on the microphone…'
+      }
+    />
+  );
 }
 
 /** Calls `onNote(midiNote)` for a note played on the guitar. Set `isPaused` while the app sounds. */
@@ -41,7 +64,13 @@ export function MicrophoneAnswer({ isPaused, onNote }) {
   return (
     <Column gap="sm">
       <CardList>
-        <SwitchRow icon="mic" iconColor="accentSecondaryText" title="Answer on my guitar" isOn={isOn} onChange={saveIsOn} />
+        <SwitchRow
+          icon="mic"
+          iconColor="accentSecondaryText"
+          title="Answer on my guitar"
+          isOn={isOn}
+          onChange={saveIsOn}
+        />
       </CardList>
       {isOn && !isPaused && <ListeningStatus onNote={onNote} />}
     </Column>

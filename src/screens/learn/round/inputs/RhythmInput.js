@@ -42,17 +42,37 @@ export function RhythmInput({ question: { input }, outcome, player, onAnswer }) 
   if (outcome) return null;
   return (
     <Column gap="sm">
-      <Tile tint={isRunning && !isCountingIn ? 'accentSecondaryText' : 'accentText'} accessibilityLabel={isRunning ? 'Tap pad' : 'Start the count-in'} haptic={null} onPressIn={handlePressIn} style={styles.pad}>
-        {isRunning ? <AppText variant="hero" isTabular>{(Math.max(0, clickIndex) % clicksPerBar) + 1}</AppText> : <Icon name="finger-print" size="xxl" color="accentText" />}
+      <Tile
+        tint={isRunning && !isCountingIn ? 'accentSecondaryText' : 'accentText'}
+        accessibilityLabel={isRunning ? 'Tap pad' : 'Start the count-in'}
+        haptic={null}
+        onPressIn={handlePressIn}
+        style={styles.pad}
+      >
+        {isRunning ? (
+          <AppText variant="hero" isTabular>
+            {(Math.max(0, clickIndex) % clicksPerBar) + 1}
+          </AppText>
+        ) : (
+          <Icon name="finger-print" size="xxl" color="accentText" />
+        )}
         <AppText variant="heading">{getPadTitle(isRunning, isCountingIn)}</AppText>
         {!isRunning && (
           <AppText variant="caption" color="textSecondary" align="center">
-            {hasEmptyTake ? 'No taps that time, so it doesn’t count. Have another go.' : 'One bar counts you in. Then tap the rhythm here.'}
+            {hasEmptyTake
+              ? 'No taps that time, so it doesn’t count. Have another go.'
+              : 'One bar counts you in. Then tap the rhythm here.'}
           </AppText>
         )}
       </Tile>
       {isRunning && (
-        <Button label="Start over" icon="refresh" variant="plain" isCompact onPress={player.stopAudio} />
+        <Button
+          label="Start over"
+          icon="refresh"
+          variant="plain"
+          isCompact
+          onPress={player.stopAudio}
+        />
       )}
     </Column>
   );

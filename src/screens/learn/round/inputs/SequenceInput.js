@@ -9,8 +9,12 @@ import { OptionTile } from './OptionTile';
 function TileGroup({ label, children }) {
   return (
     <Column gap="sm">
-      <AppText variant="overline" color="textMuted">{label}</AppText>
-      <Row gap="sm" align="stretch" style={WRAPPING}>{children}</Row>
+      <AppText variant="overline" color="textMuted">
+        {label}
+      </AppText>
+      <Row gap="sm" align="stretch" style={WRAPPING}>
+        {children}
+      </Row>
     </Column>
   );
 }
@@ -25,14 +29,26 @@ export function SequenceInput({ question: { input }, outcome, selectedIds, onCha
     const optionId = selectedIds[index];
     if (optionId === undefined) {
       return (
-        <Tile key={index} accessibilityLabel={`Position ${index + 1}, empty`} style={styles.emptySlot}>
-          <AppText variant="caption" color="textMuted">{index + 1}</AppText>
+        <Tile
+          key={index}
+          accessibilityLabel={`Position ${index + 1}, empty`}
+          style={styles.emptySlot}
+        >
+          <AppText variant="caption" color="textMuted">
+            {index + 1}
+          </AppText>
         </Tile>
       );
     }
     const label = getLabel(optionId);
     const gradedState = label === getLabel(correctId) ? 'correct' : 'wrong';
-    const stateProps = outcome ? { state: gradedState } : { state: 'selected', accessibilityLabel: `Remove ${label}`, onPress: () => toggleOption(optionId) };
+    const stateProps = outcome
+      ? { state: gradedState }
+      : {
+          state: 'selected',
+          accessibilityLabel: `Remove ${label}`,
+          onPress: () => toggleOption(optionId),
+        };
     return <OptionTile key={index} label={label} {...stateProps} />;
   }
 
@@ -42,13 +58,21 @@ export function SequenceInput({ question: { input }, outcome, selectedIds, onCha
       {!outcome && (
         <TileGroup label="Tap in order">
           {options.map(({ id, label }) => (
-            <OptionTile key={id} testID="option" label={label} isDisabled={selectedIds.includes(id) || selectedIds.length === correctIds.length} onPress={() => toggleOption(id)} />
+            <OptionTile
+              key={id}
+              testID="option"
+              label={label}
+              isDisabled={selectedIds.includes(id) || selectedIds.length === correctIds.length}
+              onPress={() => toggleOption(id)}
+            />
           ))}
         </TileGroup>
       )}
       {outcome && !outcome.isCorrect && (
         <TileGroup label="Right order">
-          {correctIds.map((id) => <OptionTile key={id} label={getLabel(id)} />)}
+          {correctIds.map((id) => (
+            <OptionTile key={id} label={getLabel(id)} />
+          ))}
         </TileGroup>
       )}
     </Column>
