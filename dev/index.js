@@ -1,10 +1,13 @@
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import { createCommonServices } from '../src/services/createCommonServices';
+import { createDevelopmentAccountServices } from './account/createDevelopmentAccountServices';
 import { DeveloperApp } from './DeveloperApp';
+import { createDevelopmentDriveServices } from './drives/createDevelopmentDriveServices';
 import { createDeveloperControls } from './standIns/createDeveloperControls';
 import { createFailingStorage } from './standIns/createFailingStorage';
 import { createFakeBilling } from './standIns/createFakeBilling';
+import { createSwitchedNetwork } from './standIns/createSwitchedNetwork';
 
 const commonServices = createCommonServices();
 const controls = createDeveloperControls(commonServices.storage);
@@ -19,7 +22,10 @@ const services = {
   ...commonServices,
   ...platformServices,
   storage: createFailingStorage(commonServices.storage, controls),
+  network: createSwitchedNetwork(commonServices.network, controls),
   billing: createFakeBilling(controls),
+  ...createDevelopmentAccountServices(commonServices, controls),
+  ...createDevelopmentDriveServices(commonServices, controls),
 };
 
 registerRootComponent(function Root() {

@@ -1,5 +1,7 @@
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
+import { ACCOUNT_CONTROL_OPTIONS } from '../account/accountControls';
+import { DRIVE_CONTROL_OPTIONS } from '../drives/driveControls';
 
 /** The switches that drive the stand-ins, with their allowed values. The first is the default. */
 export const CONTROL_OPTIONS = {
@@ -8,6 +10,9 @@ export const CONTROL_OPTIONS = {
   store: ['online', 'slow', 'unreachable'],
   storage: ['working', 'full'],
   microphone: ['allowed', 'refused'],
+  network: ['online', 'offline'],
+  ...ACCOUNT_CONTROL_OPTIONS,
+  ...DRIVE_CONTROL_OPTIONS,
 };
 
 export const CONTROL_DEFAULTS = Object.fromEntries(

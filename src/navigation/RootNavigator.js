@@ -3,6 +3,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ToastHost } from '../components/ui/ToastHost';
 import { useAppearance } from '../contexts/AppearanceContext';
+import { accountRoutes } from '../screens/account/routes';
 import { archiveRoutes } from '../screens/archive/routes';
 import { learnRoutes } from '../screens/learn/routes';
 import { libraryRoutes } from '../screens/library/routes';
@@ -12,6 +13,7 @@ import { ResumeGigSheet } from '../screens/stage/ResumeGigSheet';
 import { stageRoutes } from '../screens/stage/routes';
 import { SongDeletionSheet } from '../screens/stage/SongDeletionSheet';
 import { studioRoutes } from '../screens/studio/routes';
+import { syncRoutes } from '../screens/sync/routes';
 import { timingRoutes } from '../screens/timing/routes';
 import { tunerRoutes } from '../screens/tuner/routes';
 import { TabBar } from './TabBar';
@@ -22,6 +24,7 @@ const Tabs = createBottomTabNavigator();
 
 // Each area lists its pushed screens, as props of Stack.Screen, in its own routes.js.
 const STACK_ROUTES = [
+  ...accountRoutes,
   ...archiveRoutes,
   ...learnRoutes,
   ...libraryRoutes,
@@ -29,6 +32,7 @@ const STACK_ROUTES = [
   ...settingsRoutes,
   ...stageRoutes,
   ...studioRoutes,
+  ...syncRoutes,
   ...timingRoutes,
   ...tunerRoutes,
 ];

@@ -1,3 +1,4 @@
+import { createAccountStores } from './account/createAccountStores';
 import { createArchiveStores } from './archive/createArchiveStores';
 import { createAudioStores } from './audio/createAudioStores';
 import { createDatabase } from './createDatabase';
@@ -9,6 +10,7 @@ import { createStartupStore } from './createStartupStore';
 import { createToastStore } from './createToastStore';
 import { createLearningStores } from './learning/createLearningStores';
 import { createStageStores } from './stage/createStageStores';
+import { createSyncStores } from './sync/createSyncStores';
 
 /** Creates every store from `services`. Nothing is read until `startup.loadApp` is called. */
 export function createStores(services) {
@@ -28,6 +30,8 @@ export function createStores(services) {
     createStageStores,
     createLearningStores,
     createArchiveStores,
+    createAccountStores,
+    createSyncStores,
   ]) {
     Object.assign(stores, createAreaStores(dependencies, stores));
   }

@@ -2,7 +2,9 @@ import { CONTROL_DEFAULTS } from '../../dev/standIns/createDeveloperControls';
 import { createFakeBilling } from '../../dev/standIns/createFakeBilling';
 import { createStore } from 'zustand/vanilla';
 import { createMemoryStorage } from './createMemoryStorage';
+import { createTestAccountServices } from './services/createTestAccountServices';
 import { createTestAudioServices } from './services/createTestAudioServices';
+import { createTestDriveServices } from './services/createTestDriveServices';
 import { createTestImportServices } from './services/createTestImportServices';
 import { createTestMicrophoneServices } from './services/createTestMicrophoneServices';
 import { createTestPedalServices } from './services/createTestPedalServices';
@@ -21,6 +23,10 @@ export function createTestServices({ controls, ...overrides } = {}) {
     clock: { getTimestampMs: () => Date.now(), getMonotonicMs: () => Date.now() },
     haptics: { playFeedback: jest.fn() },
     screenLock: { keepAwake: jest.fn(() => jest.fn()) },
+    appState: { observeForeground: jest.fn(() => jest.fn()) },
+    network: { observeConnection: jest.fn(() => jest.fn()) },
+    ...createTestAccountServices(),
+    ...createTestDriveServices(),
     ...createTestAudioServices(),
     ...createTestImportServices(),
     ...createTestMicrophoneServices(),

@@ -1,9 +1,11 @@
 import { Screen, ScreenBody } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { AboutSection } from './AboutSection';
+import { AccountSection } from './AccountSection';
 import { AudioSection } from './AudioSection';
 import { DamagedRecordsSection } from './DamagedRecordsSection';
 import { DisplaySection } from './DisplaySection';
+import { DriveSection } from './DriveSection';
 import { ExportSection } from './ExportSection';
 import { GuitarSection } from './GuitarSection';
 import { PlanSection } from './PlanSection';
@@ -16,6 +18,8 @@ export function SettingsScreen() {
       <ScreenBody>
         <PlanSection />
         <DamagedRecordsSection />
+        <AccountSection />
+        <DriveSection />
         <DisplaySection />
         <GuitarSection />
         <AudioSection />

@@ -1,0 +1,3 @@
+export function createDevelopmentDriveServices() {
+  return {};
+}

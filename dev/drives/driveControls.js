@@ -1,0 +1,1 @@
+export const DRIVE_CONTROL_OPTIONS = {};
