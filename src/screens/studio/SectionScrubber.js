@@ -7,7 +7,7 @@ import { alphaSuffixes, radii, sizes } from '../../constants/tokens';
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { useStyles } from '../../hooks/useStyles';
 import { formatDuration } from '../../lib/format';
-import { findFloorIndex } from '../../lib/numbers';
+import { clampNumber, findFloorIndex } from '../../lib/numbers';
 
 const SECTION_COLORS = ['accentText', 'violet', 'accentSecondaryText', 'rose'];
 const MAX_SEGMENT_COUNT = 24;
@@ -23,17 +23,24 @@ export function SectionScrubber({ studio: { chart, player, loop, speed } }) {
   const { colors } = useAppearance();
   const [width, setWidth] = useState(0);
   const barCount = chart.bars.length;
-  const barIndex = Math.min(
-    useStore(player, (state) => state.barIndex),
-    barCount - 1,
-  );
+  // A seek restarts the sound, so a drag only previews its bar until the release.
+  const [draggedBarIndex, setDraggedBarIndex] = useState(null);
+  const playedBarIndex = useStore(player, (state) => state.barIndex);
+  const barIndex = clampNumber(draggedBarIndex ?? playedBarIndex, 0, barCount - 1);
   const isInIntro = useStore(player, (state) => state.isInIntro);
   const sections = useMemo(() => chart.sections.filter((section) => section.barCount > 0), [chart]);
   if (barCount === 0) return null;
 
   const { seekToBar } = player.getState();
-  const seekToTouch = ({ nativeEvent }) =>
-    seekToBar(Math.floor((nativeEvent.locationX / width) * barCount));
+  const getTouchedBarIndex = ({ nativeEvent }) =>
+    Math.floor((nativeEvent.locationX / width) * barCount);
+  const previewTouch = (event) => setDraggedBarIndex(getTouchedBarIndex(event));
+
+  function handleRelease(event) {
+    seekToBar(getTouchedBarIndex(event));
+    setDraggedBarIndex(null);
+  }
+
   const sectionIndex = findFloorIndex(sections, barIndex, (section) => section.firstBarIndex);
   const sectionLabel = isInIntro ? 'Track intro' : sections[sectionIndex].label;
   const segments = sections.length <= MAX_SEGMENT_COUNT ? sections : [{ barCount }];
@@ -51,8 +58,10 @@ export function SectionScrubber({ studio: { chart, player, loop, speed } }) {
       }
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}
-      onResponderGrant={seekToTouch}
-      onResponderMove={seekToTouch}
+      onResponderGrant={previewTouch}
+      onResponderMove={previewTouch}
+      onResponderRelease={handleRelease}
+      onResponderTerminate={() => setDraggedBarIndex(null)}
       style={styles.scrubber}
     >
       <View style={styles.content}>

@@ -32,7 +32,7 @@ export function createSynthesizer(audioOutput) {
         scheduleVoice({ buffer: getClickBuffer(isAccent), gain: 1, startMs: timeMs }),
 
       /** With `durationMs`, every note is damped that long after `timeMs`. */
-      scheduleNotes({ timeMs, midiNotes, intervalMs, durationMs, gain = 1 }) {
+      scheduleNotes({ timeMs, midiNotes, intervalMs = 0, durationMs, gain = 1 }) {
         // Simultaneous notes share the headroom, so that a six-string chord does not clip.
         const voiceCount = intervalMs < MIN_MELODY_INTERVAL_MS ? midiNotes.length : 1;
         midiNotes.forEach((midiNote, index) =>
@@ -46,6 +46,12 @@ export function createSynthesizer(audioOutput) {
       },
       closeChannel: stopVoices,
     };
+  }
+
+  function scheduleClicks(channel, startMs, { timesMs, accentIndexes = [] }) {
+    timesMs.forEach((timeMs, index) =>
+      channel.scheduleClick({ timeMs: startMs + timeMs, isAccent: accentIndexes.includes(index) }),
+    );
   }
 
   function playNow(durationMs, scheduleSounds) {
@@ -74,15 +80,29 @@ export function createSynthesizer(audioOutput) {
     },
 
     /** Plays a click at each of `timesMs` from now. Returns the function that stops them. */
-    playClicks({ timesMs, accentIndexes = [] }) {
-      return playNow(Math.max(0, ...timesMs) + CLICK_DURATION_MS, (channel, startMs) =>
-        timesMs.forEach((timeMs, index) =>
-          channel.scheduleClick({
-            timeMs: startMs + timeMs,
-            isAccent: accentIndexes.includes(index),
-          }),
-        ),
-      );
+    playClicks: (clicks) =>
+      playNow(Math.max(0, ...clicks.timesMs) + CLICK_DURATION_MS, (channel, startMs) =>
+        scheduleClicks(channel, startMs, clicks),
+      ),
+
+    /**
+     * Plays `strums` of `{ atMs, midiNotes, intervalMs, durationMs }` and optional `clicks` (see
+     * playClicks) on one clock. A strum without `durationMs` rings until the next one. Returns the
+     * function that stops them.
+     */
+    playPassage({ strums, clicks, durationMs }) {
+      strums.forEach(({ midiNotes }) => prepareNotes(midiNotes));
+      return playNow(durationMs + GUITAR_TONE_DURATION_MS, (channel, startMs) => {
+        strums.forEach(({ atMs, ...strum }, index) => {
+          const nextStrum = strums[index + 1];
+          channel.scheduleNotes({
+            ...strum,
+            timeMs: startMs + atMs,
+            durationMs: strum.durationMs ?? (nextStrum && nextStrum.atMs - atMs),
+          });
+        });
+        if (clicks) scheduleClicks(channel, startMs, clicks);
+      });
     },
   };
 }

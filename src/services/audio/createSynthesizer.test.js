@@ -40,6 +40,14 @@ it('schedules clicks at timesMs, louder at accentIndexes', () => {
   expect(accentPeak).toBeGreaterThan(regularPeak);
 });
 
+it('damps each strum of a passage at the next one', () => {
+  const strums = [0, 500].map((atMs) => ({ atMs, midiNotes: [40] }));
+  synthesizer.playPassage({ strums, durationMs: 1000 });
+  const [[nextStartTime]] = context.sources[1].start.mock.calls;
+  const dampingTimes = context.gains.map(({ gain }) => gain.setTargetAtTime.mock.lastCall?.[1]);
+  expect(dampingTimes).toEqual([nextStartTime, undefined]);
+});
+
 it('silences the notes that have not started when it is stopped', () => {
   const stopNotes = synthesizer.playNotes([40, 45], { intervalMs: 500 });
   context.currentTime = 0.48;

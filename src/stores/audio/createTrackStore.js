@@ -67,6 +67,16 @@ export function createTrackStore({ database, mediaStore, audioDecoder, createId,
       await collection.saveRecords(() => [{ id, fileName: file.name, localUri, durationMs }]);
     }
 
+    /** Keeps the files of `trackIds` from deleteUnusedTracks until `runTask()` has settled. */
+    async function protectTracks(trackIds, runTask) {
+      for (const id of trackIds) pendingTrackIds.add(id);
+      try {
+        return await runTask();
+      } finally {
+        for (const id of trackIds) pendingTrackIds.delete(id);
+      }
+    }
+
     // Picking a missing track again keeps its alignment. Another recording starts unaligned.
     function getAlignmentChanges({ backingTrackId }) {
       const { tracksById, missingTrackIds } = getState();
@@ -82,6 +92,7 @@ export function createTrackStore({ database, mediaStore, audioDecoder, createId,
       getTrackUri,
       analyzeTrack,
       deleteUnusedTracks,
+      protectTracks,
 
       async runMaintenance() {
         await deleteUnusedTracks();
@@ -91,14 +102,14 @@ export function createTrackStore({ database, mediaStore, audioDecoder, createId,
       /** Pairs a picked `file` with the song. After a failure the song keeps its previous track. */
       async attachTrack(songId, file) {
         const id = createId();
-        pendingTrackIds.add(id);
         try {
-          await storeTrack(id, file);
-          await songStore
-            .getState()
-            .updateSong(songId, (song) => ({ ...getAlignmentChanges(song), backingTrackId: id }));
+          await protectTracks([id], async () => {
+            await storeTrack(id, file);
+            await songStore
+              .getState()
+              .updateSong(songId, (song) => ({ ...getAlignmentChanges(song), backingTrackId: id }));
+          });
         } finally {
-          pendingTrackIds.delete(id);
           await deleteUnusedTracksOrWarn();
         }
       },

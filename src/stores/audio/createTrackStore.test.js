@@ -126,6 +126,13 @@ describe('when the file is gone', () => {
   });
 });
 
+it('keeps an unpaired file while its id is protected', async () => {
+  const { protectTracks, deleteUnusedTracks, mediaStore } = await loadSongWithTrack();
+  await mediaStore.put(createFile('a.mp3'), { id: 'restored', extension: 'mp3' });
+  await protectTracks(['restored'], deleteUnusedTracks);
+  expect(await mediaStore.listIds()).toContain('restored');
+});
+
 it('keeps a local record when one with its id is imported', async () => {
   const { exportRecords, importRecords } = await loadSongWithTrack();
   const records = exportRecords();

@@ -24,6 +24,7 @@ function createTestSynthesizer() {
     channels,
     playNotes: jest.fn(() => jest.fn()),
     playClicks: jest.fn(() => jest.fn()),
+    playPassage: jest.fn(() => jest.fn()),
     prepareNotes: jest.fn(),
     openChannel() {
       const channel = { clicks: [], strums: [], isStopped: false };
