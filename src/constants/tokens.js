@@ -163,7 +163,7 @@ export const chartFontSizes = [15, 18, 22, 28, 34, 48];
 export const defaultChartFontSizes = { phone: 18, tablet: 34 };
 
 export const stageFontSizes = [22, 28, 34, 40, 48, 56, 64];
-export const defaultStageFontSizes = { phone: 28, tablet: 48 };
+export const defaultStageFontSizes = { smallPhone: 22, phone: 28, tablet: 48 };
 
 export const spacingScale = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48 };
 export const radii = { badge: 8, field: 12, button: 14, card: 16, sheet: 20, full: 999 };

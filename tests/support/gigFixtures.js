@@ -2,12 +2,12 @@ import { createTestSetlist } from './setlistFixtures';
 import { createTestSong } from './songFixtures';
 
 const TWO_SECTIONS = `Verse:
-[G]First line of the [C]verse
-[G]Second line of the [D]verse
+[G]Lanterns [C]glow
+[G]Rivers [D]flow
 
 Chorus:
-[C]First line of the [G]chorus
-[D]Last line of the [G]song`;
+[C]Carry me [G]home
+[D]Never to [G]roam`;
 
 /** Returns a song in G with four lines of two bars. At the default tempo a bar lasts 12 s. */
 export const createGigSong = (title, fields) =>

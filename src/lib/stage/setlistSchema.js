@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { chartFieldsSchema } from '../library/songSchema';
 
 export const MAX_SETLIST_NAME_LENGTH = 80;
-export const MAX_ENTRY_NOTES_LENGTH = 300;
+export const MAX_ENTRY_NOTES_LENGTH = 160;
 export const MAX_ENTRY_COUNT = 500;
 
 export const setlistNameSchema = z

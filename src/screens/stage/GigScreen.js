@@ -1,7 +1,7 @@
 import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+
 import { StageSettings } from '../../components/music/StageSettings';
 import { BottomSheet } from '../../components/ui/BottomSheet';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
@@ -18,12 +18,12 @@ import { GigHeader } from './gig/GigHeader';
 import { GigPedals } from './gig/GigPedals';
 import { GigSongsSheet } from './gig/GigSongsSheet';
 import { GigSummary } from './gig/GigSummary';
-import { QuickActions } from './gig/QuickActions';
+
 import { SilencedToasts } from './gig/SilencedToasts';
 import { useGig } from './gig/useGig';
 import { useRememberSetlist } from './useRememberSetlist';
 
-const MIN_WIDE_WIDTH = 700;
+
 
 /** `route.params` is `{ setlistId, startIndex }`, `{ songId }` or `{ resumedGig }`. */
 export function GigScreen({ route, navigation }) {
@@ -44,7 +44,7 @@ function Gig({ params, navigation }) {
   const gig = useGig(params);
   const { clearGig } = useStoreActions('gig');
   const { leaveScreen, confirmProps } = useLeaveGuard(true);
-  const isWide = useWindowDimensions().width >= MIN_WIDE_WIDTH;
+  
   // "songs", "settings" or null.
   const [sheetName, setSheetName] = useState(null);
   const getSheetProps = (name) => ({
@@ -63,7 +63,6 @@ function Gig({ params, navigation }) {
         <>
           <GigHeader
             gig={gig}
-            isWide={isWide}
             onExit={() => navigation.goBack()}
             onOpenSheet={setSheetName}
           />
@@ -71,8 +70,7 @@ function Gig({ params, navigation }) {
             <GigChart gig={gig} />
             <GigBanner gig={gig} />
           </Column>
-          <QuickActions gig={gig} onOpenSheet={setSheetName} />
-          <GigDock gig={gig} isWide={isWide} />
+          <GigDock gig={gig} onOpenSheet={setSheetName} />
         </>
       ) : (
         <GigSummary gig={gig} onFindSong={() => setSheetName('songs')} onFinish={finishGig} />

@@ -38,7 +38,7 @@ export function GigBanner({ gig }) {
           {message}
         </AppText>
         {countInBeat !== null && !gig.prompt && (
-          <AppText variant="hero" color="background" isTabular>
+          <AppText variant={isTablet ? 'hero' : 'display'} color="background" isTabular>
             {countInBeat}
           </AppText>
         )}

@@ -18,7 +18,7 @@ const UNPLAYABLE_STATES = {
   deleted: {
     icon: 'trash-outline',
     title: 'This song was deleted',
-    message: 'You can restore it from the setlist after the gig.',
+    message: 'You can restore it after the gig.',
   },
   erased: {
     icon: 'trash-outline',

@@ -11,6 +11,7 @@ import { useStyles } from '../../../hooks/useStyles';
 import { formatDuration } from '../../../lib/format';
 import { SongHeading, SongRemarks } from './SongHeading';
 import { TempoNudge } from './TempoNudge';
+import { useGigLayout } from './useGigLayout';
 
 function SetProgress({ gig: { player, chart, state, items, isRequest, hasEnded } }) {
   const barIndex = useStore(player, (playerState) => playerState.barIndex);
@@ -44,18 +45,18 @@ function SetTimer({ startedAt, durationMs }) {
   );
 }
 
-export function GigHeader({ gig, isWide, onExit, onOpenSheet }) {
+export function GigHeader({ gig, onExit, onOpenSheet }) {
   const styles = useStyles(createStyles);
-  const { isTablet } = useAppearance();
+  const { isWide, isShort, isTablet } = useGigLayout();
   const position = gig.isRequest ? 'Request' : `${gig.state.cue.index + 1} of ${gig.items.length}`;
   const song = (
     <>
-      <SongHeading item={gig.item} />
+      <SongHeading gig={gig} includesRemarks={isWide} />
       {gig.chart.bars.length > 0 && <TempoNudge gig={gig} />}
     </>
   );
   return (
-    <Column gap="sm" style={styles.header}>
+    <Column gap={isShort ? 'xs' : 'sm'} style={styles.header}>
       <Row gap={isWide ? 'md' : undefined} justify="space-between">
         <IconButton
           icon="close"
@@ -85,7 +86,7 @@ export function GigHeader({ gig, isWide, onExit, onOpenSheet }) {
       </Row>
       <SetProgress gig={gig} />
       {!isWide && <Row gap="sm">{song}</Row>}
-      <SongRemarks player={gig.player} notes={gig.item.entry.notes} />
+      {!isWide && <SongRemarks gig={gig} />}
     </Column>
   );
 }

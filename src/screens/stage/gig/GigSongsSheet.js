@@ -92,7 +92,7 @@ export function GigSongsSheet({ gig, isVisible, onClose }) {
   return (
     <BottomSheet
       title="Find a song"
-      subtitle="After a request, the set continues where you left it."
+      subtitle="A request keeps your place in the set."
       isVisible={isVisible}
       onClose={onClose}
     >

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { Badge } from '../../../components/ui/Badge';
 import { Button } from '../../../components/ui/Button';
@@ -43,13 +44,7 @@ function PlayedSet({
 }) {
   const { clock } = useServices();
   const [elapsedMs] = useState(() => Math.max(clock.getTimestampMs() - startedAt, 0));
-  return (
-    <>
-      <EmptyView
-        icon="sparkles"
-        title="That’s the set"
-        message={name ?? 'Play another song, or finish here.'}
-      />
+  return (<Column gap="md" style={styles.playedSet}><Column><EmptyView icon="sparkles" title="That’s the set" message={name ?? 'Play another song, or finish here.'} /></Column>
       <Row gap="md" align="stretch">
         <Statistic
           value={playedSongs.length}
@@ -69,9 +64,7 @@ function PlayedSet({
               trailing={isRequest && REQUEST_BADGE}
             />
           ))}
-        </CardList>
-      )}
-    </>
+        </CardList>)}</Column>
   );
 }
 
@@ -118,3 +111,5 @@ export function GigSummary({ gig, onFindSong, onFinish }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ playedSet: { flexGrow: 1, justifyContent: 'center' } });

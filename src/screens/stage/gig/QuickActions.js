@@ -4,7 +4,8 @@ import { useStore } from 'zustand';
 import { Button } from '../../../components/ui/Button';
 import { IconButton } from '../../../components/ui/IconButton';
 import { FLEXIBLE, Row } from '../../../components/ui/Stack';
-import { radii, sizes, spacingScale } from '../../../constants/tokens';
+import { radii, spacingScale } from '../../../constants/tokens';
+import { useAppearance } from '../../../contexts/AppearanceContext';
 import { useStyles } from '../../../hooks/useStyles';
 import { findFloorIndex } from '../../../lib/numbers';
 import { listJumpSections } from '../../../lib/stage/chartJumps';
@@ -14,6 +15,7 @@ const MAX_SECTION_BUTTON_COUNT = 40;
 
 function SectionButtons({ chart, player, isLocked, onSeek }) {
   const styles = useStyles(createStyles);
+  const { isTablet } = useAppearance();
   const scrollRef = useRef(null);
   const buttonLeftsRef = useRef([]);
   const sections = useMemo(() => listJumpSections(chart), [chart]);
@@ -42,7 +44,7 @@ function SectionButtons({ chart, player, isLocked, onSeek }) {
           accessibilityLabel={`Jump to ${label}`}
           aria-selected={index === currentIndex}
           variant={index === currentIndex ? 'tinted' : 'quiet'}
-          isCompact
+          isCompact={!isTablet}
           isDisabled={isLocked}
           onLayout={({ nativeEvent }) => {
             buttonLeftsRef.current[index] = nativeEvent.layout.x;
@@ -55,7 +57,7 @@ function SectionButtons({ chart, player, isLocked, onSeek }) {
   );
 }
 
-/** The row under the chart: a button for each section, the song search and the display settings. */
+/** A button for each section, the song search and the display settings. */
 export function QuickActions({ gig: { chart, player, isLocked, continueFromBar }, onOpenSheet }) {
   const styles = useStyles(createStyles);
   return (
@@ -77,8 +79,8 @@ export function QuickActions({ gig: { chart, player, isLocked, continueFromBar }
   );
 }
 
-const createStyles = ({ gutter }) => ({
-  row: { minHeight: sizes.button, paddingLeft: gutter, paddingRight: gutter - spacingScale.sm },
+const createStyles = ({ isTablet }) => ({
+  row: { gap: isTablet ? spacingScale.xl : 0, paddingRight: isTablet ? spacingScale.sm : 0 },
   sections: { alignItems: 'center' },
   section: { borderRadius: radii.full },
 });

@@ -12,57 +12,42 @@ const TRACK_PROBLEMS = {
 };
 const MAX_FONT_SCALE = 1.2;
 
-const getTrackProblem = ({ trackStatus, hasOutputFailed }) =>
-  TRACK_PROBLEMS[trackStatus] ??
-  (hasOutputFailed && trackStatus === 'ready' ? 'No sound. Turn the track off to play on' : null);
+function getTrackProblem({ trackStatus, hasOutputFailed }) {
+  if (hasOutputFailed && trackStatus === 'ready') return 'No sound. Turn the track off to play on';
+  return TRACK_PROBLEMS[trackStatus];
+}
 
-const useDetailVariant = () => (useAppearance().isTablet ? 'heading' : 'captionStrong');
-
-export function SongHeading({ item }) {
+function DetailText(textProps) {
   const { isTablet } = useAppearance();
-  const detailVariant = useDetailVariant();
+  return <AppText variant={isTablet ? 'heading' : 'captionStrong'} color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE} {...textProps} />;
+}
+
+/** What is wrong with the track, and the entry's notes, after `prefix`. It is empty if there is neither. */
+export function SongRemarks({ gig: { player, item }, prefix }) {
+  const trackProblem = useStore(player, getTrackProblem);
+  const { notes } = item.entry;
+  if (!trackProblem && !notes) return null;
   return (
-    <Column isFlexible>
-      <AppText
-        role="heading"
-        testID="gig-title"
-        variant={isTablet ? 'largeTitle' : 'heading'}
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-      >
-        {item.title}
-      </AppText>
-      <AppText
-        variant={detailVariant}
-        color="textSecondary"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-      >
-        {joinDetails(formatItemKey(item), item.song?.timeSig)}
-      </AppText>
-    </Column>
+    <DetailText>
+      {prefix}
+      {trackProblem && <DetailText role="status" color="error">{trackProblem}</DetailText>}
+      {trackProblem && notes && ' · '}
+      <DetailText color="accentSecondaryText">{notes}</DetailText>
+    </DetailText>
   );
 }
 
-/** What is wrong with the track, and the entry's notes. It takes no space if there is neither. */
-export function SongRemarks({ player, notes }) {
-  const variant = useDetailVariant();
-  const trackProblem = useStore(player, getTrackProblem);
-  if (!trackProblem && !notes) return null;
+/** The title, key and time signature, followed by the remarks if `includesRemarks`. */
+export function SongHeading({ gig, includesRemarks }) {
+  const { isTablet } = useAppearance();
+  const { item } = gig;
   return (
-    <AppText variant={variant} color="accentSecondaryText" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-      {trackProblem && (
-        <AppText
-          role="status"
-          variant={variant}
-          color="error"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-        >
-          {trackProblem}
-        </AppText>
-      )}
-      {trackProblem && notes && ' · '}
-      {notes}
-    </AppText>
+    <Column isFlexible>
+      <AppText role="heading" testID="gig-title" variant={isTablet ? 'largeTitle' : 'heading'} numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>{item.title}</AppText>
+      <DetailText>
+        {joinDetails(formatItemKey(item), item.song?.timeSig)}
+        {includesRemarks && <SongRemarks gig={gig} prefix=" · " />}
+      </DetailText>
+    </Column>
   );
 }

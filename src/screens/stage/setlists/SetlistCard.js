@@ -32,7 +32,7 @@ export function SetlistCard({ setlist }) {
   const navigation = useNavigation();
   const { items, durationMs, problems } = useSetlistItems(setlist);
   const size = formatSetSize(items.length, durationMs);
-  const problemText = formatProblems(problems);
+  const problemText = problems.length > 1 ? `${problems.length} to fix` : formatProblems(problems);
   return (
     <Card
       accessibilityLabel={setlist.name}
