@@ -12,7 +12,8 @@ const ENTRY_HEIGHT = 63;
 // Runs in the page.
 function findBackgroundColor(element) {
   let ancestor = element;
-  while (getComputedStyle(ancestor).backgroundColor === 'rgba(0, 0, 0, 0)') ancestor = ancestor.parentElement;
+  while (getComputedStyle(ancestor).backgroundColor === 'rgba(0, 0, 0, 0)')
+    ancestor = ancestor.parentElement;
   return getComputedStyle(ancestor).backgroundColor;
 }
 
@@ -27,8 +28,11 @@ function findMisplacedChords(chordElements) {
     .filter((chord, index) => {
       const box = getTextBox(chord);
       const next = chordElements[index + 1];
-      const isOverlapped = next?.closest('[data-testid="chart-row"]') === chord.closest('[data-testid="chart-row"]') && getTextBox(next).left < box.right;
-      const isClipped = box.left < 0 || box.right > innerWidth || chord.scrollWidth > chord.clientWidth;
+      const isOverlapped =
+        next?.closest('[data-testid="chart-row"]') === chord.closest('[data-testid="chart-row"]') &&
+        getTextBox(next).left < box.right;
+      const isClipped =
+        box.left < 0 || box.right > innerWidth || chord.scrollWidth > chord.clientWidth;
       const lyricLeft = chord.nextElementSibling?.getBoundingClientRect().left ?? box.left;
       return isOverlapped || isClipped || Math.abs(lyricLeft - box.left) > 1;
     })
@@ -36,7 +40,10 @@ function findMisplacedChords(chordElements) {
 }
 
 test.describe('setlists', () => {
-  test('acceptance check 6: song 3, dragged to the top, opens full screen and dark', async ({ app, gig }) => {
+  test('acceptance check 6: song 3, dragged to the top, opens full screen and dark', async ({
+    app,
+    gig,
+  }) => {
     await gig.openEditor({ settings: { appearance: 'light' } });
     await gig.dragElement(app.getControl('Reorder Closer'), -2.2 * ENTRY_HEIGHT);
     await expect(app.getAll('entry-title')).toHaveText(['Closer', 'Opener', 'Ballad']);
@@ -46,7 +53,10 @@ test.describe('setlists', () => {
     expect(await gig.title.evaluate(findBackgroundColor)).toBe(NIGHT_BACKGROUND);
   });
 
-  test('a new setlist takes songs in the order in which they are selected', async ({ app, gig }) => {
+  test('a new setlist takes songs in the order in which they are selected', async ({
+    app,
+    gig,
+  }) => {
     await gig.openStageTab();
     await app.pressControl('New setlist');
     await app.fillField('Name', 'Open mic');
@@ -61,7 +71,9 @@ test.describe('setlists', () => {
   });
 
   test('a third setlist on Free opens Plans', async ({ app }) => {
-    await app.launch({ records: { setlists: [createTestSetlist(), createTestSetlist({ name: 'Sunday' })] } });
+    await app.launch({
+      records: { setlists: [createTestSetlist(), createTestSetlist({ name: 'Sunday' })] },
+    });
     await app.pressControl('Stage', 'tab');
     await app.pressControl('New setlist');
     await expect(app.getText('The Free plan holds 2 setlists')).toBeVisible();
@@ -75,7 +87,10 @@ test.describe('setlists', () => {
     await expect(app.getControl('Edit Friday')).toBeVisible();
   });
 
-  test('the key and notes of an entry reach the stage but not the library', async ({ app, gig }) => {
+  test('the key and notes of an entry reach the stage but not the library', async ({
+    app,
+    gig,
+  }) => {
     await gig.openEditor();
     await app.pressControl('2. Ballad');
     await app.fillField('Notes', 'Sam sings');
@@ -94,7 +109,10 @@ test.describe('setlists', () => {
     await expect(app.getText('Ready. Every tempo is set.')).toBeVisible();
   });
 
-  test('deleting a song names its setlist, and restoring it restores the entry', async ({ app, gig }) => {
+  test('deleting a song names its setlist, and restoring it restores the entry', async ({
+    app,
+    gig,
+  }) => {
     await gig.openStageTab();
     await app.pressControl('Library', 'tab');
     await app.pressControl('Options for Ballad');
@@ -111,7 +129,10 @@ test.describe('setlists', () => {
   test('the set sheet prints the songs in order', async ({ gig, page }) => {
     await gig.openEditor({ entries: ['Closer', { songId: 'Opener', capoOverride: 2 }] });
     await gig.chooseSetlistOption('Print the set sheet');
-    await expect(page.frameLocator('#print-frame').locator('tr')).toHaveText(['1CloserG', '2OpenerG · Capo 2']);
+    await expect(page.frameLocator('#print-frame').locator('tr')).toHaveText([
+      '1CloserG',
+      '2OpenerG · Capo 2',
+    ]);
   });
 });
 
@@ -165,7 +186,9 @@ test.describe('gig mode', () => {
   });
 
   test('a missing track is reported, and the chart runs to its end', async ({ app, gig }) => {
-    await gig.startGig({ songs: [createGigSong('Opener', { bpm: 400, backingTrackId: 'missing' })] });
+    await gig.startGig({
+      songs: [createGigSong('Opener', { bpm: 400, backingTrackId: 'missing' })],
+    });
     await app.pressControl('Play');
     await expect(app.getText('Track not found')).toBeVisible();
     await expect(app.getText('End of the song')).toBeVisible({ timeout: 20000 });
@@ -181,7 +204,9 @@ test.describe('gig mode', () => {
 
   test('a drag continues from the line at the reading position', async ({ gig }) => {
     await gig.startGig();
-    const distance = (await gig.getLine('Lanterns').boundingBox()).y - (await gig.getLine('Carry').boundingBox()).y;
+    const distance =
+      (await gig.getLine('Lanterns').boundingBox()).y -
+      (await gig.getLine('Carry').boundingBox()).y;
     await gig.dragElement(gig.getLine('Carry'), distance);
     await gig.expectCurrentBar('Carry');
   });
@@ -227,10 +252,13 @@ test.describe('gig mode', () => {
 
   test('unplayable entries and a full disk do not stop the set', async ({ app, gig }) => {
     await gig.startGig({
-      songs: [createGigSong('Poem', { chordPro: 'Only words here', bpm: null }), createGigSong('Blank', { chordPro: '' })],
+      songs: [
+        createGigSong('Poem', { chordPro: 'Only words here', bpm: null }),
+        createGigSong('Blank', { chordPro: '' }),
+      ],
       entries: ['Poem', 'erased-song', 'Blank'],
-      controls: { storage: 'full' },
     });
+    await app.setControls({ storage: 'full' });
     await app.pressControl('Play');
     await app.pressControl('Next song');
     await expect(app.getText('This song was deleted')).toBeVisible();
@@ -242,10 +270,17 @@ test.describe('gig mode', () => {
     await expect(app.getControl('Edit Friday')).toBeVisible();
   });
 
-  test('the largest font keeps every chord in place on a 320-point phone', async ({ app, gig, page }) => {
+  test('the largest font keeps every chord in place on a 320-point phone', async ({
+    app,
+    gig,
+    page,
+  }) => {
     // The height lets every row of the chart be rendered at once.
     await page.setViewportSize({ width: 320, height: 4000 });
-    await gig.startGig({ songs: [createGigSong('Opener', { chordPro: WIDE_CHORDS_CHART })], settings: { stageFontSize: 64 } });
+    await gig.startGig({
+      songs: [createGigSong('Opener', { chordPro: WIDE_CHORDS_CHART })],
+      settings: { stageFontSize: 64 },
+    });
     await expect(app.getChartChords()).toHaveCount(26);
     expect(await app.getChartChords().evaluateAll(findMisplacedChords)).toEqual([]);
   });

@@ -65,7 +65,8 @@ export class GigPage {
 
   /** Waits until the top of the current bar rests at 30% of the screen height. */
   expectBarAtReadingPosition() {
-    const getRatio = async () => (await this.currentBar.boundingBox()).y / this.page.viewportSize().height;
+    const getRatio = async () =>
+      (await this.currentBar.boundingBox()).y / this.page.viewportSize().height;
     return expect.poll(getRatio).toBeCloseTo(0.3, 2);
   }
 }

@@ -1,3 +1,4 @@
+import { buildChart } from '../../src/lib/chart/buildChart';
 import { createTestSetlist } from './setlistFixtures';
 import { createTestSong } from './songFixtures';
 
@@ -12,6 +13,8 @@ Chorus:
 /** Returns a song in G with four lines of two bars. At the default tempo a bar lasts 12 s. */
 export const createGigSong = (title, fields) =>
   createTestSong({ title, chordPro: TWO_SECTIONS, originalKey: 'G', bpm: 20, ...fields });
+
+export const buildGigChart = (fields) => buildChart(createGigSong('Opener', fields));
 
 /** Returns stored data: the setlist "Friday" of `entries`, and `songs` in the library. */
 export function createGigData({

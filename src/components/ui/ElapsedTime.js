@@ -53,5 +53,11 @@ export function ElapsedTime({ accessibilityLabel, startedAt, variant }) {
 }
 
 const styles = StyleSheet.create({
-  text: { padding: 0, textAlign: 'right', fontVariant: ['tabular-nums'], pointerEvents: 'none' },
+  text: {
+    padding: 0,
+    includeFontPadding: false,
+    textAlign: 'right',
+    fontVariant: ['tabular-nums'],
+    pointerEvents: 'none',
+  },
 });

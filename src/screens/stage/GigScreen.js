@@ -23,8 +23,6 @@ import { SilencedToasts } from './gig/SilencedToasts';
 import { useGig } from './gig/useGig';
 import { useRememberSetlist } from './useRememberSetlist';
 
-
-
 /** `route.params` is `{ setlistId, startIndex }`, `{ songId }` or `{ resumedGig }`. */
 export function GigScreen({ route, navigation }) {
   useKeepAwake(true);
@@ -44,7 +42,7 @@ function Gig({ params, navigation }) {
   const gig = useGig(params);
   const { clearGig } = useStoreActions('gig');
   const { leaveScreen, confirmProps } = useLeaveGuard(true);
-  
+
   // "songs", "settings" or null.
   const [sheetName, setSheetName] = useState(null);
   const getSheetProps = (name) => ({
@@ -61,11 +59,7 @@ function Gig({ params, navigation }) {
     <Screen>
       {gig.item ? (
         <>
-          <GigHeader
-            gig={gig}
-            onExit={() => navigation.goBack()}
-            onOpenSheet={setSheetName}
-          />
+          <GigHeader gig={gig} onExit={() => navigation.goBack()} onOpenSheet={setSheetName} />
           <Column isFlexible>
             <GigChart gig={gig} />
             <GigBanner gig={gig} />

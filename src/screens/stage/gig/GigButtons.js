@@ -68,6 +68,8 @@ export function LockButton({ gig: { isLocked, setIsLocked, showPrompt }, diamete
     setIsLocked(false);
     showPrompt(null);
   }
+  const lockScreen = () => setIsLocked(true);
+  // Both states need onLongPress. Without it, lifting the finger that unlocked counts as a press.
   const stateProps = isLocked
     ? {
         icon: 'lock-closed',
@@ -77,7 +79,12 @@ export function LockButton({ gig: { isLocked, setIsLocked, showPrompt }, diamete
         accessibilityActions: UNLOCK_ACTIONS,
         onAccessibilityAction: unlockScreen,
       }
-    : { icon: 'lock-open-outline', variant: 'raised', onPress: () => setIsLocked(true) };
+    : {
+        icon: 'lock-open-outline',
+        variant: 'raised',
+        onPress: lockScreen,
+        onLongPress: lockScreen,
+      };
   return (
     <IconButton
       accessibilityLabel={isLocked ? 'Hold to unlock' : 'Lock the screen'}
@@ -88,7 +95,12 @@ export function LockButton({ gig: { isLocked, setIsLocked, showPrompt }, diamete
 }
 
 const createStyles = ({ colors }) => ({
-  play: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full, backgroundColor: colors.text },
+  play: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: colors.text,
+  },
   // The triangle's centre of mass is left of its centre.
   playIcon: { marginLeft: spacingScale.xs },
 });

@@ -23,7 +23,11 @@ export function GigDock({ gig, onOpenSheet }) {
   const trackButton = <TrackButton gig={gig} diameter={diameters.side} />;
   const lockButton = <LockButton gig={gig} diameter={diameters.side} />;
   const transport = (
-    <Row gap={isTablet ? 'xl' : 'sm'} justify="space-evenly" style={!isWide && !isTablet && styles.growing}>
+    <Row
+      gap={isTablet ? 'xl' : 'sm'}
+      justify="space-evenly"
+      style={!isWide && !isTablet && styles.growing}
+    >
       <SkipButton gig={gig} direction="previous" diameter={diameters.skip} />
       <PlayButton gig={gig} diameter={diameters.play} />
       <SkipButton gig={gig} direction="next" diameter={diameters.skip} />
@@ -48,7 +52,10 @@ export function GigDock({ gig, onOpenSheet }) {
         <Row gap="xl">
           {nextSong}
           {transport}
-          <Row isFlexible gap="lg" justify="flex-end">{trackButton}{lockButton}</Row>
+          <Row isFlexible gap="lg" justify="flex-end">
+            {trackButton}
+            {lockButton}
+          </Row>
         </Row>
       </Column>
     );
@@ -57,13 +64,23 @@ export function GigDock({ gig, onOpenSheet }) {
     <Column gap={isShort ? 'xs' : 'sm'} style={styles.dock}>
       {quickActions}
       {nextSong}
-      <Row justify="space-between">{trackButton}{transport}{lockButton}</Row>
+      <Row justify="space-between">
+        {trackButton}
+        {transport}
+        {lockButton}
+      </Row>
     </Column>
   );
 }
 
 const createStyles = ({ colors, gutter, isTablet }) => ({
-  dock: { paddingHorizontal: gutter, paddingTop: spacingScale.xs, paddingBottom: isTablet ? spacingScale.md : spacingScale.sm, borderTopWidth: sizes.outline, borderColor: colors.surfaceElevated },
+  dock: {
+    paddingHorizontal: gutter,
+    paddingTop: spacingScale.xs,
+    paddingBottom: isTablet ? spacingScale.md : spacingScale.sm,
+    borderTopWidth: sizes.outline,
+    borderColor: colors.surfaceElevated,
+  },
   growing: { flexGrow: 1 },
   inlineActions: { flex: 2 },
 });

@@ -44,7 +44,15 @@ function PlayedSet({
 }) {
   const { clock } = useServices();
   const [elapsedMs] = useState(() => Math.max(clock.getTimestampMs() - startedAt, 0));
-  return (<Column gap="md" style={styles.playedSet}><Column><EmptyView icon="sparkles" title="That’s the set" message={name ?? 'Play another song, or finish here.'} /></Column>
+  return (
+    <Column gap="md" style={styles.playedSet}>
+      <Column>
+        <EmptyView
+          icon="sparkles"
+          title="That’s the set"
+          message={name ?? 'Play another song, or finish here.'}
+        />
+      </Column>
       <Row gap="md" align="stretch">
         <Statistic
           value={playedSongs.length}
@@ -64,7 +72,9 @@ function PlayedSet({
               trailing={isRequest && REQUEST_BADGE}
             />
           ))}
-        </CardList>)}</Column>
+        </CardList>
+      )}
+    </Column>
   );
 }
 

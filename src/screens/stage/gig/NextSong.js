@@ -13,11 +13,28 @@ export function NextSong({ nextItem, isRequest }) {
   const { isWide, isShort, isTablet } = useGigLayout();
   const Layout = isWide ? Column : Row;
   return (
-    <Layout accessible testID="next-song" style={isWide ? FLEXIBLE : [styles.strip, isShort && styles.shortStrip]}>
-      <AppText variant="overline" color="textSecondary" {...LINE_PROPS} style={styles.fixed}>{isRequest && nextItem ? 'Back to' : 'Next'}</AppText>
-      <AppText variant={isTablet ? 'largeTitle' : 'bodyStrong'} style={!isWide && FLEXIBLE} {...LINE_PROPS}>{nextItem?.title ?? 'End of the set'}</AppText>
+    <Layout
+      accessible
+      testID="next-song"
+      style={isWide ? FLEXIBLE : [styles.strip, isShort && styles.shortStrip]}
+    >
+      <AppText variant="overline" color="textSecondary" {...LINE_PROPS} style={styles.fixed}>
+        {isRequest && nextItem ? 'Back to' : 'Next'}
+      </AppText>
+      <AppText
+        variant={isTablet ? 'largeTitle' : 'bodyStrong'}
+        style={!isWide && FLEXIBLE}
+        {...LINE_PROPS}
+      >
+        {nextItem?.title ?? 'End of the set'}
+      </AppText>
       {nextItem && (
-        <AppText variant={isTablet ? 'title' : 'button'} color="accentText" {...LINE_PROPS} style={styles.fixed}>
+        <AppText
+          variant={isTablet ? 'title' : 'button'}
+          color="accentText"
+          {...LINE_PROPS}
+          style={styles.fixed}
+        >
           {formatItemKey(nextItem, { includesShapes: isTablet })}
         </AppText>
       )}
@@ -26,7 +43,13 @@ export function NextSong({ nextItem, isRequest }) {
 }
 
 const createStyles = ({ colors, isTablet }) => ({
-  strip: { gap: isTablet ? spacingScale.lg : spacingScale.sm, paddingHorizontal: isTablet ? spacingScale.lg : spacingScale.md, paddingVertical: spacingScale.sm, borderRadius: radii.button, backgroundColor: colors.surface },
+  strip: {
+    gap: isTablet ? spacingScale.lg : spacingScale.sm,
+    paddingHorizontal: isTablet ? spacingScale.lg : spacingScale.md,
+    paddingVertical: spacingScale.sm,
+    borderRadius: radii.button,
+    backgroundColor: colors.surface,
+  },
   shortStrip: { paddingVertical: spacingScale.xs },
   fixed: { flexShrink: 0 },
 });

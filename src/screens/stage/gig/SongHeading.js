@@ -19,7 +19,14 @@ function getTrackProblem({ trackStatus, hasOutputFailed }) {
 
 function DetailText(textProps) {
   const { isTablet } = useAppearance();
-  return <AppText variant={isTablet ? 'heading' : 'captionStrong'} color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE} {...textProps} />;
+  return (
+    <AppText
+      variant={isTablet ? 'heading' : 'captionStrong'}
+      color="textSecondary"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+    />
+  );
 }
 
 /** What is wrong with the track, and the entry's notes, after `prefix`. It is empty if there is neither. */
@@ -30,7 +37,11 @@ export function SongRemarks({ gig: { player, item }, prefix }) {
   return (
     <DetailText>
       {prefix}
-      {trackProblem && <DetailText role="status" color="error">{trackProblem}</DetailText>}
+      {trackProblem && (
+        <DetailText role="status" color="error">
+          {trackProblem}
+        </DetailText>
+      )}
       {trackProblem && notes && ' · '}
       <DetailText color="accentSecondaryText">{notes}</DetailText>
     </DetailText>
@@ -43,7 +54,15 @@ export function SongHeading({ gig, includesRemarks }) {
   const { item } = gig;
   return (
     <Column isFlexible>
-      <AppText role="heading" testID="gig-title" variant={isTablet ? 'largeTitle' : 'heading'} numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>{item.title}</AppText>
+      <AppText
+        role="heading"
+        testID="gig-title"
+        variant={isTablet ? 'largeTitle' : 'heading'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {item.title}
+      </AppText>
       <DetailText>
         {joinDetails(formatItemKey(item), item.song?.timeSig)}
         {includesRemarks && <SongRemarks gig={gig} prefix=" · " />}
