@@ -1,12 +1,10 @@
 // Usage: npm run -s inspect-chart -- [--transpose N] [--capo N] FILE...
 // Runs each file through the app's import path and prints one line of JSON for it.
-import { readFile, stat } from 'node:fs/promises';
-import { basename } from 'node:path';
 import { buildChart } from '../src/lib/chart/buildChart';
 import { getTokenText } from '../src/lib/chart/chartChords';
-import { importCharts } from '../src/lib/chart/importCharts';
-import { UserFacingError } from '../src/lib/errors';
-import { readChartFile } from '../src/lib/files/readChartFile';
+import { createFileError } from '../src/lib/files/fileErrors';
+import { readImportBatch } from '../src/lib/files/readImportBatch';
+import { nodePdfReader, openLocalFile } from './nodeImportServices';
 
 const OPTION_NAMES = ['--transpose', '--capo'];
 
@@ -58,19 +56,16 @@ function describeSong(song) {
   };
 }
 
+// `error` is set if no song was read. `refusals` names each zip entry or song that was left out.
 async function inspectFile(filePath, overrides) {
-  try {
-    const { size } = await stat(filePath);
-    const file = { name: basename(filePath), size, readBytes: () => readFile(filePath) };
-    const { text, fileTitle } = await readChartFile(file);
-    const songs = importCharts(text, { fileTitle }).map((draft) =>
-      describeSong({ ...draft, ...overrides }),
-    );
-    return { file: filePath, error: null, songs };
-  } catch (error) {
-    if (!(error instanceof UserFacingError) && error.code !== 'ENOENT') throw error;
-    return { file: filePath, error: error.message, songs: [] };
-  }
+  const { items, refusals, handover } = await readImportBatch({ files: [await openLocalFile(filePath)] }, { pdfReader: nodePdfReader });
+  const firstError = handover ? createFileError(`${handover.kind}-file`) : refusals[0]?.error;
+  return {
+    file: filePath,
+    error: items.length > 0 ? null : firstError.message,
+    songs: items.map(({ draft }) => describeSong({ ...draft, ...overrides })),
+    refusals: refusals.map(({ name, error }) => ({ name, error: error.message })),
+  };
 }
 
 async function inspectFiles({ overrides, filePaths }) {

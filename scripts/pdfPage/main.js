@@ -7,14 +7,17 @@ import { extractPages } from './extractPages';
 globalThis.pdfjsWorker = pdfjsWorker;
 
 const postMessage = (message) => globalThis.ReactNativeWebView.postMessage(JSON.stringify(message));
-const binaryChunks = [];
+let binaryChunks = [];
 
-globalThis.pdfPage = {
-  appendChunk(base64) {
-    binaryChunks.push(atob(base64));
-  },
-  extractText() {
-    const bytes = Uint8Array.from(binaryChunks.join(''), (character) => character.charCodeAt(0));
-    extractPages(pdfjs, bytes, postMessage);
-  },
-};
+function handleMessage({ data }) {
+  const { base64, isLast } = JSON.parse(data);
+  binaryChunks.push(atob(base64));
+  if (!isLast) return;
+  const bytes = Uint8Array.from(binaryChunks.join(''), (character) => character.charCodeAt(0));
+  binaryChunks = [];
+  extractPages(pdfjs, bytes, postMessage);
+}
+
+// Android dispatches the event on `document` without bubbling, and iOS on `window`. The capture
+// phase receives both.
+globalThis.addEventListener('message', handleMessage, { capture: true });

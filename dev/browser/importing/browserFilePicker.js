@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-function createPickedFile({ name, uri, file }) {
+export function createPickedFile({ name, uri, file }) {
   return {
     name,
     uri,

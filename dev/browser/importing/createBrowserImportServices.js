@@ -1,5 +1,15 @@
+import { createPdfReader } from '../../../src/services/importing/createPdfReader';
+import { loadPdfPageUri } from '../../../src/services/importing/pdfPageAsset';
 import { browserFilePicker } from './browserFilePicker';
+import { browserIncomingFiles } from './browserIncomingFiles';
+import { FrameWebView } from './FrameWebView';
+
+const loadPageHtml = async () => (await fetch(await loadPdfPageUri())).text();
 
 export function createBrowserImportServices() {
-  return { filePicker: browserFilePicker };
+  return {
+    filePicker: browserFilePicker,
+    incomingFiles: browserIncomingFiles,
+    pdfReader: createPdfReader({ WebView: FrameWebView, loadPageHtml }),
+  };
 }

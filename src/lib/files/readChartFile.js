@@ -1,36 +1,35 @@
-import { BYTES_PER_MEGABYTE, MAX_CHART_FILE_BYTES } from '../../constants/limits';
-import { UserFacingError } from '../errors';
+import { MAX_CHART_FILE_BYTES } from '../../constants/limits';
+import { analyzePdfPage, convertPdfPages } from '../pdf/convertPdfPages';
 import { decodeText } from './decodeText';
+import { detectFileKind } from './detectFileKind';
+import { createFileError, guardFileRead } from './fileErrors';
+import { getFileTitle } from './fileNames';
 
-/** getFileTitle('amazing_grace.cho') returns "amazing grace". */
-const getFileTitle = (fileName) =>
-  fileName
-    .replace(/\.[A-Za-z]{2,8}$/, '')
-    .replace(/[_\s]+/g, ' ')
-    .trim();
+const UNTITLED = 'Untitled';
 
-async function readBytes(file) {
-  try {
-    return await file.readBytes();
-  } catch (cause) {
-    throw new UserFacingError(
-      'unreadable-file',
-      'This file could not be opened. Try choosing it again.',
-      { cause },
-    );
-  }
+async function readPdfText(bytes, fileTitle, { pdfReader, signal, onPdfProgress }) {
+  const pages = [];
+  await pdfReader.readPages(bytes, {
+    signal,
+    onPage(page, pageCount) {
+      pages.push(analyzePdfPage(page));
+      onPdfProgress?.({ pageNumber: pages.length, pageCount });
+    },
+  });
+  return convertPdfPages(pages, fileTitle || UNTITLED);
 }
 
 /**
- * Reads a picked `file` of `{ name, size, readBytes }` into `{ text, fileTitle }`. The size limit
- * is checked before any byte is read.
+ * Reads a picked file or zip entry of `{ name, size, readBytes }` into `{ text, fileTitle }`. The
+ * size limit is checked before any byte is read, and the content, not the name, decides the format.
+ * A PDF needs `pdfOptions`: `{ pdfReader, signal, onPdfProgress }`.
  */
-export async function readChartFile(file) {
-  if (file.size > MAX_CHART_FILE_BYTES) {
-    throw new UserFacingError(
-      'file-too-large',
-      `This file is too large. A chord sheet can be up to ${MAX_CHART_FILE_BYTES / BYTES_PER_MEGABYTE} MB.`,
-    );
-  }
-  return { text: decodeText(await readBytes(file)), fileTitle: getFileTitle(file.name) };
+export async function readChartFile(file, pdfOptions) {
+  if (file.size > MAX_CHART_FILE_BYTES) throw createFileError('file-too-large');
+  const bytes = await guardFileRead(() => file.readBytes());
+  const fileTitle = getFileTitle(file.name);
+  const kind = detectFileKind(bytes);
+  if (kind === 'pdf') return { text: await readPdfText(bytes, fileTitle, pdfOptions), fileTitle };
+  if (kind !== 'text') throw createFileError(`${kind}-file`);
+  return { text: decodeText(bytes), fileTitle };
 }

@@ -22,39 +22,34 @@ function describeRow({ text, toggle }) {
   return { kind: 'note', text: name === 'comment' ? value : `${name} ${value}` };
 }
 
-/**
- * Returns one item for each song in `text`. `lineOverrides` and `details` hold the user's
- * corrections to the lines and to the draft. Throws a UserFacingError as splitSongTexts does.
- */
-export function createImportItems(text, fileTitle = '') {
+function convertText({ text, fileTitle, lineOverrides }) {
   const songTexts = splitSongTexts(text);
-  // A single song past a limit is refused here, since there would be nothing to preview.
-  if (songTexts.length === 1) convertItem({ text: songTexts[0] });
-  return songTexts.map((songText) => ({
-    text: songText,
-    fileTitle: songTexts.length === 1 ? fileTitle : '',
-    lineOverrides: {},
-    details: {},
-  }));
-}
-
-function convertItem({ text, fileTitle, lineOverrides }) {
-  const songTexts = splitSongTexts(text);
-  if (songTexts.length > 1)
-    throw new UserFacingError(
-      'several-songs',
-      'Remove the {new_song} line: this page holds one song.',
-    );
+  if (songTexts.length > 1) {
+    throw new UserFacingError('several-songs', 'Remove the {new_song} line: this page holds one song.');
+  }
   return importSong(songTexts[0], { fileTitle, lineOverrides });
 }
 
-/** Converts an item of createImportItems to `{ draft, rows, error }`. */
-export function createImportPreview(item) {
-  const { value, error } = captureUserError(() => convertItem(item));
-  if (error) return { draft: null, rows: [], error };
-  return {
-    draft: { ...value.draft, ...item.details },
-    rows: value.rows.map(describeRow).filter(Boolean),
-    error: null,
-  };
+function addConversion(item, getConversion) {
+  const { value, error } = captureUserError(getConversion);
+  return { ...item, draft: value && { ...value.draft, ...item.details }, rows: value?.rows ?? [], error };
 }
+
+/**
+ * Converts `{ id, sourceName, text, fileTitle }`, with the text of one song from listSongTexts, to
+ * an item that also holds its `draft` and `rows`, or its `error`. `lineOverrides` and `details`
+ * hold the user's corrections to the lines and to the draft.
+ */
+export function createImportItem(source) {
+  const item = { ...source, lineOverrides: {}, details: {} };
+  return addConversion(item, () => importSong(item.text, item));
+}
+
+/** Returns `item` converted again with `changes` to its `text`, `lineOverrides` or `details`. */
+export function updateImportItem(item, changes) {
+  const changedItem = { ...item, ...changes };
+  return addConversion(changedItem, () => convertText(changedItem));
+}
+
+/** Returns the rows of `item` to preview, as `{ kind, text, toggle }`. */
+export const listPreviewRows = (item) => item.rows.map(describeRow).filter(Boolean);

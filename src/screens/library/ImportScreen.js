@@ -1,11 +1,14 @@
 import { useState } from 'react';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { Screen } from '../../components/ui/Screen';
+import { useServices } from '../../contexts/ServicesContext';
 import { useStoreActions } from '../../contexts/StoresContext';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { formatCount } from '../../lib/format';
-import { ImportPreview } from './import/ImportPreview';
+import { BatchReview } from './import/BatchReview';
+import { ImportProgress } from './import/ImportProgress';
 import { ImportSource } from './import/ImportSource';
+import { useImportFlow } from './import/useImportFlow';
 
 const DISCARD_TEXTS = {
   title: 'Discard this import?',
@@ -14,12 +17,13 @@ const DISCARD_TEXTS = {
   cancelLabel: 'Keep going',
 };
 
-/** Two steps: choose a source, then check and save the songs found in it. */
-export function ImportScreen({ navigation }) {
+/** Choose a source, then check and save its songs. `route.params.fileUri` is a file from another app. */
+export function ImportScreen({ route, navigation }) {
+  const { pdfReader } = useServices();
   const { showToast } = useStoreActions('toasts');
   const [pastedText, setPastedText] = useState('');
-  // `{ sourceName, items, isCorrected }`; see createImportItems.
-  const [batch, setBatch] = useState(null);
+  const flow = useImportFlow(route.params?.fileUri);
+  const { batch } = flow;
   const [isConfirmingBack, setIsConfirmingBack] = useState(false);
   const { leaveScreen, confirmProps } = useLeaveGuard(
     pastedText.trim() !== '' || Boolean(batch?.isCorrected),
@@ -38,29 +42,25 @@ export function ImportScreen({ navigation }) {
     leaveScreen(() => navigation.goBack());
   }
 
+  function renderStep() {
+    if (flow.progress) return <ImportProgress progress={flow.progress} onCancel={flow.cancelReading} />;
+    if (batch) {
+      const goBack = () => (batch.isCorrected ? setIsConfirmingBack(true) : flow.clearOutcome());
+      return <BatchReview batch={batch} onChangeItem={flow.replaceItem} onBack={goBack} onSaved={handleSaved} />;
+    }
+    return <ImportSource pastedText={pastedText} errorMessage={flow.errorMessage} onChangePastedText={setPastedText} onReadFiles={flow.readFiles} onReadText={flow.readText} />;
+  }
+
   return (
     <Screen>
-      {batch ? (
-        <ImportPreview
-          sourceName={batch.sourceName}
-          items={batch.items}
-          onChangeItems={(items) => setBatch({ ...batch, items, isCorrected: true })}
-          onBack={() => (batch.isCorrected ? setIsConfirmingBack(true) : setBatch(null))}
-          onSaved={handleSaved}
-        />
-      ) : (
-        <ImportSource
-          pastedText={pastedText}
-          onChangePastedText={setPastedText}
-          onRead={setBatch}
-        />
-      )}
+      {renderStep()}
+      <pdfReader.Host />
       <ConfirmSheet {...DISCARD_TEXTS} {...confirmProps} />
       <ConfirmSheet
         {...DISCARD_TEXTS}
         isVisible={isConfirmingBack}
         onClose={() => setIsConfirmingBack(false)}
-        onConfirm={() => setBatch(null)}
+        onConfirm={flow.clearOutcome}
       />
     </Screen>
   );

@@ -5,8 +5,10 @@ import { useAppStore } from '../../contexts/StoresContext';
 import { EmptyLibrary } from './list/EmptyLibrary';
 import { SampleSheet } from './list/SampleSheet';
 import { SongBrowser } from './list/SongBrowser';
+import { useIncomingFiles } from './useIncomingFiles';
 
 export function SongListScreen() {
+  useIncomingFiles();
   const hasSongs = useAppStore('songs', ({ songs }) => songs.length > 0);
   const [isSampleSheetVisible, setIsSampleSheetVisible] = useState(false);
   return (

@@ -1,3 +1,7 @@
 export function createTestImportServices() {
-  return { filePicker: { pickFiles: jest.fn(async () => []) } };
+  return {
+    filePicker: { pickFiles: jest.fn(async () => []) },
+    incomingFiles: { subscribe: jest.fn(() => jest.fn()), openFile: jest.fn() },
+    pdfReader: { Host: () => null, readPages: jest.fn() },
+  };
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { FeaturedCard } from '../../../components/ui/Card';
@@ -13,37 +12,19 @@ import { spacingScale } from '../../../constants/tokens';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useBusyAction } from '../../../hooks/useBusyAction';
 import { UserFacingError } from '../../../lib/errors';
-import { readChartFile } from '../../../lib/files/readChartFile';
-import { createImportItems } from '../../../lib/library/importPreview';
 
 const PLACEHOLDER = 'G            C         G\nAmazing grace, how sweet the sound';
 const MIN_PASTE_BOX_HEIGHT = 140;
 
-/** The file picker and the paste box. `onRead` receives `{ sourceName, items }`. */
-export function ImportSource({ pastedText, onChangePastedText, onRead }) {
+/** The file picker and the paste box. */
+export function ImportSource({ pastedText, errorMessage, onChangePastedText, onReadFiles, onReadText }) {
   const { filePicker, clipboard } = useServices();
-  const [errorMessage, setErrorMessage] = useState(null);
 
-  async function readSource(sourceName, getItems) {
-    try {
-      onRead({ sourceName, items: await getItems() });
-    } catch (error) {
-      if (!(error instanceof UserFacingError)) throw error;
-      setErrorMessage(`${sourceName}: ${error.message}`);
-    }
-  }
-
-  const [pickFile, isReadingFile] = useBusyAction(async () => {
-    const [file] = await filePicker.pickFiles();
-    if (!file) return;
-    await readSource(file.name, async () => {
-      const { text, fileTitle } = await readChartFile(file);
-      return createImportItems(text, fileTitle);
-    });
+  const [pickFiles, isPicking] = useBusyAction(async () => {
+    const files = await filePicker.pickFiles({ allowsMultiple: true });
+    if (files.length > 0) await onReadFiles(files);
   });
-  const [previewText] = useBusyAction(() =>
-    readSource('Pasted text', () => createImportItems(pastedText)),
-  );
+  const [previewText] = useBusyAction(() => onReadText(pastedText));
   const [pasteText] = useBusyAction(async () => {
     const text = await clipboard.readText();
     if (!text)
@@ -62,8 +43,8 @@ export function ImportSource({ pastedText, onChangePastedText, onRead }) {
           <ListRow
             icon="document-text"
             title="Choose a file"
-            subtitle={isReadingFile ? 'Opening…' : 'ChordPro, OnSong or plain text, up to 20 MB'}
-            onPress={pickFile}
+            subtitle={isPicking ? 'Opening…' : 'ChordPro, PDF, text, OnSong or OpenSong. Pick several, or a zip of your whole songbook.'}
+            onPress={pickFiles}
           />
         </FeaturedCard>
         {errorMessage && <Notice tone="error" message={errorMessage} />}

@@ -57,7 +57,7 @@ export function EmptyLibrary({ onShowSamples }) {
           onPress={() => navigation.navigate('Import')}
         />
         <AppText variant="caption" color="textSecondary" align="center">
-          ChordPro, plain text or pasted text
+          ChordPro, plain text, PDF or pasted text
         </AppText>
         <SectionLabel label="Or start here" />
         <Row gap="md" align="stretch">

@@ -1,0 +1,48 @@
+const normalizeName = (name) => (name ?? '').toLowerCase().replace(/[\s.,!?'’"“”()-]+/g, '');
+const removeWhitespace = (text) => text.replace(/\s+/g, '');
+
+const isSameArtist = (a, b) => !a.artist || !b.artist || normalizeName(a.artist) === normalizeName(b.artist);
+
+// The key and the capo are compared because they are fields, not part of the text.
+const getContentKey = ({ title, originalKey, writtenCapo, chordPro }) =>
+  [normalizeName(title), originalKey, writtenCapo, removeWhitespace(chordPro)].join('\n');
+
+const contentKeysBySong = new WeakMap();
+
+function getCachedContentKey(song) {
+  if (!contentKeysBySong.has(song)) contentKeysBySong.set(song, getContentKey(song));
+  return contentKeysBySong.get(song);
+}
+
+function groupByTitle(songs) {
+  const songsByTitle = new Map();
+  for (const song of songs) {
+    const title = normalizeName(song.title);
+    if (songsByTitle.has(title)) songsByTitle.get(title).push(song);
+    else songsByTitle.set(title, [song]);
+  }
+  return songsByTitle;
+}
+
+/**
+ * Returns a Map from the id of each duplicate among `items` to its kind: "identical" to one of
+ * `librarySongs`, "repeated" from an earlier item, or "namesake" of a library song with other text.
+ */
+export function findDuplicates(items, librarySongs) {
+  const songsByTitle = groupByTitle(librarySongs);
+  const seenKeys = new Set();
+  const kindsById = new Map();
+  for (const { id, draft } of items.filter((item) => item.draft)) {
+    const contentKey = getCachedContentKey(draft);
+    const namesakes = (songsByTitle.get(normalizeName(draft.title)) ?? []).filter((song) => isSameArtist(song, draft));
+    if (namesakes.some((song) => getCachedContentKey(song) === contentKey)) kindsById.set(id, 'identical');
+    else if (seenKeys.has(contentKey)) kindsById.set(id, 'repeated');
+    else if (namesakes.length > 0) kindsById.set(id, 'namesake');
+    seenKeys.add(contentKey);
+  }
+  return kindsById;
+}
+
+/** Returns the ids of the `items` that add something: all but the exact copies in `duplicates`. */
+export const listNewItemIds = (items, duplicates) =>
+  items.filter(({ id }) => !['identical', 'repeated'].includes(duplicates.get(id))).map(({ id }) => id);

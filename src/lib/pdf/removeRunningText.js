@@ -1,0 +1,59 @@
+import { hasChords, hasSameFont } from './classifySegments';
+
+const MARGIN_RATIO = 0.12;
+const POSITION_STEP_POINTS = 4;
+const MAX_LINE_PITCH_EM = 1.7;
+const PAGE_LABEL_PATTERNS = [
+  /^[-–— ]*(?:page|p\.|seite|página)? ?\d{1,4}(?: ?(?:of|\/|von|de) ?\d{1,4})?[-–— ]*$/i,
+  /^(?:https?:\/\/|file:\/\/|www\.|about:blank)\S*$/i,
+  // The date that a browser prints.
+  /^\d{1,4}[/.-]\d{1,2}[/.-]\d{1,4},?(?: \d{1,2}:\d{2}.{0,6})?$/,
+];
+
+const isInMargin = ({ y }, { height }) => y < MARGIN_RATIO * height || y > (1 - MARGIN_RATIO) * height;
+
+const getRepeatKey = ({ text, y }) => `${Math.round(y / POSITION_STEP_POINTS)} ${text.replace(/\d+/g, '0')}`;
+
+const listCandidates = (page) =>
+  page.segments.filter((segment) => isInMargin(segment, page) && !hasChords(segment) && segment.kind !== 'heading' && segment.kind !== 'tab');
+
+function countPagesByKey(pages) {
+  const pageCounts = new Map();
+  for (const page of pages) {
+    for (const key of new Set(listCandidates(page).map(getRepeatKey))) {
+      pageCounts.set(key, (pageCounts.get(key) ?? 0) + 1);
+    }
+  }
+  return pageCounts;
+}
+
+// A chorus line can recur at the same position of two pages, but it touches the other lines.
+function isBodyText(segment, otherSegments, bodyFont) {
+  const isAdjacent = (other) =>
+    other.y !== segment.y && Math.abs(other.y - segment.y) < MAX_LINE_PITCH_EM * segment.fontSize;
+  return hasSameFont(segment, bodyFont) && otherSegments.some(isAdjacent);
+}
+
+// "3/4" has the form of a page label, but a time signature stands at the top of a song.
+const isPageLabel = ({ text, y }, { height }) =>
+  PAGE_LABEL_PATTERNS.some((pattern) => pattern.test(text)) && !(y < height / 2 && /^\d+\/[48]$/.test(text));
+
+/**
+ * Removes page numbers, print dates, addresses and repeated footers from `pages`. A repeated header
+ * stays, marked `isRepeated`, because it holds the title and the key on a song's first page.
+ */
+export function removeRunningText(pages, bodyFont) {
+  const pageCounts = countPagesByKey(pages);
+  return pages.map((page) => {
+    const candidates = listCandidates(page);
+    const recurring = candidates.filter((segment) => pageCounts.get(getRepeatKey(segment)) > 1);
+    const others = page.segments.filter((segment) => !recurring.includes(segment));
+    const segments = page.segments.flatMap((segment) => {
+      if (!candidates.includes(segment)) return [segment];
+      if (isPageLabel(segment, page)) return [];
+      if (!recurring.includes(segment) || isBodyText(segment, others, bodyFont)) return [segment];
+      return segment.y < page.height / 2 ? [{ ...segment, isRepeated: true }] : [];
+    });
+    return { ...page, segments };
+  });
+}

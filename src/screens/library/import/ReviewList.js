@@ -1,0 +1,75 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useRef } from 'react';
+import { AppText } from '../../../components/ui/AppText';
+import { Button } from '../../../components/ui/Button';
+import { Divider } from '../../../components/ui/Card';
+import { Notice } from '../../../components/ui/Notice';
+import { SectionLabel } from '../../../components/ui/SectionLabel';
+import { Column, FLEXIBLE, Row } from '../../../components/ui/Stack';
+import { formatCount, formatNumber } from '../../../lib/format';
+import { RefusalRow, ReviewRow } from './ReviewRow';
+import { ReviewSummary } from './ReviewSummary';
+
+const REFUSALS_LABEL = { type: 'label' };
+const NO_POSITION_TRACKING = { disabled: true };
+
+function listEntries(items, refusals) {
+  return [
+    ...items.map((item) => ({ type: 'song', item })),
+    ...(refusals.length > 0 ? [REFUSALS_LABEL] : []),
+    ...refusals.map((refusal) => ({ type: 'refusal', refusal })),
+  ];
+}
+
+function SelectionBar({ selection: { selectedIds, selectAll, selectNone } }) {
+  const hasSelection = selectedIds.size > 0;
+  return (
+    <Row>
+      <AppText variant="overline" color="textMuted" style={FLEXIBLE}>{formatNumber(selectedIds.size)} selected</AppText>
+      <Button label={hasSelection ? 'Select none' : 'Select all'} variant="plain" isCompact onPress={hasSelection ? selectNone : selectAll} />
+    </Row>
+  );
+}
+
+/** Every song of a batch, then every refused file. `selection` comes from useItemSelection. */
+export function ReviewList({ batch: { items, refusals }, duplicates, selection, onOpenItem }) {
+  const listRef = useRef(null);
+  const entries = useMemo(() => listEntries(items, refusals), [items, refusals]);
+  const showRefusals = () => listRef.current.scrollToIndex({ index: items.length, animated: true });
+
+  function renderEntry({ item: { type, item, refusal } }) {
+    if (type === 'label') return <SectionLabel label="Not imported" />;
+    return (
+      <>
+        {refusal ? (
+          <RefusalRow refusal={refusal} />
+        ) : (
+          <ReviewRow item={item} duplicateKind={duplicates.get(item.id)} isSelected={selection.selectedIds.has(item.id)} onToggle={selection.toggleItem} onOpen={onOpenItem} />
+        )}
+        <Divider />
+      </>
+    );
+  }
+
+  const header = (
+    <Column gap="sm">
+      <ReviewSummary songCount={items.length} duplicateCount={duplicates.size} refusalCount={refusals.length} />
+      {items.length > 0 && refusals.length > 0 && (
+        <Notice tone="warning" message={`${formatCount(refusals.length, 'chord sheet')} could not be read.`} action={{ label: 'See why', onPress: showRefusals }} />
+      )}
+      {items.length > 0 && <SelectionBar selection={selection} />}
+    </Column>
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={entries}
+      getItemType={(entry) => entry.type}
+      renderItem={renderEntry}
+      ListHeaderComponent={header}
+      maintainVisibleContentPosition={NO_POSITION_TRACKING}
+      showsVerticalScrollIndicator={false}
+    />
+  );
+}
