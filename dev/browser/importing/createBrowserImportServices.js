@@ -1,5 +1,6 @@
 import { createPdfReader } from '../../../src/services/importing/createPdfReader';
 import { loadPdfPageUri } from '../../../src/services/importing/pdfPageAsset';
+import { tagReader } from '../../../src/services/importing/tagReader';
 import { browserFilePicker } from './browserFilePicker';
 import { browserIncomingFiles } from './browserIncomingFiles';
 import { FrameWebView } from './FrameWebView';
@@ -11,5 +12,6 @@ export function createBrowserImportServices() {
     filePicker: browserFilePicker,
     incomingFiles: browserIncomingFiles,
     pdfReader: createPdfReader({ WebView: FrameWebView, loadPageHtml }),
+    tagReader,
   };
 }

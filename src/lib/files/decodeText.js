@@ -25,3 +25,9 @@ export function decodeText(bytes) {
   if (!encoding) throw createBinaryFileError();
   return legacyHookDecode(bytes, ENCODING_LABELS[encoding]);
 }
+
+/** jschardet decompresses its model on first use, which takes seconds. Call this while the user waits anyway. */
+export function preloadTextDecoder() {
+  // "déjà" in Windows-1252: only bytes that are not valid UTF-8 are sure to need the model.
+  decodeText(Uint8Array.of(0x64, 0xe9, 0x6a, 0xe0));
+}

@@ -1,4 +1,4 @@
-const normalizeName = (name) => (name ?? '').toLowerCase().replace(/[\s.,!?'’"“”()-]+/g, '');
+const normalizeName = (name) => (name ?? '').toLowerCase().replace(/[\s_.,!?'’"“”()-]+/g, '');
 const removeWhitespace = (text) => text.replace(/\s+/g, '');
 
 const isSameArtist = (a, b) => !a.artist || !b.artist || normalizeName(a.artist) === normalizeName(b.artist);
@@ -46,3 +46,14 @@ export function findDuplicates(items, librarySongs) {
 /** Returns the ids of the `items` that add something: all but the exact copies in `duplicates`. */
 export const listNewItemIds = (items, duplicates) =>
   items.filter(({ id }) => !['identical', 'repeated'].includes(duplicates.get(id))).map(({ id }) => id);
+
+const MIN_MATCHED_TITLE_LENGTH = 3;
+
+/** Returns the `songs` whose title occurs in one of a track's `names`: its file name or title tag. */
+export function findSongsForTrack(songs, names) {
+  const trackNames = names.map(normalizeName);
+  return songs.filter((song) => {
+    const title = normalizeName(song.title);
+    return title.length >= MIN_MATCHED_TITLE_LENGTH && trackNames.some((name) => name.includes(title));
+  });
+}

@@ -8,6 +8,7 @@ import { formatCount } from '../../lib/format';
 import { BatchReview } from './import/BatchReview';
 import { ImportProgress } from './import/ImportProgress';
 import { ImportSource } from './import/ImportSource';
+import { TrackPairing } from './import/TrackPairing';
 import { useImportFlow } from './import/useImportFlow';
 
 const DISCARD_TEXTS = {
@@ -42,13 +43,19 @@ export function ImportScreen({ route, navigation }) {
     leaveScreen(() => navigation.goBack());
   }
 
+  function handlePaired(song) {
+    showToast({ message: `Added the track to “${song.title}”` });
+    leaveScreen(() => navigation.replace('Studio', { songId: song.id }));
+  }
+
   function renderStep() {
     if (flow.progress) return <ImportProgress progress={flow.progress} onCancel={flow.cancelReading} />;
+    if (flow.trackFile) return <TrackPairing file={flow.trackFile} onBack={flow.clearOutcome} onPaired={handlePaired} />;
     if (batch) {
       const goBack = () => (batch.isCorrected ? setIsConfirmingBack(true) : flow.clearOutcome());
       return <BatchReview batch={batch} onChangeItem={flow.replaceItem} onBack={goBack} onSaved={handleSaved} />;
     }
-    return <ImportSource pastedText={pastedText} errorMessage={flow.errorMessage} onChangePastedText={setPastedText} onReadFiles={flow.readFiles} onReadText={flow.readText} />;
+    return <ImportSource pastedText={pastedText} errorMessage={flow.errorMessage} onChangePastedText={setPastedText} onReadFiles={flow.readFiles} onReadText={flow.readText} onPickTrack={flow.setTrackFile} />;
   }
 
   return (

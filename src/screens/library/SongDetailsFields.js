@@ -101,8 +101,8 @@ function CapoField({ control, transpose }) {
   );
 }
 
-/** The fields of songDetailsSchema, shared by the editor and the import preview. */
-export function SongDetailsFields({ control, transpose }) {
+/** The fields of songDetailsSchema, shared by the editor and the import preview. `lookup` follows the artist. */
+export function SongDetailsFields({ control, transpose, lookup }) {
   return (
     <>
       <FormTextField control={control} name="title" label="Title" autoCapitalize="words" />
@@ -113,6 +113,7 @@ export function SongDetailsFields({ control, transpose }) {
         autoCapitalize="words"
         placeholder="Optional"
       />
+      {lookup}
       <TempoField control={control} />
       <TimeSignatureField control={control} />
       <KeyField control={control} />

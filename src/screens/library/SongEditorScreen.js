@@ -17,6 +17,7 @@ import { getSongFormValues, songFormSchema } from '../../lib/library/songForm';
 import { BLANK_DRAFT } from '../../lib/library/songs';
 import { ChartTextEditor } from './editor/ChartTextEditor';
 import { DraftPreview } from './editor/DraftPreview';
+import { MetadataLookup } from './editor/MetadataLookup';
 import { SongDetailsFields } from './SongDetailsFields';
 
 const MIN_WIDTH_FOR_SPLIT_VIEW = 760;
@@ -75,7 +76,7 @@ export function SongEditorScreen({ route, navigation }) {
           />
           {pane === 'details' && (
             <ScreenBody>
-              <SongDetailsFields control={form.control} transpose={transpose} />
+              <SongDetailsFields control={form.control} transpose={transpose} lookup={<MetadataLookup form={form} trackId={song?.backingTrackId} />} />
             </ScreenBody>
           )}
           {pane === 'chart' && <ChartTextEditor form={form} showsLinePreview={!isSplit} />}

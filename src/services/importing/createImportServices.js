@@ -4,9 +4,10 @@ import { createIncomingFiles } from './createIncomingFiles';
 import { createPdfReader } from './createPdfReader';
 import { filePicker } from './filePicker';
 import { loadPdfPageUri } from './pdfPageAsset';
+import { tagReader } from './tagReader';
 
 const loadPageHtml = async () => new File(await loadPdfPageUri()).text();
 
 export function createImportServices() {
-  return { filePicker, incomingFiles: createIncomingFiles(), pdfReader: createPdfReader({ WebView, loadPageHtml }) };
+  return { filePicker, incomingFiles: createIncomingFiles(), pdfReader: createPdfReader({ WebView, loadPageHtml }), tagReader };
 }

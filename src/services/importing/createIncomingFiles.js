@@ -5,6 +5,13 @@ import { createPickedFile } from './createPickedFile';
 const FILE_URI_PATTERN = /^(?:file|content):\/\//;
 const CACHE_DIRECTORY_NAME = 'incoming';
 const IOS_INBOX_PATH = '/Documents/Inbox/';
+const FALLBACK_FILE_NAME = 'Shared file';
+
+// An Android content URI often ends in a numeric id instead of a name.
+function getFileName(uri) {
+  const name = decodeURIComponent(uri.split('?')[0]).split(/[/:]/).at(-1);
+  return /^\d*$/.test(name) ? FALLBACK_FILE_NAME : name;
+}
 
 /** Returns the incomingFiles service: the files that other apps hand over with "Open with". */
 export function createIncomingFiles() {
@@ -23,21 +30,18 @@ export function createIncomingFiles() {
       return () => subscription.remove();
     },
 
-    /**
-     * Resolves to a picked file for `uri`. The copy in the cache allows random access, and takes the
-     * display name that an Android content URI does not contain.
-     */
+    /** Resolves to a picked file for `uri`: a copy in the cache, which allows random access. */
     async openFile(uri) {
-      const rootDirectory = new Directory(Paths.cache, CACHE_DIRECTORY_NAME);
-      if (openedCount === 0 && rootDirectory.exists) rootDirectory.delete();
+      const directory = new Directory(Paths.cache, CACHE_DIRECTORY_NAME);
+      if (openedCount === 0 && directory.exists) directory.delete();
+      directory.create({ idempotent: true });
       openedCount += 1;
-      const directory = new Directory(rootDirectory, String(openedCount));
-      directory.create({ intermediates: true });
+      // The other app controls the display name, which may contain "../", so it is never a path.
+      const copy = new File(directory, String(openedCount));
       const source = new File(uri);
       // iOS leaves its own copy in the app's Inbox, where it would stay forever.
-      await (uri.includes(IOS_INBOX_PATH) ? source.move(directory) : source.copy(directory));
-      const [file] = directory.list();
-      return createPickedFile(file);
+      await (uri.includes(IOS_INBOX_PATH) ? source.move(copy) : source.copy(copy));
+      return createPickedFile({ name: getFileName(uri), uri: copy.uri });
     },
   };
 }

@@ -3,5 +3,6 @@ export function createTestImportServices() {
     filePicker: { pickFiles: jest.fn(async () => []) },
     incomingFiles: { subscribe: jest.fn(() => jest.fn()), openFile: jest.fn() },
     pdfReader: { Host: () => null, readPages: jest.fn() },
+    tagReader: { readTags: jest.fn(async () => ({ title: null, artist: null })) },
   };
 }

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/ui/Button';
-import { FeaturedCard } from '../../../components/ui/Card';
+import { CardList, FeaturedCard } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Notice } from '../../../components/ui/Notice';
 import { ScreenBody, ScreenFooter } from '../../../components/ui/Screen';
@@ -11,18 +11,29 @@ import { TextField } from '../../../components/ui/TextField';
 import { spacingScale } from '../../../constants/tokens';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useBusyAction } from '../../../hooks/useBusyAction';
+import { readAudioExtension } from '../../../lib/audio/audioFile';
 import { UserFacingError } from '../../../lib/errors';
+import { preloadTextDecoder } from '../../../lib/files/decodeText';
 
 const PLACEHOLDER = 'G            C         G\nAmazing grace, how sweet the sound';
+const PICKER_OPENING_MS = 300;
 const MIN_PASTE_BOX_HEIGHT = 140;
 
 /** The file picker and the paste box. */
-export function ImportSource({ pastedText, errorMessage, onChangePastedText, onReadFiles, onReadText }) {
+export function ImportSource({ pastedText, errorMessage, onChangePastedText, onReadFiles, onReadText, onPickTrack }) {
   const { filePicker, clipboard } = useServices();
 
   const [pickFiles, isPicking] = useBusyAction(async () => {
-    const files = await filePicker.pickFiles({ allowsMultiple: true });
+    const filesPromise = filePicker.pickFiles({ allowsMultiple: true });
+    setTimeout(preloadTextDecoder, PICKER_OPENING_MS);
+    const files = await filesPromise;
     if (files.length > 0) await onReadFiles(files);
+  });
+  const [pickTrack] = useBusyAction(async () => {
+    const [file] = await filePicker.pickFiles({ mimeType: 'audio/*' });
+    if (!file) return;
+    await readAudioExtension(file);
+    onPickTrack(file);
   });
   const [previewText] = useBusyAction(() => onReadText(pastedText));
   const [pasteText] = useBusyAction(async () => {
@@ -48,6 +59,9 @@ export function ImportSource({ pastedText, errorMessage, onChangePastedText, onR
           />
         </FeaturedCard>
         {errorMessage && <Notice tone="error" message={errorMessage} />}
+        <CardList>
+          <ListRow icon="headset" iconColor="accentSecondaryText" title="Add a backing track" subtitle="Pair an audio file with one of your songs" onPress={pickTrack} />
+        </CardList>
         <SectionLabel label="Or paste a chord sheet" />
         <TextField
           label="Chord sheet"

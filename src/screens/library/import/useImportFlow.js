@@ -51,6 +51,7 @@ export function useImportFlow(incomingUri) {
     readFiles,
     readText: (text) => readSource({ name: PASTED_SOURCE_NAME, text }, PASTED_SOURCE_NAME),
     replaceItem,
+    setTrackFile: (trackFile) => setOutcome({ trackFile }),
     clearOutcome: () => setOutcome({}),
   };
 }

@@ -12,6 +12,7 @@ import { Column, Row } from '../../../components/ui/Stack';
 import { spacingScale } from '../../../constants/tokens';
 import { useStyles } from '../../../hooks/useStyles';
 import { DamagedRecordsNotice } from './DamagedRecordsNotice';
+import { RecentlyDeletedLink } from './RecentlyDeletedLink';
 
 const LEFT_COVER = { gradientIndex: 3, motif: 'peaks' };
 const FRONT_COVER = { gradientIndex: 0, motif: 'rings' };
@@ -76,6 +77,7 @@ export function EmptyLibrary({ onShowSamples }) {
             onPress={() => navigation.navigate('SongEditor')}
           />
         </Row>
+        <RecentlyDeletedLink />
       </Column>
     </ScreenBody>
   );

@@ -10,13 +10,13 @@ import { spacingScale } from '../../../constants/tokens';
 import { useAppStore } from '../../../contexts/StoresContext';
 
 /** Shows how much of a capped plan is used. */
-export function PlanUsageCard({ style }) {
+export function PlanUsageCard() {
   const navigation = useNavigation();
   const { name, songCap } = PLANS[useAppStore('plan', (plan) => plan.tier)];
   const songCount = useAppStore('songs', ({ songs }) => songs.length);
   if (songCap === Infinity) return null;
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={styles.card}>
       <Column isFlexible gap="sm">
         <AppText variant="bodyStrong">
           {songCount} of {songCap} songs{'  '}

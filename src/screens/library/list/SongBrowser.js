@@ -17,6 +17,7 @@ import { formatCount } from '../../../lib/format';
 import { DamagedRecordsNotice } from './DamagedRecordsNotice';
 import { KeepPractisingCard } from './KeepPractisingCard';
 import { PlanUsageCard } from './PlanUsageCard';
+import { RecentlyDeletedLink } from './RecentlyDeletedLink';
 import { SongMenu } from './SongMenu';
 import { SongRow } from './SongRow';
 import { SortButton } from './SortButton';
@@ -75,6 +76,12 @@ export function SongBrowser() {
       )}
     </Column>
   );
+  const footer = (
+    <Column gap="md" style={styles.footer}>
+      {showsCardsInList && <PlanUsageCard />}
+      <RecentlyDeletedLink />
+    </Column>
+  );
   const noResults = (
     <EmptyView
       icon="search"
@@ -103,7 +110,7 @@ export function SongBrowser() {
           ItemSeparatorComponent={Divider}
           ListHeaderComponent={header}
           ListEmptyComponent={noResults}
-          ListFooterComponent={showsCardsInList ? <PlanUsageCard style={styles.usage} /> : null}
+          ListFooterComponent={isSearching ? null : footer}
           maintainVisibleContentPosition={NO_POSITION_TRACKING}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
@@ -131,7 +138,7 @@ const createStyles = ({ gutter }) => ({
   search: { paddingHorizontal: gutter, paddingBottom: spacingScale.md },
   list: { paddingHorizontal: gutter },
   header: { paddingBottom: spacingScale.xs },
-  usage: { marginVertical: spacingScale.md },
+  footer: { marginVertical: spacingScale.md },
   sidePanel: { width: SIDE_PANEL_WIDTH, flexGrow: 0 },
   sidePanelContent: { gap: spacingScale.md, paddingRight: gutter, paddingBottom: gutter },
 });
