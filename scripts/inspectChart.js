@@ -58,7 +58,10 @@ function describeSong(song) {
 
 // `error` is set if no song was read. `refusals` names each zip entry or song that was left out.
 async function inspectFile(filePath, overrides) {
-  const { items, refusals, handover } = await readImportBatch({ files: [await openLocalFile(filePath)] }, { pdfReader: nodePdfReader });
+  const { items, refusals, handover } = await readImportBatch(
+    { files: [await openLocalFile(filePath)] },
+    { pdfReader: nodePdfReader },
+  );
   const firstError = handover ? createFileError(`${handover.kind}-file`) : refusals[0]?.error;
   return {
     file: filePath,

@@ -1,4 +1,6 @@
+import { SAMPLE_SONGS } from '../../src/constants/sampleSongs';
 import { defineScreenshots } from '../support/defineScreenshots';
+import { createChartText, createPdfBytes, createTaggedWavBytes } from '../support/importFixtures';
 import { createSampleSongs, createTestSong, PASTED_CHART } from '../support/songFixtures';
 
 const LONG_TITLE = 'The Wreck of the Old Ninety-Seven on the Road from Lynchburg to Danville';
@@ -58,6 +60,50 @@ defineScreenshots('import', async ({ app, launch, capture }) => {
   await capture('import-text');
 });
 
+defineScreenshots('import of many files', async ({ app, launch, capture }) => {
+  const charts = [
+    SAMPLE_SONGS[0],
+    ...['Scarborough Fair', 'Wild Mountain Thyme', LONG_TITLE, 'Danny Boy'].map(createChartText),
+  ];
+  await launch({ songs: createSampleSongs().slice(0, 3) });
+  await app.pressControl('Import');
+  await app.pickFiles(
+    'Choose a file',
+    ...charts.map((content, index) => ({ name: `song ${index + 1}.cho`, content })),
+    { name: 'scan.pdf', content: await createPdfBytes([{}]) },
+    { name: 'setlist.rtf', content: '{\\rtf1 Friday}' },
+  );
+  await app.getText('Choose your songs').waitFor();
+  await capture('import-review');
+  await app.pressControl('Keep first 2');
+  await app.pressControl('Preview Amazing Grace');
+  await capture('import-review-song');
+  await app.pressControl('Back to the list');
+  await app.pressControl('See why');
+  await capture('import-review-refused');
+});
+
+defineScreenshots('import progress', async ({ app, launch, capture }) => {
+  await launch();
+  // The request is never answered, which keeps the second file in progress.
+  await app.page.route(/pdf-page.*\.html/, () => {});
+  await app.pressControl('Import');
+  await app.pickFiles(
+    'Choose a file',
+    { name: 'a.cho', content: createChartText('A') },
+    { name: 'Folk songbook.pdf', content: await createPdfBytes([{}]) },
+  );
+  await capture('import-progress');
+});
+
+defineScreenshots('import of a track', async ({ app, launch, capture }) => {
+  const content = createTaggedWavBytes({ title: 'Scarborough Fair', artist: 'Traditional' });
+  await launch({ songs: createSampleSongs() });
+  await app.pressControl('Import');
+  await app.pickFiles('Add a backing track', { name: 'take 3.wav', content });
+  await capture('import-track');
+});
+
 defineScreenshots('editor', async ({ app, launch, capture }) => {
   await launch({ songs: createSampleSongs() });
   await app.pressControl('Options for Amazing Grace');
@@ -65,6 +111,8 @@ defineScreenshots('editor', async ({ app, launch, capture }) => {
   await app.getControl('Chart text', 'textbox').click({ position: { x: 60, y: 42 } });
   await capture('editor-chart');
   await app.pressControl('Details', 'radio');
+  await app.pressControl('Look up title and artist');
+  await capture('editor-lookup');
   await app.fillField('Title', '');
   await app.pressControl('Save');
   await capture('editor-details-error');

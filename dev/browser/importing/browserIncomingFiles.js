@@ -14,7 +14,9 @@ export const browserIncomingFiles = {
       filesByUri.set(uri, createPickedFile({ name: file.name, uri, file }));
       onUri(uri);
     }
-    window.addEventListener('dragover', (event) => event.preventDefault(), { signal: controller.signal });
+    window.addEventListener('dragover', (event) => event.preventDefault(), {
+      signal: controller.signal,
+    });
     window.addEventListener('drop', handleDrop, { signal: controller.signal });
     return () => controller.abort();
   },

@@ -3,7 +3,8 @@ import { importSong } from './import/importSong';
 import { splitSongTexts } from './import/normalizeText';
 
 /** Returns the text of each song in `text`, in a format that importSong reads. */
-export const listSongTexts = (text) => splitSongTexts(isXmlText(text) ? convertOpenSong(text) : text);
+export const listSongTexts = (text) =>
+  splitSongTexts(isXmlText(text) ? convertOpenSong(text) : text);
 
 /**
  * Returns a song draft for each song in `text`: ChordPro, OnSong, OpenSong or chords over lyrics,

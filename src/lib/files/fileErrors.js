@@ -4,7 +4,8 @@ import { UserFacingError } from '../errors';
 const ERROR_MESSAGES = {
   'unreadable-file': 'This file could not be opened. Try choosing it again.',
   'file-too-large': `This file is too large. A chord sheet can be up to ${MAX_CHART_FILE_BYTES / BYTES_PER_MEGABYTE} MB.`,
-  'document-file': 'This is a word processor document. Save it as PDF or plain text and import that.',
+  'document-file':
+    'This is a word processor document. Save it as PDF or plain text and import that.',
   'image-file': 'This is a picture. Strumcue needs a chord sheet with text in it.',
   'audio-file': 'This is an audio file. Add it on its own as a backing track.',
   'zip-file': 'This is a zip inside a zip. Unpack it first.',
@@ -13,7 +14,8 @@ const ERROR_MESSAGES = {
 };
 
 /** `code` is a key of ERROR_MESSAGES. */
-export const createFileError = (code, options) => new UserFacingError(code, ERROR_MESSAGES[code], options);
+export const createFileError = (code, options) =>
+  new UserFacingError(code, ERROR_MESSAGES[code], options);
 
 /** Resolves to `readData()`. A failure of the file system becomes a UserFacingError. */
 export async function guardFileRead(readData) {

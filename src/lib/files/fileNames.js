@@ -10,6 +10,10 @@ export const getFileTitle = (fileName) =>
 
 /** parseTrackFileName('01 John Newton - Amazing Grace.mp3') returns its `{ title, artist }`. */
 export function parseTrackFileName(fileName) {
-  const [first, ...rest] = getFileTitle(fileName).replace(TRACK_NUMBER_PATTERN, '').split(ARTIST_SEPARATOR_PATTERN);
-  return rest.length > 0 ? { title: rest.join(' - '), artist: first } : { title: first, artist: null };
+  const [first, ...rest] = getFileTitle(fileName)
+    .replace(TRACK_NUMBER_PATTERN, '')
+    .split(ARTIST_SEPARATOR_PATTERN);
+  return rest.length > 0
+    ? { title: rest.join(' - '), artist: first }
+    : { title: first, artist: null };
 }

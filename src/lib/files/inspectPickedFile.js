@@ -17,7 +17,9 @@ export async function inspectPickedFile(file) {
 
   const entries = await openZip(file);
   if (entries.length === 0) throw createFileError('empty-zip');
-  if (entries.some(({ path }) => DOCUMENT_ENTRY_PATHS.includes(path))) throw createFileError('document-file');
-  if (entries.some(({ path }) => path === EXPORT_MANIFEST_PATH)) return { kind: 'export', chartFiles: [] };
+  if (entries.some(({ path }) => DOCUMENT_ENTRY_PATHS.includes(path)))
+    throw createFileError('document-file');
+  if (entries.some(({ path }) => path === EXPORT_MANIFEST_PATH))
+    return { kind: 'export', chartFiles: [] };
   return { kind: 'charts', chartFiles: entries };
 }

@@ -29,22 +29,40 @@ function createBatchReader({ pdfReader, signal, onProgress }) {
     } catch (error) {
       if (signal?.aborted) return;
       if (!(error instanceof UserFacingError)) console.error(error);
-      batch.refusals.push({ name, error: error instanceof UserFacingError ? error : createFileError('unreadable-file') });
+      batch.refusals.push({
+        name,
+        error: error instanceof UserFacingError ? error : createFileError('unreadable-file'),
+      });
     }
   }
 
   async function addText(sourceName, { text, fileTitle }) {
     const songTexts = listSongTexts(text);
     if (batch.items.length + songTexts.length > MAX_SONGS_PER_IMPORT) {
-      throw new UserFacingError('import-too-large', `One import can hold up to ${formatNumber(MAX_SONGS_PER_IMPORT)} songs. Import this file next.`);
+      throw new UserFacingError(
+        'import-too-large',
+        `One import can hold up to ${formatNumber(MAX_SONGS_PER_IMPORT)} songs. Import this file next.`,
+      );
     }
     const isSongbook = songTexts.length > 1;
     for (const [index, songText] of songTexts.entries()) {
       if (signal?.aborted) return;
-      const item = createImportItem({ id: batch.items.length, sourceName, text: songText, fileTitle: isSongbook ? '' : fileTitle });
+      const item = createImportItem({
+        id: batch.items.length,
+        sourceName,
+        text: songText,
+        fileTitle: isSongbook ? '' : fileTitle,
+      });
       if (!item.error) batch.items.push(item);
-      else batch.refusals.push({ name: isSongbook ? `${sourceName}, song ${index + 1}` : sourceName, error: item.error });
-      if (isSongbook) await reportProgress({ part: { unit: 'Song', number: index + 1, count: songTexts.length } });
+      else
+        batch.refusals.push({
+          name: isSongbook ? `${sourceName}, song ${index + 1}` : sourceName,
+          error: item.error,
+        });
+      if (isSongbook)
+        await reportProgress({
+          part: { unit: 'Song', number: index + 1, count: songTexts.length },
+        });
     }
   }
 
@@ -68,13 +86,25 @@ function createBatchReader({ pdfReader, signal, onProgress }) {
     const onPdfProgress = ({ pageNumber, pageCount }) =>
       onProgress?.({ ...progress, part: { unit: 'Page', number: pageNumber, count: pageCount } });
     for (const [fileIndex, file] of chartFiles.entries()) {
-      await reportProgress({ fileName: file.name, fileIndex, fileCount: chartFiles.length, part: null });
+      await reportProgress({
+        fileName: file.name,
+        fileIndex,
+        fileCount: chartFiles.length,
+        part: null,
+      });
       if (signal?.aborted) return;
-      await captureRefusal(file.name, async () => addText(file.name, await readChartFile(file, { pdfReader, signal, onPdfProgress })));
+      await captureRefusal(file.name, async () =>
+        addText(file.name, await readChartFile(file, { pdfReader, signal, onPdfProgress })),
+      );
     }
   }
 
-  return { batch, addFiles, addPastedText: (name, text) => captureRefusal(name, () => addText(name, { text, fileTitle: '' })) };
+  return {
+    batch,
+    addFiles,
+    addPastedText: (name, text) =>
+      captureRefusal(name, () => addText(name, { text, fileTitle: '' })),
+  };
 }
 
 /**

@@ -7,7 +7,10 @@ import { parseTrackFileName } from '../files/fileNames';
 function readChartHeader(chordPro) {
   const { value } = captureUserError(() => importSong(normalizeText(chordPro)));
   if (!value) return {};
-  return { title: value.statedFields.includes('title') ? value.draft.title : null, artist: value.draft.artist };
+  return {
+    title: value.statedFields.includes('title') ? value.draft.title : null,
+    artist: value.draft.artist,
+  };
 }
 
 /**

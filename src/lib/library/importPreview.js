@@ -25,14 +25,22 @@ function describeRow({ text, toggle }) {
 function convertText({ text, fileTitle, lineOverrides }) {
   const songTexts = splitSongTexts(text);
   if (songTexts.length > 1) {
-    throw new UserFacingError('several-songs', 'Remove the {new_song} line: this page holds one song.');
+    throw new UserFacingError(
+      'several-songs',
+      'Remove the {new_song} line: this page holds one song.',
+    );
   }
   return importSong(songTexts[0], { fileTitle, lineOverrides });
 }
 
 function addConversion(item, getConversion) {
   const { value, error } = captureUserError(getConversion);
-  return { ...item, draft: value && { ...value.draft, ...item.details }, rows: value?.rows ?? [], error };
+  return {
+    ...item,
+    draft: value && { ...value.draft, ...item.details },
+    rows: value?.rows ?? [],
+    error,
+  };
 }
 
 /**

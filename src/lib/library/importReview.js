@@ -1,7 +1,8 @@
 const normalizeName = (name) => (name ?? '').toLowerCase().replace(/[\s_.,!?'’"“”()-]+/g, '');
 const removeWhitespace = (text) => text.replace(/\s+/g, '');
 
-const isSameArtist = (a, b) => !a.artist || !b.artist || normalizeName(a.artist) === normalizeName(b.artist);
+const isSameArtist = (a, b) =>
+  !a.artist || !b.artist || normalizeName(a.artist) === normalizeName(b.artist);
 
 // The key and the capo are compared because they are fields, not part of the text.
 const getContentKey = ({ title, originalKey, writtenCapo, chordPro }) =>
@@ -34,8 +35,11 @@ export function findDuplicates(items, librarySongs) {
   const kindsById = new Map();
   for (const { id, draft } of items.filter((item) => item.draft)) {
     const contentKey = getCachedContentKey(draft);
-    const namesakes = (songsByTitle.get(normalizeName(draft.title)) ?? []).filter((song) => isSameArtist(song, draft));
-    if (namesakes.some((song) => getCachedContentKey(song) === contentKey)) kindsById.set(id, 'identical');
+    const namesakes = (songsByTitle.get(normalizeName(draft.title)) ?? []).filter((song) =>
+      isSameArtist(song, draft),
+    );
+    if (namesakes.some((song) => getCachedContentKey(song) === contentKey))
+      kindsById.set(id, 'identical');
     else if (seenKeys.has(contentKey)) kindsById.set(id, 'repeated');
     else if (namesakes.length > 0) kindsById.set(id, 'namesake');
     seenKeys.add(contentKey);
@@ -45,7 +49,9 @@ export function findDuplicates(items, librarySongs) {
 
 /** Returns the ids of the `items` that add something: all but the exact copies in `duplicates`. */
 export const listNewItemIds = (items, duplicates) =>
-  items.filter(({ id }) => !['identical', 'repeated'].includes(duplicates.get(id))).map(({ id }) => id);
+  items
+    .filter(({ id }) => !['identical', 'repeated'].includes(duplicates.get(id)))
+    .map(({ id }) => id);
 
 const MIN_MATCHED_TITLE_LENGTH = 3;
 
@@ -54,6 +60,8 @@ export function findSongsForTrack(songs, names) {
   const trackNames = names.map(normalizeName);
   return songs.filter((song) => {
     const title = normalizeName(song.title);
-    return title.length >= MIN_MATCHED_TITLE_LENGTH && trackNames.some((name) => name.includes(title));
+    return (
+      title.length >= MIN_MATCHED_TITLE_LENGTH && trackNames.some((name) => name.includes(title))
+    );
   });
 }

@@ -9,7 +9,16 @@ import { parseLyrics } from './parseLyrics';
 
 const XML_START_PATTERN = /^\s*<(?:\?xml|song[\s>])/;
 const SECTION_ID_PATTERN = /^([A-Z])(\d*)$/i;
-const SECTION_NAMES = { V: 'Verse', C: 'Chorus', B: 'Bridge', P: 'Pre-Chorus', T: 'Tag', I: 'Intro', O: 'Outro', E: 'Ending' };
+const SECTION_NAMES = {
+  V: 'Verse',
+  C: 'Chorus',
+  B: 'Bridge',
+  P: 'Pre-Chorus',
+  T: 'Tag',
+  I: 'Intro',
+  O: 'Outro',
+  E: 'Ending',
+};
 const ENVIRONMENTS = ['verse', 'chorus', 'bridge'];
 const DIRECTIVES_BY_ELEMENT = {
   title: 'title',
@@ -30,7 +39,10 @@ function parseSongElement(xml) {
   }
   const { song } = parser.parse(xml);
   if (typeof song?.lyrics !== 'string') {
-    throw new UserFacingError('unsupported-xml', 'This XML file is not an OpenSong song. Export it as ChordPro and import that.');
+    throw new UserFacingError(
+      'unsupported-xml',
+      'This XML file is not an OpenSong song. Export it as ChordPro and import that.',
+    );
   }
   return song;
 }
@@ -39,10 +51,13 @@ function parseSongElement(xml) {
 function removeBackgrounds(xml) {
   const startIndex = xml.indexOf('<backgrounds');
   const endIndex = xml.lastIndexOf('</backgrounds>');
-  return startIndex < 0 || endIndex < startIndex ? xml : `${xml.slice(0, startIndex)}<backgrounds>${xml.slice(endIndex)}`;
+  return startIndex < 0 || endIndex < startIndex
+    ? xml
+    : `${xml.slice(0, startIndex)}<backgrounds>${xml.slice(endIndex)}`;
 }
 
-const getValue = (element) => (typeof element === 'string' ? element.replace(/\s+/g, ' ').trim() : '');
+const getValue = (element) =>
+  typeof element === 'string' ? element.replace(/\s+/g, ' ').trim() : '';
 
 function getLabel(sectionId) {
   const [, letter = '', number] = SECTION_ID_PATTERN.exec(sectionId) ?? [];
@@ -58,8 +73,14 @@ function formatSection({ id, lines }) {
 }
 
 function formatFlow(presentation, sections) {
-  const labelsById = new Map(sections.filter(({ id }) => id).map(({ id }) => [id.toLowerCase(), getLabel(id)]));
-  const labels = presentation.toLowerCase().split(' ').map((id) => labelsById.get(id)).filter(Boolean);
+  const labelsById = new Map(
+    sections.filter(({ id }) => id).map(({ id }) => [id.toLowerCase(), getLabel(id)]),
+  );
+  const labels = presentation
+    .toLowerCase()
+    .split(' ')
+    .map((id) => labelsById.get(id))
+    .filter(Boolean);
   return labels.length > 1 ? [`{flow: ${labels.join(', ')}}`] : [];
 }
 

@@ -9,7 +9,10 @@ const DEFAULT_SECTION_ID = 'V';
 // "|" breaks the line on a slide, and "_" pads a syllable to the column of its chord.
 function formatLyric(chordWords, lyric) {
   const text = lyric.replaceAll('|', ' ').trimEnd();
-  const line = (chordWords ? mergeChords(chordWords, text) : text).replaceAll('_', '').replace(/ {2,}/g, ' ').trim();
+  const line = (chordWords ? mergeChords(chordWords, text) : text)
+    .replaceAll('_', '')
+    .replace(/ {2,}/g, ' ')
+    .trim();
   return line.startsWith('#') ? ` ${line}` : line;
 }
 
@@ -19,7 +22,8 @@ function readLyric(line) {
   return { verseNumber, lyric: verseNumber || line.startsWith(' ') ? line.slice(1) : line };
 }
 
-const isLyricLine = (line = '') => line.trim() !== '' && !/^[.;]/.test(line) && !PRINT_BREAK_PATTERN.test(line);
+const isLyricLine = (line = '') =>
+  line.trim() !== '' && !/^[.;]/.test(line) && !PRINT_BREAK_PATTERN.test(line);
 
 // Returns `{ text, verseNumber }` for each line. Numbered verses share the chord line above them.
 function convertLines(lines) {
@@ -32,7 +36,8 @@ function convertLines(lines) {
       return [{ text, verseNumber }];
     }
     chordWords = line.startsWith('.') ? splitWords(line.slice(1)) : null;
-    if (line.startsWith(';')) return [{ text: `{comment: ${line.slice(1).trim()}}`, verseNumber: null }];
+    if (line.startsWith(';'))
+      return [{ text: `{comment: ${line.slice(1).trim()}}`, verseNumber: null }];
     const standsAlone = chordWords?.length > 0 && !isLyricLine(lines[index + 1]);
     return standsAlone ? [{ text: convertChordLine(chordWords), verseNumber: null }] : [];
   });
@@ -44,7 +49,9 @@ function expandVerses({ id, lines }) {
   if (verseNumbers.length === 0) return [{ id, lines: rows.map((row) => row.text) }];
   return verseNumbers.map((verseNumber) => ({
     id: (id ?? DEFAULT_SECTION_ID) + verseNumber,
-    lines: rows.filter((row) => [null, verseNumber].includes(row.verseNumber)).map((row) => row.text),
+    lines: rows
+      .filter((row) => [null, verseNumber].includes(row.verseNumber))
+      .map((row) => row.text),
   }));
 }
 

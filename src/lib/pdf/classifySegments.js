@@ -11,7 +11,9 @@ export const hasChords = ({ kind }) => kind === 'chords' || kind === 'inline';
 
 /** Returns whether `segment` reads as sung words, unlike a label or a remark in the margin. */
 export const isLyricPhrase = ({ kind, text }) =>
-  (kind === 'lyrics' || kind === 'inline') && text.length >= MIN_PHRASE_LENGTH && !text.startsWith('(');
+  (kind === 'lyrics' || kind === 'inline') &&
+  text.length >= MIN_PHRASE_LENGTH &&
+  !text.startsWith('(');
 
 export const hasSameFont = (a, b) =>
   a.fontName === b.fontName && Math.abs(a.fontSize / b.fontSize - 1) < FONT_SIZE_TOLERANCE;
@@ -26,5 +28,7 @@ export function findBodyFont(segments) {
     const characterCount = (fontsByKey.get(key)?.characterCount ?? 0) + text.length;
     fontsByKey.set(key, { fontName, fontSize, characterCount });
   }
-  return Array.from(fontsByKey.values()).reduce((a, b) => (b.characterCount > a.characterCount ? b : a));
+  return Array.from(fontsByKey.values()).reduce((a, b) =>
+    b.characterCount > a.characterCount ? b : a,
+  );
 }

@@ -32,6 +32,12 @@ export function convertPdfPages(pages, fileTitle) {
   // A scan can carry a printed footer and nothing else.
   if (!isReadable(bodyPages)) throw createPdfError('no-text');
   return splitSongs(bodyPages, bodyFont)
-    .map((song) => [...formatHeader(song, fileTitle), '', ...formatLines(createLines(song.blocks, bodyFont))].join('\n'))
+    .map((song) =>
+      [
+        ...formatHeader(song, fileTitle),
+        '',
+        ...formatLines(createLines(song.blocks, bodyFont)),
+      ].join('\n'),
+    )
     .join('\n{new_song}\n');
 }

@@ -9,4 +9,3 @@ const ERROR_MESSAGES = {
 
 /** `cause` is a key of ERROR_MESSAGES. */
 export const createPdfError = (cause) => new UserFacingError(`pdf-${cause}`, ERROR_MESSAGES[cause]);
-

@@ -18,7 +18,11 @@ function listSegmentsBelow(caption, segments, heightEm) {
   const { x, endX, y, fontSize } = caption;
   const halfWidth = DIAGRAM_HALF_WIDTH_EM * fontSize;
   return segments.filter(
-    (other) => other.y > y && other.y < y + heightEm * fontSize && other.endX > x - halfWidth && other.x < endX + halfWidth,
+    (other) =>
+      other.y > y &&
+      other.y < y + heightEm * fontSize &&
+      other.endX > x - halfWidth &&
+      other.x < endX + halfWidth,
   );
 }
 
@@ -39,12 +43,16 @@ function isCaptionRow(row, segments) {
   if (row.length < MIN_CAPTION_COUNT) return false;
   const { x, fontSize } = row[0];
   const tolerance = PITCH_TOLERANCE_EM * fontSize;
-  const pitches = row.slice(1).map((caption, index) => getCenterX(caption) - getCenterX(row[index]));
+  const pitches = row
+    .slice(1)
+    .map((caption, index) => getCenterX(caption) - getCenterX(row[index]));
   return (
     row.every(({ kind, text }) => kind === 'chords' && !text.includes(' ')) &&
     new Set(row.map(({ text }) => text)).size === row.length &&
     Math.max(...pitches) - Math.min(...pitches) < tolerance &&
-    row.every((caption) => listSegmentsBelow(caption, segments, MIN_DIAGRAM_HEIGHT_EM).length === 0) &&
+    row.every(
+      (caption) => listSegmentsBelow(caption, segments, MIN_DIAGRAM_HEIGHT_EM).length === 0,
+    ) &&
     !segments.some((other) => isLyricPhrase(other) && Math.abs(other.x - x) < tolerance)
   );
 }
@@ -61,7 +69,11 @@ function findDiagramParts(row, segments) {
 
 /** Removes chord diagrams, with their captions and heading, from the row-ordered `segments`. */
 export function removeDiagrams(segments) {
-  const diagramParts = new Set(groupRows(segments).flatMap((row) => findDiagramParts(row, segments)));
+  const diagramParts = new Set(
+    groupRows(segments).flatMap((row) => findDiagramParts(row, segments)),
+  );
   if (diagramParts.size === 0) return segments;
-  return segments.filter((segment) => !diagramParts.has(segment) && !DIAGRAM_HEADING_PATTERN.test(segment.text));
+  return segments.filter(
+    (segment) => !diagramParts.has(segment) && !DIAGRAM_HEADING_PATTERN.test(segment.text),
+  );
 }

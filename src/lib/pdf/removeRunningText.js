@@ -10,12 +10,20 @@ const PAGE_LABEL_PATTERNS = [
   /^\d{1,4}[/.-]\d{1,2}[/.-]\d{1,4},?(?: \d{1,2}:\d{2}.{0,6})?$/,
 ];
 
-const isInMargin = ({ y }, { height }) => y < MARGIN_RATIO * height || y > (1 - MARGIN_RATIO) * height;
+const isInMargin = ({ y }, { height }) =>
+  y < MARGIN_RATIO * height || y > (1 - MARGIN_RATIO) * height;
 
-const getRepeatKey = ({ text, y }) => `${Math.round(y / POSITION_STEP_POINTS)} ${text.replace(/\d+/g, '0')}`;
+const getRepeatKey = ({ text, y }) =>
+  `${Math.round(y / POSITION_STEP_POINTS)} ${text.replace(/\d+/g, '0')}`;
 
 const listCandidates = (page) =>
-  page.segments.filter((segment) => isInMargin(segment, page) && !hasChords(segment) && segment.kind !== 'heading' && segment.kind !== 'tab');
+  page.segments.filter(
+    (segment) =>
+      isInMargin(segment, page) &&
+      !hasChords(segment) &&
+      segment.kind !== 'heading' &&
+      segment.kind !== 'tab',
+  );
 
 function countPagesByKey(pages) {
   const pageCounts = new Map();
@@ -36,7 +44,8 @@ function isBodyText(segment, otherSegments, bodyFont) {
 
 // "3/4" has the form of a page label, but a time signature stands at the top of a song.
 const isPageLabel = ({ text, y }, { height }) =>
-  PAGE_LABEL_PATTERNS.some((pattern) => pattern.test(text)) && !(y < height / 2 && /^\d+\/[48]$/.test(text));
+  PAGE_LABEL_PATTERNS.some((pattern) => pattern.test(text)) &&
+  !(y < height / 2 && /^\d+\/[48]$/.test(text));
 
 /**
  * Removes page numbers, print dates, addresses and repeated footers from `pages`. A repeated header

@@ -22,9 +22,12 @@ function getGlyphAdvances({ width, fontSize, glyphWidths }, characters) {
   );
   const inkWidth = sumValues(inkWidths);
   const spaceCount = characters.filter((character) => character === ' ').length;
-  const spaceWidth = spaceCount > 0 ? Math.max((width - inkWidth) / spaceCount, MIN_WORD_GAP_EM * fontSize) : 0;
+  const spaceWidth =
+    spaceCount > 0 ? Math.max((width - inkWidth) / spaceCount, MIN_WORD_GAP_EM * fontSize) : 0;
   const scale = width / (inkWidth + spaceCount * spaceWidth || 1);
-  return characters.map((character, index) => scale * (character === ' ' ? spaceWidth : inkWidths[index]));
+  return characters.map(
+    (character, index) => scale * (character === ' ' ? spaceWidth : inkWidths[index]),
+  );
 }
 
 function convertRun(run) {
@@ -55,7 +58,12 @@ function resolveScripts(parts) {
     const [previous, next] = [resolvedParts.at(-1), parts[index + 1]];
     if (previous && isScriptOf(part, previous) && isFollowedBy(previous, part)) {
       resolvedParts.push({ ...part, y: previous.y, fontSize: previous.fontSize });
-    } else if (!(next && /^\d+$/.test(part.text) && isScriptOf(part, next) && isFollowedBy(part, next))) {
+    } else if (!(
+      next &&
+      /^\d+$/.test(part.text) &&
+      isScriptOf(part, next) &&
+      isFollowedBy(part, next)
+    )) {
       resolvedParts.push(part);
     }
   });
@@ -67,7 +75,8 @@ export function groupRows(segments) {
   const rows = [];
   for (const segment of [...segments].sort((a, b) => a.y - b.y)) {
     const first = rows.at(-1)?.[0];
-    if (first && segment.y - first.y <= BASELINE_TOLERANCE_EM * first.fontSize) rows.at(-1).push(segment);
+    if (first && segment.y - first.y <= BASELINE_TOLERANCE_EM * first.fontSize)
+      rows.at(-1).push(segment);
     else rows.push([segment]);
   }
   return rows.map((row) => row.sort((a, b) => a.x - b.x));
@@ -94,8 +103,13 @@ function splitAtWideGaps(row) {
   for (const part of row) {
     const previous = groups.at(-1)?.at(-1);
     // Some generators imitate bold type by printing the text twice.
-    if (previous?.text === part.text && part.x - previous.x < MAX_OVERPRINT_OFFSET_EM * part.fontSize) continue;
-    if (previous && part.x - previous.endX < MIN_SEGMENT_GAP_EM * part.fontSize) groups.at(-1).push(part);
+    if (
+      previous?.text === part.text &&
+      part.x - previous.x < MAX_OVERPRINT_OFFSET_EM * part.fontSize
+    )
+      continue;
+    if (previous && part.x - previous.endX < MIN_SEGMENT_GAP_EM * part.fontSize)
+      groups.at(-1).push(part);
     else groups.push([part]);
   }
   return groups;
@@ -103,5 +117,7 @@ function splitAtWideGaps(row) {
 
 /** Converts the text `runs` of a page, in drawing order, to segments in row order. */
 export function createSegments(runs) {
-  return groupRows(resolveScripts(runs.map(convertRun))).flatMap(splitAtWideGaps).map(joinSegments);
+  return groupRows(resolveScripts(runs.map(convertRun)))
+    .flatMap(splitAtWideGaps)
+    .map(joinSegments);
 }

@@ -13,7 +13,8 @@ function isColumn(segments) {
 
 // Returns the longest sequence of `segments`, sorted by y, whose rows leave the gutter empty.
 function findBand(segments, edgeX) {
-  const crossesGutter = ({ x, endX, fontSize }) => x < edgeX && endX > edgeX - MIN_GUTTER_WIDTH_EM * fontSize;
+  const crossesGutter = ({ x, endX, fontSize }) =>
+    x < edgeX && endX > edgeX - MIN_GUTTER_WIDTH_EM * fontSize;
   const bands = [[]];
   let crossingY = -Infinity;
   for (const segment of segments) {
@@ -30,7 +31,9 @@ function findBand(segments, edgeX) {
 
 function findColumnPair(segments) {
   const marginX = Math.min(...segments.map(({ x }) => x));
-  const edgeSegments = segments.filter(({ x, fontSize }) => x - marginX > MIN_COLUMN_WIDTH_EM * fontSize);
+  const edgeSegments = segments.filter(
+    ({ x, fontSize }) => x - marginX > MIN_COLUMN_WIDTH_EM * fontSize,
+  );
   const pairs = [];
   for (const edgeX of new Set(edgeSegments.map(({ x }) => Math.floor(x)))) {
     const band = findBand(segments, edgeX);

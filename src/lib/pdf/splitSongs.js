@@ -10,9 +10,12 @@ const MAX_LINE_PITCH_EM = 1.7;
 const CONTINUATION_PATTERN = /[\s,(–-]*(?:cont(?:inued|'d|’d|d)?\.?|page \d+|p\. ?\d+|\(\d\))\)?$/i;
 
 const getTitleKey = ({ text }) => text.replace(CONTINUATION_PATTERN, '').toLowerCase();
-const canBeTitle = ({ kind, text }) => kind === 'lyrics' && text.length <= MAX_TITLE_LENGTH && /\p{L}/u.test(text);
-const startsBody = (segment) => hasChords(segment) || segment.kind === 'heading' || segment.kind === 'tab';
-const isCentered = ({ x, endX }, { width }) => Math.abs((x + endX) / width - 1) < 2 * CENTER_TOLERANCE_RATIO;
+const canBeTitle = ({ kind, text }) =>
+  kind === 'lyrics' && text.length <= MAX_TITLE_LENGTH && /\p{L}/u.test(text);
+const startsBody = (segment) =>
+  hasChords(segment) || segment.kind === 'heading' || segment.kind === 'tab';
+const isCentered = ({ x, endX }, { width }) =>
+  Math.abs((x + endX) / width - 1) < 2 * CENTER_TOLERANCE_RATIO;
 
 function listTopRows(segments) {
   const rows = groupRows(segments).slice(0, MAX_HEADER_ROW_COUNT);
@@ -23,7 +26,10 @@ function listTopRows(segments) {
 // Returns whether no lyric continues on the line below `segment`.
 const isSetApart = (segment, { segments }) =>
   !segments.some(
-    (other) => other.kind === 'lyrics' && other.y > segment.y && other.y - segment.y < MAX_LINE_PITCH_EM * segment.fontSize,
+    (other) =>
+      other.kind === 'lyrics' &&
+      other.y > segment.y &&
+      other.y - segment.y < MAX_LINE_PITCH_EM * segment.fontSize,
   );
 
 // The first title needs less evidence than a later one, which would split a song.
@@ -35,7 +41,10 @@ function findPageTitle(page, topRows, { bodyFont, minTitleSize, currentTitle }) 
     const isProminent = largest.fontSize >= bodyFont.fontSize && !hasSameFont(largest, bodyFont);
     return isProminent || isSetApart(largest, page) ? largest : null;
   }
-  const isLikeTitle = hasSameFont(largest, currentTitle) && !hasSameFont(largest, bodyFont) && isCentered(largest, page);
+  const isLikeTitle =
+    hasSameFont(largest, currentTitle) &&
+    !hasSameFont(largest, bodyFont) &&
+    isCentered(largest, page);
   return largest.fontSize > minTitleSize || isLikeTitle ? largest : null;
 }
 
@@ -44,9 +53,16 @@ function findPageTitle(page, topRows, { bodyFont, minTitleSize, currentTitle }) 
 function listHeaderSegments(page, topRows, title, bodyFont) {
   const titleIndex = topRows.findIndex((row) => row.includes(title));
   const isLyric = (segment, index) =>
-    segment.kind !== 'tags' && hasSameFont(segment, bodyFont) &&
-    !(index === titleIndex + 1 && isSetApart(segment, page) && segment.y - title.y < MAX_LINE_PITCH_EM * title.fontSize);
-  const endIndex = topRows.findIndex((row, index) => index > titleIndex && row.some((segment) => isLyric(segment, index)));
+    segment.kind !== 'tags' &&
+    hasSameFont(segment, bodyFont) &&
+    !(
+      index === titleIndex + 1 &&
+      isSetApart(segment, page) &&
+      segment.y - title.y < MAX_LINE_PITCH_EM * title.fontSize
+    );
+  const endIndex = topRows.findIndex(
+    (row, index) => index > titleIndex && row.some((segment) => isLyric(segment, index)),
+  );
   return (endIndex < 0 ? topRows : topRows.slice(0, endIndex)).flat();
 }
 
@@ -65,12 +81,22 @@ function appendBlock(songs, block, isTitle) {
  * is a segment or null, and `blocks` holds the segments of each column in reading order.
  */
 export function splitSongs(pages, bodyFont) {
-  const labelSizes = pages.flatMap(({ segments }) => segments.filter(({ kind }) => kind === 'heading').map(({ fontSize }) => fontSize));
-  const minTitleSize = labelSizes.reduce((a, b) => Math.max(a, b), MIN_TITLE_SIZE_RATIO * bodyFont.fontSize);
+  const labelSizes = pages.flatMap(({ segments }) =>
+    segments.filter(({ kind }) => kind === 'heading').map(({ fontSize }) => fontSize),
+  );
+  const minTitleSize = labelSizes.reduce(
+    (a, b) => Math.max(a, b),
+    MIN_TITLE_SIZE_RATIO * bodyFont.fontSize,
+  );
   const songs = [{ title: null, headerSegments: [], blocks: [] }];
   const isInnerTitle = (segment) => {
     const { title } = songs.at(-1);
-    return title !== null && canBeTitle(segment) && segment.fontSize > minTitleSize && hasSameFont(segment, title);
+    return (
+      title !== null &&
+      canBeTitle(segment) &&
+      segment.fontSize > minTitleSize &&
+      hasSameFont(segment, title)
+    );
   };
 
   pages.forEach((page, pageIndex) => {
@@ -80,9 +106,15 @@ export function splitSongs(pages, bodyFont) {
     const headerSegments = title ? listHeaderSegments(page, topRows, title, bodyFont) : [];
     const previousTitle = songs.at(-1).title;
     if (title && (!previousTitle || getTitleKey(title) !== getTitleKey(previousTitle))) {
-      songs.push({ title, headerSegments: headerSegments.filter((segment) => segment !== title), blocks: [] });
+      songs.push({
+        title,
+        headerSegments: headerSegments.filter((segment) => segment !== title),
+        blocks: [],
+      });
     }
-    const bodySegments = page.segments.filter((segment) => !segment.isRepeated && !headerSegments.includes(segment));
+    const bodySegments = page.segments.filter(
+      (segment) => !segment.isRepeated && !headerSegments.includes(segment),
+    );
     for (const block of splitColumns(bodySegments)) appendBlock(songs, block, isInnerTitle);
   });
   return songs.filter(({ title, blocks }) => title || blocks.length > 0);

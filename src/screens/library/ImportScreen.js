@@ -49,13 +49,33 @@ export function ImportScreen({ route, navigation }) {
   }
 
   function renderStep() {
-    if (flow.progress) return <ImportProgress progress={flow.progress} onCancel={flow.cancelReading} />;
-    if (flow.trackFile) return <TrackPairing file={flow.trackFile} onBack={flow.clearOutcome} onPaired={handlePaired} />;
+    if (flow.progress)
+      return <ImportProgress progress={flow.progress} onCancel={flow.cancelReading} />;
+    if (flow.trackFile)
+      return (
+        <TrackPairing file={flow.trackFile} onBack={flow.clearOutcome} onPaired={handlePaired} />
+      );
     if (batch) {
       const goBack = () => (batch.isCorrected ? setIsConfirmingBack(true) : flow.clearOutcome());
-      return <BatchReview batch={batch} onChangeItem={flow.replaceItem} onBack={goBack} onSaved={handleSaved} />;
+      return (
+        <BatchReview
+          batch={batch}
+          onChangeItem={flow.replaceItem}
+          onBack={goBack}
+          onSaved={handleSaved}
+        />
+      );
     }
-    return <ImportSource pastedText={pastedText} errorMessage={flow.errorMessage} onChangePastedText={setPastedText} onReadFiles={flow.readFiles} onReadText={flow.readText} onPickTrack={flow.setTrackFile} />;
+    return (
+      <ImportSource
+        pastedText={pastedText}
+        errorMessage={flow.errorMessage}
+        onChangePastedText={setPastedText}
+        onReadFiles={flow.readFiles}
+        onReadText={flow.readText}
+        onPickTrack={flow.setTrackFile}
+      />
+    );
   }
 
   return (

@@ -76,7 +76,11 @@ export function SongEditorScreen({ route, navigation }) {
           />
           {pane === 'details' && (
             <ScreenBody>
-              <SongDetailsFields control={form.control} transpose={transpose} lookup={<MetadataLookup form={form} trackId={song?.backingTrackId} />} />
+              <SongDetailsFields
+                control={form.control}
+                transpose={transpose}
+                lookup={<MetadataLookup form={form} trackId={song?.backingTrackId} />}
+              />
             </ScreenBody>
           )}
           {pane === 'chart' && <ChartTextEditor form={form} showsLinePreview={!isSplit} />}

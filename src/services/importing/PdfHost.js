@@ -44,10 +44,19 @@ export function PdfHost({ store, WebView }) {
   // Without `html`, the next mount starts no WebView until it has a PDF to read.
   useEffect(() => () => store.setState({ html: null }), [store]);
   const handleCrash = () => (job ? job.handleCrash() : store.setState({ html: null }));
-  return html && <PdfPage key={pageKey} WebView={WebView} html={html} job={job} onCrash={handleCrash} />;
+  return (
+    html && <PdfPage key={pageKey} WebView={WebView} html={html} job={job} onCrash={handleCrash} />
+  );
 }
 
 const styles = StyleSheet.create({
   // iOS suspends the scripts of a WebView that has no size.
-  hidden: { position: 'absolute', width: 1, height: 1, opacity: 0, overflow: 'hidden', pointerEvents: 'none' },
+  hidden: {
+    position: 'absolute',
+    width: 1,
+    height: 1,
+    opacity: 0,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
 });

@@ -9,5 +9,10 @@ import { tagReader } from './tagReader';
 const loadPageHtml = async () => new File(await loadPdfPageUri()).text();
 
 export function createImportServices() {
-  return { filePicker, incomingFiles: createIncomingFiles(), pdfReader: createPdfReader({ WebView, loadPageHtml }), tagReader };
+  return {
+    filePicker,
+    incomingFiles: createIncomingFiles(),
+    pdfReader: createPdfReader({ WebView, loadPageHtml }),
+    tagReader,
+  };
 }

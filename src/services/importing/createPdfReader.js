@@ -22,7 +22,9 @@ export function createPdfReader({ WebView, loadPageHtml }) {
       function finishJob(error) {
         clearTimeout(timerId);
         signal?.removeEventListener('abort', handleAbort);
-        store.setState(({ pageKey }) => (error ? { html: null, job: null, pageKey: pageKey + 1 } : { job: null }));
+        store.setState(({ pageKey }) =>
+          error ? { html: null, job: null, pageKey: pageKey + 1 } : { job: null },
+        );
         if (error) reject(error);
         else resolve();
       }

@@ -2,7 +2,8 @@ import { parseBlob } from 'music-metadata';
 
 // parseBlob reads only the ranges that it needs, so the track is never loaded whole.
 function createBlobView({ size, readRange }) {
-  const readBuffer = async (start, end) => Uint8Array.from(await readRange(start, end - start)).buffer;
+  const readBuffer = async (start, end) =>
+    Uint8Array.from(await readRange(start, end - start)).buffer;
   return { size, type: '', slice: (start, end) => ({ arrayBuffer: () => readBuffer(start, end) }) };
 }
 

@@ -6,8 +6,13 @@ import { useAppStore } from '../../../contexts/StoresContext';
 import { useBusyAction } from '../../../hooks/useBusyAction';
 import { findMetadata } from '../../../lib/library/findMetadata';
 
-const SOURCE_NAMES = { chart: 'the chart’s header', tags: 'the track’s tags', fileName: 'the track’s file name' };
-const NOTHING_FOUND_MESSAGE = 'No title or artist found. The lookup reads the chart’s header and the backing track.';
+const SOURCE_NAMES = {
+  chart: 'the chart’s header',
+  tags: 'the track’s tags',
+  fileName: 'the track’s file name',
+};
+const NOTHING_FOUND_MESSAGE =
+  'No title or artist found. The lookup reads the chart’s header and the backing track.';
 
 /** Fills in the title and the artist of `form` from the chart text and the track `trackId`. */
 export function MetadataLookup({ form, trackId }) {
@@ -16,12 +21,17 @@ export function MetadataLookup({ form, trackId }) {
   // `{ sourceNames, previousValues }` after a lookup.
   const [result, setResult] = useState(null);
 
-  const setValues = (entries) => entries.forEach(([name, value]) => form.setValue(name, value, { shouldDirty: true, shouldValidate: true }));
+  const setValues = (entries) =>
+    entries.forEach(([name, value]) =>
+      form.setValue(name, value, { shouldDirty: true, shouldValidate: true }),
+    );
 
   const [lookUpMetadata, isLookingUp] = useBusyAction(async () => {
     const file = trackId ? await mediaStore.get(trackId) : null;
     const tags = file ? await tagReader.readTags(file) : {};
-    const fields = Object.entries(findMetadata({ chordPro: form.getValues('chordPro'), tags, fileName })).filter(([, field]) => field);
+    const fields = Object.entries(
+      findMetadata({ chordPro: form.getValues('chordPro'), tags, fileName }),
+    ).filter(([, field]) => field);
     setResult({
       sourceNames: [...new Set(fields.map(([, { source }]) => SOURCE_NAMES[source]))],
       previousValues: fields.map(([name]) => [name, form.getValues(name)]),
@@ -36,10 +46,21 @@ export function MetadataLookup({ form, trackId }) {
 
   return (
     <>
-      <Button label="Look up title and artist" icon="search" variant="tinted" isCompact isBusy={isLookingUp} onPress={lookUpMetadata} />
+      <Button
+        label="Look up title and artist"
+        icon="search"
+        variant="tinted"
+        isCompact
+        isBusy={isLookingUp}
+        onPress={lookUpMetadata}
+      />
       {result?.sourceNames.length === 0 && <Notice message={NOTHING_FOUND_MESSAGE} />}
       {result?.sourceNames.length > 0 && (
-        <Notice tone="success" message={`Filled in from ${result.sourceNames.join(' and ')}.`} action={{ label: 'Undo', onPress: undoLookup }} />
+        <Notice
+          tone="success"
+          message={`Filled in from ${result.sourceNames.join(' and ')}.`}
+          action={{ label: 'Undo', onPress: undoLookup }}
+        />
       )}
     </>
   );

@@ -20,10 +20,23 @@ function SingleSongReview({ batch, duplicates, isSaving, onSave, ...previewProps
   const footer = (
     <>
       <CapHint addedCount={1} />
-      <Button label="Save to library" icon="checkmark" isBusy={isSaving} isDisabled={!item.draft} onPress={() => onSave([item])} />
+      <Button
+        label="Save to library"
+        icon="checkmark"
+        isBusy={isSaving}
+        isDisabled={!item.draft}
+        onPress={() => onSave([item])}
+      />
     </>
   );
-  return <ImportPreview item={item} duplicateKind={duplicates.get(item.id)} footer={footer} {...previewProps} />;
+  return (
+    <ImportPreview
+      item={item}
+      duplicateKind={duplicates.get(item.id)}
+      footer={footer}
+      {...previewProps}
+    />
+  );
 }
 
 function ManySongsReview({ batch, duplicates, isSaving, onSave, onChangeItem, onBack }) {
@@ -39,11 +52,20 @@ function ManySongsReview({ batch, duplicates, isSaving, onSave, onChangeItem, on
       <Column isFlexible aria-hidden={Boolean(openItem)} style={openItem && styles.hidden}>
         <ScreenHeader title="Choose your songs" subtitle={batch.sourceName} onBack={onBack} />
         <ContentColumn>
-          <ReviewList batch={batch} duplicates={duplicates} selection={selection} onOpenItem={setOpenItemId} />
+          <ReviewList
+            batch={batch}
+            duplicates={duplicates}
+            selection={selection}
+            onOpenItem={setOpenItemId}
+          />
         </ContentColumn>
         <ScreenFooter>
           {batch.items.length > 0 ? (
-            <ReviewFooter selection={selection} isSaving={isSaving} onSave={() => onSave(selection.selectedItems)} />
+            <ReviewFooter
+              selection={selection}
+              isSaving={isSaving}
+              onSave={() => onSave(selection.selectedItems)}
+            />
           ) : (
             <Button label="Choose other files" onPress={onBack} />
           )}
@@ -51,7 +73,13 @@ function ManySongsReview({ batch, duplicates, isSaving, onSave, onChangeItem, on
       </Column>
       {openItem && (
         <Column style={StyleSheet.absoluteFill}>
-          <ImportPreview item={openItem} duplicateKind={duplicates.get(openItemId)} footer={<Button label="Back to the list" onPress={closeItem} />} onChangeItem={onChangeItem} onBack={closeItem} />
+          <ImportPreview
+            item={openItem}
+            duplicateKind={duplicates.get(openItemId)}
+            footer={<Button label="Back to the list" onPress={closeItem} />}
+            onChangeItem={onChangeItem}
+            onBack={closeItem}
+          />
         </Column>
       )}
     </Column>
@@ -64,10 +92,24 @@ export function BatchReview({ batch, onSaved, ...reviewProps }) {
   const librarySongs = useAppStore('songs', ({ songs }) => songs);
   // The songs of this batch would be marked as their own duplicates while the screen closes.
   const [initialSongs] = useState(librarySongs);
-  const duplicates = useMemo(() => findDuplicates(batch.items, initialSongs), [batch.items, initialSongs]);
-  const [saveItems, isSaving] = useBusyAction(async (items) => onSaved(await addSongs(items.map(({ draft }) => draft))));
-  const Review = batch.items.length === 1 && batch.refusals.length === 0 ? SingleSongReview : ManySongsReview;
-  return <Review batch={batch} duplicates={duplicates} isSaving={isSaving} onSave={saveItems} {...reviewProps} />;
+  const duplicates = useMemo(
+    () => findDuplicates(batch.items, initialSongs),
+    [batch.items, initialSongs],
+  );
+  const [saveItems, isSaving] = useBusyAction(async (items) =>
+    onSaved(await addSongs(items.map(({ draft }) => draft))),
+  );
+  const Review =
+    batch.items.length === 1 && batch.refusals.length === 0 ? SingleSongReview : ManySongsReview;
+  return (
+    <Review
+      batch={batch}
+      duplicates={duplicates}
+      isSaving={isSaving}
+      onSave={saveItems}
+      {...reviewProps}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ hidden: { opacity: 0, pointerEvents: 'none' } });

@@ -8,7 +8,11 @@ export function CapHint({ addedCount }) {
   const totalCount = songCount + addedCount;
   if (songCap === Infinity) return null;
   return (
-    <AppText variant="caption" color={totalCount > songCap ? 'warning' : 'textSecondary'} align="center">
+    <AppText
+      variant="caption"
+      color={totalCount > songCap ? 'warning' : 'textSecondary'}
+      align="center"
+    >
       {totalCount > songCap
         ? `This needs room for ${formatNumber(totalCount)} songs. Your ${planName} plan holds ${songCap}.`
         : `You will have ${totalCount} of ${songCap} songs on your ${planName} plan`}

@@ -8,5 +8,10 @@ export function ContentColumn(columnProps) {
 }
 
 const createStyles = ({ gutter }) => ({
-  column: { width: '100%', maxWidth: sizes.contentWidth + 2 * gutter, alignSelf: 'center', paddingHorizontal: gutter },
+  column: {
+    width: '100%',
+    maxWidth: sizes.contentWidth + 2 * gutter,
+    alignSelf: 'center',
+    paddingHorizontal: gutter,
+  },
 });

@@ -19,7 +19,8 @@ import { useHardwareBack } from './useHardwareBack';
 function ItemPreview({ item, duplicateKind, footer, onUpdate, onEditText, onBack }) {
   useHardwareBack(onBack);
   const rows = useMemo(() => listPreviewRows(item), [item]);
-  const setLineKind = (lineIndex, kind) => onUpdate({ lineOverrides: { ...item.lineOverrides, [lineIndex]: kind } });
+  const setLineKind = (lineIndex, kind) =>
+    onUpdate({ lineOverrides: { ...item.lineOverrides, [lineIndex]: kind } });
 
   const header = (
     <Column gap="md" style={styles.header}>
@@ -27,9 +28,18 @@ function ItemPreview({ item, duplicateKind, footer, onUpdate, onEditText, onBack
         <Notice tone="error" message={item.error.message} />
       ) : (
         <>
-          <DraftSummary draft={item.draft} onChangeDetails={(details) => onUpdate({ details: { ...item.details, ...details } })} />
-          {duplicateKind && <Notice tone="warning" icon="copy" message={DUPLICATE_TEXTS[duplicateKind].message} />}
-          <SectionLabel label="Preview" value={rows.some(({ toggle }) => toggle) && 'Switch a line: chords or lyrics'} valueColor="textSecondary" />
+          <DraftSummary
+            draft={item.draft}
+            onChangeDetails={(details) => onUpdate({ details: { ...item.details, ...details } })}
+          />
+          {duplicateKind && (
+            <Notice tone="warning" icon="copy" message={DUPLICATE_TEXTS[duplicateKind].message} />
+          )}
+          <SectionLabel
+            label="Preview"
+            value={rows.some(({ toggle }) => toggle) && 'Switch a line: chords or lyrics'}
+            valueColor="textSecondary"
+          />
         </>
       )}
     </Column>
@@ -45,7 +55,12 @@ function ItemPreview({ item, duplicateKind, footer, onUpdate, onEditText, onBack
           data={rows}
           getItemType={(row) => row.kind}
           renderItem={({ item: row, index }) => (
-            <PreviewRow row={row} isFirst={index === 0} isLast={index === rows.length - 1} onSetKind={setLineKind} />
+            <PreviewRow
+              row={row}
+              isFirst={index === 0}
+              isLast={index === rows.length - 1}
+              onSetKind={setLineKind}
+            />
           )}
           ListHeaderComponent={header}
           showsVerticalScrollIndicator={false}
@@ -70,7 +85,12 @@ export function ImportPreview({ item, onChangeItem, ...previewProps }) {
   return isEditingText ? (
     <ItemTextEditor item={item} onEdit={() => onChangeItem(item)} onDone={handleTextDone} />
   ) : (
-    <ItemPreview item={item} onUpdate={updateItem} onEditText={() => setIsEditingText(true)} {...previewProps} />
+    <ItemPreview
+      item={item}
+      onUpdate={updateItem}
+      onEditText={() => setIsEditingText(true)}
+      {...previewProps}
+    />
   );
 }
 

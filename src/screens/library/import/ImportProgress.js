@@ -12,7 +12,8 @@ import { useHardwareBack } from './useHardwareBack';
 const PERCENT = 100;
 const CONTENT_WIDTH = 300;
 
-const formatStep = (unit, number, count) => `${unit} ${formatNumber(number)} of ${formatNumber(count)}`;
+const formatStep = (unit, number, count) =>
+  `${unit} ${formatNumber(number)} of ${formatNumber(count)}`;
 
 /** Shows the `progress` of readImportBatch. */
 export function ImportProgress({ progress: { fileName, fileIndex, fileCount, part }, onCancel }) {
@@ -29,12 +30,22 @@ export function ImportProgress({ progress: { fileName, fileIndex, fileCount, par
         <Column gap="lg" style={styles.content}>
           <Column align="center" gap="lg">
             <IconCircle name="document-text" isLarge />
-            <AppText role="heading" variant="title" align="center">Finding the chords</AppText>
+            <AppText role="heading" variant="title" align="center">
+              Finding the chords
+            </AppText>
           </Column>
-          <SegmentedProgress accessibilityLabel="Import progress" value={Math.round(ratio * PERCENT)} total={PERCENT} />
+          <SegmentedProgress
+            accessibilityLabel="Import progress"
+            value={Math.round(ratio * PERCENT)}
+            total={PERCENT}
+          />
           <Column gap="xs">
-            <AppText variant="bodyStrong" align="center" isTabular>{steps || 'Opening…'}</AppText>
-            <AppText variant="caption" color="textSecondary" align="center" numberOfLines={1}>{fileName}</AppText>
+            <AppText variant="bodyStrong" align="center" isTabular>
+              {steps || 'Opening…'}
+            </AppText>
+            <AppText variant="caption" color="textSecondary" align="center" numberOfLines={1}>
+              {fileName}
+            </AppText>
           </Column>
         </Column>
       </ScreenBody>
@@ -46,5 +57,11 @@ export function ImportProgress({ progress: { fileName, fileIndex, fileCount, par
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', alignSelf: 'center', width: '100%', maxWidth: CONTENT_WIDTH },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: CONTENT_WIDTH,
+  },
 });

@@ -20,7 +20,14 @@ const PICKER_OPENING_MS = 300;
 const MIN_PASTE_BOX_HEIGHT = 140;
 
 /** The file picker and the paste box. */
-export function ImportSource({ pastedText, errorMessage, onChangePastedText, onReadFiles, onReadText, onPickTrack }) {
+export function ImportSource({
+  pastedText,
+  errorMessage,
+  onChangePastedText,
+  onReadFiles,
+  onReadText,
+  onPickTrack,
+}) {
   const { filePicker, clipboard } = useServices();
 
   const [pickFiles, isPicking] = useBusyAction(async () => {
@@ -54,13 +61,23 @@ export function ImportSource({ pastedText, errorMessage, onChangePastedText, onR
           <ListRow
             icon="document-text"
             title="Choose a file"
-            subtitle={isPicking ? 'Opening…' : 'ChordPro, PDF, text, OnSong or OpenSong. Pick several, or a zip of your whole songbook.'}
+            subtitle={
+              isPicking
+                ? 'Opening…'
+                : 'ChordPro, PDF, text, OnSong or OpenSong. Pick several, or a zip of your whole songbook.'
+            }
             onPress={pickFiles}
           />
         </FeaturedCard>
         {errorMessage && <Notice tone="error" message={errorMessage} />}
         <CardList>
-          <ListRow icon="headset" iconColor="accentSecondaryText" title="Add a backing track" subtitle="Pair an audio file with one of your songs" onPress={pickTrack} />
+          <ListRow
+            icon="headset"
+            iconColor="accentSecondaryText"
+            title="Add a backing track"
+            subtitle="Pair an audio file with a song"
+            onPress={pickTrack}
+          />
         </CardList>
         <SectionLabel label="Or paste a chord sheet" />
         <TextField

@@ -21,7 +21,13 @@ export function ItemTextEditor({ item, onEdit, onDone }) {
     <>
       <ScreenHeader title="Edit the text" subtitle={item.sourceName} onBack={finishEditing} />
       <ContentColumn>
-        <TextField label="Chord sheet" isLabelHidden isSource value={text} onChangeText={handleChangeText} />
+        <TextField
+          label="Chord sheet"
+          isLabelHidden
+          isSource
+          value={text}
+          onChangeText={handleChangeText}
+        />
       </ContentColumn>
       <ScreenFooter>
         <Button label="Preview" onPress={finishEditing} />

@@ -16,12 +16,23 @@ export function ReviewFooter({ selection: { selectedIds, keepFirst }, isSaving, 
       <CapHint addedCount={selectedCount} />
       {selectedCount > roomCount ? (
         <Row gap="sm">
-          {roomCount > 0 && <Button label={`Keep first ${roomCount}`} variant="raised" onPress={() => keepFirst(roomCount)} style={FLEXIBLE} />}
+          {roomCount > 0 && (
+            <Button
+              label={`Keep first ${roomCount}`}
+              variant="raised"
+              onPress={() => keepFirst(roomCount)}
+              style={FLEXIBLE}
+            />
+          )}
           <Button label="See plans" onPress={openPlans} style={FLEXIBLE} />
         </Row>
       ) : (
         <Button
-          label={selectedCount > 0 ? `Save ${formatCount(selectedCount, 'song')}` : 'Select songs to save'}
+          label={
+            selectedCount > 0
+              ? `Save ${formatCount(selectedCount, 'song')}`
+              : 'Select songs to save'
+          }
           icon="checkmark"
           isBusy={isSaving}
           isDisabled={selectedCount === 0}

@@ -25,8 +25,15 @@ function SelectionBar({ selection: { selectedIds, selectAll, selectNone } }) {
   const hasSelection = selectedIds.size > 0;
   return (
     <Row>
-      <AppText variant="overline" color="textMuted" style={FLEXIBLE}>{formatNumber(selectedIds.size)} selected</AppText>
-      <Button label={hasSelection ? 'Select none' : 'Select all'} variant="plain" isCompact onPress={hasSelection ? selectNone : selectAll} />
+      <AppText variant="overline" color="textMuted" style={FLEXIBLE}>
+        {formatNumber(selectedIds.size)} selected
+      </AppText>
+      <Button
+        label={hasSelection ? 'Select none' : 'Select all'}
+        variant="plain"
+        isCompact
+        onPress={hasSelection ? selectNone : selectAll}
+      />
     </Row>
   );
 }
@@ -44,7 +51,13 @@ export function ReviewList({ batch: { items, refusals }, duplicates, selection, 
         {refusal ? (
           <RefusalRow refusal={refusal} />
         ) : (
-          <ReviewRow item={item} duplicateKind={duplicates.get(item.id)} isSelected={selection.selectedIds.has(item.id)} onToggle={selection.toggleItem} onOpen={onOpenItem} />
+          <ReviewRow
+            item={item}
+            duplicateKind={duplicates.get(item.id)}
+            isSelected={selection.selectedIds.has(item.id)}
+            onToggle={selection.toggleItem}
+            onOpen={onOpenItem}
+          />
         )}
         <Divider />
       </>
@@ -53,9 +66,17 @@ export function ReviewList({ batch: { items, refusals }, duplicates, selection, 
 
   const header = (
     <Column gap="sm">
-      <ReviewSummary songCount={items.length} duplicateCount={duplicates.size} refusalCount={refusals.length} />
+      <ReviewSummary
+        songCount={items.length}
+        duplicateCount={duplicates.size}
+        refusalCount={refusals.length}
+      />
       {items.length > 0 && refusals.length > 0 && (
-        <Notice tone="warning" message={`${formatCount(refusals.length, 'chord sheet')} could not be read.`} action={{ label: 'See why', onPress: showRefusals }} />
+        <Notice
+          tone="warning"
+          message={`${formatCount(refusals.length, 'chord sheet')} could not be read.`}
+          action={{ label: 'See why', onPress: showRefusals }}
+        />
       )}
       {items.length > 0 && <SelectionBar selection={selection} />}
     </Column>

@@ -12,21 +12,55 @@ import { getSoundingKey } from '../../../lib/music/songKeys';
 import { DUPLICATE_TEXTS } from './duplicateTexts';
 
 /** One song of the review list. The checkbox selects it, and the rest of the row opens its preview. */
-export const ReviewRow = memo(function ReviewRow({ item, duplicateKind, isSelected, onToggle, onOpen }) {
+export const ReviewRow = memo(function ReviewRow({
+  item,
+  duplicateKind,
+  isSelected,
+  onToggle,
+  onOpen,
+}) {
   const { id, draft, error, sourceName } = item;
   const title = draft?.title ?? sourceName;
   const warning = error?.message ?? DUPLICATE_TEXTS[duplicateKind]?.label;
   const details = warning ?? joinDetails(draft.artist, sourceName);
   return (
     <Row testID="review-row">
-      <Touchable role="checkbox" aria-checked={isSelected} accessibilityLabel={title} isDisabled={!draft} onPress={() => onToggle(id)} style={styles.checkbox}>
-        <Icon name={isSelected ? 'checkmark-circle' : 'ellipse-outline'} color={isSelected ? 'accentText' : 'textMuted'} size="lg" />
+      <Touchable
+        role="checkbox"
+        aria-checked={isSelected}
+        accessibilityLabel={title}
+        isDisabled={!draft}
+        onPress={() => onToggle(id)}
+        style={styles.checkbox}
+      >
+        <Icon
+          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+          color={isSelected ? 'accentText' : 'textMuted'}
+          size="lg"
+        />
       </Touchable>
-      <Touchable accessibilityLabel={`Preview ${title}`} accessibilityHint={details} onPress={() => onOpen(id)} style={styles.song}>
+      <Touchable
+        accessibilityLabel={`Preview ${title}`}
+        accessibilityHint={details}
+        onPress={() => onOpen(id)}
+        style={styles.song}
+      >
         <SongCover title={title} size={sizes.touchTarget} />
         <Column isFlexible>
-          <AppText variant="bodyStrong" color={isSelected ? 'text' : 'textSecondary'} numberOfLines={1}>{title}</AppText>
-          <AppText variant="caption" color={warning ? 'warning' : 'textSecondary'} numberOfLines={warning ? 2 : 1}>{details}</AppText>
+          <AppText
+            variant="bodyStrong"
+            color={isSelected ? 'text' : 'textSecondary'}
+            numberOfLines={1}
+          >
+            {title}
+          </AppText>
+          <AppText
+            variant="caption"
+            color={warning ? 'warning' : 'textSecondary'}
+            numberOfLines={warning ? 2 : 1}
+          >
+            {details}
+          </AppText>
         </Column>
         {draft && <KeyBadge musicalKey={getSoundingKey(draft)} />}
         <Icon name="chevron-forward" color="textMuted" />
@@ -43,16 +77,31 @@ export function RefusalRow({ refusal: { name, error } }) {
         <Icon name="close-circle" color="error" size="lg" />
       </Column>
       <Column isFlexible>
-        <AppText variant="bodyStrong" numberOfLines={2}>{name}</AppText>
-        <AppText variant="caption" color="textSecondary">{error.message}</AppText>
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          {name}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {error.message}
+        </AppText>
       </Column>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  checkbox: { width: sizes.touchTarget, alignSelf: 'stretch', justifyContent: 'center', paddingLeft: spacingScale.xs },
-  song: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacingScale.md, paddingVertical: spacingScale.md },
+  checkbox: {
+    width: sizes.touchTarget,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    paddingLeft: spacingScale.xs,
+  },
+  song: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacingScale.md,
+    paddingVertical: spacingScale.md,
+  },
   refusal: { paddingVertical: spacingScale.md },
   refusalIcon: { width: sizes.touchTarget, paddingLeft: spacingScale.xs },
 });

@@ -30,8 +30,14 @@ function SongChoices({ file, onChoose }) {
     tagReader.readTags(file).then(({ title }) => setTitleTag(title));
   }, [tagReader, file]);
   const songs = useSongSearch(query, 'title');
-  const suggestions = useMemo(() => findSongsForTrack(songs, [file.name, titleTag]), [songs, file, titleTag]);
-  const orderedSongs = useMemo(() => [...new Set([...suggestions, ...songs])], [suggestions, songs]);
+  const suggestions = useMemo(
+    () => findSongsForTrack(songs, [file.name, titleTag]),
+    [songs, file, titleTag],
+  );
+  const orderedSongs = useMemo(
+    () => [...new Set([...suggestions, ...songs])],
+    [suggestions, songs],
+  );
 
   return (
     <>
@@ -48,7 +54,13 @@ function SongChoices({ file, onChoose }) {
           />
         )}
         ItemSeparatorComponent={Divider}
-        ListEmptyComponent={<EmptyView icon="search" title="No songs match" message="Search by title, artist or a few words of the lyrics." />}
+        ListEmptyComponent={
+          <EmptyView
+            icon="search"
+            title="No songs match"
+            message="Search by title, artist or a few words of the lyrics."
+          />
+        }
         maintainVisibleContentPosition={NO_POSITION_TRACKING}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
@@ -67,7 +79,8 @@ export function TrackPairing({ file, onBack, onPaired }) {
   async function pairSong(song) {
     if (await attachTrack(song.id, file)) onPaired(song);
   }
-  const chooseSong = (song) => (song.backingTrackId ? setReplacement({ song, isVisible: true }) : pairSong(song));
+  const chooseSong = (song) =>
+    song.backingTrackId ? setReplacement({ song, isVisible: true }) : pairSong(song);
 
   return (
     <>

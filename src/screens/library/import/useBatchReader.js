@@ -16,7 +16,13 @@ export function useBatchReader() {
       if (!signal.aborted) setProgress(nextProgress);
     };
     controllerRef.current = controller;
-    if (source.files) onProgress({ fileName: source.files[0].name, fileIndex: 0, fileCount: source.files.length, part: null });
+    if (source.files)
+      onProgress({
+        fileName: source.files[0].name,
+        fileIndex: 0,
+        fileCount: source.files.length,
+        part: null,
+      });
     const batch = await readImportBatch(source, { pdfReader, signal, onProgress });
     onProgress(null);
     return batch;

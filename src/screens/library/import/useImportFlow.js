@@ -26,11 +26,13 @@ export function useImportFlow(incomingUri) {
     const { items, refusals, handover } = batch;
     if (handover?.kind === 'export') navigation.navigate('Restore', { file: handover.file });
     else if (handover) setOutcome({ trackFile: handover.file });
-    else if (items.length === 0 && refusals.length === 1) setOutcome({ errorMessage: `${refusals[0].name}: ${refusals[0].error.message}` });
+    else if (items.length === 0 && refusals.length === 1)
+      setOutcome({ errorMessage: `${refusals[0].name}: ${refusals[0].error.message}` });
     else setOutcome({ batch: { items, refusals, sourceName, isCorrected: false } });
   }
 
-  const readFiles = (files) => readSource({ files }, files.length === 1 ? files[0].name : formatCount(files.length, 'file'));
+  const readFiles = (files) =>
+    readSource({ files }, files.length === 1 ? files[0].name : formatCount(files.length, 'file'));
 
   const readIncomingFile = useEffectEvent((uri) =>
     runAction(async () => readFiles([await guardFileRead(() => incomingFiles.openFile(uri))])),
@@ -40,7 +42,9 @@ export function useImportFlow(incomingUri) {
   }, [incomingUri]);
 
   function replaceItem(changedItem) {
-    const items = outcome.batch.items.map((item) => (item.id === changedItem.id ? changedItem : item));
+    const items = outcome.batch.items.map((item) =>
+      item.id === changedItem.id ? changedItem : item,
+    );
     setOutcome({ batch: { ...outcome.batch, items, isCorrected: true } });
   }
 

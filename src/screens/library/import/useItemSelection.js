@@ -5,7 +5,10 @@ import { listNewItemIds } from '../../../lib/library/importReview';
 export function useItemSelection(items, duplicates) {
   const [chosenIds, setChosenIds] = useState(() => new Set(listNewItemIds(items, duplicates)));
   // An item that the user has edited into an error has no draft to save.
-  const selectedItems = useMemo(() => items.filter(({ id, draft }) => draft && chosenIds.has(id)), [items, chosenIds]);
+  const selectedItems = useMemo(
+    () => items.filter(({ id, draft }) => draft && chosenIds.has(id)),
+    [items, chosenIds],
+  );
   const selectedIds = useMemo(() => new Set(selectedItems.map(({ id }) => id)), [selectedItems]);
 
   const toggleItem = useCallback(

@@ -7,11 +7,20 @@ import { formatCount } from '../../../lib/format';
 /** Shown only while there is a deleted song to restore. */
 export function RecentlyDeletedLink() {
   const navigation = useNavigation();
-  const deletedCount = useAppStore('songs', ({ songs, songsById }) => songsById.size - songs.length);
+  const deletedCount = useAppStore(
+    'songs',
+    ({ songs, songsById }) => songsById.size - songs.length,
+  );
   if (deletedCount === 0) return null;
   return (
     <CardList>
-      <ListRow icon="trash-outline" iconColor="textSecondary" title="Recently deleted" subtitle={formatCount(deletedCount, 'song')} onPress={() => navigation.navigate('RecentlyDeleted')} />
+      <ListRow
+        icon="trash-outline"
+        iconColor="textSecondary"
+        title="Recently deleted"
+        subtitle={formatCount(deletedCount, 'song')}
+        onPress={() => navigation.navigate('RecentlyDeleted')}
+      />
     </CardList>
   );
 }

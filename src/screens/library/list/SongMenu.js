@@ -11,7 +11,11 @@ export function SongMenu({ song, ...sheetProps }) {
       icon: 'create-outline',
       onPress: () => navigation.navigate('SongEditor', { songId: song.id }),
     },
-    { label: 'Share or print', icon: 'share-outline', onPress: () => navigation.navigate('ShareSong', { songId: song.id }) },
+    {
+      label: 'Share or print',
+      icon: 'share-outline',
+      onPress: () => navigation.navigate('ShareSong', { songId: song.id }),
+    },
     { label: 'Duplicate', icon: 'copy-outline', onPress: () => duplicateSong(song) },
     {
       label: 'Delete',
