@@ -20,7 +20,7 @@ export function FrameWebView({ ref, source, onLoad, onMessage }) {
   return (
     <iframe
       ref={frameRef}
-     
+
       srcDoc={source.html + BRIDGE_SCRIPT}
       onLoad={onLoad}
     />

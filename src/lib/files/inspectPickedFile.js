@@ -1,8 +1,8 @@
+import { findExportRoot } from '../archive/findExportRoot';
 import { openZip } from '../archive/openZip';
 import { detectFileKind, SIGNATURE_BYTE_COUNT } from './detectFileKind';
 import { createFileError, guardFileRead } from './fileErrors';
 
-const EXPORT_MANIFEST_PATH = 'manifest.json';
 // Word, OpenDocument and Pages files are zips with one of these entries.
 const DOCUMENT_ENTRY_PATHS = ['[Content_Types].xml', 'META-INF/manifest.xml', 'Index/Document.iwa'];
 
@@ -19,7 +19,6 @@ export async function inspectPickedFile(file) {
   if (entries.length === 0) throw createFileError('empty-zip');
   if (entries.some(({ path }) => DOCUMENT_ENTRY_PATHS.includes(path)))
     throw createFileError('document-file');
-  if (entries.some(({ path }) => path === EXPORT_MANIFEST_PATH))
-    return { kind: 'export', chartFiles: [] };
+  if (findExportRoot(entries) !== null) return { kind: 'export', chartFiles: [] };
   return { kind: 'charts', chartFiles: entries };
 }

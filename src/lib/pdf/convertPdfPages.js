@@ -28,16 +28,12 @@ export function analyzePdfPage({ width, height, runs }) {
 export function convertPdfPages(pages, fileTitle) {
   if (!isReadable(pages)) throw createPdfError('no-text');
   const bodyFont = findBodyFont(pages.flatMap(({ segments }) => segments));
-  const bodyPages = removeRunningText(pages, bodyFont);
-  // A scan can carry a printed footer and nothing else.
-  if (!isReadable(bodyPages)) throw createPdfError('no-text');
-  return splitSongs(bodyPages, bodyFont)
-    .map((song) =>
-      [
-        ...formatHeader(song, fileTitle),
-        '',
-        ...formatLines(createLines(song.blocks, bodyFont)),
-      ].join('\n'),
-    )
-    .join('\n{new_song}\n');
+  const songs = splitSongs(removeRunningText(pages, bodyFont), bodyFont);
+  // A scan can carry a printed title or footer and nothing else.
+  if (songs.length === 0) throw createPdfError('no-text');
+  const formatSong = (song) =>
+    [...formatHeader(song, fileTitle), '', ...formatLines(createLines(song.blocks, bodyFont))].join(
+      '\n',
+    );
+  return songs.map(formatSong).join('\n{new_song}\n');
 }

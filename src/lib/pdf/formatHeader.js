@@ -28,34 +28,32 @@ function readTagLines(text) {
   return isTagLine(text) ? [text] : null;
 }
 
+function findCredit(remarks, isAboveTitle) {
+  return (
+    remarks.find(({ text }) => CREDIT_PATTERN.test(text)) ??
+    remarks.find((remark) => !isAboveTitle(remark) && /^\p{L}/u.test(remark.text))
+  );
+}
+
 /** Returns the header lines of a song of splitSongs. `fallbackTitle` is used if it has no title. */
-export function formatHeader({ title, headerSegments }, fallbackTitle) {
+export function formatHeader({ title, details }, fallbackTitle) {
   const titleText = title?.text ?? fallbackTitle;
   const [, songTitle = titleText, siteArtist] = SITE_TITLE_PATTERN.exec(titleText) ?? [];
-  const tagLines = [];
-  const remarks = [];
-  for (const { text, y, isRepeated } of headerSegments) {
-    const lines = readTagLines(text);
-    if (lines) tagLines.push(...lines);
-    // Text above the title is the running header of a book or a browser.
-    else if (y > title.y - title.fontSize || !isRepeated)
-      remarks.push({ text, isAboveTitle: y <= title.y - title.fontSize });
-  }
-  const hasArtist =
-    siteArtist || tagLines.some((line) => parseHeaderTags(line)[0].name === 'artist');
-  const credit = hasArtist
-    ? null
-    : (remarks.find(({ text }) => CREDIT_PATTERN.test(text)) ??
-      remarks.find(({ text, isAboveTitle }) => !isAboveTitle && /^\p{L}/u.test(text)));
+  // Text above the title is usually the name of a book, so it is not displayed.
+  const isAboveTitle = ({ y }) => y <= title.y - title.fontSize;
+  const tagLines = details.flatMap(({ text }) => readTagLines(text) ?? []);
+  const remarks = details.filter(
+    (detail) => !readTagLines(detail.text) && !(detail.isRepeated && isAboveTitle(detail)),
+  );
+  const hasArtistTag = tagLines.some((line) => parseHeaderTags(line)[0].name === 'artist');
+  const credit = siteArtist || hasArtistTag ? null : findCredit(remarks, isAboveTitle);
   const artist = siteArtist ?? credit?.text.replace(CREDIT_PATTERN, '');
+  const formatRemark = (remark) =>
+    isAboveTitle(remark) ? `# ${remark.text}` : formatDirective('comment', remark.text);
   return [
     formatDirective('title', songTitle),
     ...(artist ? [formatDirective('artist', artist)] : []),
     ...tagLines,
-    ...remarks
-      .filter((remark) => remark !== credit)
-      .map(({ text, isAboveTitle }) =>
-        isAboveTitle ? `# ${text}` : formatDirective('comment', text),
-      ),
+    ...remarks.filter((remark) => remark !== credit).map(formatRemark),
   ];
 }

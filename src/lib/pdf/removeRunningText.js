@@ -6,9 +6,10 @@ const MAX_LINE_PITCH_EM = 1.7;
 const PAGE_LABEL_PATTERNS = [
   /^[-–— ]*(?:page|p\.|seite|página)? ?\d{1,4}(?: ?(?:of|\/|von|de) ?\d{1,4})?[-–— ]*$/i,
   /^(?:https?:\/\/|file:\/\/|www\.|about:blank)\S*$/i,
-  // The date that a browser prints.
-  /^\d{1,4}[/.-]\d{1,2}[/.-]\d{1,4},?(?: \d{1,2}:\d{2}.{0,6})?$/,
+  /^\d{1,4}[/.-]\d{1,2}[/.-]\d{1,4}$/,
 ];
+// A browser prints the time and the web page's title in one row.
+const PRINT_TIME_PATTERN = /^\d{1,4}[/.-]\d{1,2}[/.-]\d{1,4},? \d{1,2}:\d{2}.{0,6}$/;
 
 const isInMargin = ({ y }, { height }) =>
   y < MARGIN_RATIO * height || y > (1 - MARGIN_RATIO) * height;
@@ -57,11 +58,15 @@ export function removeRunningText(pages, bodyFont) {
     const candidates = listCandidates(page);
     const recurring = candidates.filter((segment) => pageCounts.get(getRepeatKey(segment)) > 1);
     const others = page.segments.filter((segment) => !recurring.includes(segment));
+    const printTime = candidates.find(({ text }) => PRINT_TIME_PATTERN.test(text));
     const segments = page.segments.flatMap((segment) => {
       if (!candidates.includes(segment)) return [segment];
-      if (isPageLabel(segment, page)) return [];
+      if (isPageLabel(segment, page) || segment.y === printTime?.y) return [];
       if (!recurring.includes(segment) || isBodyText(segment, others, bodyFont)) return [segment];
-      return segment.y < page.height / 2 ? [{ ...segment, isRepeated: true }] : [];
+      // Two songs of a book can state the same capo at the same position.
+      return segment.y < page.height / 2
+        ? [{ ...segment, isRepeated: segment.kind !== 'tags' }]
+        : [];
     });
     return { ...page, segments };
   });

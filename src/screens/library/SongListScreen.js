@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { TabHeader } from '../../components/ui/TabHeader';
 import { useAppStore } from '../../contexts/StoresContext';
@@ -7,13 +8,21 @@ import { SampleSheet } from './list/SampleSheet';
 import { SongBrowser } from './list/SongBrowser';
 import { useIncomingFiles } from './useIncomingFiles';
 
-export function SongListScreen() {
+export function SongListScreen({ navigation }) {
   useIncomingFiles();
   const hasSongs = useAppStore('songs', ({ songs }) => songs.length > 0);
   const [isSampleSheetVisible, setIsSampleSheetVisible] = useState(false);
   return (
     <Screen hasBottomBar>
-      <TabHeader title="Library" />
+      <TabHeader title="Library">
+        {hasSongs && (
+          <IconButton
+            icon="share-outline"
+            accessibilityLabel="Export all"
+            onPress={() => navigation.navigate('Export')}
+          />
+        )}
+      </TabHeader>
       {hasSongs ? (
         <SongBrowser />
       ) : (

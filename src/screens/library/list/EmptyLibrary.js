@@ -10,6 +10,7 @@ import { SectionLabel } from '../../../components/ui/SectionLabel';
 import { ShortcutCard } from '../../../components/ui/ShortcutCard';
 import { Column, Row } from '../../../components/ui/Stack';
 import { spacingScale } from '../../../constants/tokens';
+import { usePickExport } from '../../../hooks/usePickExport';
 import { useStyles } from '../../../hooks/useStyles';
 import { DamagedRecordsNotice } from './DamagedRecordsNotice';
 import { RecentlyDeletedLink } from './RecentlyDeletedLink';
@@ -40,6 +41,7 @@ function CoverFan() {
 
 export function EmptyLibrary({ onShowSamples }) {
   const navigation = useNavigation();
+  const pickExport = usePickExport();
   const styles = useStyles(createStyles);
   return (
     <ScreenBody>
@@ -78,6 +80,7 @@ export function EmptyLibrary({ onShowSamples }) {
           />
         </Row>
         <RecentlyDeletedLink />
+        <Button label="Restore from an export" variant="plain" isCompact onPress={pickExport} />
       </Column>
     </ScreenBody>
   );

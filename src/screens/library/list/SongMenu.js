@@ -7,6 +7,11 @@ export function SongMenu({ song, ...sheetProps }) {
   const { duplicateSong, deleteSong } = useSongActions();
   const actions = [
     {
+      label: 'Open in gig mode',
+      icon: 'mic-outline',
+      onPress: () => navigation.navigate('Gig', { songId: song.id }),
+    },
+    {
       label: 'Edit',
       icon: 'create-outline',
       onPress: () => navigation.navigate('SongEditor', { songId: song.id }),
