@@ -29,6 +29,16 @@ it.each([
   ]);
 });
 
+it('reads Windows-1251', async () => {
+  const title = 'во поле береза стояла';
+  const bytes = Array.from(`{t: ${title}}`, (character) => character.charCodeAt(0)).map((code) =>
+    code > 0xff ? code - 0x350 : code,
+  );
+  expect(getTitles(await readFiles(createMemoryFile('a.cho', Uint8Array.from(bytes))))).toEqual([
+    title,
+  ]);
+});
+
 it('titles a song without a header after its file', async () => {
   expect(getTitles(await readFiles(createMemoryFile('old_road.CHO', '[G]la')))).toEqual([
     'old road',

@@ -45,7 +45,7 @@ export function ImportScreen({ route, navigation }) {
 
   function handlePaired(song) {
     showToast({ message: `Added the track to “${song.title}”` });
-    leaveScreen(() => navigation.replace('Studio', { songId: song.id }));
+    leaveScreen(() => navigation.replace('TrackAlignment', { songId: song.id }));
   }
 
   function renderStep() {
