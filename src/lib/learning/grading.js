@@ -1,8 +1,7 @@
-import { formatCount } from '../format';
 import { wrapSemitones } from '../music/notes';
 import { describePosition, getMidiNote } from './fretboard';
 import { findRhythmMistake } from './rhythmGrading';
-import { joinSentences, joinWords } from './text';
+import { formatQuantity, joinSentences, joinWords } from './text';
 import { formatPitch } from './theory/spelling';
 
 // Each finder returns `{ title, detail }` for a wrong answer and null for a right one. The id of an
@@ -51,7 +50,7 @@ function findSequenceMistake({ correctIds }, { optionIds }) {
 
 function describeDistance(semitoneCount) {
   if (semitoneCount === 0) return 'the same pitch as the marked note';
-  return `**${formatCount(Math.abs(semitoneCount), 'half step')} ${semitoneCount > 0 ? 'above' : 'below'}** the marked note`;
+  return `**${formatQuantity(Math.abs(semitoneCount), 'half step')} ${semitoneCount > 0 ? 'above' : 'below'}** the marked note`;
 }
 
 function findFretboardMistake(

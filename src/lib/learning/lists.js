@@ -5,14 +5,15 @@ export function removeDuplicates(items, getKey) {
 }
 
 /** listCombinations({ a: [1, 2], b: [3] }) returns [{ a: 1, b: 3 }, { a: 2, b: 3 }]. */
-export const listCombinations = (valuesByName) =>
-  Object.entries(valuesByName).reduce(
-    (combinations, [name, values]) =>
-      combinations.flatMap((combination) =>
-        values.map((value) => ({ ...combination, [name]: value })),
-      ),
-    [{}],
-  );
+export function listCombinations(valuesByName) {
+  let combinations = [{}];
+  for (const [name, values] of Object.entries(valuesByName)) {
+    combinations = combinations.flatMap((combination) =>
+      values.map((value) => Object.assign({ [name]: value }, combination)),
+    );
+  }
+  return combinations;
+}
 
 /** rotateItems([1, 2, 3], 1) returns [2, 3, 1]. */
 export const rotateItems = (items, offset) => [...items.slice(offset), ...items.slice(0, offset)];

@@ -1,5 +1,5 @@
-import { formatCount } from '../format';
 import { clampNumber } from '../numbers';
+import { formatQuantity } from './text';
 
 // The latency and the tolerance together stay below one cell, so a rhythm shifted by a whole eighth
 // note fails at every tempo.
@@ -26,7 +26,7 @@ export function findRhythmMistake({ countInMs, targetTimesMs, cellDurationMs }, 
   if (countedTimesMs.length !== targetTimesMs.length) {
     return {
       title: countedTimesMs.length > targetTimesMs.length ? 'Too many taps' : 'Too few taps',
-      detail: `You made ${formatCount(countedTimesMs.length, 'tap')} after the opening clicks, and this rhythm has ${targetTimesMs.length}.`,
+      detail: `You made ${formatQuantity(countedTimesMs.length, 'tap')} after the count-in, and this rhythm has ${targetTimesMs.length}.`,
     };
   }
   const offsetsMs = countedTimesMs.map((timeMs, index) => timeMs - targetTimesMs[index]);

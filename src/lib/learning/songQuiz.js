@@ -3,6 +3,7 @@ import { parseChord } from '../music/chordSymbols';
 import { createKeyScorer } from '../music/inferKey';
 import { getKeyInfo, transposeKey } from '../music/keys';
 import { formatAccidentals } from '../music/notes';
+import { MAX_FRET } from './fretboard';
 import { createChoiceInput } from './inputs';
 import { completeQuestion, createQuestionPools, drawQuestions } from './questions';
 import { createRandom, shuffleItems } from './random';
@@ -26,6 +27,7 @@ const DISTRACTOR_KEY_SHIFTS = [5, 7, 2, 10, 3, 9, 4];
 const MAX_DISTRACTOR_SCORE_RATIO = 0.75;
 const MIN_KEY_SCORE = 2;
 const DOMINANT_DEGREE = 5;
+const BASS_STRINGS = [6, 5];
 
 /** Returns `{ degree, number }` if the triad of `symbol` belongs to `key`, and null otherwise. */
 function findChordNumber(symbol, key) {
@@ -62,8 +64,8 @@ function createNumberPool(symbols, key) {
   });
 }
 
-/** Returns null if the chords do not point clearly enough at `key` for the question to be fair. */
-function createKeyQuestion(playedSymbols, symbols, key, random) {
+/** Returns null if the chords do not point clearly enough at the key for the question to be fair. */
+function createKeyQuestion(playedSymbols, symbols, { shapeKey: key, soundingKey }, random) {
   const shownSymbols = symbols.slice(0, MAX_KEY_PROMPT_CHORD_COUNT);
   const homeSymbol = shownSymbols.find((symbol) => findChordNumber(symbol, key)?.degree === 1);
   const scoreKey = createKeyScorer(playedSymbols.filter((symbol) => shownSymbols.includes(symbol)));
@@ -84,16 +86,28 @@ function createKeyQuestion(playedSymbols, symbols, key, random) {
     ];
   });
   if (distractors.length === 0) return null;
+  const hasCapo = soundingKey !== key;
+  const capoNote = hasCapo ? ` With the capo, they sound in ${formatKeyName(soundingKey)}.` : '';
   return completeQuestion('multipleChoice', {
-    prompt: 'Which key are this song’s chords written in?',
+    prompt: hasCapo
+      ? 'Leaving the capo aside, which key are this song’s chords in?'
+      : 'Which key are this song’s chords in?',
     figure: {
       kind: 'row',
       items: shownSymbols.map((symbol) => ({ label: formatAccidentals(symbol) })),
     },
     input: createChoiceInput(formatKeyName(key), distractors, random),
-    explanation: `${describeKeyNotes(key)} The song’s home chord is ${formatAccidentals(homeSymbol)}, so the chords are in **${formatKeyName(key)}**.`,
+    explanation: `${describeKeyNotes(key)} The song’s home chord is ${formatAccidentals(homeSymbol)}, so the chords are in **${formatKeyName(key)}**.${capoNote}`,
   });
 }
+
+const createTapExercise = (clue, symbols) => ({
+  type: 'tapNote',
+  clue,
+  chords: symbols.join(' '),
+  strings: BASS_STRINGS,
+  maxFret: MAX_FRET,
+});
 
 /** Returns up to ten questions on the chords that `chart` displays, or [] if it has none. */
 export function generateSongQuiz(chart, seed) {
@@ -107,11 +121,18 @@ export function generateSongQuiz(chart, seed) {
     createNumberPool(symbols, chart.shapeKey),
     ...createQuestionPools([
       { type: 'buildChord', clue: 'symbol', chords: spelledSymbols.join(' ') },
-      { type: 'tapNote', clue: 'bass', chords: symbols.join(' '), strings: [6, 5], maxFret: 12 },
+      createTapExercise(
+        'root',
+        symbols.filter((symbol) => !parseChord(symbol).bass),
+      ),
+      createTapExercise(
+        'bass',
+        symbols.filter((symbol) => parseChord(symbol).bass),
+      ),
     ]),
   ];
   // The key question comes first because the questions on numbers name the key.
-  const keyQuestion = createKeyQuestion(playedSymbols, symbols, chart.shapeKey, random);
+  const keyQuestion = createKeyQuestion(playedSymbols, symbols, chart, random);
   const firstQuestions = keyQuestion ? [keyQuestion] : [];
   return [
     ...firstQuestions,

@@ -21,7 +21,7 @@ export const measuringDistance = defineLesson({
     },
     {
       title: 'First, count the letters',
-      text: 'An interval’s number is how many letters it covers, **counting both ends**. C up to D is a **second**. C up to E covers C, D and E, so it is a **third**, and so on up to the octave.\n\nIgnore sharps and flats for this step. C up to E♭ is still a third.',
+      text: 'An interval’s number is how many letters it covers, **counting both ends**. C up to D is a **second**. C up to E covers C, D and E, so it is a **third**. Then come the fourth, fifth, sixth and seventh, and the octave.\n\nIgnore sharps and flats for this step. C up to E♭ is still a third.',
       figure: createNoteRow('C3 D3 E3 F3 G3 A3 B3 C4', 'start 2nd 3rd 4th 5th 6th 7th octave'),
     },
     {

@@ -27,7 +27,7 @@ export const sixthsAndSevenths = defineLesson({
     },
     {
       title: 'The same trick with names',
-      text: 'A seventh uses the letter just before your starting note, and a sixth the letter before that.\n\nWhat is D up to C? C is a whole step below the next D, so it is a **minor seventh**. D up to B? B is three half steps below D, so it is a **major sixth**.',
+      text: 'A seventh uses the letter just before your starting note, and a sixth the letter before that.\n\nWhat is D up to C? C is a whole step below the next D, so it is a **minor seventh**. D up to B? B is three half steps below D, so it is a **major sixth**. The numbers here count half steps up from D.',
       figure: createNoteRow('D3 Bb3 B3 C4 C#4 D4', 'start 8 9 10 11 12'),
     },
   ],

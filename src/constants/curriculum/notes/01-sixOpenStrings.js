@@ -18,8 +18,8 @@ export const sixOpenStrings = defineLesson({
     },
     {
       title: 'Each string has a letter',
-      text: 'A musical sound with a name is a **note**. From the thickest string to the thinnest, the open notes are **E A D G B E**.\n\nA silly sentence makes them stick: **E**very **A**utumn **D**ay **G**ets **B**riefer **E**ventually. One of your own will stick even better.',
-      figure: createNoteRow('E2 A2 D3 G3 B3 E4', 'Every Autumn Day Gets Briefer Eventually'),
+      text: 'A musical sound with a name is a **note**. From the thickest string to the thinnest, the open notes are **E A D G B E**.\n\nAn old saying makes them stick: **E**very **A**mateur **D**oes **G**et **B**etter **E**ventually. It also happens to be true.',
+      figure: createNoteRow('E2 A2 D3 G3 B3 E4', 'Every Amateur Does Get Better Eventually'),
     },
     {
       title: 'And a number',

@@ -105,7 +105,7 @@ export const sevenLetters = defineLesson({
       'How many different letters does music use?',
       'Seven',
       ['Six', 'Eight', 'Twelve'],
-      'They are A to G. The eighth note repeats the first letter.',
+      'They are A to G, and then they begin again.',
     ),
   ],
 });

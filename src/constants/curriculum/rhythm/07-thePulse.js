@@ -7,7 +7,7 @@ export const thePulse = defineLesson({
   pages: [
     {
       title: 'The thing your foot taps',
-      text: 'Under almost every song runs a steady pulse, the **beat**. The singer’s words hurry and linger above it, but the beat just keeps walking.\n\nPlay this and tap your foot. Each **x** is one strum, and the counts go round in fours: 1, 2, 3, 4.',
+      text: 'Under almost every song runs a steady pulse, the **beat**. The singer’s words hurry and linger above it, but the beat just keeps walking.\n\nPlay this and tap your foot. Each dot is one strum, and the numbers count the beats in fours. The “&” is just the gap halfway between two beats.',
       figure: createRhythm('4/4', 70, 'x-x-x-x- x-x-x-x-'),
     },
     {
@@ -32,7 +32,7 @@ export const thePulse = defineLesson({
     },
     {
       title: 'Playing with a click',
-      text: 'A **metronome** clicks the beat for you. Before you start, let one group of four go by. That is the **count-in**, and it is what a drummer’s “one, two, three, four” is for.\n\nIn the questions, listen to the count-in, then tap wherever you see an x. Aim to land with the click; if you wait to hear it, you will be late.',
+      text: 'A **metronome** clicks the beat for you. Before you start, let one group of four go by. That is the **count-in**, and it is what a drummer’s “one, two, three, four” is for.\n\nIn the questions, listen to the count-in, then tap on each dot. Aim to land with the click; if you wait to hear it, you will be late.',
     },
   ],
   task: 'Lay your fretting hand lightly across the strings so that they only thud. Strum once a second by a clock, counting 1, 2, 3, 4, for a whole minute. Then do it again holding Em.',

@@ -54,7 +54,7 @@ export const bars = defineLesson({
     createChoice(
       'Which time signature is a waltz in?',
       '3/4',
-      ['4/4', '2/4'],
+      ['4/4', 'Either 3/4 or 4/4'],
       'A waltz counts ONE two three.',
     ),
     createChoice(

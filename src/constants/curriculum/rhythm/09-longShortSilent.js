@@ -22,7 +22,7 @@ export const longShortSilent = defineLesson({
     },
     {
       title: 'Silence is counted too',
-      text: 'A **rest** is a measured silence. Stop the strings with the side of your strumming hand, and keep counting.\n\nListen to beat 2 in each bar. In the first, the chord rings through it. In the second it is a rest. In the questions, you leave both untapped.',
+      text: 'A **rest** is a measured silence. Stop the strings with the side of your strumming hand, and keep counting.\n\nListen to beat 2 in each bar. In the first, the chord rings through it, shown by dashes. In the second it is a rest, shown by empty boxes. In the questions, you leave both untapped.',
       figure: createRhythm('4/4', 70, 'x---x-x- x-..x-x-'),
     },
   ],

@@ -1,4 +1,4 @@
-import { createChart, createChoice, defineLesson } from '../authoring';
+import { createChart, createChoice, createSounds, defineLesson } from '../authoring';
 
 export const readingAChart = defineLesson({
   order: 11,
@@ -19,6 +19,14 @@ export const readingAChart = defineLesson({
       title: 'Two chords in a bar',
       text: 'Unless the chart says otherwise, two chords in a bar of 4/4 **share it equally**. The first takes beats 1 and 2, and the second arrives on beat 3.\n\nSo this line is four beats of G, two of Em, two of C and eight of D.',
       figure: createChart({ bars: 'G | Em C | D | %' }),
+    },
+    {
+      title: 'Hear the difference',
+      text: 'Here are two ways to fit G, C and D into two bars of 4/4, with one strum on each beat. Count along, and notice which beat each change lands on.\n\nThe chords and their order are the same. Only the bar lines tell you which one the song wants.',
+      figure: createSounds(
+        { label: 'G for a bar, then C and D share one', chords: 'G G G G C C D D' },
+        { label: 'G and C share a bar, then D has one', chords: 'G G C C D D D D' },
+      ),
     },
     {
       title: 'Chords over words',

@@ -1,4 +1,10 @@
-import { createChart, createChoice, createOrdering, defineLesson } from '../authoring';
+import {
+  createChart,
+  createChoice,
+  createOrdering,
+  createSounds,
+  defineLesson,
+} from '../authoring';
 
 export const theShapeOfASong = defineLesson({
   order: 12,
@@ -16,6 +22,11 @@ export const theShapeOfASong = defineLesson({
     {
       title: 'The other parts',
       text: 'The **intro** comes before the singing and the **outro** closes the song. A **pre-chorus** is a short ramp from verse to chorus. A **bridge** is new music, usually heard once, that makes the last chorus feel fresh.\n\nThe order of the sections is the song’s **form**. A common one is intro, verse, chorus, verse, chorus, bridge, chorus, outro.',
+      figure: createSounds(
+        { label: 'A verse: G, Em, C, D', chords: 'G Em C D' },
+        { label: 'A chorus: C, D, G, G', chords: 'C D G G' },
+        { label: 'A bridge: Em, D, Em, C', chords: 'Em D Em C' },
+      ),
     },
     {
       title: 'Repeats',

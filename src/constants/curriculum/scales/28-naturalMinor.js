@@ -31,7 +31,7 @@ export const naturalMinor = defineLesson({
     },
     {
       title: 'The minor pattern',
-      text: 'This one starts under your **index finger**. It is movable too, and with its root at fret 5 it is A natural minor.\n\nThe first two strings have the same fingering: index, ring, little.',
+      text: 'This one starts under your **index finger**. It is movable too, and with its root at fret 5 it is A natural minor.\n\nThe low E and A strings have the same fingering: index, ring, little.',
       figure: createFretboard('6:5=1* 6:7=2 6:8=♭3 5:5=4 5:7=5 5:8=♭6 4:5=♭7 4:7=1*'),
     },
   ],

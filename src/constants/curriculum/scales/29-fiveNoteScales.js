@@ -24,7 +24,7 @@ export const fiveNoteScales = defineLesson({
     },
     {
       title: 'One box, two scales',
-      text: 'You may have noticed that both examples had the same five notes. **C major pentatonic and A minor pentatonic** differ only in which note is home.\n\nThis always works: the major root is three frets above the minor root. Treat the note under your little finger as home and the same box turns sunny.',
+      text: 'You may have noticed that both examples had the same five notes. **C major pentatonic and A minor pentatonic** differ only in which note is home.\n\nThis always works: the major root is three frets above the minor root. Treat the C at fret 8 of the low E string as home, and the same box turns sunny.',
       figure: createFretboard(
         '6:5=A 6:8=C* 5:5=D 5:7=E 4:5=G 4:7=A 3:5=C* 3:7=D 2:5=E 2:8=G 1:5=A 1:8=C*',
       ),

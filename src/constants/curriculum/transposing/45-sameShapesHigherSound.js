@@ -1,8 +1,8 @@
 import {
   createChart,
   createChoice,
+  createChordRow,
   createFretboard,
-  createNoteRow,
   defineLesson,
 } from '../authoring';
 
@@ -23,8 +23,8 @@ export const sameShapesHigherSound = defineLesson({
     },
     {
       title: 'Count up from the shape',
-      text: '**Shape plus capo gives the sound.** Go up one half step for each fret. Here is what a C shape sounds at each of the first five.\n\nThe kind of chord never changes. At fret 3, an Am shape sounds Cm and a D7 shape sounds F7.',
-      figure: createNoteRow('C3 Db3 D3 Eb3 E3 F3', 'none 1 2 3 4 5'),
+      text: '**Shape plus capo gives the sound.** Go up one half step for each fret. Here is what a C shape sounds at each of the first five. D♭ and C♯ are the same sound, so you may meet either name.\n\nThe kind of chord never changes. At fret 3, an Am shape sounds Cm and a D7 shape sounds F7.',
+      figure: createChordRow('C Db D Eb E F', 'none 1 2 3 4 5'),
     },
     {
       title: 'When a chart says “Capo 2”',

@@ -28,7 +28,7 @@ export const sameSoundEasierShapes = defineLesson({
       text: 'Try the whole song in each. A shapes would have left you with F♯m, a barre chord, while G shapes leave none.\n\nOther things being equal, choose the lower fret. Above fret 7 or so, the guitar sounds small and the frets get cramped. For E♭, try D shapes at fret 1 or C shapes at fret 3. For F, try D shapes at fret 3 or C shapes at fret 5.',
     },
   ],
-  task: 'Work out a capo fret and shapes for A♭, D♭, E♭ without using a barre. Play your answer, then check its first chord against A♭ at fret 4 of the low E string. If you have no capo, write the answer down and check it by counting.',
+  task: 'Work out a capo fret and shapes that give the chords A♭, D♭ and E♭ without a barre. Play your answer, then check its first chord against A♭ at fret 4 of the low E string. If you have no capo, write the answer down and check it by counting.',
   exercises: [
     {
       type: 'chooseCapo',

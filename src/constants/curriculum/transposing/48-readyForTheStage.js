@@ -1,4 +1,4 @@
-import { createChart, createChoice, createRhythm, defineLesson } from '../authoring';
+import { createChart, createChoice, createSounds, defineLesson } from '../authoring';
 
 export const readyForTheStage = defineLesson({
   order: 48,
@@ -25,7 +25,10 @@ export const readyForTheStage = defineLesson({
     {
       title: 'The form and the bars',
       text: 'Two bars of intro, eight of verse and eight of chorus make **18 bars**.\n\nNow look for the trap. Nearly every chart has one, and here it is the third bar of the chorus, where two chords get **two beats each**. That is the only bar you need to practise.',
-      figure: createRhythm('4/4', 84, 'D-DUD-DU'),
+      figure: createSounds({
+        label: 'Bars 3 and 4 of the chorus, one strum a beat',
+        chords: 'Cm Cm Ab Ab Eb Eb Eb Eb',
+      }),
     },
     {
       title: 'The capo',
@@ -38,7 +41,7 @@ export const readyForTheStage = defineLesson({
     },
     {
       title: 'Then keep going',
-      text: 'Tune, count in, and whatever happens, keep your arm moving. If you get lost, mute the strings, keep the beat and rejoin at the next section. Listeners forgive a wrong chord far sooner than a gap.\n\nYou began with six letters, and you can now read the language. Fluency comes from using it, one song at a time.',
+      text: 'Tune, count in, and whatever happens, keep your arm moving. If you get lost, mute the strings, keep the beat and rejoin at the next section. Listeners forgive a wrong chord far sooner than a gap.\n\nYou began with six open strings, and you can now read the language. Fluency comes from using it, one song at a time.',
     },
   ],
   task: 'Add a song you have never played to your library. Before touching the guitar, write down its key, its form, any tricky bars and your capo. Then count yourself in and play it to the end without stopping.',

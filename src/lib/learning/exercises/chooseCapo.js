@@ -1,8 +1,8 @@
-import { formatCount } from '../../format';
 import { transposeKey } from '../../music/keys';
 import { createRange } from '../../numbers';
 import { createChoiceInput } from '../inputs';
 import { shuffleItems } from '../random';
+import { formatQuantity } from '../text';
 import { getKeyDistance, listCapoPositions, MAX_PRACTICAL_CAPO } from '../theory/capo';
 import { formatKeyName } from '../theory/degrees';
 import { formatNote } from '../theory/spelling';
@@ -50,7 +50,7 @@ function createQuestion(variant, { clue }, random) {
   return {
     prompt,
     input: createChoiceInput(correctLabel, shuffleItems(distractors, random), random),
-    explanation: `${shapeKey} up to ${formatNote(key)} is ${formatCount(capo, 'half step')}, so **${shapeKey} shapes** at **fret ${capo}** sound in **${formatKeyName(key)}**.`,
+    explanation: `${shapeKey} up to ${formatNote(key)} is ${formatQuantity(capo, 'half step')}, so **${shapeKey} shapes** at **fret ${capo}** sound in **${formatKeyName(key)}**.`,
   };
 }
 

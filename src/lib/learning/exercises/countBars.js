@@ -1,8 +1,8 @@
-import { formatCount } from '../../format';
 import { createRange } from '../../numbers';
 import { createChoiceInput } from '../inputs';
 import { listCombinations } from '../lists';
 import { shuffleItems } from '../random';
+import { formatQuantity } from '../text';
 import { createClueField, TIME_SIGNATURES_FIELD } from './fields';
 
 const REPEAT_BAR = '%';
@@ -26,8 +26,8 @@ const getBeatCount = (timeSignature) => Number(timeSignature.split('/')[0]);
 function createCountInput(count, noun, likelyMistakes, random) {
   const distractors = [...shuffleItems(likelyMistakes, random), count + 1, count + 2, count + 3]
     .filter((mistake) => mistake > 0)
-    .map((mistake) => ({ label: formatCount(mistake, noun) }));
-  return createChoiceInput(formatCount(count, noun), distractors, random);
+    .map((mistake) => ({ label: formatQuantity(mistake, noun) }));
+  return createChoiceInput(formatQuantity(count, noun), distractors, random);
 }
 
 function createArithmeticQuestion({ timeSignature, barCount, answerNoun }, random) {
@@ -74,7 +74,7 @@ function createChordLengthQuestion({ timeSignature, symbols, lengths, chordIndex
   const extent =
     length < 1
       ? `shares bar ${barNumber} equally with another chord`
-      : `starts in bar ${barNumber} and fills ${formatCount(length, 'bar')}`;
+      : `starts in bar ${barNumber} and fills ${formatQuantity(length, 'bar')}`;
   return {
     prompt: `This line is in **${timeSignature}**. How long does **${symbol}** last?`,
     figure: { kind: 'chart', rows: [{ bars }] },
@@ -84,7 +84,7 @@ function createChordLengthQuestion({ timeSignature, symbols, lengths, chordIndex
       [1, 2, beatsPerBar, beatsPerBar * 2],
       random,
     ),
-    explanation: `${symbol} ${extent}. At ${beatsPerBar} beats to the bar, that is **${formatCount(length * beatsPerBar, 'beat')}**.`,
+    explanation: `${symbol} ${extent}. At ${beatsPerBar} beats to the bar, that is **${formatQuantity(length * beatsPerBar, 'beat')}**.`,
   };
 }
 

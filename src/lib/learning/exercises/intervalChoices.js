@@ -1,13 +1,12 @@
-import { formatCount } from '../../format';
 import { createChoiceInput } from '../inputs';
 import { shuffleItems } from '../random';
-import { capitalizeText } from '../text';
+import { capitalizeText, formatQuantity } from '../text';
 import { describeInterval, getIntervalName, getSemitoneCount } from '../theory/intervals';
 
 const getIntervalLabel = (interval) => capitalizeText(getIntervalName(interval));
 
 export const formatIntervalSize = (interval) =>
-  formatCount(getSemitoneCount(interval), 'half step');
+  formatQuantity(getSemitoneCount(interval), 'half step');
 
 /** Returns a choice between `correctInterval` and the other `intervals`. */
 export function createIntervalInput(correctInterval, intervals, random) {

@@ -4,8 +4,6 @@ import { EXPLANATION_FIELD, PROMPT_FIELD } from './fields';
 
 const MAX_ANSWER_LENGTH = 80;
 
-const normalizeAnswer = (answer) => String(answer).trim().toLowerCase();
-
 function createQuestion({ prompt, correctAnswer, wrongAnswers, explanation }, exercise, random) {
   const distractors = wrongAnswers.map((label) => ({ label }));
   return {
@@ -38,7 +36,7 @@ export const multipleChoice = {
       maxLength: MAX_ANSWER_LENGTH,
       emptyMessage: 'Add at least one wrong answer',
       findProblem: (answer, { correctAnswer }) =>
-        normalizeAnswer(answer) === normalizeAnswer(correctAnswer)
+        answer.trim() === String(correctAnswer).trim()
           ? 'This is the same as the right answer'
           : null,
     },

@@ -1,4 +1,3 @@
-import { formatCount } from '../../format';
 import { getKeyInfo, transposeKey } from '../../music/keys';
 import { formatAccidentals, getPitchClass, wrapSemitones } from '../../music/notes';
 import { createRange } from '../../numbers';
@@ -7,7 +6,7 @@ import { describePosition, getMidiNote } from '../fretboard';
 import { createChoiceInput } from '../inputs';
 import { listCombinations, removeDuplicates, rotateItems } from '../lists';
 import { shuffleItems } from '../random';
-import { joinWords } from '../text';
+import { formatQuantity, joinWords } from '../text';
 import {
   describeChordTones,
   formatChordNotes,
@@ -113,7 +112,7 @@ function createCapoQuestion({ chord, capo }, chords, random) {
   return {
     prompt: `With the capo at fret **${capo}**, which chord does the **${formatSymbol(chord)}** shape sound?`,
     input: createChordInput(soundingChord, candidates, random, getFeedback),
-    explanation: `The capo raises ${formatSymbol(chord)} by ${formatCount(capo, 'half step')}, to **${formatSymbol(soundingChord)}**.`,
+    explanation: `The capo raises ${formatSymbol(chord)} by ${formatQuantity(capo, 'half step')}, to **${formatSymbol(soundingChord)}**.`,
     answerAudio: createArpeggioAudio(soundingChord),
   };
 }

@@ -1,9 +1,8 @@
-import { formatCount } from '../../format';
 import { createMelodyAudio } from '../audio';
 import { describePosition, getMidiNote, getPositionName, listPositions } from '../fretboard';
 import { listIntervalShapes } from '../fretboardShapes';
 import { createFretboardInput } from '../inputs';
-import { addArticle, capitalizeText } from '../text';
+import { addArticle, capitalizeText, formatQuantity } from '../text';
 import { getIntervalName, getSemitoneCount } from '../theory/intervals';
 import { isNaturalPitch } from '../theory/spelling';
 import { createClueField, INTERVALS_FIELD, MAX_FRET_FIELD, STRINGS_FIELD } from './fields';
@@ -34,7 +33,7 @@ function describeShape(start, end) {
   ];
   const fretOffset = end.fret - start.fret;
   if (fretOffset === 0) return `${stringMove} and keep the same fret`;
-  return `${stringMove} and go ${fretOffset > 0 ? 'up' : 'back'} ${formatCount(Math.abs(fretOffset), 'fret')}`;
+  return `${stringMove} and go ${fretOffset > 0 ? 'up' : 'back'} ${formatQuantity(Math.abs(fretOffset), 'fret')}`;
 }
 
 function createQuestion({ name, semitoneCount, start, end }, { clue, maxFret }) {
@@ -43,7 +42,7 @@ function createQuestion({ name, semitoneCount, start, end }, { clue, maxFret }) 
   const positions = listPositions(undefined, maxFret).filter(
     (position) => getMidiNote(position) === endMidiNote,
   );
-  const size = formatCount(semitoneCount, clue === 'steps' ? 'fret' : 'half step');
+  const size = formatQuantity(semitoneCount, clue === 'steps' ? 'fret' : 'half step');
   return {
     prompt: `Tap the note **${addArticle(name)}** above the marked **${getPositionName(start)}**`,
     figure: {

@@ -35,7 +35,7 @@ function createQuestion(rhythm) {
     ? ' Count the beats in brackets without tapping.'
     : '';
   return {
-    prompt: `After one bar of clicks, tap this rhythm at **${rhythm.bpm} BPM**`,
+    prompt: `After the count-in, tap this rhythm at **${rhythm.bpm} BPM**`,
     figure: { kind: 'rhythm', ...rhythm },
     input: createRhythmInput(rhythm),
     explanation: `The taps fall on **${counts}**.${silentBeatNote}`,

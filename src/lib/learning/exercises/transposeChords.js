@@ -1,9 +1,9 @@
-import { formatCount } from '../../format';
 import { formatAccidentals } from '../../music/notes';
 import { createChordsAudio } from '../audio';
 import { createSequenceInput } from '../inputs';
 import { listCombinations } from '../lists';
 import { shuffleItems } from '../random';
+import { formatQuantity } from '../text';
 import { listCapoPositions } from '../theory/capo';
 import {
   describeKeyNotes,
@@ -48,7 +48,7 @@ function describeTask({ sourceKey, targetKey, capo, progression }) {
   if (capo) {
     return {
       prompt: `The band plays **${sourceChords}**. With your capo at fret **${capo}**, which shapes match?`,
-      reason: `The capo adds ${formatCount(capo, 'half step')}, so each shape is that much lower than the chord you hear.`,
+      reason: `The capo adds ${formatQuantity(capo, 'half step')}, so each shape is that much lower than the chord you hear.`,
     };
   }
   return {

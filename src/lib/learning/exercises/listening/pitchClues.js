@@ -1,9 +1,9 @@
-import { formatCount } from '../../../format';
 import { createMelodyAudio, createStepAudio, listMidiNotes } from '../../audio';
 import { getMidiNote } from '../../fretboard';
 import { createShapeFigure, listIntervalShapes } from '../../fretboardShapes';
 import { createChoiceInput } from '../../inputs';
 import { listCombinations } from '../../lists';
+import { formatQuantity } from '../../text';
 import { formatKeyName, getKeyNotes } from '../../theory/degrees';
 import { getSemitoneCount } from '../../theory/intervals';
 import { SCALE_TYPES } from '../../theory/scales';
@@ -40,7 +40,7 @@ export const pitch = {
   createQuestion({ string, fret, offset }, exercise, random) {
     const start = { string, fret };
     const end = { string, fret: fret + offset };
-    const change = `**${formatCount(Math.abs(offset), 'half step')} ${offset > 0 ? 'higher' : 'lower'}**`;
+    const change = `**${formatQuantity(Math.abs(offset), 'half step')} ${offset > 0 ? 'higher' : 'lower'}**`;
     return {
       prompt: 'Is the second note higher, lower or the same?',
       audio: createStepAudio([[getMidiNote(start)], [getMidiNote(end)]], COMPARISON_STEP_MS),
