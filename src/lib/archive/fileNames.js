@@ -3,15 +3,18 @@ const MAX_STEM_LENGTH = 60;
 const FALLBACK_STEM = 'Untitled';
 // Reserved on Windows or FAT, control characters, and marks that reorder the displayed name.
 const UNSAFE_CHARACTER_PATTERN =
-  /[<>:"/\\|?*\0-\x1f\x7f-\x9f\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+  /[<>:"/\\|?*^\0-\x1f\x7f-\x9f\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
 const LONE_SURROGATE_PATTERN = /^[\ud800-\udfff]$/;
 const WINDOWS_DEVICE_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)(?= *(\.|$))/i;
 const EXTENSION_PATTERN = /\.[A-Za-z0-9]{1,5}$/;
 
 /** Returns `text` as a file name without extension that is valid on every common file system. */
 export function getSafeStem(text) {
+  // expo-file-system leaves "[", "]" and "^" unescaped in a URI, which Android then rejects.
   const cleanText = text
     .normalize('NFC')
+    .replaceAll('[', '(')
+    .replaceAll(']', ')')
     .replace(UNSAFE_CHARACTER_PATTERN, ' ')
     .replace(/\s+/g, ' ')
     .replace(/^[. ]+/, '');

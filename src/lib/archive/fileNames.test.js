@@ -4,6 +4,7 @@ import { createPathAllocator, getSafeStem, splitExtension } from './fileNames';
 it.each([
   ['../a', 'a'],
   ['AC/DC: Live?', 'AC DC Live'],
+  ['Home [live] ^2', 'Home (live) 2'],
   ['..', 'Untitled'],
   ['.hidden', 'hidden'],
   ['con', 'con_'],
