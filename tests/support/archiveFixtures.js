@@ -1,3 +1,4 @@
+import { createOwnLessonRecord, createTestLesson } from './lessonFixtures';
 import { createTestSetlist } from './setlistFixtures';
 import { createTestSong } from './songFixtures';
 
@@ -62,5 +63,17 @@ export const FULL_LIBRARY = {
       },
     ],
     practiceDays: [{ id: '2027-01-02' }],
+    reviewItems: [
+      {
+        id: 'question-1',
+        lessonId: 'Power chords',
+        seed: 7,
+        questionIndex: 0,
+        correctCount: 1,
+        dueDayId: '2027-01-03',
+        updatedAt: UPDATED_AT_MS,
+      },
+    ],
+    ownLessons: [createOwnLessonRecord(createTestLesson())],
   },
 };

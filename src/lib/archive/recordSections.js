@@ -1,6 +1,8 @@
 import { trackSchema } from '../audio/trackSchema';
 import { lessonProgressSchema } from '../learning/progress/lessonProgress';
+import { ownLessonSchema } from '../learning/progress/ownLessons';
 import { practiceDaySchema } from '../learning/progress/practiceDays';
+import { reviewItemSchema } from '../learning/progress/reviewQueue';
 import { practiceSchema } from '../library/songSchema';
 
 /**
@@ -13,6 +15,8 @@ export const RECORD_SECTIONS = [
   { name: 'practice', schema: practiceSchema, getSongReference: (song) => song.id },
   { name: 'lessonProgress', schema: lessonProgressSchema },
   { name: 'practiceDays', schema: practiceDaySchema },
+  { name: 'review', schema: reviewItemSchema },
+  { name: 'ownLessons', schema: ownLessonSchema },
 ];
 
 export const LEARNING_SECTIONS = RECORD_SECTIONS.filter(

@@ -72,7 +72,11 @@ export function createRestoreStore({ database, exportFiles, mediaStore, clock },
       const totalAmount = sumSizes(plan.audioFiles);
       if (totalAmount > (await exportFiles.getAvailableBytes()))
         throw createSpaceError(totalAmount);
-      await applyPlan(plan, createProgressTracker({ ...job, clock, totalAmount }));
+      const advanceProgress = createProgressTracker({ ...job, clock, totalAmount });
+      const trackIds = plan.records.tracks.map(({ id }) => id);
+      await stores.tracks
+        .getState()
+        .protectTracks(trackIds, () => applyPlan(plan, advanceProgress));
       return plan;
     },
   }));

@@ -88,6 +88,18 @@ it('copies no audio for a song that is not selected', async () => {
   expect(target.services.mediaStore.filesById.size).toBe(0);
 });
 
+it('keeps copied audio when track maintenance runs before the commit', async () => {
+  const target = await loadTestStores();
+  const { mediaStore } = target.services;
+  const { putChunks } = mediaStore;
+  mediaStore.putChunks = async (...args) => {
+    await putChunks(...args);
+    await target.stores.tracks.getState().runMaintenance();
+  };
+  await restoreZip(target, zipFile);
+  expect(await mediaStore.listIds()).toEqual([TRACK.id]);
+});
+
 it('omits learning records on request', async () => {
   const target = await loadTestStores();
   await restoreZip(target, zipFile, { includesLearning: false });
