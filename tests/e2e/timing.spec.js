@@ -1,4 +1,7 @@
 import { expect, test } from '../support/AppPage';
+import { createWav, getSineSample } from '../support/audioFixtures';
+import { getMedian, isAudible, probeOutput } from '../support/outputProbe';
+import { openStudioWithTrack } from '../support/studioWithTrack';
 import { createUntimedSong, UNTIMED_CHART } from '../support/timingFixtures';
 
 // One bar of 4/4 lasts 1.5 s, so a tap may be 750 ms late.
@@ -87,6 +90,25 @@ test('times the whole song from one verse and one chorus, with an undo', async (
   await expectBarCounts(app, [1, 2, 1, 3, 1, 2]);
   await saveTiming(app);
   await expect(app.getControl('Position', 'slider')).toHaveAttribute('aria-valuetext', /of 14/);
+});
+
+test('plays the track while a later section is tapped', async ({ app, page }) => {
+  const probe = await probeOutput(page);
+  const track = createWav(30, (seconds) => getSineSample(440, seconds));
+  await openStudioWithTrack(app, createUntimedSong({ bpm: TAPPING_BPM }), track);
+  await app.pressControl('Song options');
+  await app.pressInSheet('Timing');
+  await app.pressControl('Tap the lines');
+  await app.pressControl('Skip to Chorus');
+  await probe.clearWindows();
+  await app.pressControl('Play');
+  await tapLines(app, [1]);
+  const frequencies = (await probe.readWindows())
+    .filter(isAudible)
+    .map(({ frequency }) => frequency);
+  expect(getMedian(frequencies)).toBeCloseTo(440, -1);
+  await app.pressControl('Done');
+  await expectBarCounts(app, [2, 4, 1, 2, 2, 4]);
 });
 
 test('clears a loop that no longer fits, with a notice', async ({ app }) => {

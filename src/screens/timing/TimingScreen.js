@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { CardList } from '../../components/ui/Card';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
@@ -8,7 +9,7 @@ import { Screen, ScreenFooter } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SectionLabel } from '../../components/ui/SectionLabel';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
-import { FLEXIBLE, Row } from '../../components/ui/Stack';
+import { Row } from '../../components/ui/Stack';
 import { useStoreActions } from '../../contexts/StoresContext';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { useChart } from '../../hooks/useChart';
@@ -88,7 +89,7 @@ export function TimingScreen({ navigation }) {
         <CardList>
           <ListRow
             title="Whole song"
-            subtitle="Give every line the same number of bars"
+            subtitle="The same bars for every line"
             onPress={() =>
               openSheet({
                 name: 'Whole song',
@@ -118,10 +119,15 @@ export function TimingScreen({ navigation }) {
             icon="hand-left"
             variant="raised"
             isDisabled={chart.bars.length === 0}
-            style={FLEXIBLE}
+            style={styles.action}
             onPress={() => navigation.navigate('TapLines', { songId: song.id, changes })}
           />
-          <Button label="Save timing" isBusy={isSaving} style={FLEXIBLE} onPress={handleSave} />
+          <Button
+            label="Save timing"
+            isBusy={isSaving}
+            style={styles.action}
+            onPress={handleSave}
+          />
         </Row>
       </ScreenFooter>
       {sheet.scope && (
@@ -143,3 +149,5 @@ export function TimingScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1, flexShrink: 1 } });

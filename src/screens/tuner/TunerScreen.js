@@ -90,7 +90,7 @@ export function TunerScreen() {
             />
           ) : (
             <SwitchRow
-              icon="mic"
+              icon={scale > MIN_SCALE ? 'mic' : undefined}
               title="Find the string for me"
               subtitle={
                 chosenIndex === null

@@ -69,8 +69,8 @@ export function ChordDetails({ chart, symbol, capo }) {
       <SectionLabel label={capo > 0 ? 'Notes of the shape' : 'Notes'} />
       <ChordTones symbol={symbol} />
       <SectionLabel
-        label="Ways to play it"
-        value={capo > 0 ? 'Frets count from the capo' : undefined}
+        label="Fingerings"
+        value={capo > 0 ? 'Frets from the capo' : undefined}
         valueColor="textSecondary"
       />
       {fingerings.length === 0 ? (
