@@ -42,7 +42,7 @@ function describeSound(chart, symbol, capo) {
 }
 
 /** The details of `symbol`, or every chord of the chart if `symbol` is undefined. */
-export function ChordSheet({ chart, symbol, capo = 0, onSelectSymbol, ...sheetProps }) {
+export function ChordSheet({ chart, symbol, capo, onSelectSymbol, ...sheetProps }) {
   return (
     <BottomSheet
       title={symbol ? formatAccidentals(symbol) : 'Chords in this song'}
