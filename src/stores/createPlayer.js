@@ -56,7 +56,7 @@ export function createPlayer(services, initialOptions) {
       pendingStart = null;
       const start = { positionMs: restingMs, hasCountIn, loadedTrack };
       sequencer = createRunSequencer(services, options, start, {
-        onState: (state) => publishState({ ...state, isPlaying: true }),
+        onState: (state) => publishState({ ...state, isPlaying: true, hasOutputFailed: false }),
         onEnd: () => stopAt(null, { endCount: getState().endCount + 1 }),
         onSpeed(speed) {
           options = { ...options, speed };

@@ -162,3 +162,21 @@ test('the guitar plays a song without a track until an interruption', async ({ a
   await expect(app.getControl('Play')).toBeVisible();
   await expect.poll(isSounding).toBe(false);
 });
+
+test('one tap mutes the guitar while the chart runs, also after a restart', async ({
+  app,
+  page,
+}) => {
+  const probe = await probeOutput(page);
+  await openStudio(app, createBarSong(64));
+  await app.pressControl('Mute the guitar');
+  await app.getControl('Unmute the guitar').waitFor();
+  await app.restart();
+  await app.pressControl('Drill');
+  await app.pressControl('Play');
+  await expect(app.getControl('Position', 'slider')).not.toHaveAttribute(
+    'aria-valuetext',
+    /^Bar 1 of/,
+  );
+  expect((await probe.readWindows()).filter(isAudible)).toEqual([]);
+});

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView } from 'react-native';
 import { FeaturedCard } from '../../components/ui/Card';
-import { Row } from '../../components/ui/Stack';
+import { Column, Row } from '../../components/ui/Stack';
 import { sizes, spacingScale } from '../../constants/tokens';
 import { useStyles } from '../../hooks/useStyles';
 import { ClickButton } from './ClickButton';
@@ -12,7 +12,7 @@ import { SpeedControl } from './controls/SpeedControl';
 import { TrackRow } from './controls/TrackRow';
 import { TrainerControls } from './controls/TrainerControls';
 import { SectionScrubber } from './SectionScrubber';
-import { LoopButton, PlayButton, RestartButton, SoundButton } from './TransportButtons';
+import { LoopButton, MuteButton, PlayButton, RestartButton, SoundButton } from './TransportButtons';
 
 const PANEL_WIDTH = 384;
 const PLAY_BUTTON_DIAMETER = 68;
@@ -25,7 +25,12 @@ export function ControlPanel({ studio, onOpenSheet }) {
   return (
     <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
       <FeaturedCard>
-        <SectionScrubber studio={studio} />
+        <Row gap="xs">
+          <Column isFlexible>
+            <SectionScrubber studio={studio} />
+          </Column>
+          <MuteButton studio={studio} />
+        </Row>
         <Row justify="space-between">
           <RestartButton studio={studio} />
           <LoopButton studio={studio} onPress={() => onOpenSheet('loop')} />

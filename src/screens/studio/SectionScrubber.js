@@ -45,6 +45,9 @@ export function SectionScrubber({ studio: { chart, player, loop, speed } }) {
   const sectionLabel = isInIntro ? 'Track intro' : sections[sectionIndex].label;
   const segments = sections.length <= MAX_SEGMENT_COUNT ? sections : [{ barCount }];
   const positionText = `Bar ${barIndex + 1} of ${barCount}`;
+  const timeText = [chart.bars[barIndex].startMs, chart.durationMs]
+    .map((ms) => formatDuration(ms / speed))
+    .join(' / ');
 
   return (
     <View
@@ -105,9 +108,7 @@ export function SectionScrubber({ studio: { chart, player, loop, speed } }) {
             )}
           </AppText>
           <AppText variant="micro" color="textSecondary" isTabular>
-            {chart.isTimingEstimated && 'Estimated timing · '}
-            {formatDuration(chart.bars[barIndex].startMs / speed)} /{' '}
-            {formatDuration(chart.durationMs / speed)}
+            {chart.isTimingEstimated ? 'Estimated timing' : timeText}
           </AppText>
         </Row>
       </View>

@@ -42,7 +42,7 @@ export function StudioScreen({ route }) {
 
 function StudioChart({ studio, onEdit }) {
   const [fontSize] = useChartFontSize();
-  const { song, chart, player, loop, handlePressCell } = studio;
+  const { song, chart, player, loop, handlePressCell, handlePressSection } = studio;
   const formatChord = useChordFormatter(song, chart);
   if (chart.lines.length > 0)
     return (
@@ -54,6 +54,7 @@ function StudioChart({ studio, onEdit }) {
           loop={loop}
           fontSize={fontSize}
           onPressCell={handlePressCell}
+          onPressSection={handlePressSection}
         />
         <CountInOverlay player={player} />
       </Column>

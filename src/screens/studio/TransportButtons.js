@@ -38,16 +38,24 @@ export function LoopButton({ studio: { chart, loop }, onPress }) {
   );
 }
 
-/** Opens the Sound sheet. Its icon says whether a track, another sound or nothing will play. */
-export function SoundButton({ studio: { song, sound }, onPress }) {
-  const playsTrack = sound.hasTrack && song.backingTrackId !== null;
-  const otherIcon = sound.hasGuitar || sound.hasClick ? 'volume-high' : 'volume-mute';
+export function SoundButton({ studio: { accompaniment }, onPress }) {
   return (
     <IconButton
-      icon={playsTrack ? 'headset' : otherIcon}
-      variant={playsTrack ? 'active' : 'raised'}
+      icon="headset"
+      variant={accompaniment.isTrack ? 'active' : 'raised'}
       accessibilityLabel="Sound"
       onPress={onPress}
+    />
+  );
+}
+
+export function MuteButton({ studio: { accompaniment } }) {
+  const { isTrack, isOn, saveIsOn } = accompaniment;
+  return (
+    <IconButton
+      icon={isOn ? 'volume-high' : 'volume-mute'}
+      accessibilityLabel={`${isOn ? 'Mute' : 'Unmute'} the ${isTrack ? 'track' : 'guitar'}`}
+      onPress={() => saveIsOn(!isOn)}
     />
   );
 }

@@ -7,7 +7,7 @@ import { useStyles } from '../../hooks/useStyles';
 import { formatPercent } from '../../lib/format';
 import { formatAccidentals } from '../../lib/music/notes';
 import { SectionScrubber } from './SectionScrubber';
-import { LoopButton, PlayButton, RestartButton, SoundButton } from './TransportButtons';
+import { LoopButton, MuteButton, PlayButton, RestartButton, SoundButton } from './TransportButtons';
 
 const MIN_WIDTH_FOR_ONE_ROW = 640;
 const MAX_NARROW_WIDTH = 350;
@@ -32,6 +32,7 @@ export function TransportDock({ studio, onOpenSheet }) {
         <Column isFlexible>
           <SectionScrubber studio={studio} />
         </Column>
+        <MuteButton studio={studio} />
       </Row>
       <Row gap={width <= MAX_NARROW_WIDTH ? 'xs' : 'sm'} style={isOneRow && styles.controls}>
         <PlayButton

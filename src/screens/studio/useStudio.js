@@ -9,7 +9,12 @@ import { useSetting } from '../../hooks/useSetting';
 import { UserFacingError } from '../../lib/errors';
 import { DEFAULT_PRACTICE } from '../../lib/library/songSchema';
 import { changeTranspose } from '../../lib/music/songKeys';
-import { createLoopBetween, findLoopError } from '../../lib/playback/loops';
+import {
+  createLoopBetween,
+  findLoopError,
+  getSectionLoop,
+  isSameLoop,
+} from '../../lib/playback/loops';
 import { findCellBarIndex } from '../../lib/playback/position';
 import { useSpeedTrainer } from './useSpeedTrainer';
 import { useStudioSound } from './useStudioSound';
@@ -44,7 +49,7 @@ export function useStudio(song) {
   const chart = useChart(song);
   const loop = useSavedLoop(practice.loop, chart.bars.length, savePractice);
   const { speed } = practice;
-  const sound = useStudioSound();
+  const { sound, accompaniment } = useStudioSound(song);
   const trainer = useSpeedTrainer({ speed, loop, savePractice });
   const player = usePlayer({ song, chart, speed, loop, sound, trainer: trainer.option });
   const recordPractice = useRecordPractice();
@@ -75,6 +80,14 @@ export function useStudio(song) {
     [chart, loopSelection, player, saveLoop],
   );
 
+  const handlePressSection = useCallback(
+    (sectionIndex) => {
+      const sectionLoop = getSectionLoop(chart.sections[sectionIndex]);
+      return saveLoop(isSameLoop(sectionLoop, loop) ? null : sectionLoop);
+    },
+    [chart, loop, saveLoop],
+  );
+
   return {
     song,
     chart,
@@ -84,10 +97,11 @@ export function useStudio(song) {
     loop,
     loopSelection,
     speed,
-    sound,
+    accompaniment,
     trainer,
     keepsShapes,
     handlePressCell,
+    handlePressSection,
     saveKeepsShapes,
     saveLoop,
     saveSong,

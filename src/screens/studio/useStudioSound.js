@@ -1,11 +1,24 @@
-import { useAppStore } from '../../contexts/StoresContext';
+import { useSetting } from '../../hooks/useSetting';
+import { useSongTrack } from '../../hooks/useSongTrack';
 
-/** Returns usePlayer's `sound` from the switches of the Sound sheet. */
-export function useStudioSound() {
+/**
+ * Returns usePlayer's `sound` from the studio's settings, and the switch of the `accompaniment`,
+ * which is the song's track or, without one, the guitar.
+ */
+export function useStudioSound(song) {
+  const { track, isMissing } = useSongTrack(song);
+  const isTrack = Boolean(track) && !isMissing;
+  const [isOn, saveIsOn] = useSetting(isTrack ? 'studioPlaysTrack' : 'studioPlaysGuitar');
+  const [hasClick] = useSetting('studioPlaysClick');
+  const [countsIn] = useSetting('studioCountsIn');
   return {
-    hasTrack: useAppStore('settings', (settings) => settings.studioPlaysTrack),
-    hasGuitar: useAppStore('settings', (settings) => settings.studioPlaysGuitar),
-    hasClick: useAppStore('settings', (settings) => settings.studioPlaysClick),
-    countIn: useAppStore('settings', (settings) => (settings.studioCountsIn ? 'audible' : 'off')),
+    sound: {
+      // A missing track stays selected, so that the player reports it.
+      hasTrack: isMissing || isOn,
+      hasGuitar: !isTrack && isOn,
+      hasClick,
+      countIn: countsIn ? 'audible' : 'off',
+    },
+    accompaniment: { isTrack, isOn, saveIsOn },
   };
 }

@@ -12,20 +12,28 @@ export function createAudioOutput() {
   const suspendContext = () =>
     context.suspend().catch((error) => console.warn('AudioContext.suspend failed', error));
 
+  function restartIdleTimer() {
+    clearTimeout(idleTimerId);
+    if (retainCount === 0) idleTimerId = setTimeout(suspendContext, IDLE_TIMEOUT_MS);
+  }
+
   return {
     getContext,
     /** The audio clock. It stands still while the context is suspended. */
     getTimeMs: () => getContext().currentTime * 1000,
     /** Rejects if the system refuses the output, as it does during a call. */
-    resumeOutput: () => getContext().resume(),
+    resumeOutput() {
+      restartIdleTimer();
+      return getContext().resume();
+    },
 
     /** Prevents the idle suspension, which saves battery, until the returned function is called. */
     retainOutput() {
       retainCount += 1;
-      clearTimeout(idleTimerId);
+      restartIdleTimer();
       return () => {
         retainCount -= 1;
-        if (retainCount === 0) idleTimerId = setTimeout(suspendContext, IDLE_TIMEOUT_MS);
+        restartIdleTimer();
       };
     },
   };

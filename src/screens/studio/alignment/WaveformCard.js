@@ -11,7 +11,7 @@ import { usePlayhead, WINDOW_MS } from './usePlayhead';
 import { WaveformColumns } from './WaveformColumns';
 import { WaveformDetail } from './WaveformDetail';
 
-const DETAIL_HEIGHTS = { phone: 168, tablet: 220 };
+const DETAIL_HEIGHT = 160;
 const OVERVIEW_INSET = 6;
 const MIN_WINDOW_WIDTH = 16;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -80,7 +80,6 @@ function WaveformOverview({ alignment: { peaks, track }, playhead, width }) {
 
 /** The waveform of the alignment screen. A tap on either of its parts moves the playhead. */
 export function WaveformCard({ alignment }) {
-  const height = DETAIL_HEIGHTS[useAppearance().isTablet ? 'tablet' : 'phone'];
   const playhead = usePlayhead(alignment);
   const [width, setWidth] = useState(0);
   const partProps = { alignment, playhead, width };
@@ -88,7 +87,7 @@ export function WaveformCard({ alignment }) {
     <Card style={styles.card}>
       <View
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        style={[styles.content, { height: height + sizes.outline + sizes.touchTarget }]}
+        style={styles.content}
       >
         {alignment.peaks === undefined || width === 0 ? (
           <LoadingIndicator label="Drawing the track…" />
@@ -104,7 +103,7 @@ export function WaveformCard({ alignment }) {
                 )
               }
             >
-              <WaveformDetail {...partProps} height={height} />
+              <WaveformDetail {...partProps} height={DETAIL_HEIGHT} />
             </View>
             <Divider />
             <WaveformOverview {...partProps} />
@@ -117,6 +116,6 @@ export function WaveformCard({ alignment }) {
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
-  content: { justifyContent: 'center' },
+  content: { height: DETAIL_HEIGHT + sizes.outline + sizes.touchTarget, justifyContent: 'center' },
   graphic: { pointerEvents: 'none' },
 });

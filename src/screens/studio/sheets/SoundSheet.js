@@ -59,11 +59,13 @@ export function SoundSheet({ song, onClose, ...sheetProps }) {
         )}
       </CardList>
       <CardList>
-        <SettingSwitch
-          name="studioPlaysGuitar"
-          title="Strumming guitar"
-          subtitle="Plays the chords when no track is playing"
-        />
+        {!hasTrack && (
+          <SettingSwitch
+            name="studioPlaysGuitar"
+            title="Strumming guitar"
+            subtitle="Plays the chart’s chords"
+          />
+        )}
         <SettingSwitch
           name="studioPlaysClick"
           title="Click"

@@ -33,6 +33,12 @@ export function StudioSheets({ studio, sheet, onEdit, onOpenSheet, onClose }) {
     { label: 'Chords in this song', icon: 'grid-outline', onPress: () => onOpenSheet('chord') },
     { label: 'Display', icon: 'text-outline', onPress: () => onOpenSheet('display') },
     { label: 'Tuner', icon: 'pulse-outline', onPress: () => navigation.navigate('Tuner') },
+    { label: 'Play in gig mode', icon: 'mic-outline', onPress: () => openScreen('Gig') },
+    {
+      label: 'Quiz me on this song',
+      icon: 'school-outline',
+      onPress: () => openScreen('SongQuiz'),
+    },
     { label: 'Share', icon: 'share-outline', onPress: () => openScreen('ShareSong') },
     { label: 'Duplicate', icon: 'copy-outline', onPress: () => duplicateSong(song) },
     { label: 'Delete', icon: 'trash-outline', isDestructive: true, onPress: handleDelete },
