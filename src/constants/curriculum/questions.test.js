@@ -13,7 +13,7 @@ const TERMS =
   'fret|octave|half step|whole step|♯|♭|sharp|flat|natural|pitch|chord|beat|tempo|BPM|bars?\\b|3/4|6/8|eighth note|rest\\b|chart|verse|interval|major|minor third|a third|fifth|perfect|root|tritone|augmented|diminished|seventh|inver|scale|degree|key\\b|pentatonic|blue note|triad|dim\\b|sus\\d|slash|barre|signature|circle|family|progression|relative|dominant|leading note|capo'
     .split('|')
     .map((term) => new RegExp(term, 'i'));
-const MALFORMED_TEXT_PATTERN = /undefined|null|NaN|#|\b[A-G]b\b|♭♭|♯♯| {2}/;
+const MALFORMED_TEXT_PATTERN = /undefined|null|NaN|#|\b[A-G]b\b|♭♭|♯♯|[CF]♭|[EB]♯| {2}/;
 
 const getOptionIds = (options) => options.map(({ id }) => id);
 const sortLabels = (labels) => [...labels].sort();
@@ -100,7 +100,7 @@ describe.each(COURSE_LESSONS)('lesson $order, $title', (lesson) => {
     expect(listPrompts(questions.filter(hasEnharmonicDistractor))).toEqual([]);
   });
 
-  it('shows well-formed text with single ♭ and ♯ signs', () => {
+  it('shows well-formed text with everyday note names', () => {
     expect(
       questions.flatMap(listQuestionTexts).filter((text) => MALFORMED_TEXT_PATTERN.test(text)),
     ).toEqual([]);

@@ -1,8 +1,6 @@
-import { wrapSemitones } from '../music/notes';
-import { describePosition, getMidiNote } from './fretboard';
+import { findFretboardMistake } from './fretboardGrading';
 import { findRhythmMistake } from './rhythmGrading';
-import { formatQuantity, joinSentences, joinWords } from './text';
-import { formatPitch } from './theory/spelling';
+import { joinSentences, joinWords } from './text';
 
 // Each finder returns `{ title, detail }` for a wrong answer and null for a right one. The id of an
 // option is also its label.
@@ -46,48 +44,6 @@ function findSequenceMistake({ correctIds }, { optionIds }) {
     title: 'Not quite',
     detail: `${location} **${optionIds[index]}**, where **${correctIds[index]}** belongs.`,
   };
-}
-
-function describeDistance(semitoneCount) {
-  if (semitoneCount === 0) return 'the same pitch as the marked note';
-  return `**${formatQuantity(Math.abs(semitoneCount), 'half step')} ${semitoneCount > 0 ? 'above' : 'below'}** the marked note`;
-}
-
-function findFretboardMistake(
-  { correctPositions, acceptedMidiNotes, startMidiNote },
-  { position, midiNote: playedMidiNote },
-) {
-  const isCorrect = position
-    ? correctPositions.some(
-        ({ string, fret }) => string === position.string && fret === position.fret,
-      )
-    : acceptedMidiNotes.includes(playedMidiNote);
-  if (isCorrect) return null;
-
-  const midiNote = position ? getMidiNote(position) : playedMidiNote;
-  const name = formatPitch(midiNote);
-  const action = position ? `You tapped the ${describePosition(position)}` : 'You played a note';
-  if (startMidiNote !== null) {
-    return {
-      title: 'Not that distance',
-      detail: `${action}: ${describeDistance(midiNote - startMidiNote)}.`,
-    };
-  }
-  const hasRightName = wrapSemitones(midiNote) === wrapSemitones(acceptedMidiNotes[0]);
-  if (!position) {
-    return hasRightName
-      ? {
-          title: 'Right name, wrong pitch',
-          detail: `You played **${name}**, but a ${midiNote > acceptedMidiNotes[0] ? 'higher' : 'lower'} one than this asks for.`,
-        }
-      : { title: `That one is ${name}`, detail: `You played **${name}**.` };
-  }
-  return hasRightName
-    ? {
-        title: 'Right note, wrong place',
-        detail: `${action}. That is **${name}** too, but not the one asked for.`,
-      }
-    : { title: `That one is ${name}`, detail: `${action}, which is **${name}**.` };
 }
 
 const MISTAKE_FINDERS = {

@@ -53,7 +53,7 @@ export const naturalMinor = defineLesson({
     createChoice(
       'Degree 3 of D major is F♯. What is the **♭3** of D natural minor?',
       'F',
-      ['F♭', 'E♭', 'G♭'],
+      ['F♯', 'E♭', 'G'],
       'Lowering a sharp by a half step leaves the natural note.',
     ),
     createChoice(

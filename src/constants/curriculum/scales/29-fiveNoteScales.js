@@ -59,7 +59,7 @@ export const fiveNoteScales = defineLesson({
       'Your index finger goes on the root, and G is at fret 3.',
     ),
     createChoice(
-      'What is the smallest step in these pentatonic scales?',
+      'What is the smallest step in the major and minor pentatonic scales?',
       'A whole step',
       ['A half step', 'A minor third'],
       'The notes that made half steps have been taken out.',

@@ -68,9 +68,9 @@ export const playingWithOthers = defineLesson({
       'A capo only raises, so start from a lower key. D plus three half steps is F.',
     ),
     createChoice(
-      'What is the same for you, with a capo, and a pianist?',
+      'You use a capo and the pianist does not. What can you call out that suits you both?',
       'The chord numbers',
-      ['The chord shapes', 'The letters on a capo chart'],
+      ['The names of your shapes', 'Your capo fret'],
       'Chord 4 is chord 4, whichever shapes you use.',
     ),
     createChoice(

@@ -38,7 +38,7 @@ const VARIANT_LISTERS = {
       return {
         chord,
         prompt: `Pick the 3 notes of chord **${getChordNumber(key, degree, 'roman')}** in **${formatKeyName(key)}**`,
-        explanation: `${describeKeyNotes(key)} Every other note from degree ${degree} gives ${formatChordNotes(chord)}: ${formatSymbol(chord)}.`,
+        explanation: `${describeKeyNotes(key)} Every other note from degree ${degree} gives ${formatChordNotes(chord)}, the chord ${formatSymbol(chord)}.`,
       };
     }),
 };

@@ -14,7 +14,7 @@ import {
   getPitchSetKey,
   listChords,
 } from '../theory/chords';
-import { formatNote, hasDoubleAccidental } from '../theory/spelling';
+import { formatNote, hasDoubleAccidental, isCommonNote } from '../theory/spelling';
 import { describeDiagram, hasCompleteDiagram } from './chordDiagrams';
 import { CHORDS_FIELD, createClueField } from './fields';
 
@@ -62,9 +62,9 @@ const createDiagramQuestion = ({ chord }, chords, random) => ({
 });
 
 function createNotesQuestion({ chord, rotation }, chords, random) {
-  const sameRootChords = shuffleItems(chords, random).map(({ suffix }) =>
-    getChord(chord.root + suffix),
-  );
+  const sameRootChords = shuffleItems(chords, random)
+    .map(({ suffix }) => getChord(chord.root + suffix))
+    .filter(({ notes }) => notes.every(isCommonNote));
   return {
     prompt: `Which chord is made of **${joinWords(rotateItems(chord.notes, rotation).map(formatNote))}**?`,
     input: createChordInput(

@@ -8,7 +8,7 @@ import { isNaturalPitch } from '../theory/spelling';
 import { explainPosition } from './explainPosition';
 import { createSelectField, MAX_FRET_FIELD, STRINGS_FIELD } from './fields';
 
-const NEARBY_SEMITONE_OFFSETS = [-4, -3, -2, -1, 1, 2, 3, 4];
+const NEARBY_SEMITONE_OFFSETS = [-5, -4, -3, -2, -1, 1, 2, 3, 4, 5];
 
 const NOTE_FILTERS = {
   naturals: isNaturalPitch,
@@ -26,13 +26,14 @@ const listOpenStringDistractors = () =>
     };
   });
 
+// Distractors come from the same `noteSet`, or an accidental would stand out by its double name.
 const listNearbyDistractors = ({ string, fret }, noteSet) =>
   NEARBY_SEMITONE_OFFSETS.map((offset) => ({
     string,
     fret:
       fret + offset === SEMITONES_PER_OCTAVE ? SEMITONES_PER_OCTAVE : wrapSemitones(fret + offset),
   }))
-    .filter((position) => noteSet !== 'naturals' || isNaturalPitch(getMidiNote(position)))
+    .filter((position) => NOTE_FILTERS[noteSet](getMidiNote(position)))
     .map((position) => ({
       label: getPositionName(position),
       feedback:
