@@ -2,7 +2,7 @@ import { getKeyInfo, transposeKey } from '../../music/keys';
 import { formatAccidentals, getPitchClass, wrapSemitones } from '../../music/notes';
 import { createRange } from '../../numbers';
 import { createArpeggioAudio, createChordsAudio } from '../audio';
-import { describePosition, getMidiNote } from '../fretboard';
+import { describePosition, getMidiNote, MAX_FRET } from '../fretboard';
 import { createChoiceInput } from '../inputs';
 import { listCombinations, removeDuplicates, rotateItems } from '../lists';
 import { shuffleItems } from '../random';
@@ -27,6 +27,9 @@ const BARRE_OFFSETS = {
 };
 
 const formatSymbol = (chord) => formatAccidentals(chord.symbol);
+
+const getRootFret = ({ root }, string) =>
+  wrapSemitones(getPitchClass(root) - getMidiNote({ string, fret: 0 }));
 
 function shiftChord({ root, intervals, suffix }, semitones) {
   const key = intervals.includes('3m') ? `${root}m` : root;
@@ -89,10 +92,14 @@ function createBarreQuestion({ chord, string, fret }, chords, random) {
     getChord(chord.root + (isMinor ? '' : 'm')),
     ...shuffleItems([-2, 2, 5, -5], random).map((semitones) => shiftChord(chord, semitones)),
   ];
+  const getFeedback = (other) =>
+    other.root === chord.root
+      ? `That would have its third one fret ${isMinor ? 'higher' : 'lower'}.`
+      : `On this string, its root would be at fret ${getRootFret(other, string) || MAX_FRET}.`;
   return {
     prompt: 'Which barre chord is this? R marks its root.',
     figure: { kind: 'fretboard', markers },
-    input: createChordInput(chord, candidates, random),
+    input: createChordInput(chord, candidates, random, getFeedback),
     explanation: `This is the ${string === 6 ? 'E' : 'A'}${chord.suffix} shape with its root on ${formatNote(chord.root)} (${describePosition({ string, fret })}), so it is **${formatSymbol(chord)}**.`,
     answerAudio: createArpeggioAudio(chord),
   };
@@ -122,7 +129,7 @@ const listBarreVariants = (chords) =>
     .map(({ chord, string }) => ({
       chord,
       string,
-      fret: wrapSemitones(getPitchClass(chord.root) - getMidiNote({ string, fret: 0 })),
+      fret: getRootFret(chord, string),
     }))
     .filter(
       ({ chord, string, fret }) =>
