@@ -15,13 +15,25 @@ const ENCODING_LABELS = {
   cp1252: 'windows-1252',
 };
 
+// In Windows-1251 the letters are the bytes from 0xC0; a Latin word has no three of them in a row.
+const hasCyrillicWord = (bytes) =>
+  bytes.some((byte, index) => byte >= 0xc0 && bytes[index + 1] >= 0xc0 && bytes[index + 2] >= 0xc0);
+
 /** Decodes `bytes` in their detected encoding. Throws a UserFacingError if they are not text. */
 export function decodeText(bytes) {
   const { encoding } = chardet.detect(bytes, {
     includeEncodings: Object.keys(ENCODING_LABELS),
+    // jschardet scores a short text with many French accents higher as Cyrillic than as Latin.
+    excludeEncodings: hasCyrillicWord(bytes) ? null : ['cp1251'],
     compatNames: false,
     maxBytes: bytes.length + 1,
   });
   if (!encoding) throw createBinaryFileError();
   return legacyHookDecode(bytes, ENCODING_LABELS[encoding]);
+}
+
+/** jschardet decompresses its model on first use, which takes seconds. Call this while the user waits anyway. */
+export function preloadTextDecoder() {
+  // "déjà" in Windows-1252: only bytes that are not valid UTF-8 are sure to need the model.
+  decodeText(Uint8Array.of(0x64, 0xe9, 0x6a, 0xe0));
 }
