@@ -2,7 +2,7 @@ const TIMED_KINDS = ['chord', 'bass', 'rhythm', 'noChord'];
 const SINGLE_BAR_LINE_PATTERN = /^\|\d?>?$/;
 
 /** Returns 2 bars for up to two chords, 4 for three to eight, and 2 more for each further four. */
-export function estimateBarCount(chordCount) {
+function estimateBarCount(chordCount) {
   if (chordCount <= 2) return 2;
   return 4 + 2 * Math.max(Math.ceil((chordCount - 8) / 4), 0);
 }

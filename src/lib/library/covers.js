@@ -1,6 +1,6 @@
 import { coverGradients } from '../../constants/tokens';
 
-export const COVER_MOTIFS = ['rings', 'sunset', 'petals', 'peaks', 'moon', 'waves', 'strings'];
+const COVER_MOTIFS = ['rings', 'sunset', 'petals', 'peaks', 'moon', 'waves', 'strings'];
 
 // FNV-1a, 32 bits.
 function hashText(text) {

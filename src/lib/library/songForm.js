@@ -24,7 +24,7 @@ function findChartTextError(chordPro) {
 }
 
 /** Validates typed tempo text and converts it to a number, or to null if it is empty. */
-export const bpmFieldSchema = z
+const bpmFieldSchema = z
   .string()
   .trim()
   .refine(

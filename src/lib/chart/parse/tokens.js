@@ -1,7 +1,7 @@
 import { memoize } from '../../memoize';
 import { parseChord } from '../../music/chordSymbols';
 
-export const CHORD_LINE_RATIO = 0.7;
+const CHORD_LINE_RATIO = 0.7;
 
 export const BAR_LINE_SOURCE = ':?\\|{1,2}(?::|\\.(?![^\\s|])|\\d>?(?=\\s))?';
 const TOKEN_PATTERN = new RegExp(`${BAR_LINE_SOURCE}|(?:[^\\s|:]|:(?!\\|))+`, 'g');
