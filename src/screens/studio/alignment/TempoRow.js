@@ -1,11 +1,12 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { Icon } from '../../../components/ui/Icon';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Column, FLEXIBLE, Row } from '../../../components/ui/Stack';
 import { DEFAULT_BPM } from '../../../constants/music';
 import { spacingScale } from '../../../constants/tokens';
+import { useAppearance } from '../../../contexts/AppearanceContext';
 import { useTapTempo } from '../../../hooks/useTapTempo';
 import { matchTempoOctave, scaleBpm } from '../../../lib/audio/alignment';
 
@@ -15,9 +16,17 @@ const SCALINGS = [
 ];
 
 function DetectionRow({ trackBpm, chartBpm, onUse }) {
+  const { colors } = useAppearance();
   const subtitle = `Your chart is at ${chartBpm ?? DEFAULT_BPM} BPM`;
   if (trackBpm === undefined)
-    return <ListRow icon="pulse" title="Finding the tempo…" subtitle={subtitle} />;
+    return (
+      <ListRow
+        icon="pulse"
+        title="Finding the tempo…"
+        trailing={<ActivityIndicator aria-hidden color={colors.accent} />}
+        subtitle={subtitle}
+      />
+    );
   if (trackBpm === null)
     return (
       <ListRow
