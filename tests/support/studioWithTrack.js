@@ -1,3 +1,5 @@
+import { writeFileSync } from 'node:fs';
+import { test } from './AppPage';
 import { createTestSong } from './songFixtures';
 
 /** Returns a song in G of `barCount` bars of 4/4. At the default tempo a bar lasts 1 s. */
@@ -18,9 +20,14 @@ export async function openStudio(app, song, { practice, settings } = {}) {
 }
 
 /** Picks `content` as the track of the open song, which leads to the alignment screen. */
-export async function pickTrack(app, content, name = 'track.wav') {
+export async function pickTrack(app, content) {
+  // Playwright transfers a buffer as Base64, which takes many seconds for a long track.
+  const filePath = test.info().outputPath('track.wav');
+  writeFileSync(filePath, content);
   await app.pressControl('Sound');
-  await app.pickFiles('Add a backing track', { name, content });
+  const chooserPromise = app.page.waitForEvent('filechooser');
+  await app.pressControl('Add a backing track');
+  await (await chooserPromise).setFiles(filePath);
 }
 
 export async function openStudioWithTrack(app, song, content, options) {
