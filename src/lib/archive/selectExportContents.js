@@ -1,6 +1,8 @@
 import { selectRecords } from './recordSections';
 
-function selectSetlistContents({ songs, setlists, records }, { setlistId, includesAudio }) {
+const NO_TRACK = { backingTrackId: null, trackOffsetMs: 0, trackKeyOffset: 0 };
+
+function selectSetlistContents({ songs, setlists, records }, { setlistId, audioTrackIds }) {
   const setlist = setlists.find(({ id }) => id === setlistId);
   if (!setlist) throw new Error(`No setlist has setlistId "${setlistId}"`);
   const librarySongIds = new Set(songs.map(({ id }) => id));
@@ -9,7 +11,7 @@ function selectSetlistContents({ songs, setlists, records }, { setlistId, includ
   // A bandmate who gets no audio would otherwise see "Track not found" for each paired song.
   const setlistSongs = songs
     .filter(({ id }) => entrySongIds.has(id))
-    .map((song) => (includesAudio ? song : { ...song, backingTrackId: null }));
+    .map((song) => (audioTrackIds.has(song.backingTrackId) ? song : { ...song, ...NO_TRACK }));
   return {
     scope: 'setlist',
     name: setlist.name,
@@ -21,7 +23,8 @@ function selectSetlistContents({ songs, setlists, records }, { setlistId, includ
 
 /**
  * Returns `{ scope, name, songs, setlists, records }`: all of `library`, or with `setlistId` that
- * setlist and its songs without the user's practice and learning records.
+ * setlist and its songs without the user's practice and learning records. `audioTrackIds` holds
+ * the tracks whose audio is exported.
  */
 export function selectExportContents(library, options) {
   if (options.setlistId) return selectSetlistContents(library, options);

@@ -12,7 +12,6 @@ import { useAppStore, useStoreActions } from '../../contexts/StoresContext';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { useChart } from '../../hooks/useChart';
 import { useStyles } from '../../hooks/useStyles';
-import { joinDetails } from '../../lib/format';
 import { formatChartDetails } from '../../lib/print/formatChartsHtml';
 
 const MIN_HEIGHT_FOR_STACKED_BUTTONS = 480;
@@ -73,7 +72,7 @@ export function ShareSongScreen({ route }) {
               {song.title}
             </AppText>
             <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-              {joinDetails(song.artist, formatChartDetails(song, chart))}
+              {formatChartDetails(song, chart)}
             </AppText>
           </Column>
           <Divider />

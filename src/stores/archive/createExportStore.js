@@ -40,10 +40,9 @@ export function createExportStore({ exportFiles, mediaStore, clock, appVersion }
 
     /** Resolves to the contents (selectExportContents) with the count and size of their audio. */
     async describeExport(setlistId) {
-      const contents = selectExportContents(readLibrary(stores), {
-        setlistId,
-        includesAudio: true,
-      });
+      const library = readLibrary(stores);
+      const audioTrackIds = new Set(library.records.tracks.map(({ id }) => id));
+      const contents = selectExportContents(library, { setlistId, audioTrackIds });
       const mediaByTrackId = await readMediaByTrackId(mediaStore, contents.records.tracks);
       return {
         ...contents,
@@ -54,16 +53,18 @@ export function createExportStore({ exportFiles, mediaStore, clock, appVersion }
     },
 
     /**
-     * Writes the export for `options` of `{ setlistId, includesAudio }`, and resolves to its zip
-     * files. `job` is `{ signal, onProgress }`. A failure or cancellation leaves no file.
+     * Writes the library, or the setlist `setlistId`, and resolves to the zip files. `job` is
+     * `{ signal, onProgress }`. A failure or cancellation leaves no file.
      */
-    async writeExport(options, job) {
+    async writeExport({ setlistId, includesAudio }, job) {
       await deleteWrittenZips();
-      const contents = selectExportContents(readLibrary(stores), options);
+      const library = readLibrary(stores);
       const mediaByTrackId = await readMediaByTrackId(
         mediaStore,
-        options.includesAudio ? contents.records.tracks : [],
+        includesAudio ? library.records.tracks : [],
       );
+      const audioTrackIds = new Set(mediaByTrackId.keys());
+      const contents = selectExportContents(library, { setlistId, audioTrackIds });
       const parts = planExport(contents, {
         mediaByTrackId,
         appVersion,

@@ -109,6 +109,14 @@ describe('with a setlistId', () => {
     expect(Object.values((await readManifest()).records).flat()).toEqual([TRACK]);
   });
 
+  it('unpairs a track whose file is missing', async () => {
+    const contents = await readExport(await loadTestStores(FULL_LIBRARY), { setlistId: 'Friday' });
+    expect(decodeJson(contents['manifest.json']).songs[0]).toMatchObject({
+      backingTrackId: null,
+      trackOffsetMs: 0,
+    });
+  });
+
   it('unpairs the tracks when audio is omitted', async () => {
     expect(
       (await readManifest({ includesAudio: false })).songs.map((song) => song.backingTrackId),

@@ -35,7 +35,7 @@ export function ExportOptions({ description, includesAudio, onIncludesAudioChang
             iconColor="accentSecondaryText"
             title="Include audio"
             subtitle={joinDetails(
-              formatCount(trackCount, 'backing track'),
+              formatCount(trackCount, 'track'),
               formatByteCount(audioByteCount),
             )}
             isOn={includesAudio}
