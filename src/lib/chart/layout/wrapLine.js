@@ -5,12 +5,15 @@ import { splitBars } from './splitBars';
 /** Lengths in ems of the chart's font size, shared by the layout and the view. */
 export const CHART_METRICS = {
   labelGap: 0.6,
-  barGap: 0.3,
+  barGap: 0.16,
   annotationScale: 0.75,
   emptyBarWidth: 1.2,
   chordOnlyBarWidth: 3.4,
   hyphenWidth: 0.5,
 };
+
+const MIN_LAST_ROW_RATIO = 0.3;
+const BALANCED_ROW_SLACK = 1.4;
 
 function measureLabel({ label, isChord }) {
   if (!label) return 0;
@@ -99,6 +102,16 @@ function findRowEnd(fragments, startIndex, maxWidth, options) {
   return wordBreakIndex ?? endIndex;
 }
 
+function splitRows(fragments, maxWidth, options) {
+  const rows = [];
+  for (let startIndex = 0; startIndex < fragments.length;) {
+    const endIndex = findRowEnd(fragments, startIndex, maxWidth, options);
+    rows.push(groupCells(fragments.slice(startIndex, endIndex), options));
+    startIndex = endIndex;
+  }
+  return rows;
+}
+
 /**
  * Wraps a lyric or comment line into rows no wider than `maxWidth` ems. A row is
  * `{ cells, width, hasLabels, hasText }`, and a cell holds the chunks of one bar within that row.
@@ -120,16 +133,18 @@ export function wrapLine(line, maxWidth, { isBold, formatChord }) {
     formatChord(symbol, line.shapeKey),
   );
   const lineCells = groupCells(lineFragments, options);
-  if (sumWidths(lineCells) <= maxWidth) return [createRow(lineCells)];
+  const lineWidth = sumWidths(lineCells);
+  if (lineWidth <= maxWidth) return [createRow(lineCells)];
 
   const fragments = lineFragments.flatMap((fragment) =>
     splitWideFragment(fragment, maxWidth, measureText),
   );
-  const rows = [];
-  for (let startIndex = 0; startIndex < fragments.length;) {
-    const endIndex = findRowEnd(fragments, startIndex, maxWidth, options);
-    rows.push(createRow(groupCells(fragments.slice(startIndex, endIndex), options)));
-    startIndex = endIndex;
-  }
-  return rows;
+  const wrapAt = (rowWidth) => splitRows(fragments, rowWidth, options).map(createRow);
+  const rows = wrapAt(maxWidth);
+  if (rows.at(-1).width >= maxWidth * MIN_LAST_ROW_RATIO) return rows;
+
+  // Narrower rows move a bar down to a last row that would hold a single word or chord.
+  const balancedRows = wrapAt(Math.min(maxWidth, (lineWidth / rows.length) * BALANCED_ROW_SLACK));
+  const endsAtWords = balancedRows.every(({ cells }) => cells[0].isWordStart);
+  return balancedRows.length === rows.length && endsAtWords ? balancedRows : rows;
 }

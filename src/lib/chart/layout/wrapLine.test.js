@@ -39,6 +39,11 @@ it('wraps at a bar line rather than at the last word that fits', () => {
   ]);
 });
 
+it('moves a bar down rather than leave one chord on the last row', () => {
+  const rows = wrapText(['My |[Am]mother |[C]was a |[D]tailor |[F]'], 11.5);
+  expect(formatRows(rows)[1]).toEqual(['[D]tailor', '[F]']);
+});
+
 it('does not wrap at a bar line inside a word', () => {
   expect(formatRows(wrapText(['[G]One two three a[C]mazingly'], 9))[1]).toEqual([
     'a',
