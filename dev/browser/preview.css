@@ -8,3 +8,8 @@
 [data-testid='drag-handle'] {
   touch-action: none;
 }
+
+/* A phone moves a view without painting it again; a browser does so only on its own layer. */
+[data-testid='prompter-content'] {
+  will-change: transform;
+}

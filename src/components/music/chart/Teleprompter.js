@@ -123,7 +123,7 @@ function PrompterContent({
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.viewport}>
-        <Animated.View style={[styles.content, { height }, scrollStyle]}>
+        <Animated.View testID="prompter-content" style={[styles.content, { height }, scrollStyle]}>
           {bar && (
             <CurrentLineBand rows={barRows} fontSize={fontSize} palette={lineProps.palette} />
           )}

@@ -1,9 +1,8 @@
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import Animated, {
   Easing,
   ReduceMotion,
-  useAnimatedStyle,
-  useSharedValue,
+  useAnimatedStyle, useDerivedValue, useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
 import { useStore } from 'zustand';
@@ -17,10 +16,10 @@ const NO_BEAT = -1;
 const DOT_GAP = 3;
 const UNLIT_OPACITY = 0.22;
 
-function BeatDot({ index, beatPosition, diameter }) {
+const BeatDot = memo(function BeatDot({ index, beatIndex, diameter }) {
   const { colors } = useAppearance();
   const litStyle = useAnimatedStyle(() => ({
-    opacity: Math.floor(beatPosition.get()) === index ? 1 : UNLIT_OPACITY,
+    opacity: beatIndex.get() === index ? 1 : UNLIT_OPACITY,
   }));
   return (
     <Animated.View
@@ -33,14 +32,14 @@ function BeatDot({ index, beatPosition, diameter }) {
         },
         litStyle,
       ]}
-    />
-  );
-}
+    />);
+});
 
 /** One dot for each beat of the current bar, within `width`. They are lit on the UI thread. */
 export function BeatDots({ player, chart, speed, width, maxDiameter }) {
   const beatCount = useStore(player, ({ barIndex }) => chart.bars[barIndex]?.beatsPerBar ?? 1);
   const beatPosition = useSharedValue(NO_BEAT);
+  const beatIndex = useDerivedValue(() => Math.floor(beatPosition.get()));
 
   useEffect(() => {
     function followBeat(state) {
@@ -69,7 +68,7 @@ export function BeatDots({ player, chart, speed, width, maxDiameter }) {
   return (
     <Row aria-hidden justify="center" style={{ width, gap: slotWidth - diameter }}>
       {createRange(0, beatCount - 1).map((index) => (
-        <BeatDot key={index} index={index} beatPosition={beatPosition} diameter={diameter} />
+        <BeatDot key={index} index={index} beatIndex={beatIndex} diameter={diameter} />
       ))}
     </Row>
   );

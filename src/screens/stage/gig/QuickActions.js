@@ -12,11 +12,13 @@ import { listJumpSections } from '../../../lib/stage/chartJumps';
 
 // A chart can have thousands of sections; each button is a mounted view.
 const MAX_SECTION_BUTTON_COUNT = 40;
+const SCROLL_REPORT_INTERVAL_MS = 16;
 
 function SectionButtons({ chart, player, isLocked, onSeek }) {
   const styles = useStyles(createStyles);
   const { isTablet } = useAppearance();
   const scrollRef = useRef(null);
+  const scrollXRef = useRef(0);
   const buttonLeftsRef = useRef([]);
   const sections = useMemo(() => listJumpSections(chart), [chart]);
   const currentIndex = useStore(player, ({ barIndex }) =>
@@ -25,7 +27,8 @@ function SectionButtons({ chart, player, isLocked, onSeek }) {
 
   // The previous section stays in view, because a repeat is the most common jump.
   useEffect(() => {
-    scrollRef.current.scrollTo({ x: buttonLeftsRef.current[currentIndex - 1] ?? 0 });
+    const x = buttonLeftsRef.current[currentIndex - 1] ?? 0;
+    if (x !== scrollXRef.current) scrollRef.current.scrollTo({ x });
   }, [currentIndex, sections]);
 
   return (
@@ -33,7 +36,7 @@ function SectionButtons({ chart, player, isLocked, onSeek }) {
       ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
-      scrollEnabled={!isLocked}
+      scrollEnabled={!isLocked} scrollEventThrottle={SCROLL_REPORT_INTERVAL_MS} onScroll={({ nativeEvent }) => { scrollXRef.current = nativeEvent.contentOffset.x; }}
       style={FLEXIBLE}
       contentContainerStyle={styles.sections}
     >

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { startTransition, useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { useAppStore } from '../../../contexts/StoresContext';
 import { useChart } from '../../../hooks/useChart';
 import { usePlayer } from '../../../hooks/usePlayer';
@@ -48,7 +48,8 @@ export function useGigPlayback(song, cue) {
   // The player returns to the top at the end, but the band may still be on the last line.
   const handleEnd = useEffectEvent(() => {
     seekToBar(chart.bars.length - 1);
-    updateAdjustments({ hasEnded: true });
+    // A transition lets the stop appear before the rest of the screen renders.
+    startTransition(() => updateAdjustments({ hasEnded: true }));
   });
   useEffect(
     () =>
