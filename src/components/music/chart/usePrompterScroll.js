@@ -20,7 +20,7 @@ function followBar(readingY, { currentY, endY, remainingMs, maxAnimatedDistance 
   // With reduced motion a timing would jump to the end of the bar, ahead of the music.
   const linear = { easing: Easing.linear, reduceMotion: ReduceMotion.Never };
   if (Math.abs(currentY - readingY.get()) > maxAnimatedDistance) readingY.set(currentY);
-  if (remainingMs > 0 && Math.abs(currentY - readingY.get()) <= MAX_LINEAR_ERROR) {
+  if (Math.abs(currentY - readingY.get()) <= MAX_LINEAR_ERROR) {
     readingY.set(withTiming(endY, { ...linear, duration: remainingMs }));
     return;
   }

@@ -2,7 +2,9 @@ import { memo, useEffect } from 'react';
 import Animated, {
   Easing,
   ReduceMotion,
-  useAnimatedStyle, useDerivedValue, useSharedValue,
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
 import { useStore } from 'zustand';
@@ -32,7 +34,8 @@ const BeatDot = memo(function BeatDot({ index, beatIndex, diameter }) {
         },
         litStyle,
       ]}
-    />);
+    />
+  );
 });
 
 /** One dot for each beat of the current bar, within `width`. They are lit on the UI thread. */

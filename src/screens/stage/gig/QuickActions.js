@@ -36,7 +36,11 @@ function SectionButtons({ chart, player, isLocked, onSeek }) {
       ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
-      scrollEnabled={!isLocked} scrollEventThrottle={SCROLL_REPORT_INTERVAL_MS} onScroll={({ nativeEvent }) => { scrollXRef.current = nativeEvent.contentOffset.x; }}
+      scrollEnabled={!isLocked}
+      scrollEventThrottle={SCROLL_REPORT_INTERVAL_MS}
+      onScroll={({ nativeEvent }) => {
+        scrollXRef.current = nativeEvent.contentOffset.x;
+      }}
       style={FLEXIBLE}
       contentContainerStyle={styles.sections}
     >
