@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { fontFamilies, sizes, spacingScale, textStyles } from '../../../constants/tokens';
+import { Icon } from '../../ui/Icon';
 import { ChartCell } from './ChartCell';
 import { getCellStyle, getRowStyle } from './rowStyles';
 
@@ -18,7 +19,7 @@ function describeCell(cell, line) {
     .join(', ');
 }
 
-function LabelLine({ block, palette, labelStyle }) {
+function LabelLine({ block, palette, labelStyle, onPressSection }) {
   return (
     <View style={[styles.label, { top: block.top, height: block.height }]}>
       <Text
@@ -29,6 +30,17 @@ function LabelLine({ block, palette, labelStyle }) {
       >
         {block.line.text}
       </Text>
+      {onPressSection && (
+        <Pressable
+          role="button"
+          aria-label={`Repeat ${block.line.text}`}
+          hitSlop={spacingScale.xs}
+          onPress={() => onPressSection(block.line.sectionIndex)}
+          style={({ pressed }) => [styles.repeatButton, pressed && styles.pressed]}
+        >
+          <Icon name="repeat" color="textMuted" />
+        </Pressable>
+      )}
       <View style={[styles.rule, { backgroundColor: palette.rule }]} />
     </View>
   );
@@ -145,6 +157,14 @@ const styles = StyleSheet.create({
     gap: spacingScale.md,
   },
   labelText: { ...textStyles.overline, flexShrink: 1 },
+  repeatButton: {
+    width: sizes.touchTarget,
+    marginHorizontal: -spacingScale.md,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  pressed: { opacity: 0.65 },
   rule: { flex: 1, height: sizes.outline },
   tab: { position: 'absolute', right: 0 },
   barLine: { position: 'absolute', width: sizes.outline, opacity: 0.55 },

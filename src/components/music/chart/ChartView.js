@@ -27,8 +27,9 @@ function getMarginWidth(chart, showsBarNumbers) {
 
 /**
  * Shows a chart, rendering only the lines near the viewport. With a `player` (createPlayer) it
- * highlights the current bar and holds it at 30% of the screen height. `palette`, `formatChord`
- * and `onPressCell(lineIndex, cellIndex)` must keep their identity between renders.
+ * highlights the current bar and holds it at 30% of the screen height. `formatChord`,
+ * `onPressCell(lineIndex, cellIndex)` and `onPressSection(sectionIndex)` must keep their identity
+ * between renders.
  */
 export function ChartView(props) {
   return (
@@ -45,26 +46,23 @@ function ChartContent({
   player,
   loop,
   fontSize,
-  palette: customPalette,
-  isBold = false,
+
   showsBarNumbers = true,
   formatChord = keepSymbol,
   onPressCell,
+  onPressSection,
   size,
   anchorY,
 }) {
   const appearance = useAppearance();
-  const palette = useMemo(
-    () => customPalette ?? createChartPalette(appearance),
-    [customPalette, appearance],
-  );
+  const palette = useMemo(() => createChartPalette(appearance), [appearance]);
   const { fontScale } = useWindowDimensions();
   const scaledFontSize = Math.round(fontSize * Math.min(fontScale, MAX_SYSTEM_FONT_SCALE));
   const marginWidth = getMarginWidth(chart, showsBarNumbers);
   const width = size.width - marginWidth - spacingScale.sm;
   const layout = useMemo(
-    () => createChartLayout(chart, { width, fontSize: scaledFontSize, isBold, formatChord }),
-    [chart, width, scaledFontSize, isBold, formatChord],
+    () => createChartLayout(chart, { width, fontSize: scaledFontSize, formatChord }),
+    [chart, width, scaledFontSize, formatChord],
   );
 
   const isFollowing = Boolean(player) && chart.bars.length > 0;
@@ -86,7 +84,7 @@ function ChartContent({
       )
     : [];
   const height = layout.estimateHeight() + (isFollowing ? size.height - anchorY : spacingScale.lg);
-  const sharedProps = { palette, marginWidth, isBold };
+  const sharedProps = { palette, marginWidth };
   return (
     <Animated.ScrollView
       ref={scrollRef}
@@ -103,6 +101,7 @@ function ChartContent({
               block={block}
               showsBarNumbers={showsBarNumbers}
               onPressCell={onPressCell}
+              onPressSection={onPressSection}
               {...sharedProps}
             />
           ))}

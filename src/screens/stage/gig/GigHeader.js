@@ -56,7 +56,7 @@ export function GigHeader({ gig, onExit, onOpenSheet }) {
     </>
   );
   return (
-    <Column gap={isShort ? 'xs' : 'sm'} style={styles.header}>
+    <Column gap={isShort ? 'xs' : 'sm'} style={[styles.header, !isWide && styles.divided]}>
       <Row gap={isWide ? 'md' : undefined} justify="space-between">
         <IconButton
           icon="close"
@@ -91,11 +91,16 @@ export function GigHeader({ gig, onExit, onOpenSheet }) {
   );
 }
 
-const createStyles = ({ gutter, isTablet }) => ({
+const createStyles = ({ colors, gutter, isTablet }) => ({
   header: {
     paddingHorizontal: gutter,
     paddingTop: isTablet ? spacingScale.lg : spacingScale.sm,
     paddingBottom: spacingScale.xs,
+  },
+  divided: {
+    paddingBottom: spacingScale.sm,
+    borderBottomWidth: sizes.outline,
+    borderColor: colors.surfaceElevated,
   },
   position: {
     minWidth: sizes.row,

@@ -51,11 +51,13 @@ export function useGig(params) {
   }, [clock, saveGig, state]);
 
   function moveToCue(nextCue) {
-    const { isPlaying, barIndex, pausePlayback } = playback.player.getState();
+    const { isPlaying, barIndex, pausePlayback, seekToTop } = playback.player.getState();
     const wasPlayed =
       item?.song &&
       (isPlaying || barIndex > 0 || clock.getMonotonicMs() - shownAtMsRef.current >= MIN_PLAYED_MS);
     pausePlayback();
+    // The next chart would otherwise render first at this song's bar.
+    seekToTop();
     showPrompt(null);
     setState({ ...(wasPlayed ? addPlayedSong(state, item) : state), cue: nextCue });
     // The summary has no lock button.
