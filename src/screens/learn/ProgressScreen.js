@@ -77,6 +77,7 @@ export function ProgressScreen() {
     <Screen>
       <ScreenHeader title="Your progress" />
       <SplitBody
+        isTopAligned
         lead={
           <Column gap="md">
             <StreakCard />

@@ -88,7 +88,7 @@ export function ReferenceScreen() {
   return (
     <Screen>
       <ScreenHeader title="Chords and scales" />
-      <SplitBody lead={lead}>
+      <SplitBody isTopAligned lead={lead}>
         <ReferenceDetails reference={reference} />
       </SplitBody>
       <BottomSheet

@@ -3,7 +3,6 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { spacingScale, textStyles } from '../../../constants/tokens';
 import { useSetting } from '../../../hooks/useSetting';
 import { MAX_FRET } from '../../../lib/learning/fretboard';
-import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Column, Row } from '../../ui/Stack';
 import {
   createNeckLayout,
@@ -12,6 +11,7 @@ import {
   OPEN_COLUMN_WIDTH,
 } from './fretboardLayout';
 import { FretColumn } from './FretColumn';
+import { FretPager } from './FretPager';
 import { NeckDrawing } from './NeckDrawing';
 
 const SCROLL_EVENT_INTERVAL_MS = 50;
@@ -28,7 +28,7 @@ export function Fretboard(props) {
   const handleLayout = ({ nativeEvent }) =>
     setWidth((current) => nativeEvent.layout.width || current);
   return (
-    <Column testID="fretboard" gap="sm" onLayout={handleLayout} style={styles.board}>
+    <Column testID="fretboard" onLayout={handleLayout} style={styles.board}>
       {width > 0 && <MeasuredFretboard width={width} {...props} />}
     </Column>
   );
@@ -49,9 +49,6 @@ function MeasuredFretboard({ width, lastFret = MAX_FRET, focusedFrets = [], ...c
   useEffect(() => {
     scrollRef.current.scrollTo({ x: focusOffset, animated: true });
   }, [focusOffset, focusKey]);
-
-  const showPage = (fret) =>
-    scrollRef.current.scrollTo({ x: pages.find(({ lowFret }) => lowFret === fret).offset });
 
   return (
     <>
@@ -84,14 +81,10 @@ function MeasuredFretboard({ width, lastFret = MAX_FRET, focusedFrets = [], ...c
         </ScrollView>
       </Row>
       {pages.length > 1 && (
-        <SegmentedControl
-          accessibilityLabel="Visible frets"
-          options={pages.map(({ lowFret, highFret }) => ({
-            value: lowFret,
-            label: `Frets ${lowFret}–${highFret}`,
-          }))}
-          value={pageFret}
-          onChange={showPage}
+        <FretPager
+          pages={pages}
+          currentLowFret={pageFret}
+          onSelectPage={({ offset }) => scrollRef.current.scrollTo({ x: offset })}
         />
       )}
     </>

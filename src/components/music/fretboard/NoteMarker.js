@@ -5,7 +5,7 @@ import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 
 const DOT_DIAMETER = 34;
-const BADGE_DIAMETER = 18;
+const BADGE_DIAMETER = 16;
 const SMALL_LINE_HEIGHT = 12;
 const MAX_LARGE_LABEL_LENGTH = 2;
 const TONES = {
@@ -61,8 +61,8 @@ const styles = StyleSheet.create({
   dot: { width: DOT_DIAMETER, height: DOT_DIAMETER },
   badge: {
     position: 'absolute',
-    top: 0,
-    right: 0,
+    top: -1,
+    right: -1,
     width: BADGE_DIAMETER,
     height: BADGE_DIAMETER,
     borderWidth: sizes.outline,

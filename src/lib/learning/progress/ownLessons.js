@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import { EXERCISE_TYPE_OPTIONS } from '../exerciseTypes';
-import { DEFAULT_PASS_SCORE, lessonSchema } from '../lessonSchema';
+import { DEFAULT_PASS_SCORE, LESSON_LIMITS, lessonSchema } from '../lessonSchema';
 
 const COPY_SUFFIX = ' (copy)';
 
-export const LESSON_LIMITS = { titleLength: 80, pageCount: 12, exerciseCount: 40 };
 export const BLANK_PAGE = { title: '', text: '', figure: null };
 
 /** A lesson that the user built. A deleted one is kept for undo. */

@@ -1,18 +1,36 @@
 import { useState } from 'react';
-import { useFieldArray, useWatch } from 'react-hook-form';
+import { get, useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { ActionSheet } from '../../../components/ui/ActionSheet';
 import { EmptyView } from '../../../components/ui/EmptyView';
+import { Notice } from '../../../components/ui/Notice';
 import {
   createExercise,
   EXERCISE_TYPE_OPTIONS,
   getExerciseLabel,
   listExerciseFields,
 } from '../../../lib/learning/exerciseTypes';
-import { LESSON_LIMITS } from '../../../lib/learning/progress/ownLessons';
+import { LESSON_LIMITS } from '../../../lib/learning/lessonSchema';
 import { removeEmphasis } from '../common/RichText';
 import { FormField } from './fields/FormField';
 import { ItemList } from './ItemList';
 
+const EXERCISE_ICONS = {
+  multipleChoice: 'list',
+  orderItems: 'swap-vertical',
+  tapNote: 'locate',
+  nameNote: 'text',
+  tapInterval: 'resize',
+  nameInterval: 'git-commit',
+  buildChord: 'layers',
+  nameChord: 'grid',
+  buildScale: 'trending-up',
+  nameDegree: 'podium',
+  identifyAudio: 'ear',
+  tapRhythm: 'pulse',
+  countBars: 'barcode',
+  transposeChords: 'swap-horizontal',
+  chooseCapo: 'magnet',
+};
 const EMPTY_VIEW = (
   <EmptyView
     icon="help"
@@ -26,9 +44,15 @@ const getExerciseTitle = ({ type, prompt }) =>
 
 function ExerciseEditor({ name }) {
   const exercise = useWatch({ name });
-  return listExerciseFields(exercise).map((field) => (
-    <FormField key={field.name} {...field} name={`${name}.${field.name}`} />
-  ));
+  const error = get(useFormState({ name }).errors, name);
+  return (
+    <>
+      {error?.message && <Notice tone="error" message={error.message} />}
+      {listExerciseFields(exercise).map((field) => (
+        <FormField key={field.name} {...field} name={`${name}.${field.name}`} />
+      ))}
+    </>
+  );
 }
 
 export function ExercisesPane({ openIndex, onOpenIndex }) {
@@ -59,6 +83,7 @@ export function ExercisesPane({ openIndex, onOpenIndex }) {
         actions={EXERCISE_TYPE_OPTIONS.map(({ value, label, description }) => ({
           label,
           subtitle: description,
+          icon: EXERCISE_ICONS[value],
           onPress: () => addExercise(value),
         }))}
         isVisible={isPickerVisible}

@@ -17,6 +17,7 @@ export function ItemCard({
   onMoveDown,
   onDuplicate,
   onRemove,
+  onLayout,
   children,
 }) {
   const actions = [
@@ -37,7 +38,11 @@ export function ItemCard({
     </Row>
   );
   return (
-    <Card isSelected={isOpen && !children} style={[styles.card, isOpen && styles.open]}>
+    <Card
+      onLayout={onLayout}
+      isSelected={isOpen && !children}
+      style={[styles.card, isOpen && styles.open]}
+    >
       <ListRow
         title={title}
         subtitle={hasError ? `${label} · not finished` : label}

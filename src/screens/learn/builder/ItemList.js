@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { get, useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
@@ -6,8 +6,6 @@ import { Column } from '../../../components/ui/Stack';
 import { SplitBody } from '../common/SplitBody';
 import { useIsSplit } from '../hooks/useIsSplit';
 import { ItemCard } from './ItemCard';
-
-const FILLING = { flexGrow: 1 };
 
 /**
  * The pages or exercises at the field `name`, of which one is open. `fieldArray` comes from
@@ -31,9 +29,18 @@ export function ItemList({
   const { errors } = useFormState({ name });
   const isSplit = useIsSplit();
   const [removed, setRemoved] = useState(null);
+  const scrollRef = useRef(null);
+  const scrolledKeyRef = useRef(null);
+  const openKey = `${fields[openIndex]?.id}-${openIndex}`;
   const listError = errors[name]?.message ?? errors[name]?.root?.message;
   const isFull = fields.length >= maxCount;
 
+  // Scrolls once for each opened card, so that typing in it does not move the list.
+  function revealOpenCard({ nativeEvent }) {
+    if (scrolledKeyRef.current === openKey) return;
+    scrolledKeyRef.current = openKey;
+    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y });
+  }
   function moveItem(index, toIndex) {
     move(index, toIndex);
     onOpenIndex(toIndex);
@@ -60,6 +67,7 @@ export function ItemList({
           label={`${noun} ${index + 1}`}
           title={getTitle(items[index] ?? field)}
           isOpen={index === openIndex}
+          onLayout={(event) => index === openIndex && revealOpenCard(event)}
           hasError={Boolean(get(errors, `${name}.${index}`))}
           onToggle={() => onOpenIndex(index === openIndex ? null : index)}
           onMoveUp={index > 0 ? () => moveItem(index, index - 1) : null}
@@ -87,11 +95,10 @@ export function ItemList({
       )}
     </Column>
   );
-  const openField = fields[openIndex];
   return (
-    <SplitBody lead={lead}>
-      {isSplit && openField && (
-        <Column key={`${openField.id}-${openIndex}`} gap="md" style={FILLING}>
+    <SplitBody ref={scrollRef} isTopAligned lead={lead}>
+      {isSplit && fields[openIndex] && (
+        <Column key={openKey} gap="md">
           {renderEditor(openIndex)}
         </Column>
       )}

@@ -1,5 +1,6 @@
 import { useFieldArray } from 'react-hook-form';
-import { BLANK_PAGE, LESSON_LIMITS } from '../../../lib/learning/progress/ownLessons';
+import { LESSON_LIMITS } from '../../../lib/learning/lessonSchema';
+import { BLANK_PAGE } from '../../../lib/learning/progress/ownLessons';
 import { DiagramField } from './fields/DiagramField';
 import { FormField } from './fields/FormField';
 import { ItemList } from './ItemList';

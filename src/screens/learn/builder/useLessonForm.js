@@ -21,7 +21,8 @@ export function useLessonForm(lessonId) {
     shouldFocusError: false,
   });
 
-  const { subscribe, getValues } = form;
+  const { subscribe, getValues, trigger } = form;
+  const { isSubmitted } = form.formState;
   useEffect(() => {
     // The form also notifies when a field mounts, and it mutates its values in place.
     let previousJson = JSON.stringify(getValues());
@@ -29,6 +30,8 @@ export function useLessonForm(lessonId) {
       const json = JSON.stringify(values);
       if (json === previousJson) return;
       previousJson = json;
+      // One field can resolve the error of another, and the form revalidates only the changed one.
+      if (isSubmitted) trigger();
       try {
         await saveDraft(JSON.parse(json));
         setHasDraftFailed(false);
@@ -38,7 +41,7 @@ export function useLessonForm(lessonId) {
       }
     }
     return subscribe({ formState: { values: true }, callback: storeDraft });
-  }, [subscribe, getValues, saveDraft]);
+  }, [subscribe, getValues, trigger, isSubmitted, saveDraft]);
 
   return { form, isNew: !savedLesson, hasDraft: Boolean(draft), hasDraftFailed };
 }

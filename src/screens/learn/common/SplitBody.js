@@ -6,11 +6,13 @@ import { useIsSplit } from '../hooks/useIsSplit';
 
 /**
  * Stacks `lead`, `children` and a fixed `footer`. On a wide screen `children` get a column of their
- * own beside the other two. `scrollProps` go to the ScrollView of the stacked layout.
+ * own beside the other two, and both columns are centred unless `isTopAligned`.
+ * `scrollProps` go to the ScrollView of the stacked layout.
  */
-export function SplitBody({ lead, footer, children, ...scrollProps }) {
+export function SplitBody({ lead, footer, isTopAligned = false, children, ...scrollProps }) {
   const styles = useStyles(createStyles);
   const isSplit = useIsSplit();
+  const alignment = !isTopAligned && styles.centered;
   if (!isSplit || !children) {
     return (
       <>
@@ -33,7 +35,7 @@ export function SplitBody({ lead, footer, children, ...scrollProps }) {
         <ScrollView
           keyboardShouldPersistTaps="handled"
           style={FLEXIBLE}
-          contentContainerStyle={styles.content}
+          contentContainerStyle={[styles.content, alignment]}
         >
           {lead}
         </ScrollView>
@@ -42,7 +44,7 @@ export function SplitBody({ lead, footer, children, ...scrollProps }) {
       <Column style={styles.mainColumn}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, styles.readable, styles.centered]}
+          contentContainerStyle={[styles.content, styles.readable, alignment]}
         >
           {children}
         </ScrollView>

@@ -1,19 +1,20 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Fretboard } from '../../../components/music/fretboard/Fretboard';
 import { NoteMarker } from '../../../components/music/fretboard/NoteMarker';
 import { AppText } from '../../../components/ui/AppText';
+import { Card } from '../../../components/ui/Card';
 import { IconButton } from '../../../components/ui/IconButton';
 import { IconCircle } from '../../../components/ui/IconCircle';
 import { Column, FLEXIBLE } from '../../../components/ui/Stack';
-import { Card } from '../../../components/ui/Card';
-import { spacingScale } from '../../../constants/tokens';
-import { StyleSheet } from 'react-native';
+import { sizes, spacingScale } from '../../../constants/tokens';
 import {
   describePosition,
   getMidiNote,
   getPositionName,
   MAX_FRET,
 } from '../../../lib/learning/fretboard';
+import { capitalizeText } from '../../../lib/learning/text';
 import { isSamePosition, listFrets, toBoardMarkers } from './figureMarkers';
 
 const SHORT_NECK_LAST_FRET = 5;
@@ -58,7 +59,7 @@ export function FretboardFigure({
             <>
               <NoteMarker label={noteName} tone="selected" />
               <AppText variant="bodyStrong" style={FLEXIBLE}>
-                {describePosition(position)}
+                {capitalizeText(describePosition(position))}
               </AppText>
               <IconButton
                 icon="volume-high"
@@ -85,7 +86,7 @@ const styles = StyleSheet.create({
   readout: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 62,
+    minHeight: sizes.row + spacingScale.sm,
     paddingVertical: spacingScale.sm,
     paddingHorizontal: spacingScale.md,
   },

@@ -4,7 +4,7 @@ import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';
 import { Column, Row } from '../../../components/ui/Stack';
-import { radii, spacingScale } from '../../../constants/tokens';
+import { radii, sizes, spacingScale } from '../../../constants/tokens';
 import { useStyles } from '../../../hooks/useStyles';
 import { getRhythmAudio } from '../../../lib/learning/audio';
 import { listRhythmBars } from '../../../lib/learning/rhythm';
@@ -100,7 +100,7 @@ const createStyles = ({ colors }) => ({
     backgroundColor: colors.surfaceElevated,
   },
   rest: {
-    borderWidth: 1,
+    borderWidth: sizes.outline,
     borderStyle: 'dashed',
     borderColor: colors.outline,
     backgroundColor: colors.transparent,

@@ -4,11 +4,18 @@ import { Icon } from '../../../components/ui/Icon';
 import { Column, Row } from '../../../components/ui/Stack';
 import { spacingScale } from '../../../constants/tokens';
 import { getSoundAudio } from '../../../lib/learning/audio';
-import { Tile, WRAPPING } from '../common/Tile';
+import { Tile } from '../common/Tile';
+import { getMaxColumnCount, TileGrid } from '../common/TileGrid';
 
-const MIN_ITEM_SIDE = 64;
+const MIN_ITEM_HEIGHT = 64;
 
 export function RowFigure({ figure, player }) {
+  // A caption may wrap between words, and a label should not.
+  const captionWords = figure.items.flatMap(({ caption = '' }) => caption.split(' '));
+  const maxColumnCount = Math.min(
+    getMaxColumnCount(figure.items.map(({ label }) => label)),
+    getMaxColumnCount(captionWords) + 1,
+  );
   const audios = figure.items.map(getSoundAudio);
 
   function renderItem({ label, caption }, index) {
@@ -36,9 +43,7 @@ export function RowFigure({ figure, player }) {
 
   return (
     <Column gap="md">
-      <Row gap="sm" align="stretch" justify="center" style={WRAPPING}>
-        {figure.items.map(renderItem)}
-      </Row>
+      <TileGrid maxColumnCount={maxColumnCount}>{figure.items.map(renderItem)}</TileGrid>
       {audios.some(Boolean) && (
         <Row gap="xs" justify="center">
           <Icon name="volume-medium" size="sm" color="textMuted" />
@@ -52,10 +57,5 @@ export function RowFigure({ figure, player }) {
 }
 
 const styles = StyleSheet.create({
-  item: {
-    minWidth: MIN_ITEM_SIDE,
-    minHeight: MIN_ITEM_SIDE,
-    maxWidth: '100%',
-    paddingHorizontal: spacingScale.sm,
-  },
+  item: { flexGrow: 1, minHeight: MIN_ITEM_HEIGHT, paddingHorizontal: spacingScale.xs },
 });

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAppStore } from '../../../contexts/StoresContext';
-import { formatCount } from '../../../lib/format';
 import { getPassCount, getRoundResult } from '../../../lib/learning/progress/roundResult';
 import { IconCard } from '../common/IconCard';
 import { useCourseEntries } from '../hooks/useLessons';
@@ -36,7 +35,7 @@ export function LessonResult({ round, lesson, isPreview, onReread }) {
         isSuccess={false}
         ringLabel="Not yet"
         title={missingCount <= 2 ? 'Nearly there' : 'Keep at it'}
-        message={`The pass mark is ${lesson.passScore}%. You were ${formatCount(missingCount, 'right answer')} short.`}
+        message={`The pass mark is ${lesson.passScore}%. You needed ${missingCount} more.`}
         primaryAction={{ label: 'Try again', icon: 'refresh', onPress: round.restartRound }}
         secondaryAction={{ label: 'Read the lesson again', onPress: onReread }}
       />

@@ -1,10 +1,12 @@
 import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../../components/ui/AppText';
 import { Stepper } from '../../../../components/ui/Stepper';
-import { clampNumber } from '../../../../lib/numbers';
-import { toggleValue } from '../../../../lib/learning/progress/revealAnswer';
-import { ChipGroup } from '../../common/ChipGroup';
 import { TextField } from '../../../../components/ui/TextField';
+import { sizes } from '../../../../constants/tokens';
+import { toggleValue } from '../../../../lib/learning/progress/revealAnswer';
+import { clampNumber } from '../../../../lib/numbers';
+import { ChipGroup } from '../../common/ChipGroup';
 import { FieldFrame } from './FieldFrame';
 import { TextListControl } from './TextListControl';
 
@@ -18,7 +20,7 @@ function NumberControl({ label, value, onChange, minimum, maximum, step = 1, uni
         align="center"
         isTabular
         aria-live="polite"
-        style={NUMBER_STYLE}
+        style={styles.number}
       >{`${value}${unit}`}</AppText>
     </Stepper>
   );
@@ -56,7 +58,6 @@ const TextControl = ({ label, value, onChange, maxLength, isMultiline, placehold
   />
 );
 
-const NUMBER_STYLE = { minWidth: 56 };
 const CONTROLS = {
   text: TextControl,
   textList: TextListControl,
@@ -82,3 +83,5 @@ export function FormField({ name, kind, hint, ...descriptor }) {
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({ number: { minWidth: sizes.row } });

@@ -1,27 +1,23 @@
-import { StyleSheet } from 'react-native';
 import { AppText } from '../../../../components/ui/AppText';
-import { Column, Row } from '../../../../components/ui/Stack';
+import { Column } from '../../../../components/ui/Stack';
 import { getOptionState, toggleValue } from '../../../../lib/learning/progress/revealAnswer';
-import { WRAPPING } from '../../common/Tile';
+import { getMaxColumnCount, TileGrid } from '../../common/TileGrid';
 import { OptionTile } from './OptionTile';
 
-const MAX_GRID_LABEL_LENGTH = 14;
-
-function OptionGrid({ options, getOptionProps, ...rowProps }) {
-  const isGrid = options.every(({ label }) => label.length <= MAX_GRID_LABEL_LENGTH);
+function OptionGrid({ options, getOptionProps }) {
+  const fittingCount = getMaxColumnCount(options.map(({ label }) => label));
   return (
-    <Row gap="sm" align="stretch" style={WRAPPING} {...rowProps}>
+    <TileGrid maxColumnCount={Math.min(fittingCount, options.length % 3 === 0 ? 3 : 2)}>
       {options.map(({ id, label }) => (
         <OptionTile
           key={id}
           testID="option"
           label={label}
-          isLarge={isGrid}
-          style={isGrid ? styles.half : styles.full}
+          isLarge={fittingCount > 2}
           {...getOptionProps(id)}
         />
       ))}
-    </Row>
+    </TileGrid>
   );
 }
 
@@ -58,8 +54,3 @@ export function MultiSelectInput({
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  half: { flexGrow: 1, flexBasis: '40%' },
-  full: { width: '100%' },
-});

@@ -1,10 +1,10 @@
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../../components/ui/AppText';
 import { Icon } from '../../../../components/ui/Icon';
-import { sizes, spacingScale } from '../../../../constants/tokens';
+import { radii, sizes, spacingScale } from '../../../../constants/tokens';
+import { useStyles } from '../../../../hooks/useStyles';
 import { Tile } from '../../common/Tile';
 
-const MAX_LARGE_LABEL_LENGTH = 8;
 const STATES = {
   idle: {},
   selected: { tint: 'accentText' },
@@ -17,44 +17,43 @@ const STATES = {
   wrong: { tint: 'error', icon: 'close-circle', spokenSuffix: ', wrong answer' },
 };
 
-/** An answer option. `state` is a key of STATES. Without `onPress` it is locked. */
+/** An answer option in a TileGrid. `state` is a key of STATES. Without `onPress` it is locked. */
 export function OptionTile({
   label,
   accessibilityLabel = label,
   state = 'idle',
-  isLarge = label.length <= MAX_LARGE_LABEL_LENGTH,
-  style,
+  isLarge,
   ...tileProps
 }) {
+  const styles = useStyles(createStyles);
   const { tint, icon, spokenSuffix = '' } = STATES[state];
   return (
     <Tile
       tint={tint}
       accessibilityLabel={accessibilityLabel + spokenSuffix}
-      style={[styles.tile, state === 'missed' && styles.missed, style]}
+      style={[styles.tile, state === 'missed' && styles.missed]}
       {...tileProps}
     >
-      <AppText
-        variant={isLarge ? 'heading' : 'bodyStrong'}
-        color={tint}
-        align="center"
-        style={styles.label}
-      >
+      <AppText variant={isLarge ? 'heading' : 'bodyStrong'} color={tint} align="center">
         {label}
       </AppText>
-      {icon && <Icon name={icon} color={tint} />}
+      {icon && (
+        <View style={styles.badge}>
+          <Icon name={icon} color={tint} />
+        </View>
+      )}
     </Tile>
   );
 }
 
-const styles = StyleSheet.create({
-  tile: {
-    flexDirection: 'row',
-    gap: spacingScale.xs,
-    minWidth: sizes.row,
-    minHeight: sizes.row,
-    maxWidth: '100%',
-  },
+const createStyles = ({ colors }) => ({
+  tile: { flexGrow: 1, minHeight: sizes.row, paddingHorizontal: spacingScale.xs },
   missed: { borderStyle: 'dashed' },
-  label: { flexShrink: 1 },
+  badge: {
+    position: 'absolute',
+    top: -spacingScale.xs,
+    right: -spacingScale.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.background,
+  },
 });

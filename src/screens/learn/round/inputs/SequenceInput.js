@@ -1,20 +1,19 @@
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../../components/ui/AppText';
-import { Column, Row } from '../../../../components/ui/Stack';
+import { Column } from '../../../../components/ui/Stack';
 import { sizes } from '../../../../constants/tokens';
 import { toggleValue } from '../../../../lib/learning/progress/revealAnswer';
-import { Tile, WRAPPING } from '../../common/Tile';
+import { Tile } from '../../common/Tile';
+import { getMaxColumnCount, TileGrid } from '../../common/TileGrid';
 import { OptionTile } from './OptionTile';
 
-function TileGroup({ label, children }) {
+function TileGroup({ label, maxColumnCount, children }) {
   return (
     <Column gap="sm">
       <AppText variant="overline" color="textMuted">
         {label}
       </AppText>
-      <Row gap="sm" align="stretch" style={WRAPPING}>
-        {children}
-      </Row>
+      <TileGrid maxColumnCount={maxColumnCount}>{children}</TileGrid>
     </Column>
   );
 }
@@ -22,6 +21,8 @@ function TileGroup({ label, children }) {
 /** A tap appends an option to the answer, and a tap on it in the answer takes it out again. */
 export function SequenceInput({ question: { input }, outcome, selectedIds, onChangeSelectedIds }) {
   const { options, correctIds } = input;
+  const maxColumnCount = getMaxColumnCount(options.map(({ label }) => label));
+  const isLarge = maxColumnCount > 3;
   const getLabel = (optionId) => options.find(({ id }) => id === optionId).label;
   const toggleOption = (optionId) => onChangeSelectedIds(toggleValue(selectedIds, optionId));
 
@@ -49,16 +50,19 @@ export function SequenceInput({ question: { input }, outcome, selectedIds, onCha
           accessibilityLabel: `Remove ${label}`,
           onPress: () => toggleOption(optionId),
         };
-    return <OptionTile key={index} label={label} {...stateProps} />;
+    return <OptionTile isLarge={isLarge} key={index} label={label} {...stateProps} />;
   }
 
   return (
     <Column gap="xl">
-      <TileGroup label="Your answer">{correctIds.map(renderSlot)}</TileGroup>
+      <TileGroup maxColumnCount={maxColumnCount} label="Your answer">
+        {correctIds.map(renderSlot)}
+      </TileGroup>
       {!outcome && (
-        <TileGroup label="Tap in order">
+        <TileGroup maxColumnCount={maxColumnCount} label="Tap in order">
           {options.map(({ id, label }) => (
             <OptionTile
+              isLarge={isLarge}
               key={id}
               testID="option"
               label={label}
@@ -69,9 +73,9 @@ export function SequenceInput({ question: { input }, outcome, selectedIds, onCha
         </TileGroup>
       )}
       {outcome && !outcome.isCorrect && (
-        <TileGroup label="Right order">
+        <TileGroup maxColumnCount={maxColumnCount} label="Right order">
           {correctIds.map((id) => (
-            <OptionTile key={id} label={getLabel(id)} />
+            <OptionTile isLarge={isLarge} key={id} label={getLabel(id)} />
           ))}
         </TileGroup>
       )}
@@ -80,5 +84,5 @@ export function SequenceInput({ question: { input }, outcome, selectedIds, onCha
 }
 
 const styles = StyleSheet.create({
-  emptySlot: { minWidth: sizes.row, minHeight: sizes.row, borderStyle: 'dashed' },
+  emptySlot: { flexGrow: 1, minHeight: sizes.row, borderStyle: 'dashed' },
 });
