@@ -10,38 +10,32 @@ import { useServices } from '../../../contexts/ServicesContext';
 export function useLessonAudio() {
   const { synthesizer } = useServices();
   const [playingKey, setPlayingKey] = useState(null);
-  const stopFunctionsRef = useRef([]);
+  const playbackRef = useRef(null);
 
   const stopAudio = useCallback(() => {
-    for (const stopSound of stopFunctionsRef.current.splice(0)) stopSound();
+    playbackRef.current?.stopSound();
+    clearTimeout(playbackRef.current?.endTimerId);
+    playbackRef.current = null;
     setPlayingKey(null);
   }, []);
   useFocusEffect(useCallback(() => stopAudio, [stopAudio]));
 
-  function playAudio({ strums, clicks, durationMs }, key, onEnd) {
-    stopAudio();
-    const stopFunctions = stopFunctionsRef.current;
-    function scheduleTask(runTask, delayMs) {
-      const timerId = setTimeout(runTask, delayMs);
-      stopFunctions.push(() => clearTimeout(timerId));
-    }
-    if (clicks) stopFunctions.push(synthesizer.playClicks(clicks));
-    for (const { atMs, midiNotes, intervalMs } of strums) {
-      scheduleTask(
-        () => stopFunctions.push(synthesizer.playNotes(midiNotes, { intervalMs })),
-        atMs,
-      );
-    }
-    scheduleTask(() => {
+  function playAudio(audio, key, onEnd) {
+    function handleEnd() {
       setPlayingKey(null);
       onEnd?.();
-    }, durationMs);
+    }
+    stopAudio();
+    playbackRef.current = {
+      stopSound: synthesizer.playPassage(audio),
+      endTimerId: setTimeout(handleEnd, audio.durationMs),
+    };
     setPlayingKey(key);
   }
 
   function playNotes(midiNotes, intervalMs = 0) {
     stopAudio();
-    stopFunctionsRef.current.push(synthesizer.playNotes(midiNotes, { intervalMs }));
+    playbackRef.current = { stopSound: synthesizer.playNotes(midiNotes, { intervalMs }) };
   }
 
   const toggleAudio = (audio, key) => (playingKey === key ? stopAudio() : playAudio(audio, key));
