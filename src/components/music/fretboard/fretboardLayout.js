@@ -34,12 +34,15 @@ export function createNeckLayout({ lastFret, viewportWidth, isMirrored }) {
     frets: isMirrored ? frets.reverse() : frets,
     fretWidth,
     pages: isMirrored ? pages.reverse() : pages,
-    /** Returns the offset nearest to the nut that displays all of `targetFrets`, or the lowest ones. */
+    /** Returns the offset that centres `targetFrets`. If they do not all fit, the first one stays in view. */
     getOffsetForFrets(targetFrets) {
-      const stoppedFrets = targetFrets.filter((fret) => fret > 0);
-      if (stoppedFrets.length === 0) return getScrollOffset(FIRST_FRET);
-      const lowFret = Math.max(...stoppedFrets) - visibleCount + 1;
-      return getScrollOffset(Math.min(lowFret, ...stoppedFrets));
+      if (targetFrets.length === 0) return getScrollOffset(FIRST_FRET);
+      const stoppedFrets = targetFrets.map((fret) => Math.max(fret, FIRST_FRET));
+      const middleFret = (Math.min(...stoppedFrets) + Math.max(...stoppedFrets)) / 2;
+      const lowFret = Math.floor(middleFret - (visibleCount - 1) / 2);
+      return getScrollOffset(
+        clampNumber(lowFret, stoppedFrets[0] - visibleCount + 1, stoppedFrets[0]),
+      );
     },
   };
 }

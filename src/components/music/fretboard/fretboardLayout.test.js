@@ -16,8 +16,12 @@ it('covers every fret with its pages', () => {
   ]);
 });
 
-it('scrolls only as far as the highest target fret', () => {
-  expect(createLayout().getOffsetForFrets([0, 5, 9])).toBe(2 * 44);
+it('centres the target frets', () => {
+  expect(createLayout().getOffsetForFrets([5, 7])).toBe(2 * 44);
+});
+
+it('keeps the first target fret in view if not all fit', () => {
+  expect(createLayout().getOffsetForFrets([12, 1])).toBe(5 * 44);
 });
 
 it('starts a mirrored neck at its right end', () => {

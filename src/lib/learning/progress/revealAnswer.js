@@ -1,12 +1,3 @@
-/** Returns the one of `positions` nearest to `origin`, or the first if `origin` is undefined. */
-export function findNearestPosition(positions, origin) {
-  if (!origin) return positions[0];
-  const getDistance = ({ string, fret }) => Math.hypot(string - origin.string, fret - origin.fret);
-  return positions.reduce((nearest, position) =>
-    getDistance(position) < getDistance(nearest) ? position : nearest,
-  );
-}
-
 /** Returns "correct", "wrong", "missed" (right but not chosen) or "idle" for an option of a graded question. */
 export function getOptionState(optionId, chosenIds, correctIds) {
   const isChosen = chosenIds.includes(optionId);

@@ -5,6 +5,8 @@ import { sizes, spacingScale } from '../../../constants/tokens';
 import { useStyles } from '../../../hooks/useStyles';
 
 const BAR_LINE_WIDTH = 2;
+// Keeps two chords in one bar from reading as one symbol.
+const EN_SPACE = '\u2002';
 
 export function ChartFigure({ figure }) {
   const styles = useStyles(createStyles);
@@ -21,7 +23,7 @@ export function ChartFigure({ figure }) {
             {bars.map((bar, barIndex) => (
               <Column key={barIndex} accessible isFlexible style={styles.bar}>
                 <AppText variant="button" color="accentText">
-                  {bar}
+                  {bar.replaceAll(' ', EN_SPACE)}
                 </AppText>
                 {lyrics && <AppText variant="caption">{lyrics[barIndex]}</AppText>}
               </Column>

@@ -29,7 +29,11 @@ export function RowFigure({ figure, player }) {
         onPress={audio && (() => player.playAudio(audio, audioKey))}
         style={styles.item}
       >
-        <AppText variant="heading" color={audio ? 'accentSecondaryText' : 'text'} align="center">
+        <AppText
+          variant={audio ? 'heading' : 'bodyStrong'}
+          color={audio ? 'accentSecondaryText' : 'text'}
+          align="center"
+        >
           {label}
         </AppText>
         {caption ? (

@@ -4,4 +4,5 @@ export const toBoardMarkers = (markers) =>
 
 export const isSamePosition = (a, b) => a.string === b.string && a.fret === b.fret;
 
-export const listFrets = (positions) => positions.map(({ fret }) => fret);
+/** Returns the frets of `positions` in ascending order. */
+export const listFrets = (positions) => positions.map(({ fret }) => fret).sort((a, b) => a - b);

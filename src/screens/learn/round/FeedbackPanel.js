@@ -7,7 +7,6 @@ import { FLEXIBLE, Row } from '../../../components/ui/Stack';
 import { durationsMs, radii, sizes, spacingScale } from '../../../constants/tokens';
 import { useStyles } from '../../../hooks/useStyles';
 import { getMidiNote } from '../../../lib/learning/fretboard';
-import { findNearestPosition } from '../../../lib/learning/progress/revealAnswer';
 import { removeEmphasis, RichText } from '../common/RichText';
 
 const MAX_HEIGHT_RATIO = 0.55;
@@ -15,7 +14,7 @@ const COMPARISON_INTERVAL_MS = 700;
 
 function getSoundAction({ question, answer, isCorrect }, player) {
   if (!isCorrect && question.input.kind === 'fretboard') {
-    const correctPosition = findNearestPosition(question.input.correctPositions, answer.position);
+    const [correctPosition] = question.input.correctPositions;
     const midiNotes = [
       answer.midiNote ?? getMidiNote(answer.position),
       getMidiNote(correctPosition),

@@ -4,10 +4,20 @@ import { getOptionState, toggleValue } from '../../../../lib/learning/progress/r
 import { getMaxColumnCount, TileGrid } from '../../common/TileGrid';
 import { OptionTile } from './OptionTile';
 
+const COLUMN_COUNTS = [4, 3, 2];
+
+// Prefers at least two full rows, so that no option stands out by its position.
+function getColumnCount(optionCount, fittingCount) {
+  const evenCount = COLUMN_COUNTS.find(
+    (count) => count <= fittingCount && optionCount % count === 0 && optionCount > count,
+  );
+  return evenCount ?? (fittingCount > 2 || optionCount === 2 ? fittingCount : 1);
+}
+
 function OptionGrid({ options, getOptionProps }) {
   const fittingCount = getMaxColumnCount(options.map(({ label }) => label));
   return (
-    <TileGrid maxColumnCount={Math.min(fittingCount, options.length % 3 === 0 ? 3 : 2)}>
+    <TileGrid maxColumnCount={getColumnCount(options.length, fittingCount)}>
       {options.map(({ id, label }) => (
         <OptionTile
           key={id}

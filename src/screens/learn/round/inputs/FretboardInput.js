@@ -1,7 +1,6 @@
 import { Fretboard } from '../../../../components/music/fretboard/Fretboard';
 import { Column } from '../../../../components/ui/Stack';
 import { getMidiNote, getPositionName } from '../../../../lib/learning/fretboard';
-import { findNearestPosition } from '../../../../lib/learning/progress/revealAnswer';
 import { listFrets, toBoardMarkers } from '../../figures/figureMarkers';
 import { MicrophoneAnswer } from './MicrophoneAnswer';
 
@@ -21,12 +20,17 @@ function listRevealedMarkers({ question, answer, isCorrect }) {
     : correctMarkers;
 }
 
+// A correct tap is already in view. Otherwise the position that the explanation describes comes first.
+function listFocusedFrets(givenMarkers, outcome) {
+  const tappedPosition = outcome?.answer.position;
+  if (!outcome || (outcome.isCorrect && tappedPosition)) return listFrets(givenMarkers);
+  const otherPositions = tappedPosition ? [...givenMarkers, tappedPosition] : givenMarkers;
+  return [outcome.question.input.correctPositions[0].fret, ...listFrets(otherPositions)];
+}
+
 /** Takes a tap, or a note played on the guitar. Positions keep sounding after the answer is locked. */
 export function FretboardInput({ question: { figure, input }, outcome, player, onAnswer }) {
   const givenMarkers = figure?.kind === 'fretboard' ? toBoardMarkers(figure.markers) : [];
-  const focusedPositions = outcome
-    ? [findNearestPosition(input.correctPositions, outcome.answer.position)]
-    : givenMarkers;
 
   function handlePressPosition(position) {
     player.playNotes([getMidiNote(position)]);
@@ -38,7 +42,7 @@ export function FretboardInput({ question: { figure, input }, outcome, player, o
       <Fretboard
         lastFret={Math.max(input.maxFret, MIN_LAST_FRET)}
         markers={outcome ? [...givenMarkers, ...listRevealedMarkers(outcome)] : givenMarkers}
-        focusedFrets={listFrets(focusedPositions)}
+        focusedFrets={listFocusedFrets(givenMarkers, outcome)}
         highlightedString={input.highlightedString}
         hidesStringNames={input.hidesStringNames && !outcome}
         onPressPosition={handlePressPosition}

@@ -8,6 +8,7 @@ import { spacingScale } from '../../../../constants/tokens';
 import { useServices } from '../../../../contexts/ServicesContext';
 import { Tile } from '../../common/Tile';
 import { useTimedIndex } from '../../hooks/useTimedIndex';
+import { TapTimeline } from './TapTimeline';
 
 const AUDIO_KEY = 'metronome';
 const PAD_HEIGHT = 168;
@@ -39,7 +40,7 @@ export function RhythmInput({ question: { input }, outcome, player, onAnswer }) 
     player.playAudio(audio, AUDIO_KEY, finishTake);
   }
 
-  if (outcome) return null;
+  if (outcome) return <TapTimeline input={input} outcome={outcome} />;
   return (
     <Column gap="sm">
       <Tile
