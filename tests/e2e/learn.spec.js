@@ -1,9 +1,12 @@
 import { COURSE_LESSONS } from '../../src/constants/curriculum';
+import { buildChart } from '../../src/lib/chart/buildChart';
 import { createExercise } from '../../src/lib/learning/exerciseTypes';
+import { generateSongQuiz } from '../../src/lib/learning/songQuiz';
 import { test as appTest, expect } from '../support/AppPage';
 import { FakeGuitar } from '../support/FakeGuitar';
 import { LearnPage } from '../support/LearnPage';
 import { createOwnLessonRecord, createTestLesson } from '../support/lessonFixtures';
+import { createTestSong } from '../support/songFixtures';
 
 const [FIRST_LESSON] = COURSE_LESSONS;
 const NOTE_LESSON = createTestLesson({
@@ -108,6 +111,13 @@ test.describe('runner', () => {
     await expect(app.getAll('score')).toHaveText('0%');
   });
 
+  test('a question by ear offers a picture', async ({ app, learn }) => {
+    const exercise = { ...createExercise('identifyAudio'), clue: 'interval' };
+    await startOwnRound(learn, createTestLesson({ exercises: [exercise] }));
+    await app.pressControl('Can’t listen? Show it instead');
+    await expect(app.getAll('fretboard')).toBeVisible();
+  });
+
   test('a rhythm tapped in time is correct', async ({ app, learn }) => {
     const lesson = createTestLesson({
       exercises: [{ ...createExercise('tapRhythm'), patterns: ['D-DUD---'] }],
@@ -181,6 +191,17 @@ test.describe('builder', () => {
     expect(await app.readRecords('lessonDrafts')).toEqual([]);
   });
 
+  test('a preview records no progress', async ({ app, learn }) => {
+    const lesson = createTestLesson();
+    await openOwnLessons(learn, [lesson]);
+    await app.pressControl('Options for Power chords');
+    await app.pressInSheet('Preview');
+    await learn.readPages(lesson);
+    await learn.answerRound(learn.listQuestions(lesson));
+    await expect(app.getText('This was a preview')).toBeVisible();
+    expect(await app.readRecords('lessonProgress')).toEqual([]);
+  });
+
   test('a draft survives a restart', async ({ app, learn }) => {
     await openOwnLessons(learn);
     await app.pressControl('New lesson');
@@ -221,5 +242,36 @@ test.describe('builder', () => {
     await expect(app.getText('Build your own lesson')).toBeVisible();
     await app.pressControl('Undo');
     await expect(app.getAll('own-lesson')).toHaveCount(1);
+  });
+});
+
+test.describe('beyond the course', () => {
+  async function startSongQuiz(app, song) {
+    await app.launch({ songs: [song] });
+    await app.pressControl(song.title);
+    await app.pressControl('Song options');
+    await app.pressInSheet('Quiz me on this song');
+  }
+
+  test('a song quiz counts for the streak', async ({ app, learn }) => {
+    const song = createTestSong({ chordPro: '[C]One [Am]two [F]three [G]four' });
+    await startSongQuiz(app, song);
+    await learn.answerRound(generateSongQuiz(buildChart(song), learn.getSeed()));
+    await expect(app.page.getByLabel('Day streak: 1')).toBeVisible();
+  });
+
+  test('a song without chords has no quiz', async ({ app }) => {
+    await startSongQuiz(app, createTestSong({ chordPro: 'Only words here' }));
+    await expect(app.getText('No chords to ask about')).toBeVisible();
+  });
+
+  test('the reference spells C minor with E♭', async ({ app, learn }) => {
+    await app.launch();
+    await learn.openMap();
+    await app.pressControl('Reference');
+    await app.pressControl('Chord Major');
+    await app.pressControl('Minor', 'radio');
+    await app.pressInSheet('Done');
+    await expect(app.getAll('reference-note')).toHaveText(['C1', 'E♭♭3', 'G5']);
   });
 });

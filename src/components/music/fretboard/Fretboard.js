@@ -50,6 +50,11 @@ function MeasuredFretboard({ width, lastFret = MAX_FRET, focusedFrets = [], ...c
     scrollRef.current.scrollTo({ x: focusOffset, animated: true });
   }, [focusOffset, focusKey]);
 
+  function handleResize() {
+    scrollRef.current?.scrollTo({ x: focusOffset, animated: false });
+    setPageFret(findNearestPage(pages, focusOffset).lowFret);
+  }
+
   return (
     <>
       <Row align="flex-start" style={isMirrored && styles.mirrored}>
@@ -62,9 +67,7 @@ function MeasuredFretboard({ width, lastFret = MAX_FRET, focusedFrets = [], ...c
           keyboardShouldPersistTaps="handled"
           snapToInterval={fretWidth}
           scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
-          onContentSizeChange={() =>
-            scrollRef.current?.scrollTo({ x: focusOffset, animated: false })
-          }
+          onContentSizeChange={handleResize}
           onScroll={({ nativeEvent }) =>
             setPageFret(findNearestPage(pages, nativeEvent.contentOffset.x).lowFret)
           }

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { Icon } from '../../../components/ui/Icon';
 import { Column, Row } from '../../../components/ui/Stack';
-import { spacingScale } from '../../../constants/tokens';
+import { radii, sizes, spacingScale } from '../../../constants/tokens';
 import { getSoundAudio } from '../../../lib/learning/audio';
 import { Tile } from '../common/Tile';
 import { getMaxColumnCount, TileGrid } from '../common/TileGrid';
@@ -27,7 +27,7 @@ export function RowFigure({ figure, player }) {
         tint={player.playingKey === audioKey && 'accentSecondaryText'}
         accessibilityLabel={caption ? `${label}, ${caption}` : label}
         onPress={audio && (() => player.playAudio(audio, audioKey))}
-        style={styles.item}
+        style={[styles.item, !audio && styles.silent]}
       >
         <AppText
           variant={audio ? 'heading' : 'bodyStrong'}
@@ -61,5 +61,7 @@ export function RowFigure({ figure, player }) {
 }
 
 const styles = StyleSheet.create({
+  // An item without a sound is not a control, so it must not resemble an answer option.
+  silent: { minHeight: sizes.touchTarget, borderWidth: 0, borderRadius: radii.badge },
   item: { flexGrow: 1, minHeight: MIN_ITEM_HEIGHT, paddingHorizontal: spacingScale.xs },
 });
