@@ -67,6 +67,7 @@ export function App({ services }) {
           </StoresContext>
         </ServicesContext>
       </SafeAreaProvider>
+      <services.pdfReader.Host />
     </GestureHandlerRootView>
   );
 }

@@ -15,16 +15,10 @@ const ENCODING_LABELS = {
   cp1252: 'windows-1252',
 };
 
-// In Windows-1251 the letters are the bytes from 0xC0; a Latin word has no three of them in a row.
-const hasCyrillicWord = (bytes) =>
-  bytes.some((byte, index) => byte >= 0xc0 && bytes[index + 1] >= 0xc0 && bytes[index + 2] >= 0xc0);
-
 /** Decodes `bytes` in their detected encoding. Throws a UserFacingError if they are not text. */
 export function decodeText(bytes) {
   const { encoding } = chardet.detect(bytes, {
     includeEncodings: Object.keys(ENCODING_LABELS),
-    // jschardet scores a short text with many French accents higher as Cyrillic than as Latin.
-    excludeEncodings: hasCyrillicWord(bytes) ? null : ['cp1251'],
     compatNames: false,
     maxBytes: bytes.length + 1,
   });

@@ -27,7 +27,7 @@ function findNearestColumn({ text, offsets, endX, fontSize }, x) {
   return column - (ONSET_PATTERN.exec(text.slice(0, column))?.[1].length ?? 0);
 }
 
-function placeChords(chordLine, lyricLine) {
+function mergeLinesByPosition(chordLine, lyricLine) {
   // A column break can separate the chords from their lyric.
   const blockDistance = lyricLine.blockX - chordLine.blockX;
   const shiftX = Math.abs(blockDistance) > MAX_INDENT_EM * lyricLine.fontSize ? blockDistance : 0;
@@ -61,7 +61,7 @@ function pairLines(lines) {
 
 function formatPair({ line, lyricLine }) {
   if (line.kind === 'chords')
-    return lyricLine ? placeChords(line, lyricLine) : convertChordLine(line.words);
+    return lyricLine ? mergeLinesByPosition(line, lyricLine) : convertChordLine(line.words);
   if (COPYRIGHT_PATTERN.test(line.text)) return `{copyright: ${line.text}}`;
   // ChordPro reads "#" in the first column as a remark.
   return line.text.startsWith('#') ? ` ${line.text}` : line.text;

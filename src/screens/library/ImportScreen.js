@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { Screen } from '../../components/ui/Screen';
-import { useServices } from '../../contexts/ServicesContext';
 import { useStoreActions } from '../../contexts/StoresContext';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { formatCount } from '../../lib/format';
@@ -20,7 +19,6 @@ const DISCARD_TEXTS = {
 
 /** Choose a source, then check and save its songs. `route.params.fileUri` is a file from another app. */
 export function ImportScreen({ route, navigation }) {
-  const { pdfReader } = useServices();
   const { showToast } = useStoreActions('toasts');
   const [pastedText, setPastedText] = useState('');
   const flow = useImportFlow(route.params?.fileUri);
@@ -81,7 +79,6 @@ export function ImportScreen({ route, navigation }) {
   return (
     <Screen>
       {renderStep()}
-      <pdfReader.Host />
       <ConfirmSheet {...DISCARD_TEXTS} {...confirmProps} />
       <ConfirmSheet
         {...DISCARD_TEXTS}

@@ -41,8 +41,6 @@ function PdfPage({ WebView, html, job, onCrash }) {
 /** The invisible WebView that runs the jobs in the `store` of createPdfReader. */
 export function PdfHost({ store, WebView }) {
   const { html, job, pageKey } = useStore(store);
-  // Without `html`, the next mount starts no WebView until it has a PDF to read.
-  useEffect(() => () => store.setState({ html: null }), [store]);
   const handleCrash = () => (job ? job.handleCrash() : store.setState({ html: null }));
   return (
     html && <PdfPage key={pageKey} WebView={WebView} html={html} job={job} onCrash={handleCrash} />

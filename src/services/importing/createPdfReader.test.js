@@ -1,6 +1,6 @@
 import { act, render } from '@testing-library/react-native';
 import { useImperativeHandle } from 'react';
-import { createPdfReader, PAGE_TIMEOUT_MS } from './createPdfReader';
+import { createPdfReader, IDLE_TIMEOUT_MS, PAGE_TIMEOUT_MS } from './createPdfReader';
 
 const PAGE_MESSAGE = { type: 'page', page: { runs: [] }, pageCount: 2 };
 
@@ -23,6 +23,7 @@ async function startReading({ bytes = Uint8Array.of(1, 2, 3), signal } = {}) {
   const emitEvent = (name, event) => act(() => onRender.mock.lastCall[0][name](event));
   emitEvent('onLoad');
   return {
+    reader,
     view,
     onPage,
     postMessage,
@@ -51,6 +52,23 @@ it('resolves after the last page', async () => {
   emitMessage(PAGE_MESSAGE);
   emitMessage(PAGE_MESSAGE);
   expect([(await getResult()).status, onPage.mock.calls.length]).toEqual(['fulfilled', 2]);
+});
+
+it('posts a second PDF only after the first has finished', async () => {
+  const { emitMessage, postMessage, reader } = await startReading();
+  await act(async () => {
+    reader.readPages(Uint8Array.of(4), { onPage: jest.fn() });
+  });
+  expect(postMessage).toHaveBeenCalledTimes(1);
+  await act(async () => emitMessage({ ...PAGE_MESSAGE, pageCount: 1 }));
+  expect(postMessage).toHaveBeenCalledTimes(2);
+});
+
+it('removes the WebView once it is idle', async () => {
+  const { emitMessage, view } = await startReading();
+  emitMessage({ ...PAGE_MESSAGE, pageCount: 1 });
+  act(() => jest.advanceTimersByTime(IDLE_TIMEOUT_MS));
+  expect(view.toJSON()).toBeNull();
 });
 
 it('rejects with the cause that the page reports', async () => {

@@ -50,7 +50,7 @@ export const ReviewRow = memo(function ReviewRow({
           <AppText
             variant="bodyStrong"
             color={isSelected ? 'text' : 'textSecondary'}
-            numberOfLines={1}
+            numberOfLines={2}
           >
             {title}
           </AppText>
