@@ -28,6 +28,11 @@ function createSource(player, audioOutput, { positionMs, rate }) {
   let lagMs = 0;
   let timerId;
   let isStopped = false;
+  // After a playback error the position stands still, and the chart must continue without it.
+  let hasFailed = false;
+  const subscription = player.addListener('playbackStatusUpdate', ({ error }) => {
+    hasFailed ||= Boolean(error);
+  });
 
   player.shouldCorrectPitch = true;
   // On iOS, the quality "low" changes the pitch, and the default seek tolerance is infinite.
@@ -46,7 +51,7 @@ function createSource(player, audioOutput, { positionMs, rate }) {
     /** Returns how far the track is behind its schedule, since this player has its own clock. */
     getLagMs() {
       const trackMs = player.currentTime * 1000;
-      if (trackOriginMs !== null && trackMs < getEndMs() && !player.currentStatus.error)
+      if (trackOriginMs !== null && trackMs < getEndMs() && !hasFailed)
         lagMs = audioOutput.getTimeMs() - trackOriginMs - trackMs / rate;
       return lagMs;
     },
@@ -57,6 +62,7 @@ function createSource(player, audioOutput, { positionMs, rate }) {
     stopSource() {
       isStopped = true;
       clearTimeout(timerId);
+      subscription.remove();
       player.pause();
     },
   };

@@ -11,7 +11,6 @@ beforeEach(() => {
     isLoaded: true,
     duration: 60,
     currentTime: 10,
-    currentStatus: { error: null },
     addListener: jest.fn(() => ({ remove: jest.fn() })),
     seekTo: jest.fn(async () => {}),
     ...Object.fromEntries(
@@ -80,6 +79,13 @@ it('stops accumulating lag at the end of the track', async () => {
   const source = await startSource();
   await jest.advanceTimersByTimeAsync(200000);
   player.currentTime = 60;
+  expect(source.getLagMs()).toBe(0);
+});
+
+it('stops accumulating lag after a playback error', async () => {
+  const source = await startSource();
+  player.addListener.mock.lastCall[1]({ error: 'malformed frame' });
+  await jest.advanceTimersByTimeAsync(5000);
   expect(source.getLagMs()).toBe(0);
 });
 
