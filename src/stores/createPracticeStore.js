@@ -21,6 +21,8 @@ export function createPracticeStore({ database, clock, songStore }) {
         const songIds = Array.from(getState().practiceBySongId.keys());
         return collection.removeRecords(songIds.filter((songId) => !songsById.has(songId)));
       },
+      /** Stores the records that `getRecords()` returns as they are. */
+      saveSyncedRecords: collection.saveRecords,
       exportRecords: () => Array.from(getState().practiceBySongId.values()),
       importRecords: (records) =>
         collection.saveRecords((practiceBySongId) => selectNewerRecords(practiceBySongId, records)),

@@ -68,6 +68,9 @@ export function createSongStore({ database, planStore, clock, createId }) {
           songIds.filter((songId) => getState().songsById.get(songId)?.deleted),
         ),
 
+      /** Stores the records that `getRecords()` returns as they are, past the plan's cap. */
+      saveSyncedRecords: collection.saveRecords,
+
       exportRecords: () => getState().songs,
       /** Merges all `songs` or none (see mergeSongs). Throws a PlanLimitError past the cap. */
       importRecords: (songs) =>

@@ -135,6 +135,12 @@ export function createTrackStore({ database, mediaStore, audioDecoder, createId,
         return detectedBpm;
       },
 
+      /** Stores the records that `getRecords()` returns, whose files are on another device. */
+      async saveSyncedRecords(getRecords) {
+        const records = await collection.saveRecords(getRecords);
+        if (records.length > 0) await findMissingTracks();
+      },
+
       exportRecords: () => Array.from(getState().tracksById.values()),
 
       /** Adds the `records` whose id is new. Write their files to `mediaStore` first. */

@@ -106,6 +106,9 @@ export function createSetlistStore({ database, planStore, clock, createId }) {
           entries.map((entry) => (entry.id === entryId ? { ...entry, ...changes } : entry)),
         ),
 
+      /** Stores the records that `getRecords()` returns as they are, past the plan's cap. */
+      saveSyncedRecords: collection.saveRecords,
+
       exportRecords: () => getState().setlists,
       /** Writes nothing. Returns the records that importRecords would write, or throws what it would. */
       prepareImport,

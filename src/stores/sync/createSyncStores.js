@@ -1,3 +1,5 @@
-export function createSyncStores() {
-  return {};
+import { createSyncStore } from './createSyncStore';
+
+export function createSyncStores(dependencies, stores) {
+  return { sync: createSyncStore({ ...dependencies, stores }) };
 }

@@ -1,0 +1,52 @@
+import { createDriveError } from '../../../src/lib/sync/driveErrors';
+
+/**
+ * Returns the DriveSync data methods on files in memory, without compare-and-swap, and methods that
+ * act as the user's computer. `allowsDuplicateNames` selects Google Drive's behaviour over Dropbox's.
+ */
+export function createMemoryDrive({
+  allowsDuplicateNames = false,
+  getTimestampMs = Date.now,
+} = {}) {
+  const filesById = new Map();
+  const changedIds = [];
+  const getDriveFile = ({ text, ...file }) => ({ ...file, size: text.length });
+
+  function getFile(id) {
+    if (!filesById.has(id)) throw createDriveError('drive-not-found');
+    return filesById.get(id);
+  }
+
+  function writeFile({ id = null, name, text }) {
+    if (id !== null) getFile(id);
+    const revision = String(changedIds.length);
+    const fileId = id ?? (allowsDuplicateNames ? `file-${revision}` : name.toLowerCase());
+    const file = { id: fileId, name, text, revision, modifiedAt: getTimestampMs() };
+    filesById.set(fileId, file);
+    changedIds.push(fileId);
+    return getDriveFile(file);
+  }
+
+  return {
+    async list(cursor) {
+      const ids =
+        cursor === null ? [...filesById.keys()] : [...new Set(changedIds.slice(Number(cursor)))];
+      return {
+        files: ids.filter((id) => filesById.has(id)).map((id) => getDriveFile(filesById.get(id))),
+        removedIds: ids.filter((id) => !filesById.has(id)),
+        isComplete: cursor === null,
+        cursor: String(changedIds.length),
+      };
+    },
+    upload: async (file) => writeFile(file),
+    download: async (id) => getFile(id).text,
+
+    writeFile,
+    /** Returns `{ id, name, text }` of each file whose name ends with `suffix`. */
+    findFiles: (suffix = '') => [...filesById.values()].filter(({ name }) => name.endsWith(suffix)),
+    removeFile({ id }) {
+      filesById.delete(id);
+      changedIds.push(id);
+    },
+  };
+}
