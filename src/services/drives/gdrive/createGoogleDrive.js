@@ -1,0 +1,86 @@
+import { createDriveError } from '../../../lib/sync/driveErrors';
+import { createApiClient } from '../createApiClient';
+import { createOAuthSession } from '../createOAuthSession';
+import { createResponseError, parseResponse, parseJson } from '../responses';
+import { createFormRequest, sendRequest } from '../sendRequest';
+import { createGoogleDriveLister } from './createGoogleDriveLister';
+import {
+  assertSuccess,
+  createDriveFile,
+  createMultipartContent,
+  FILE_FIELDS,
+  fileSchema,
+  isRateLimited,
+} from './googleDriveProtocol';
+
+/** Returns the DriveSync for Google Drive with the `drive.file` scope. See docs/sync-format.md. */
+export function createGoogleDrive(dependencies) {
+  const { config, createId, timeoutMs } = dependencies;
+  const session = createOAuthSession(dependencies);
+  const sendApiRequest = createApiClient({ ...dependencies, session, isRateLimited });
+  const lister = createGoogleDriveLister({ apiUrl: config.apiUrl, sendApiRequest });
+
+  async function sendUpload({ method, path, metadata, text }) {
+    const response = await sendApiRequest({
+      url: `${config.uploadUrl}/${path}?uploadType=multipart&fields=${FILE_FIELDS}`,
+      method,
+      ...createMultipartContent({ metadata, text, boundary: `strumcue-${createId()}` }),
+    });
+    const file = parseResponse(assertSuccess(response), fileSchema);
+    // Drive accepts a write into the trash, where no device would find it.
+    if (file.trashed) {
+      throw createDriveError('drive-not-found', new Error(`File ${file.id} is trashed`));
+    }
+    return createDriveFile(file);
+  }
+
+  async function createFileInDirectory(name, text) {
+    const metadata = { name, parents: [await lister.getDirectoryId()] };
+    return sendUpload({ method: 'POST', path: 'files', metadata, text });
+  }
+
+  async function createFile(name, text) {
+    try {
+      return await createFileInDirectory(name, text);
+    } catch (error) {
+      if (error.code !== 'drive-not-found') throw error;
+      // The directory was deleted or trashed after the last listing.
+      lister.forgetDirectories();
+      return createFileInDirectory(name, text);
+    }
+  }
+
+  const replaceFile = (id, text) =>
+    sendUpload({ method: 'PATCH', path: `files/${encodeURIComponent(id)}`, metadata: {}, text });
+
+  return {
+    isConfigured: Boolean(config.clientId),
+    list: lister.list,
+    upload: ({ id, name, text }) => (id ? replaceFile(id, text) : createFile(name, text)),
+
+    connect() {
+      // The user may choose another account.
+      lister.forgetDirectories();
+      return session.authorize();
+    },
+
+    // Revocation would disconnect the user's other devices too.
+    disconnect: session.forgetTokens,
+
+    async download(id) {
+      const url = `${config.apiUrl}/files/${encodeURIComponent(id)}?alt=media`;
+      return assertSuccess(await sendApiRequest({ url })).text;
+    },
+
+    async revoke() {
+      const token = await session.getRefreshToken();
+      const response = await sendRequest(
+        createFormRequest(config.revocationUrl, { token }),
+        timeoutMs,
+      );
+      const isRevoked = response.isOk || parseJson(response.text)?.error === 'invalid_token';
+      if (!isRevoked) throw createResponseError('drive-unavailable', response);
+      await session.forgetTokens();
+    },
+  };
+}
