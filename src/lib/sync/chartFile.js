@@ -7,7 +7,7 @@ import { chartFieldsSchema } from '../library/songSchema';
 import { FORMAT_VERSION, getDocumentKey } from './documents';
 import { hashText, hashValue } from './hashText';
 import { parseJson } from './parseJson';
-import { partVersionSchema } from './parts';
+import { createPart, getPartVersion, partVersionSchema } from './parts';
 
 // A ChordPro comment, which other apps ignore.
 const STAMP_PREFIX = '# strumcue-sync ';
@@ -16,14 +16,12 @@ const REPLACEMENT_CHARACTER = '\ufffd';
 const stampSchema = partVersionSchema.extend({ id: z.string(), checksum: z.string() });
 
 /** Returns a standard `.cho` file, then a stamp line with its version and its checksum. */
-export function formatChartFile(songId, { version, author, updatedAt, value }) {
-  const body = formatSongFile(value);
+export function formatChartFile(songId, part) {
+  const body = formatSongFile(part.value);
   const stamp = {
     formatVersion: FORMAT_VERSION,
     id: songId,
-    version,
-    author,
-    updatedAt,
+    ...getPartVersion(part),
     checksum: hashText(body),
   };
   return `${body}${STAMP_PREFIX}${JSON.stringify(stamp)}\n`;
@@ -53,11 +51,11 @@ function importEditedChart(body) {
 // Every device derives the same part from the same file. Saves of one file from one base share
 // an author and are ordered by the drive's clock, so that the later save replaces the earlier one.
 function createEditedPart(value, stamp, file) {
-  const hash = hashValue(value);
   // Without a stamp the base is unknown: a time of 0 makes the edit the conflict copy.
-  const author = `file-${stamp ? hashValue([file.id, stamp.author, stamp.updatedAt]) : hash}`;
-  const updatedAt = stamp ? file.modifiedAt : 0;
-  return { version: { ...stamp?.version, [author]: updatedAt }, author, updatedAt, hash, value };
+  if (!stamp)
+    return createPart(undefined, { value, author: `file-${hashValue(value)}`, editedAt: 0 });
+  const author = `file-${hashValue([file.id, stamp.author, stamp.counter])}`;
+  return createPart(stamp, { value, author, editedAt: file.modifiedAt, counter: file.modifiedAt });
 }
 
 /**
@@ -75,10 +73,9 @@ export function parseChartFile(text, file, knownSongId) {
 
   const uneditedBody = stamp && findUneditedBody(body, stamp.checksum);
   if (uneditedBody) {
-    const { version, author, updatedAt } = stamp;
     const value = parseSongFile(uneditedBody);
     if (!value) return { problem: 'unreadable-chart' };
-    const content = { version, author, updatedAt, hash: hashValue(value), value };
+    const content = { ...getPartVersion(stamp), hash: hashValue(value), value };
     return { kind: 'song', recordId, parts: { content }, isEdited: false };
   }
   const value = importEditedChart(body);

@@ -7,8 +7,8 @@ const CONFLICT_SUFFIX = ' (conflict)';
 const COPY_ID_PATTERN = /^(.+)-conflict-[0-9a-f]{16}$/;
 
 /** Depends only on the losing edit, so that devices that resolve the same conflict create one copy. */
-export const getConflictCopyId = (recordId, { author, updatedAt, hash }) =>
-  `${recordId}-conflict-${hashValue([author, updatedAt, hash])}`;
+export const getConflictCopyId = (recordId, { author, counter, hash }) =>
+  `${recordId}-conflict-${hashValue([author, counter, hash])}`;
 
 export const isConflictCopyId = (recordId) => COPY_ID_PATTERN.test(recordId);
 

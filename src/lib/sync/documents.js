@@ -1,5 +1,4 @@
-import { memoize } from '../memoize';
-import { hashText } from './hashText';
+import { hashShortText } from './hashText';
 import { setlistDocument } from './setlistDocument';
 import { songDocument } from './songDocument';
 
@@ -8,10 +7,8 @@ export const FORMAT_VERSION = 1;
 /** A document is one song or setlist with its settings. Its `content` part is null once deleted. */
 export const DOCUMENT_KINDS = { song: songDocument, setlist: setlistDocument };
 
-const hashMemoized = memoize(hashText);
-
 /** Returns the key that file names carry. Unlike a record id, it is safe in every file system. */
-export const getDocumentKey = (kind, recordId) => hashMemoized(`${kind}/${recordId}`);
+export const getDocumentKey = (kind, recordId) => hashShortText(`${kind}/${recordId}`);
 
 /** `library` holds a Map by id for each of `songs`, `setlists`, `practice` and `tracks`. */
 export const findRecord = ({ kind, recordId }, library) =>

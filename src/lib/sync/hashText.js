@@ -1,3 +1,5 @@
+import { memoize } from '../memoize';
+
 const formatWord = (word) => (word >>> 0).toString(16).padStart(8, '0');
 
 /**
@@ -21,3 +23,6 @@ export function hashText(text) {
 export const hashValue = (value) => hashText(JSON.stringify(value));
 
 export const NULL_HASH = hashValue(null);
+
+/** For short texts that recur, such as ids and settings. */
+export const hashShortText = memoize(hashText);

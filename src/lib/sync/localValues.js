@@ -1,5 +1,5 @@
 import { DOCUMENT_KINDS, findRecord } from './documents';
-import { hashValue, NULL_HASH } from './hashText';
+import { hashShortText, hashValue, NULL_HASH } from './hashText';
 
 // Records are immutable, so each is hashed once.
 const contentByRecord = new WeakMap();
@@ -30,7 +30,7 @@ export function readLocalValues(document, library) {
   const values = { content: readContent(document.kind, record) };
   const settings = DOCUMENT_KINDS[document.kind].readSettings(record, library);
   for (const [name, setting] of Object.entries(settings))
-    values[name] = { ...setting, hash: hashValue(setting.value) };
+    values[name] = { ...setting, hash: hashShortText(JSON.stringify(setting.value)) };
   return values;
 }
 

@@ -43,9 +43,12 @@ export function selectUploads(document) {
   return uploads;
 }
 
-/** Returns whether the `.cho` of `document` exists and would be replaced by an upload. */
-export const isChartReplaced = (document) =>
-  selectUploads(document).some(({ role, file }) => role === 'chart' && file);
+/** Returns whether `document` uploads a `.cho` that may have been edited since the last listing. */
+export function mayReplaceChart(document, deviceId) {
+  if (!selectUploads(document).some(({ role }) => role === 'chart')) return false;
+  const authors = Object.keys(document.state.parts.content.version);
+  return document.files.length > 0 || authors.some((author) => author !== deviceId);
+}
 
 function isQueued(document, library) {
   const localValues = listSyncedValues(document, library);

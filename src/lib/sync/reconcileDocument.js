@@ -1,15 +1,22 @@
 import { getConflictCopyId } from './conflicts';
 import { DOCUMENT_KINDS, findRecord, getDocumentKey } from './documents';
 import { listSyncedValues, readLocalValues } from './localValues';
-import { createPart, getFingerprint, getVersionSum, mergeParts } from './parts';
+import {
+  createPart,
+  getFingerprint,
+  getPartVersion,
+  getVersionSum,
+  mergeContent,
+  mergeSetting,
+} from './parts';
 
 const CONFLICT_AUTHOR = 'conflict';
 
 // A device that was restored from a backup has forgotten some of its own edits. Under its own
 // id, a new edit would claim to follow them and replace them.
 function selectAuthor(deviceId, storedPart, remoteParts, hash) {
-  const knownTime = storedPart?.version[deviceId] ?? -Infinity;
-  const hasForgottenEdits = remoteParts.some(({ version }) => version[deviceId] > knownTime);
+  const knownCounter = storedPart?.version[deviceId] ?? -Infinity;
+  const hasForgottenEdits = remoteParts.some(({ version }) => version[deviceId] > knownCounter);
   return hasForgottenEdits ? `${deviceId}-${hash}` : deviceId;
 }
 
@@ -18,9 +25,9 @@ function getLocalPart(storedPart, localValue, remoteParts, deviceId) {
     const author = selectAuthor(deviceId, storedPart, remoteParts, localValue.hash);
     return createPart(storedPart, { ...localValue, author });
   }
-  const { version, author, updatedAt, hash } = storedPart;
+  const { hash } = storedPart;
   const value = hash === localValue.hash ? localValue.value : storedPart.value;
-  return { version, author, updatedAt, hash, value };
+  return { ...getPartVersion(storedPart), hash, value };
 }
 
 function mergeDocument(document, versions, { library, deviceId }) {
@@ -38,9 +45,10 @@ function mergeDocument(document, versions, { library, deviceId }) {
     if (candidates.length === 0) continue;
     // Descendants come first, so that a superseded version is never taken for a conflict.
     candidates.sort((a, b) => getVersionSum(b) - getVersionSum(a));
+    const mergeParts = name === 'content' ? mergeContent : mergeSetting;
     parts[name] = candidates.reduce((merged, candidate) => {
       const { part, loser } = mergeParts(merged, candidate);
-      if (loser && name === 'content') losers.push(loser);
+      if (loser) losers.push(loser);
       return part;
     });
     if (parts[name].hash !== localPart?.hash) changedParts[name] = parts[name];

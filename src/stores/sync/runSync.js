@@ -1,7 +1,7 @@
 import { formatChartFile } from '../../lib/sync/chartFile';
 import { refreshDocument } from '../../lib/sync/documents';
 import { createIndexedFile, getFileName } from '../../lib/sync/fileIndex';
-import { isChartReplaced, planSync, selectDownloads, selectUploads } from '../../lib/sync/planSync';
+import { mayReplaceChart, planSync, selectDownloads, selectUploads } from '../../lib/sync/planSync';
 import { createSkippedProblem, findRepairedProblem } from '../../lib/sync/problems';
 import { getFingerprints, readDownloads } from '../../lib/sync/readDownloads';
 import { formatSidecar } from '../../lib/sync/sidecar';
@@ -55,7 +55,12 @@ export async function runSync({ drive, repository, assertActive, onProgress, onP
       const text = await sendFileRequest('download', file.id, document, file);
       if (text !== null) downloads.push({ file, text });
     }
-    await repository.saveDocument(readDownloads(document, downloads), assertActive);
+    const result = readDownloads(document, downloads);
+    // A computer's edit is versioned by its listed time, so the text must be the listed revision.
+    if (result.versions.some(({ isEdited }) => isEdited)) await refreshIndex();
+    const { filesById } = repository.getSnapshot();
+    if (downloads.some(({ file }) => filesById.get(file.id) !== file)) return;
+    await repository.saveDocument(result, assertActive);
   }
 
   async function uploadFile(document, { role, file }, merged) {
@@ -79,7 +84,8 @@ export async function runSync({ drive, repository, assertActive, onProgress, onP
     if (listDownloads(plannedDocument).length > 0) return;
     const merged = await repository.saveDocument({ document: plannedDocument }, assertActive);
     // A device repeats an upload that was overwritten, but a computer does not repeat its edit.
-    if (isChartReplaced(getCurrentDocument(plannedDocument))) await refreshIndex();
+    if (mayReplaceChart(getCurrentDocument(plannedDocument), repository.getConnection().deviceId))
+      await refreshIndex();
     if (!merged.parts.content || listDownloads(plannedDocument).length > 0) return;
 
     const document = getCurrentDocument(plannedDocument);

@@ -104,7 +104,7 @@ export async function simulateSchedule(seed) {
   };
 
   for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {
-    nowMs += Math.floor(random() * MAX_STEP_MS);
+    nowMs += 1 + Math.floor(random() * MAX_STEP_MS);
     const device = pickItem(devices);
     const roll = random();
     if (roll < 0.75) {
