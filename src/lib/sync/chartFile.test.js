@@ -6,15 +6,28 @@ import { createPart } from './parts';
 
 const FILE = { id: 'file', key: getDocumentKey('song', 'song-1'), modifiedAt: 900 };
 
-const createContent = (chordPro) => createPart(undefined, { value: { ...BLANK_DRAFT, title: 'Harbour', chordPro }, author: 'a', editedAt: 100 });
+const createContent = (chordPro) =>
+  createPart(undefined, {
+    value: { ...BLANK_DRAFT, title: 'Harbour', chordPro },
+    author: 'a',
+    editedAt: 100,
+  });
 const TEXT = formatChartFile('song-1', createContent('[C]First'));
 
 it('round-trips any chart text as unedited', () => {
-  const lineArbitrary = fc.oneof(fc.string({ unit: 'binary' }), fc.constantFrom('', '\r', '# strumcue-sync {}'));
+  const lineArbitrary = fc.oneof(
+    fc.string({ unit: 'binary' }),
+    fc.constantFrom('', '\r', '# strumcue-sync {}'),
+  );
   fc.assert(
     fc.property(fc.array(lineArbitrary), (lines) => {
       const content = createContent(lines.join('\n'));
-      expect(parseChartFile(formatChartFile('song-1', content), FILE, null)).toEqual({ kind: 'song', recordId: 'song-1', parts: { content }, isEdited: false });
+      expect(parseChartFile(formatChartFile('song-1', content), FILE, null)).toEqual({
+        kind: 'song',
+        recordId: 'song-1',
+        parts: { content },
+        isEdited: false,
+      });
     }),
   );
 });
@@ -34,5 +47,7 @@ it('reads lines that were added below the stamp', () => {
 });
 
 it('rejects a file whose stamp belongs to another song', () => {
-  expect(parseChartFile(formatChartFile('song-2', createContent('')), FILE, null)).toEqual({ problem: 'foreign-file' });
+  expect(parseChartFile(formatChartFile('song-2', createContent('')), FILE, null)).toEqual({
+    problem: 'foreign-file',
+  });
 });

@@ -18,7 +18,9 @@ it('returns the older concurrent edit as the loser', () => {
 });
 
 it('merges commutatively', () => {
-  expect(getFingerprint(mergeContent(OLDER, NEWER).part)).toBe(getFingerprint(mergeContent(NEWER, OLDER).part));
+  expect(getFingerprint(mergeContent(OLDER, NEWER).part)).toBe(
+    getFingerprint(mergeContent(NEWER, OLDER).part),
+  );
 });
 
 it('returns no loser for concurrent edits with equal content', () => {
@@ -27,7 +29,10 @@ it('returns no loser for concurrent edits with equal content', () => {
 
 it('returns no loser when a merged value is edited by its author', () => {
   const merged = mergeContent(OLDER, NEWER).part;
-  expect(mergeContent(merged, editPart(NEWER, 'b', 'newest', 400))).toMatchObject({ part: { value: 'newest' }, loser: null });
+  expect(mergeContent(merged, editPart(NEWER, 'b', 'newest', 400))).toMatchObject({
+    part: { value: 'newest' },
+    loser: null,
+  });
 });
 
 it('stays deleted when each of two concurrent edits was deleted', () => {

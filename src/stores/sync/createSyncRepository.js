@@ -20,6 +20,7 @@ export function createSyncRepository({ database, stores, clock, createId }) {
   let connection = NO_CONNECTION;
   let statesByKey = new Map();
   let filesById = new Map();
+  let versionsLoaded = null;
   const connectionRecord = createSingleRecord({
     database,
     name: 'syncConnection',
@@ -60,17 +61,29 @@ export function createSyncRepository({ database, stores, clock, createId }) {
   const updateConnection = (changes) =>
     connectionRecord.saveValue((current) => ({ ...current, ...changes }));
 
+  // Three records for each song would delay the first screen, so they load on first use.
+  function loadVersions() {
+    versionsLoaded ??= Promise.all([states.loadRecords(), fileIndex.loadRecords()]).catch(
+      (error) => {
+        versionsLoaded = null;
+        throw error;
+      },
+    );
+    return versionsLoaded;
+  }
+
   return {
     getSnapshot,
     getConnection: () => connection,
     updateConnection,
     saveFile: (file) => fileIndex.saveRecords(() => [file]),
     removeFile: (fileId) => fileIndex.removeRecords([fileId]),
-    loadRecords: () =>
-      Promise.all([connectionRecord.loadValue(), states.loadRecords(), fileIndex.loadRecords()]),
+    loadConnection: connectionRecord.loadValue,
+    loadVersions,
 
     /** The versions are kept, so that they still order the edits on any drive that follows. */
     async setProvider(provider) {
+      await loadVersions();
       // A reconnect may select another account, so the next listing is always complete.
       await updateConnection({ cursor: null });
       if (provider === connection.provider) return;
@@ -91,13 +104,15 @@ export function createSyncRepository({ database, stores, clock, createId }) {
     },
 
     /** Records that the deleted `songs` left the song store, in case the deletion has not synced. */
-    saveErasures: (songs) =>
-      states.saveRecords(() =>
+    async saveErasures(songs) {
+      await loadVersions();
+      await states.saveRecords(() =>
         songs.flatMap((song) => {
           const state = statesByKey.get(getDocumentKey('song', song.id));
           return state ? [{ ...state, erasedAt: song.updatedAt }] : [];
         }),
-      ),
+      );
+    },
 
     /**
      * Stores and resolves to the result of reconcileDocument, and stores the index records `files`.

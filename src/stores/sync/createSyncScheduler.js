@@ -30,15 +30,17 @@ export function createSyncScheduler({
 }) {
   let activeLoop = null;
   let isSyncRequested = false;
-  let cancelScheduledSync = null;
+  let cancelRetry = null;
+  let cancelQueueCheck = null;
   let stopCount = 0;
   // Problems that the file index does not show. Repairs stay listed until the sync is stopped.
   let reportedProblems = [];
 
+  const isConnected = () => repository.getConnection().provider !== 'none';
+
   function publishQueue() {
     const snapshot = repository.getSnapshot();
-    const isConnected = repository.getConnection().provider !== 'none';
-    const queuedCount = isConnected ? planSync(snapshot).push.length : 0;
+    const queuedCount = isConnected() ? planSync(snapshot).push.length : 0;
     setState({
       queuedCount,
       problems: [...listFileProblems(snapshot.filesById), ...reportedProblems],
@@ -46,9 +48,8 @@ export function createSyncScheduler({
     return queuedCount;
   }
 
-  function scheduleSync(delayMs) {
-    cancelScheduledSync?.();
-    cancelScheduledSync = isSyncAllowed() ? scheduleTask(requestSync, delayMs) : null;
+  function scheduleRetry() {
+    if (isSyncAllowed()) cancelRetry = scheduleTask(requestSync, RETRY_DELAY_MS);
   }
 
   function reportProblem(problem) {
@@ -64,12 +65,11 @@ export function createSyncScheduler({
     function assertActive() {
       if (!isActive()) throw new UserFacingError('sync-stopped', 'Sync was stopped.');
     }
-    cancelScheduledSync?.();
+    cancelRetry?.();
     reportedProblems = reportedProblems.filter(({ isRepaired }) => isRepaired);
     setState({ status: 'syncing', error: null });
-    let isComplete = false;
     try {
-      isComplete = await runSync({
+      const isComplete = await runSync({
         drive: drives[repository.getConnection().provider],
         repository,
         assertActive,
@@ -77,18 +77,15 @@ export function createSyncScheduler({
         onProblem: reportProblem,
       });
       if (isComplete) await repository.updateConnection({ lastSyncAt: clock.getTimestampMs() });
-      else scheduleSync(RETRY_DELAY_MS);
+      else scheduleRetry();
       setState({ status: 'idle', lastSyncAt: repository.getConnection().lastSyncAt });
     } catch (error) {
       const isStopped = error.code === 'sync-stopped' || !isActive();
       setState(isStopped ? { status: 'idle' } : getFailureState(error));
-      if (RETRIED_ERROR_CODES.includes(error.code)) scheduleSync(RETRY_DELAY_MS);
+      if (RETRIED_ERROR_CODES.includes(error.code)) scheduleRetry();
     }
     setState({ progress: null });
-    const queuedCount = publishQueue();
-    // An edit was saved after the last pass. Rejected files stay queued, and wait for a trigger.
-    const hasRejectedFile = reportedProblems.some(({ isRepaired }) => !isRepaired);
-    if (isComplete && queuedCount > 0 && !hasRejectedFile) scheduleSync(EDIT_DELAY_MS);
+    publishQueue();
   }
 
   async function runLoop() {
@@ -107,20 +104,27 @@ export function createSyncScheduler({
     await activeLoop;
   }
 
+  async function syncQueuedChanges() {
+    if (publishQueue() > 0) await requestSync();
+  }
+
   return {
     requestSync,
     publishQueue,
 
+    /** Planning reads the whole library, so it waits until the edits have stopped. */
     handleLibraryChange() {
-      // A running sync finds the change in its next pass, or when it ends.
-      if (!activeLoop && publishQueue() > 0) scheduleSync(EDIT_DELAY_MS);
+      if (!isConnected()) return;
+      cancelQueueCheck?.();
+      cancelQueueCheck = scheduleTask(syncQueuedChanges, EDIT_DELAY_MS);
     },
 
     /** Abandons the running sync, and resolves once it can no longer write. */
     async stopSync() {
       stopCount += 1;
       isSyncRequested = false;
-      cancelScheduledSync?.();
+      cancelRetry?.();
+      cancelQueueCheck?.();
       await activeLoop;
       reportedProblems = [];
     },

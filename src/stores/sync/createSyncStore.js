@@ -77,7 +77,7 @@ export function createSyncStore(dependencies) {
       if (songsById.size >= previousState.songsById.size) return;
       repository
         .saveErasures(findErasedSongs(songsById, previousState.songsById))
-        .then(scheduler.handleLibraryChange)
+
         .catch((error) =>
           console.warn('saveErasures failed; sync restores unsynced deletions', error),
         );
@@ -96,7 +96,7 @@ export function createSyncStore(dependencies) {
       isDriveConfigured: (provider) => drives[provider].isConfigured,
 
       async loadState() {
-        await repository.loadRecords();
+        await repository.loadConnection();
         publishConnection();
       },
 
@@ -111,7 +111,6 @@ export function createSyncStore(dependencies) {
         });
         network.observeConnection(handleConnectionChange);
         appState.observeForeground(scheduler.requestSync);
-        scheduler.publishQueue();
         scheduler.requestSync();
       },
 

@@ -53,7 +53,11 @@ describe('status', () => {
     const progressValues = new Set();
     phone.stores.sync.subscribe(({ progress }) => progressValues.add(progress));
     await phone.syncNow();
-    expect([...progressValues]).toEqual([null, { completedCount: 0, totalCount: 2 }, { completedCount: 1, totalCount: 2 }]);
+    expect([...progressValues]).toEqual([
+      null,
+      { completedCount: 0, totalCount: 2 },
+      { completedCount: 1, totalCount: 2 },
+    ]);
     expect(phone.getState('sync').lastSyncAt).toBeGreaterThan(lastSyncAt);
   });
 
@@ -86,7 +90,11 @@ describe('status', () => {
     phone.errorCode = code;
     await phone.editSong(songId, { chordPro: '[G]Second' });
     await phone.syncNow();
-    expect(phone.getState('sync')).toMatchObject({ status: 'error', error: { code }, queuedCount: 1 });
+    expect(phone.getState('sync')).toMatchObject({
+      status: 'error',
+      error: { code },
+      queuedCount: 1,
+    });
     phone.errorCode = null;
     await phone.connectDrive();
     expect(getChartText(drive)).toContain('[G]Second');
@@ -97,10 +105,15 @@ describe('status', () => {
     await phone.addSong({ title: 'Refused' });
     await phone.addSong({ title: 'Accepted' });
     phone.interceptRequest = (sendRequest, method, file) =>
-      file?.name?.startsWith('Refused') ? Promise.reject(createDriveError('drive-rejected')) : sendRequest();
+      file?.name?.startsWith('Refused')
+        ? Promise.reject(createDriveError('drive-rejected'))
+        : sendRequest();
     await phone.syncNow();
     expect(drive.findFiles('.cho')).toHaveLength(2);
-    expect(phone.getState('sync')).toMatchObject({ queuedCount: 1, problems: [{ code: 'rejected-file' }] });
+    expect(phone.getState('sync')).toMatchObject({
+      queuedCount: 1,
+      problems: [{ code: 'rejected-file' }],
+    });
   });
 
   it('applies a remote edit once a full device has space again', async () => {
@@ -117,7 +130,11 @@ describe('status', () => {
 
 describe('plans and providers', () => {
   it('refuses to connect on Free', async () => {
-    const device = createSyncDevice({ name: 'a', drives: { dropbox: createMemoryDrive() }, tier: 'free' });
+    const device = createSyncDevice({
+      name: 'a',
+      drives: { dropbox: createMemoryDrive() },
+      tier: 'free',
+    });
     await device.launchApp();
     await expect(device.connectDrive()).rejects.toMatchObject({ requirement: { feature: 'sync' } });
   });

@@ -103,6 +103,7 @@ export async function runSync({ drive, repository, assertActive, onProgress, onP
     return { pull: pull.filter(isAccepted), push: push.filter(isAccepted) };
   }
 
+  await repository.loadVersions();
   for (let passIndex = 0; passIndex < MAX_PASS_COUNT; passIndex += 1) {
     await refreshIndex();
     const plan = getPlan();

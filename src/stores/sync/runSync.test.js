@@ -1,4 +1,9 @@
-import { createSyncedPair, editDriveFile, getTitles, syncDevices } from '../../../tests/support/sync/syncFixtures';
+import {
+  createSyncedPair,
+  editDriveFile,
+  getTitles,
+  syncDevices,
+} from '../../../tests/support/sync/syncFixtures';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -12,14 +17,23 @@ async function createConflict() {
 
 async function pairTrack(device, songId, id, durationMs) {
   device.audioIds.add(id);
-  await device.getState('tracks').importRecords([{ id, fileName: `${id}.mp3`, localUri: id, durationMs }]);
+  await device
+    .getState('tracks')
+    .importRecords([{ id, fileName: `${id}.mp3`, localUri: id, durationMs }]);
   await device.editSong(songId, { backingTrackId: id });
 }
 
 describe('what syncs', () => {
   it('copies every field of a song, with its timing', async () => {
     const { phone, tablet } = await createSyncedPair();
-    const songId = await phone.addSong({ title: 'Señor 🎸', artist: 'Ana', bpm: 92.5, capo: 2, transpose: -1, chordPro: '{x_bars: 2}\n[Am]Sí\n' });
+    const songId = await phone.addSong({
+      title: 'Señor 🎸',
+      artist: 'Ana',
+      bpm: 92.5,
+      capo: 2,
+      transpose: -1,
+      chordPro: '{x_bars: 2}\n[Am]Sí\n',
+    });
     await syncDevices(phone, tablet);
     expect(tablet.getSong(songId)).toEqual(phone.getSong(songId));
   });
@@ -69,7 +83,9 @@ describe('what syncs', () => {
     await pairTrack(phone, songId, 'take', 90000);
     await tablet.editSong(songId, { chordPro: '[G]Second' });
     await syncDevices(phone, tablet, phone);
-    expect(phone.getState('songs').songs).toMatchObject([{ backingTrackId: 'take', chordPro: '[G]Second' }]);
+    expect(phone.getState('songs').songs).toMatchObject([
+      { backingTrackId: 'take', chordPro: '[G]Second' },
+    ]);
   });
 });
 
@@ -121,21 +137,44 @@ describe('conflicts', () => {
   it('gives the id to the newest edit and marks the other', async () => {
     const { phone, songId } = await createConflict();
     expect(phone.getState('sync').conflicts).toMatchObject([
-      { original: { id: songId, chordPro: '[G]Newer' }, copy: { title: 'Harbour (conflict)', chordPro: '[D]Older' } },
+      {
+        original: { id: songId, chordPro: '[G]Newer' },
+        copy: { title: 'Harbour (conflict)', chordPro: '[D]Older' },
+      },
     ]);
   });
 
   it.each([
-    ['original', [['Harbour', '[G]Newer', false], ['Harbour (conflict)', '[D]Older', true]]],
-    ['copy', [['Harbour', '[D]Older', false], ['Harbour (conflict)', '[G]Newer', true]]],
-    ['both', [['Harbour', '[G]Newer', false], ['Harbour (copy)', '[D]Older', false]]],
+    [
+      'original',
+      [
+        ['Harbour', '[G]Newer', false],
+        ['Harbour (conflict)', '[D]Older', true],
+      ],
+    ],
+    [
+      'copy',
+      [
+        ['Harbour', '[D]Older', false],
+        ['Harbour (conflict)', '[G]Newer', true],
+      ],
+    ],
+    [
+      'both',
+      [
+        ['Harbour', '[G]Newer', false],
+        ['Harbour (copy)', '[D]Older', false],
+      ],
+    ],
   ])('resolves with choice "%s" for every device', async (choice, expectedSongs) => {
     const { phone, tablet } = await createConflict();
     const { conflicts, resolveConflict } = phone.getState('sync');
     await resolveConflict(conflicts[0].id, choice);
     await syncDevices(phone, tablet);
     const songs = [...phone.getState('songs').songsById.values()];
-    expect(songs.map(({ title, chordPro, deleted }) => [title, chordPro, deleted])).toEqual(expectedSongs);
+    expect(songs.map(({ title, chordPro, deleted }) => [title, chordPro, deleted])).toEqual(
+      expectedSongs,
+    );
     expect(tablet.getState('sync').conflicts).toEqual([]);
   });
 
@@ -148,7 +187,10 @@ describe('conflicts', () => {
       return sendRequest();
     };
     await tablet.syncNow();
-    expect(tablet.getState('songs').songs.map(({ chordPro }) => chordPro)).toEqual(['[D]Local', '[G]Remote']);
+    expect(tablet.getState('songs').songs.map(({ chordPro }) => chordPro)).toEqual([
+      '[D]Local',
+      '[G]Remote',
+    ]);
   });
 
   it('keeps both edits of a device that was restored from an older backup', async () => {
@@ -169,9 +211,13 @@ describe('conflicts', () => {
 describe('a .cho that was edited on a computer', () => {
   it('replaces the song on every device without a copy', async () => {
     const { drive, phone, tablet } = await createSyncedPair();
-    editDriveFile(drive, '.cho', (text) => text.replace('First', 'Edited').replaceAll('\n', '\r\n'));
+    editDriveFile(drive, '.cho', (text) =>
+      text.replace('First', 'Edited').replaceAll('\n', '\r\n'),
+    );
     await syncDevices(phone, tablet);
-    expect(tablet.getState('songs').songs).toMatchObject([{ title: 'Harbour', chordPro: '[C]Edited' }]);
+    expect(tablet.getState('songs').songs).toMatchObject([
+      { title: 'Harbour', chordPro: '[C]Edited' },
+    ]);
   });
 
   it('takes a second save from an editor that stayed open', async () => {
@@ -189,7 +235,10 @@ describe('a .cho that was edited on a computer', () => {
     await phone.editSong(songId, { chordPro: '[G]Phone' });
     editDriveFile(drive, '.cho', (text) => text.replace('First', 'Computer'));
     await phone.syncNow();
-    expect(phone.getState('songs').songs.map(({ chordPro }) => chordPro)).toEqual(['[C]Computer', '[G]Phone']);
+    expect(phone.getState('songs').songs.map(({ chordPro }) => chordPro)).toEqual([
+      '[C]Computer',
+      '[G]Phone',
+    ]);
   });
 
   it('becomes a conflict copy if its stamp was removed', async () => {

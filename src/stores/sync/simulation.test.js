@@ -2,12 +2,21 @@ import { countRequests } from '../../../tests/support/sync/countRequests';
 import { simulateSchedule } from '../../../tests/support/sync/simulateSchedule';
 
 const SCHEDULE_COUNT = 100;
-const EXPECTED_EVENT_NAMES = ['conflict', 'deleteSong', 'editOnComputer', 'killApp', 'loseResponse', 'racingUpload', 'toggleOffline'];
+const EXPECTED_EVENT_NAMES = [
+  'conflict',
+  'deleteSong',
+  'editOnComputer',
+  'killApp',
+  'loseResponse',
+  'racingUpload',
+  'toggleOffline',
+];
 
 describe(`${SCHEDULE_COUNT} seeded schedules of three devices`, () => {
   const results = [];
   beforeAll(async () => {
-    for (let seed = 1; seed <= SCHEDULE_COUNT; seed += 1) results.push({ seed, ...(await simulateSchedule(seed)) });
+    for (let seed = 1; seed <= SCHEDULE_COUNT; seed += 1)
+      results.push({ seed, ...(await simulateSchedule(seed)) });
   }, 180000);
 
   it('converge without a lost edit, a returned deletion or a duplicate copy', () => {

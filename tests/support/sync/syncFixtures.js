@@ -1,7 +1,11 @@
 import { createMemoryDrive } from './createMemoryDrive';
 import { createSyncDevice } from './createSyncDevice';
 
-export const getTitles = (device) => device.getState('songs').songs.map(({ title }) => title).sort();
+export const getTitles = (device) =>
+  device
+    .getState('songs')
+    .songs.map(({ title }) => title)
+    .sort();
 
 export async function syncDevices(...devices) {
   for (const device of devices) await device.syncNow();
@@ -18,7 +22,11 @@ export async function createSyncedPair(driveOptions) {
   const otherDrive = createMemoryDrive({ getTimestampMs, allowsDuplicateNames: true });
 
   async function addDevice(name) {
-    const device = createSyncDevice({ name, drives: { dropbox: drive, gdrive: otherDrive }, getTimestampMs });
+    const device = createSyncDevice({
+      name,
+      drives: { dropbox: drive, gdrive: otherDrive },
+      getTimestampMs,
+    });
     await device.launchApp();
     await device.connectDrive();
     return device;
@@ -28,7 +36,9 @@ export async function createSyncedPair(driveOptions) {
   const songId = await phone.addSong();
   await phone.syncNow();
   const tablet = await addDevice('tablet');
-  const advanceClock = (durationMs) => { nowMs += durationMs; };
+  const advanceClock = (durationMs) => {
+    nowMs += durationMs;
+  };
   return { drive, otherDrive, phone, tablet, songId, addDevice, advanceClock };
 }
 
