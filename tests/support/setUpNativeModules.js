@@ -18,3 +18,15 @@ jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').Fla
 // @exodus/bytes infers from Node's Buffer that the global TextDecoder is Node's. A phone has no
 // native Buffer, but under Jest the global is Expo's UTF-8 decoder.
 globalThis.TextDecoder = require('node:util').TextDecoder;
+
+// These throw on import without their native module. Each adapter's test supplies a fuller mock.
+jest.mock('expo-audio', () => ({ setAudioModeAsync: jest.fn() }));
+jest.mock('react-native-audio-api', () => ({
+  AudioManager: { setAudioSessionOptions: jest.fn() },
+}));
+jest.mock('react-native-webview', () => ({ WebView: () => null }));
+// Jest cannot load this ES module package.
+jest.mock('music-metadata', () => ({ parseBlob: jest.fn() }));
+
+// The first render in a file also transforms React Native's lazily required modules.
+jest.setTimeout(180000);
