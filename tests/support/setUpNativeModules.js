@@ -25,6 +25,7 @@ jest.mock('react-native-audio-api', () => ({
   AudioManager: { setAudioSessionOptions: jest.fn() },
 }));
 jest.mock('react-native-webview', () => ({ WebView: () => null }));
+jest.mock('expo-key-event', () => ({ useKeyEventListener: jest.fn() }));
 // Jest cannot load this ES module package.
 jest.mock('music-metadata', () => ({ parseBlob: jest.fn() }));
 
