@@ -10,7 +10,7 @@ const SMALL_LINE_HEIGHT = 12;
 const MAX_LARGE_LABEL_LENGTH = 2;
 const TONES = {
   note: { fill: 'accentFill', text: 'onAccent' },
-  root: { fill: 'accentSecondaryText', text: 'background' },
+  root: { fill: 'accentSecondaryText', text: 'background', isSquare: true },
   selected: { fill: 'text', text: 'background', hasHalo: true },
   correct: { fill: 'success', text: 'background', hasHalo: true, icon: 'checkmark' },
   wrong: { fill: 'error', text: 'background', hasHalo: true, icon: 'close' },
@@ -19,7 +19,7 @@ const TONES = {
 /** A labelled dot that fills one touch target. `tone` is a key of TONES. "F♯ / G♭" takes two lines. */
 export function NoteMarker({ label = '', tone = 'note' }) {
   const { colors } = useAppearance();
-  const { fill, text, hasHalo, icon } = TONES[tone];
+  const { fill, text, hasHalo, isSquare, icon } = TONES[tone];
   return (
     <View
       style={[
@@ -28,7 +28,14 @@ export function NoteMarker({ label = '', tone = 'note' }) {
         hasHalo && { backgroundColor: colors[fill] + alphaSuffixes.tint },
       ]}
     >
-      <View style={[styles.circle, styles.dot, { backgroundColor: colors[fill] }]}>
+      <View
+        style={[
+          styles.circle,
+          styles.dot,
+          isSquare && styles.square,
+          { backgroundColor: colors[fill] },
+        ]}
+      >
         <AppText
           variant={label.length > MAX_LARGE_LABEL_LENGTH ? 'micro' : 'button'}
           color={text}
@@ -56,6 +63,7 @@ export function NoteMarker({ label = '', tone = 'note' }) {
 
 const styles = StyleSheet.create({
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
+  square: { borderRadius: radii.badge },
   smallLabel: { lineHeight: SMALL_LINE_HEIGHT },
   halo: { width: sizes.touchTarget, height: sizes.touchTarget },
   dot: { width: DOT_DIAMETER, height: DOT_DIAMETER },

@@ -21,12 +21,7 @@ const SHORT_NECK_LAST_FRET = 5;
 const NOTE_LABEL_PATTERN = /^[A-G][♭♯]*$/;
 
 /** A fretboard on which every position sounds. Outside a question it also names the tapped note. */
-export function FretboardFigure({
-  figure,
-  player,
-  isInQuestion = false,
-  focusedFrets = listFrets(figure.markers),
-}) {
+export function FretboardFigure({ figure, player, isInQuestion }) {
   const [position, setPosition] = useState(null);
   const markers = toBoardMarkers(figure.markers);
   const fitsShortNeck = isInQuestion && markers.every(({ fret }) => fret <= SHORT_NECK_LAST_FRET);
@@ -49,7 +44,7 @@ export function FretboardFigure({
             ? [...markers, { ...position, label: markerLabel || noteName, tone: 'selected' }]
             : markers
         }
-        focusedFrets={focusedFrets}
+        focusedFrets={listFrets(markers)}
         hidesStringNames={figure.hidesStringNames}
         onPressPosition={playPosition}
       />

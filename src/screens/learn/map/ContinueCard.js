@@ -1,12 +1,13 @@
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { FeaturedCard } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';
 import { ProgressRing } from '../../../components/ui/ProgressRing';
 import { Column, Row } from '../../../components/ui/Stack';
+import { spacingScale } from '../../../constants/tokens';
 import { formatPercent } from '../../../lib/format';
 import { summarizeEntries } from '../../../lib/learning/progress/lessonProgress';
-import { WRAPPING } from '../common/Tile';
 import { useStreak } from '../hooks/useStreak';
 
 const RING_DIAMETER = 60;
@@ -28,10 +29,12 @@ export function ContinueCard({ entries, currentEntry, onOpenLesson }) {
           <AppText variant="title">
             {currentEntry?.lesson.title ?? 'You can work out any chart'}
           </AppText>
-          <Row gap="xs" style={WRAPPING}>
-            {streak > 0 && <Icon name="flame" size="sm" color="warning" />}
+          <Row style={styles.details}>
             {streak > 0 && (
-              <AppText variant="captionStrong" color="warning">{`${streak}-day streak ·`}</AppText>
+              <Row gap="xs">
+                <Icon name="flame" size="sm" color="warning" />
+                <AppText variant="captionStrong" color="warning">{`${streak}-day streak`}</AppText>
+              </Row>
             )}
             <AppText
               variant="caption"
@@ -63,3 +66,5 @@ export function ContinueCard({ entries, currentEntry, onOpenLesson }) {
     </FeaturedCard>
   );
 }
+
+const styles = StyleSheet.create({ details: { flexWrap: 'wrap', columnGap: spacingScale.sm } });

@@ -6,7 +6,7 @@ import { IconButton } from '../../../../components/ui/IconButton';
 import { Column, FLEXIBLE, Row } from '../../../../components/ui/Stack';
 import { SwitchRow } from '../../../../components/ui/SwitchRow';
 import { TextField } from '../../../../components/ui/TextField';
-import { describePosition, getMidiNote, getPositionName } from '../../../../lib/learning/fretboard';
+import { getMidiNote, getPositionName } from '../../../../lib/learning/fretboard';
 import { isSamePosition, listFrets, toBoardMarkers } from '../../figures/figureMarkers';
 import { useLessonAudio } from '../../hooks/useLessonAudio';
 import { FieldFrame } from './FieldFrame';
@@ -17,7 +17,7 @@ function MarkerEditor({ marker, onChange, onRemove }) {
   return (
     <Row gap="sm" align="flex-end">
       <TextField
-        label={`Label: ${describePosition(marker)}`}
+        label="Label"
         value={marker.label}
         maxLength={MAX_LABEL_LENGTH}
         autoCorrect={false}

@@ -6,7 +6,7 @@ import { OptionTile } from './OptionTile';
 
 const COLUMN_COUNTS = [4, 3, 2];
 
-// Prefers at least two full rows, so that no option stands out by its position.
+// Prefers two or more full rows. An odd number of long labels becomes a list.
 function getColumnCount(optionCount, fittingCount) {
   const evenCount = COLUMN_COUNTS.find(
     (count) => count <= fittingCount && optionCount % count === 0 && optionCount > count,
