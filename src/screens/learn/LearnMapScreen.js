@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { FlatList, ScrollView, useWindowDimensions } from 'react-native';
 import { Screen } from '../../components/ui/Screen';
 import { Column, Row } from '../../components/ui/Stack';
 import { TabHeader } from '../../components/ui/TabHeader';
@@ -15,9 +14,10 @@ import { MapOverview } from './map/MapOverview';
 import { UnitHeading } from './map/UnitHeading';
 
 const MIN_WIDTH_FOR_TWO_COLUMNS = 700;
+// Fills the first screen of a phone. The list renders the other rows in later batches.
+const INITIAL_ROW_COUNT = 9;
 
 const getItemKey = (item) => item.key;
-const getItemType = (item) => item.type;
 
 export function LearnMapScreen({ navigation }) {
   const styles = useStyles(createStyles);
@@ -56,10 +56,10 @@ export function LearnMapScreen({ navigation }) {
           </Column>
         )}
         <Column isFlexible>
-          <FlashList
+          <FlatList
             data={items}
             keyExtractor={getItemKey}
-            getItemType={getItemType}
+            initialNumToRender={INITIAL_ROW_COUNT}
             renderItem={renderItem}
             ListHeaderComponent={hasTwoColumns ? null : overview}
             contentContainerStyle={styles.content}

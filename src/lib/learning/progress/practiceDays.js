@@ -5,7 +5,7 @@ import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { z } from 'zod';
 import { createRange } from '../../numbers';
 
-export const DAYS_PER_WEEK = 7;
+const DAYS_PER_WEEK = 7;
 
 /** A local calendar day such as "2027-01-10". Day ids sort in chronological order. */
 export const dayIdSchema = z.iso.date();
