@@ -76,7 +76,7 @@ function TextRow({ row, block, palette, marginWidth, isBold, showsBarNumbers, on
     const content = (
       <ChartCell cell={cell} row={row} block={block} colors={palette} isBold={isBold} />
     );
-    const barLine = cell.isBarStart && (row.hasLabels || cell.isWordStart) && (
+    const barLine = palette.barLine && cell.isBarStart && (row.hasLabels || cell.isWordStart) && (
       <View
         style={[
           styles.barLine,

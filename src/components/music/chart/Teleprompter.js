@@ -19,7 +19,8 @@ import { usePrompterScroll } from './usePrompterScroll';
 // The left margin holds the line marker and the highlight's inset; the right one only the inset.
 const MARGIN_EM = { phone: 0.72, tablet: 1.1, right: 0.36 };
 const LABEL_SCALE = 0.36;
-const RENDER_MARGIN = 2 * DRAG_REPORT_DISTANCE;
+// Lines this far outside the viewport are rendered too.
+const RENDER_MARGINS = { following: spacingScale.xxl, held: 2 * DRAG_REPORT_DISTANCE };
 
 /**
  * The chart of gig mode: ChartView's layout and lines, moved continuously in step with `player`.
@@ -91,9 +92,10 @@ function PrompterContent({
     transform: [{ translateY: anchorY - readingY.get() }],
   }));
 
+  const renderMargin = RENDER_MARGINS[hold ? 'held' : 'following'];
   const blocks = createRange(
-    layout.findLineIndex((hold?.y ?? startY) - anchorY - RENDER_MARGIN),
-    layout.findLineIndex((hold?.y ?? endY) - anchorY + size.height + RENDER_MARGIN),
+    layout.findLineIndex((hold?.y ?? startY) - anchorY - renderMargin),
+    layout.findLineIndex((hold?.y ?? endY) - anchorY + size.height + renderMargin),
   ).map(layout.getBlock);
 
   function seekToOffset(y) {

@@ -24,7 +24,7 @@ export function createStagePalette(appearance) {
   return {
     ...createChartPalette(appearance),
     comment: colors.accentSecondaryText,
-    barLine: colors.transparent,
+    barLine: null,
     label: colors.textSecondary,
     rule: colors.transparent,
     currentLine: colors.surface,

@@ -1,11 +1,12 @@
 import { useStore } from 'zustand';
 import { Icon } from '../../../components/ui/Icon';
-import { IconButton } from '../../../components/ui/IconButton';
 import { Touchable } from '../../../components/ui/Touchable';
 import { radii, spacingScale } from '../../../constants/tokens';
 import { useAppearance } from '../../../contexts/AppearanceContext';
 import { useHaptics } from '../../../hooks/useHaptics';
 import { useStyles } from '../../../hooks/useStyles';
+import { GigIconButton } from './GigIconButton';
+import { useStableCallback } from './useStableCallback';
 
 const UNLOCK_ACTIONS = [{ name: 'longpress', label: 'Unlock' }];
 
@@ -34,7 +35,7 @@ export function PlayButton({ gig: { player, chart, isLocked, togglePlayback }, d
 export function SkipButton({ gig, direction, diameter }) {
   const isNext = direction === 'next';
   return (
-    <IconButton
+    <GigIconButton
       icon={isNext ? 'play-skip-forward' : 'play-skip-back'}
       accessibilityLabel={isNext ? 'Next song' : 'Previous song'}
       variant={isNext && gig.hasEnded ? 'filled' : 'raised'}
@@ -47,7 +48,7 @@ export function SkipButton({ gig, direction, diameter }) {
 
 export function TrackButton({ gig: { hasTrack, isTrackOn, isLocked, toggleTrack }, diameter }) {
   return (
-    <IconButton
+    <GigIconButton
       icon={isTrackOn ? 'headset' : 'headset-outline'}
       role="switch"
       aria-checked={isTrackOn}
@@ -68,7 +69,7 @@ export function LockButton({ gig: { isLocked, setIsLocked, showPrompt }, diamete
     setIsLocked(false);
     showPrompt(null);
   }
-  const lockScreen = () => setIsLocked(true);
+  const lockScreen = useStableCallback(() => setIsLocked(true));
   // Both states need onLongPress. Without it, lifting the finger that unlocked counts as a press.
   const stateProps = isLocked
     ? {
@@ -86,7 +87,7 @@ export function LockButton({ gig: { isLocked, setIsLocked, showPrompt }, diamete
         onLongPress: lockScreen,
       };
   return (
-    <IconButton
+    <GigIconButton
       accessibilityLabel={isLocked ? 'Hold to unlock' : 'Lock the screen'}
       diameter={diameter}
       {...stateProps}

@@ -1,7 +1,6 @@
 import { useStore } from 'zustand';
 import { AppText } from '../../../components/ui/AppText';
 import { ElapsedTime } from '../../../components/ui/ElapsedTime';
-import { IconButton } from '../../../components/ui/IconButton';
 import { SegmentedProgress } from '../../../components/ui/SegmentedProgress';
 import { Column, Row } from '../../../components/ui/Stack';
 import { Touchable } from '../../../components/ui/Touchable';
@@ -9,6 +8,7 @@ import { sizes, spacingScale } from '../../../constants/tokens';
 import { useAppearance } from '../../../contexts/AppearanceContext';
 import { useStyles } from '../../../hooks/useStyles';
 import { formatDuration } from '../../../lib/format';
+import { GigIconButton } from './GigIconButton';
 import { SongHeading, SongRemarks } from './SongHeading';
 import { TempoNudge } from './TempoNudge';
 import { useGigLayout } from './useGigLayout';
@@ -58,7 +58,7 @@ export function GigHeader({ gig, onExit, onOpenSheet }) {
   return (
     <Column gap={isShort ? 'xs' : 'sm'} style={[styles.header, !isWide && styles.divided]}>
       <Row gap={isWide ? 'md' : undefined} justify="space-between">
-        <IconButton
+        <GigIconButton
           icon="close"
           variant="raised"
           diameter={isTablet ? sizes.row : sizes.touchTarget}

@@ -1,22 +1,47 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../../components/ui/Button';
-import { IconButton } from '../../../components/ui/IconButton';
 import { FLEXIBLE, Row } from '../../../components/ui/Stack';
 import { radii, spacingScale } from '../../../constants/tokens';
 import { useAppearance } from '../../../contexts/AppearanceContext';
 import { useStyles } from '../../../hooks/useStyles';
 import { findFloorIndex } from '../../../lib/numbers';
 import { listJumpSections } from '../../../lib/stage/chartJumps';
+import { GigIconButton } from './GigIconButton';
+import { useStableCallback } from './useStableCallback';
 
 // A chart can have thousands of sections; each button is a mounted view.
 const MAX_SECTION_BUTTON_COUNT = 40;
 const SCROLL_REPORT_INTERVAL_MS = 16;
 
-function SectionButtons({ chart, player, isLocked, onSeek }) {
+const SectionButton = memo(function SectionButton({
+  index,
+  label,
+  isCurrent,
+  isDisabled,
+  onMeasure,
+  onJump,
+}) {
   const styles = useStyles(createStyles);
   const { isTablet } = useAppearance();
+  return (
+    <Button
+      label={label}
+      accessibilityLabel={`Jump to ${label}`}
+      aria-selected={isCurrent}
+      variant={isCurrent ? 'tinted' : 'quiet'}
+      isCompact={!isTablet}
+      isDisabled={isDisabled}
+      onLayout={({ nativeEvent }) => onMeasure(index, nativeEvent.layout.x)}
+      onPress={() => onJump(index)}
+      style={styles.section}
+    />
+  );
+});
+
+function SectionButtons({ chart, player, isLocked, onSeek }) {
+  const styles = useStyles(createStyles);
   const scrollRef = useRef(null);
   const scrollXRef = useRef(0);
   const buttonLeftsRef = useRef([]);
@@ -24,6 +49,11 @@ function SectionButtons({ chart, player, isLocked, onSeek }) {
   const currentIndex = useStore(player, ({ barIndex }) =>
     findFloorIndex(sections, barIndex, (section) => section.firstBarIndex),
   );
+
+  const handleJump = useStableCallback((index) => onSeek(sections[index].firstBarIndex));
+  const handleMeasure = useCallback((index, left) => {
+    buttonLeftsRef.current[index] = left;
+  }, []);
 
   // The previous section stays in view, because a repeat is the most common jump.
   useEffect(() => {
@@ -44,20 +74,15 @@ function SectionButtons({ chart, player, isLocked, onSeek }) {
       style={FLEXIBLE}
       contentContainerStyle={styles.sections}
     >
-      {sections.slice(0, MAX_SECTION_BUTTON_COUNT).map(({ label, firstBarIndex }, index) => (
-        <Button
+      {sections.slice(0, MAX_SECTION_BUTTON_COUNT).map(({ label }, index) => (
+        <SectionButton
           key={index}
+          index={index}
           label={label}
-          accessibilityLabel={`Jump to ${label}`}
-          aria-selected={index === currentIndex}
-          variant={index === currentIndex ? 'tinted' : 'quiet'}
-          isCompact={!isTablet}
+          isCurrent={index === currentIndex}
           isDisabled={isLocked}
-          onLayout={({ nativeEvent }) => {
-            buttonLeftsRef.current[index] = nativeEvent.layout.x;
-          }}
-          onPress={() => onSeek(firstBarIndex)}
-          style={styles.section}
+          onMeasure={handleMeasure}
+          onJump={handleJump}
         />
       ))}
     </ScrollView>
@@ -70,13 +95,13 @@ export function QuickActions({ gig: { chart, player, isLocked, continueFromBar }
   return (
     <Row style={styles.row}>
       <SectionButtons chart={chart} player={player} isLocked={isLocked} onSeek={continueFromBar} />
-      <IconButton
+      <GigIconButton
         icon="search"
         accessibilityLabel="Find a song"
         isDisabled={isLocked}
         onPress={() => onOpenSheet('songs')}
       />
-      <IconButton
+      <GigIconButton
         icon="options-outline"
         accessibilityLabel="Stage display"
         isDisabled={isLocked}

@@ -1,9 +1,9 @@
 import { AppText } from '../../../components/ui/AppText';
-import { IconButton } from '../../../components/ui/IconButton';
 import { Column, Row } from '../../../components/ui/Stack';
 import { sizes } from '../../../constants/tokens';
 import { useAppearance } from '../../../contexts/AppearanceContext';
 import { BeatDots } from './BeatDots';
+import { GigIconButton } from './GigIconButton';
 
 const DOT_SIZES = {
   phone: { width: 58, maxDiameter: 11 },
@@ -17,7 +17,7 @@ export function TempoNudge({ gig: { player, chart, tempo, isLocked, nudgeTempo }
   const diameter = isTablet ? sizes.button : sizes.touchTarget;
   return (
     <Row>
-      <IconButton
+      <GigIconButton
         icon="remove"
         variant="raised"
         diameter={diameter}
@@ -41,7 +41,7 @@ export function TempoNudge({ gig: { player, chart, tempo, isLocked, nudgeTempo }
           {Math.round(tempo.bpm)} BPM
         </AppText>
       </Column>
-      <IconButton
+      <GigIconButton
         icon="add"
         variant="raised"
         diameter={diameter}
