@@ -11,13 +11,13 @@ export const setlistNameSchema = z
   .min(1, 'Give the setlist a name.')
   .max(MAX_SETLIST_NAME_LENGTH, `Use at most ${MAX_SETLIST_NAME_LENGTH} characters.`);
 
-export const entryNotesSchema = z
+const entryNotesSchema = z
   .string()
   .trim()
   .max(MAX_ENTRY_NOTES_LENGTH, `Use at most ${MAX_ENTRY_NOTES_LENGTH} characters.`);
 
 /** An override replaces the song's `transpose` or `capo` for this entry; null follows the song. */
-export const setlistEntrySchema = z.object({
+const setlistEntrySchema = z.object({
   id: z.string(),
   songId: z.string(),
   keyOverride: chartFieldsSchema.shape.transpose.nullable(),
