@@ -1,5 +1,6 @@
 import { expect, test } from '../support/AppPage';
 import { createBeatSignal, createWav } from '../support/audioFixtures';
+import { isAudible, probeOutput } from '../support/outputProbe';
 import {
   createBarSong,
   openStudio,
@@ -33,6 +34,19 @@ test('saves bar 1 at the attack nearest to the playhead, with a nudge', async ({
   await app.pressControl('10 ms earlier');
   await app.pressControl('Save alignment');
   await expect.poll(() => app.readRecords('songs')).toMatchObject([{ trackOffsetMs: 2090 }]);
+});
+
+test('marks bar 1 while the track plays on', async ({ app, page }) => {
+  const probe = await probeOutput(page);
+  await openAlignment(app);
+  await app.pressControl('Play');
+  await expect.poll(async () => (await probe.readWindows()).some(isAudible)).toBe(true);
+  await app.pressControl('Bar 1 is here');
+  await expect(app.getControl('Pause')).toBeVisible();
+  await app.pressControl('Save alignment');
+  await expect
+    .poll(async () => (await app.readRecords('songs'))[0].trackOffsetMs)
+    .toBeGreaterThanOrEqual(2000);
 });
 
 test('saves the detected tempo and the key of the recording', async ({ app }) => {
@@ -98,10 +112,9 @@ test('a missing file shows "Track not found" while the chart runs, and can be pi
   await expect(app.getText('Track not found')).toBeHidden();
 });
 
-test('loops a section', async ({ app }) => {
+test('loops a section with one tap', async ({ app }) => {
   const chordPro = 'Verse:\n| [G] | [C] |\n\nChorus:\n| [D] | [G] | [C] |';
   await openStudio(app, createBarSong(0, { chordPro }));
-  await app.pressControl('Loop');
-  await app.pressInSheet('Loop Chorus');
+  await app.pressControl('Repeat Chorus');
   await expect(app.getControl('Loop: Bars 3–5')).toBeVisible();
 });

@@ -26,7 +26,7 @@ import { TempoRow } from './TempoRow';
 import { useAlignment } from './useAlignment';
 import { WaveformCard } from './WaveformCard';
 
-function ListeningControls({ alignment: { player, markFirstBar } }) {
+function ListeningControls({ alignment: { player, isReady, markFirstBar } }) {
   const isPlaying = useStore(player, (state) => state.isPlaying);
   const { startPlayback, pausePlayback } = player.getState();
   useKeepAwake(isPlaying);
@@ -37,12 +37,14 @@ function ListeningControls({ alignment: { player, markFirstBar } }) {
         variant="raised"
         diameter={sizes.button}
         accessibilityLabel={isPlaying ? 'Pause' : 'Play'}
+        isDisabled={!isReady}
         onPress={() => (isPlaying ? pausePlayback() : startPlayback())}
       />
       <Button
         label="Bar 1 is here"
         icon="flag"
         variant="tinted"
+        isDisabled={!isReady}
         onPress={markFirstBar}
         style={FLEXIBLE}
       />

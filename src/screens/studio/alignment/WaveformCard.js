@@ -89,7 +89,7 @@ export function WaveformCard({ alignment }) {
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         style={styles.content}
       >
-        {alignment.peaks === undefined || width === 0 ? (
+        {!alignment.isReady || width === 0 ? (
           <LoadingIndicator label="Drawing the track…" />
         ) : (
           <>

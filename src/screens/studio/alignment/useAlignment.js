@@ -32,7 +32,9 @@ export function useAlignment(song, track) {
     () => ({ bars: fitBars(chart.bars, playedSong, track.durationMs - playedSong.trackOffsetMs) }),
     [chart, playedSong, track.durationMs],
   );
-  const sound = { hasTrack: true, hasClick, isSampleAccurate: true };
+  // The decoding for playback waits for the waveform, which it would otherwise slow down.
+  const isReady = analysis.peaks !== undefined;
+  const sound = { hasTrack: isReady, hasClick, isSampleAccurate: true };
   const player = usePlayer({ song: playedSong, chart: grid, speed: 1, sound });
   const setOffset = (offsetMs) =>
     changeDraft({ trackOffsetMs: clampOffset(offsetMs, track.durationMs) });
@@ -43,6 +45,7 @@ export function useAlignment(song, track) {
     draft,
     player,
     bars: grid.bars,
+    isReady,
     hasClick,
     hasChanges: Object.keys(draft).some((name) => draft[name] !== song[name]),
     recordingKey: transposeKey(chart.soundingKey, draft.trackKeyOffset),

@@ -12,7 +12,7 @@ const MIN_WINDOW_START_MS = -1000;
  * Follows the player in track time. Returns `playheadMs`, a shared value that moves without a
  * render, and the start of the visible window, which turns a page when the playhead leaves it.
  */
-export function usePlayhead({ player, track, draft: { trackOffsetMs } }) {
+export function usePlayhead({ player, track, isReady, draft: { trackOffsetMs } }) {
   const isPlaying = useStore(player, (state) => state.isPlaying);
   const endCount = useStore(player, (state) => state.endCount);
   const clampWindowStart = (startMs) =>
@@ -38,7 +38,7 @@ export function usePlayhead({ player, track, draft: { trackOffsetMs } }) {
     seekToTrackMs(trackOffsetMs - LEAD_MS);
     showTime(trackOffsetMs);
   });
-  useEffect(() => rewindToFirstBar(), [endCount]);
+  useEffect(() => rewindToFirstBar(), [endCount, isReady]);
 
   const followPlayer = useEffectEvent(() => {
     const trackMs = player.getState().getPositionMs() + trackOffsetMs;
