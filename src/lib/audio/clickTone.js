@@ -1,4 +1,4 @@
-export const CLICK_DURATION_MS = 50;
+const CLICK_DURATION_MS = 50;
 const DECAY_TIME_CONSTANT_SECONDS = 0.008;
 const ACCENT = { frequency: 1760, amplitude: 0.7 };
 const REGULAR = { frequency: 1175, amplitude: 0.45 };

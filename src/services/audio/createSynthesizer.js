@@ -1,4 +1,4 @@
-import { CLICK_DURATION_MS, createClickTone } from '../../lib/audio/clickTone';
+import { createClickTone } from '../../lib/audio/clickTone';
 import { createGuitarTone, GUITAR_TONE_DURATION_MS } from '../../lib/audio/guitarTone';
 import { memoize } from '../../lib/memoize';
 import { createVoiceGroup } from './createVoiceGroup';
@@ -79,16 +79,10 @@ export function createSynthesizer(audioOutput) {
       );
     },
 
-    /** Plays a click at each of `timesMs` from now. Returns the function that stops them. */
-    playClicks: (clicks) =>
-      playNow(Math.max(0, ...clicks.timesMs) + CLICK_DURATION_MS, (channel, startMs) =>
-        scheduleClicks(channel, startMs, clicks),
-      ),
-
     /**
-     * Plays `strums` of `{ atMs, midiNotes, intervalMs, durationMs }` and optional `clicks` (see
-     * playClicks) on one clock. A strum without `durationMs` rings until the next one. Returns the
-     * function that stops them.
+     * Plays `strums` of `{ atMs, midiNotes, intervalMs, durationMs }` and optional `clicks` of
+     * `{ timesMs, accentIndexes }` on one clock. A strum without `durationMs` rings until the next
+     * one. Returns the function that stops them.
      */
     playPassage({ strums, clicks, durationMs }) {
       strums.forEach(({ midiNotes }) => prepareNotes(midiNotes));

@@ -32,7 +32,11 @@ it('synthesizes a repeated note once', () => {
 });
 
 it('schedules clicks at timesMs, louder at accentIndexes', () => {
-  synthesizer.playClicks({ timesMs: [0, 500], accentIndexes: [1] });
+  synthesizer.playPassage({
+    strums: [],
+    clicks: { timesMs: [0, 500], accentIndexes: [1] },
+    durationMs: 1000,
+  });
   const [regularPeak, accentPeak] = context.sources.map(({ buffer }) =>
     Math.max(...buffer.getChannelData(0)),
   );

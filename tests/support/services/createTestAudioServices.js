@@ -23,7 +23,6 @@ function createTestSynthesizer() {
   return {
     channels,
     playNotes: jest.fn(() => jest.fn()),
-    playClicks: jest.fn(() => jest.fn()),
     playPassage: jest.fn(() => jest.fn()),
     prepareNotes: jest.fn(),
     openChannel() {
