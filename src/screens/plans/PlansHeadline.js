@@ -12,6 +12,13 @@ import { useStyles } from '../../hooks/useStyles';
 const MAX_COVER_COUNT = 5;
 
 const FEATURE_HEADLINES = {
+  sync: {
+    icon: 'cloud-done',
+    color: 'accentText',
+    title: 'Sync with Pro',
+    message:
+      'Have every song and setlist on all your devices, through your own Dropbox or Google Drive.',
+  },
   teach: {
     icon: 'easel',
     color: 'accentSecondaryText',

@@ -1,1 +1,7 @@
-export const syncRoutes = [];
+import { ConflictScreen } from './ConflictScreen';
+import { SyncScreen } from './SyncScreen';
+
+export const syncRoutes = [
+  { name: 'Sync', component: SyncScreen },
+  { name: 'SyncConflict', component: ConflictScreen },
+];

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
+import { SyncNotice } from '../../../components/SyncNotice';
 import { Button } from '../../../components/ui/Button';
 import { Divider } from '../../../components/ui/Card';
 import { EmptyView } from '../../../components/ui/EmptyView';
@@ -70,6 +71,7 @@ export function SongBrowser() {
   const header = (
     <Column gap="sm" style={styles.header}>
       <DamagedRecordsNotice />
+      <SyncNotice />
       {showsCardsInList && <KeepPractisingCard />}
       {songs.length > 0 && (
         <SectionLabel label={isSearching ? formatCount(songs.length, 'result') : 'All songs'} />

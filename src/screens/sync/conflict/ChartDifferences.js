@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../../components/ui/AppText';
+import { Button } from '../../../components/ui/Button';
+import { Card } from '../../../components/ui/Card';
+import { SectionLabel } from '../../../components/ui/SectionLabel';
+import { Column, FLEXIBLE, Row } from '../../../components/ui/Stack';
+import { alphaSuffixes, radii, spacingScale } from '../../../constants/tokens';
+import { useAppearance } from '../../../contexts/AppearanceContext';
+import { formatCount } from '../../../lib/format';
+import { VERSIONS } from './versions';
+
+const PAGE_SIZE = 20;
+
+const hasVisibleText = (segments) => segments?.some(({ text }) => text.trim() !== '');
+
+function VersionLines({ version: { key, letter, color }, segments }) {
+  const { colors } = useAppearance();
+  const highlightStyle = { backgroundColor: colors[color] + alphaSuffixes.border };
+  return (
+    <Row
+      gap="md"
+      align="baseline"
+      style={[styles.lines, { backgroundColor: colors[color] + alphaSuffixes.tint }]}
+    >
+      <AppText variant="captionStrong" color={color}>
+        {letter}
+      </AppText>
+      {hasVisibleText(segments) ? (
+        <AppText variant="mono" selectable style={FLEXIBLE}>
+          {segments.map(({ text, isChanged }, index) =>
+            isChanged ? (
+              <AppText key={index} testID={`changed-${key}`} variant="mono" style={highlightStyle}>
+                {text}
+              </AppText>
+            ) : (
+              text
+            ),
+          )}
+        </AppText>
+      ) : (
+        <AppText variant="caption" color="textSecondary" style={FLEXIBLE}>
+          {segments ? 'Blank line' : 'Not in this version'}
+        </AppText>
+      )}
+    </Row>
+  );
+}
+
+/** `hunks` come from compareVersions. */
+export function ChartDifferences({ hunks }) {
+  const [hunkCount, setHunkCount] = useState(PAGE_SIZE);
+  return (
+    <>
+      <SectionLabel
+        label="Words and chords"
+        value={hunks.length === 0 ? 'The same in both' : formatCount(hunks.length, 'difference')}
+      />
+      {hunks.slice(0, hunkCount).map((hunk) => (
+        <Card key={hunk.lineNumber} style={styles.card}>
+          <AppText variant="caption" color="textSecondary">
+            Line {hunk.lineNumber}
+          </AppText>
+          <Column gap="xs">
+            {VERSIONS.map((version) => (
+              <VersionLines key={version.key} version={version} segments={hunk[version.key]} />
+            ))}
+          </Column>
+        </Card>
+      ))}
+      {hunks.length > hunkCount && (
+        <Button
+          label="Show more"
+          variant="plain"
+          isCompact
+          onPress={() => setHunkCount(hunkCount + PAGE_SIZE)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacingScale.md, gap: spacingScale.sm },
+  lines: {
+    paddingHorizontal: spacingScale.md,
+    paddingVertical: spacingScale.sm,
+    borderRadius: radii.badge,
+  },
+});
