@@ -17,9 +17,6 @@ const FIELD_FORMATTERS = {
   'Written for capo': (song) => formatCapo(song.writtenCapo),
   Tempo: (song) => (song.bpm === null ? 'None' : `${song.bpm} BPM`),
   Time: (song) => song.timeSig,
-  'Backing track': (song) => (song.backingTrackId ? 'Attached' : 'None'),
-  'Track start': (song) => `${song.trackOffsetMs / 1000} s`,
-  'Track key shift': (song) => formatSignedNumber(song.trackKeyOffset),
 };
 
 function diffItems(originalItems, copyItems) {

@@ -1,4 +1,4 @@
-import { parseJson } from './responses';
+import { parseJson } from '../../lib/sync/parseJson';
 import { sendRequest } from './sendRequest';
 
 const MAX_RETRY_COUNT = 4;

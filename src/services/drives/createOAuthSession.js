@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { UserFacingError } from '../../lib/errors';
 import { createDriveError } from '../../lib/sync/driveErrors';
-import { createResponseError, parseResponse, parseJson } from './responses';
+import { parseJson } from '../../lib/sync/parseJson';
+import { createResponseError, parseResponse } from './responses';
 import { createFormRequest, sendRequest } from './sendRequest';
+import { createScopeError, createSignInError } from './signInErrors';
 
 const EXPIRY_MARGIN_MS = 60000;
 const REFUSAL_ERRORS = ['invalid_grant', 'invalid_client', 'unauthorized_client'];
@@ -60,14 +61,9 @@ export function createOAuthSession({ config, requestAuthorization, tokenStore, c
       });
       const tokens = response.isOk ? parseResponse(response, tokenSchema) : null;
       if (!tokens?.refresh_token) {
-        throw new UserFacingError('drive-sign-in', 'Signing in did not finish. Try again.');
+        throw createSignInError(new Error(`HTTP ${response.status} without a refresh_token`));
       }
-      if (!hasRequiredScopes(tokens)) {
-        throw new UserFacingError(
-          'drive-scope',
-          'Strumcue needs access to its own folder to sync. Connect again and allow it.',
-        );
-      }
+      if (!hasRequiredScopes(tokens)) throw createScopeError();
       await tokenStore.writeToken(tokens.refresh_token);
       cacheAccessToken(tokens, tokens.refresh_token);
       return true;

@@ -1,5 +1,5 @@
 import { AuthRequest } from 'expo-auth-session';
-import { UserFacingError } from '../../lib/errors';
+import { createSignInError } from './signInErrors';
 
 /**
  * Opens the provider's consent page in the system browser, with PKCE and a `state` check. Resolves
@@ -13,7 +13,5 @@ export async function requestAuthorization(config) {
     return { code: result.params.code, codeVerifier: request.codeVerifier };
   }
   if (result.type !== 'error' || result.error.code === 'access_denied') return null;
-  throw new UserFacingError('drive-sign-in', 'Signing in did not finish. Try again.', {
-    cause: result.error,
-  });
+  throw createSignInError(result.error);
 }

@@ -1,15 +1,7 @@
 import { createDriveError } from '../../lib/sync/driveErrors';
+import { parseJson } from '../../lib/sync/parseJson';
 
 const MAX_QUOTED_BODY_LENGTH = 300;
-
-/** Returns null if `text` is not JSON. Some error bodies are plain text or HTML. */
-export function parseJson(text) {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
-}
 
 /** Returns the body of a successful `response`. Throws "drive-unavailable" if it violates `schema`. */
 export function parseResponse(response, schema) {

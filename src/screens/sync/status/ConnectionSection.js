@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { CardList } from '../../../components/ui/Card';
 import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
 import { ListRow } from '../../../components/ui/ListRow';
-import { LoadingIndicator } from '../../../components/ui/LoadingIndicator';
 import { SectionLabel } from '../../../components/ui/SectionLabel';
 import { useAppStore, useStoreActions } from '../../../contexts/StoresContext';
 import { useBusyAction } from '../../../hooks/useBusyAction';
@@ -11,7 +10,7 @@ import { formatCount } from '../../../lib/format';
 export function ConnectionSection({ drive }) {
   const { disconnectDrive } = useStoreActions('sync');
   const queuedCount = useAppStore('sync', (state) => state.queuedCount);
-  const [startDisconnection, isDisconnecting] = useBusyAction(() => disconnectDrive());
+  const [startDisconnection] = useBusyAction(() => disconnectDrive());
   const [isConfirming, setIsConfirming] = useState(false);
   const queueWarning =
     queuedCount > 0
@@ -31,11 +30,10 @@ export function ConnectionSection({ drive }) {
           icon="unlink"
           iconColor="rose"
           title="Disconnect"
-          subtitle="Stop syncing or switch to another drive"
+          subtitle="Stop syncing or switch drives"
           onPress={() => setIsConfirming(true)}
         />
       </CardList>
-      {isDisconnecting && <LoadingIndicator label="Disconnecting…" />}
       <ConfirmSheet
         isVisible={isConfirming}
         title={`Disconnect ${drive.name}?`}

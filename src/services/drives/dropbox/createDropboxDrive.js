@@ -36,6 +36,7 @@ export function createDropboxDrive(dependencies) {
   const { config } = dependencies;
   const session = createOAuthSession(dependencies);
   const sendApiRequest = createApiClient({ ...dependencies, session, isRateLimited });
+  let lastDisconnection = null;
 
   const sendRpcRequest = (route, argument) =>
     sendApiRequest({
@@ -82,15 +83,25 @@ export function createDropboxDrive(dependencies) {
     await session.forgetTokens();
   }
 
+  // Revocation affects only this device's token, and is best effort so that it works offline.
+  async function revokeAndForgetTokens() {
+    await Promise.allSettled([revoke()]);
+    await session.forgetTokens();
+  }
+
   return {
     isConfigured: Boolean(config.clientId),
-    connect: session.authorize,
     revoke,
 
-    async disconnect() {
-      // Revocation affects only this device's token, and is best effort so that it works offline.
-      await Promise.allSettled([revoke()]);
-      await session.forgetTokens();
+    async connect() {
+      // A slow disconnect would otherwise revoke or delete the new token.
+      await Promise.allSettled([lastDisconnection]);
+      return session.authorize();
+    },
+
+    disconnect() {
+      lastDisconnection = revokeAndForgetTokens();
+      return lastDisconnection;
     },
 
     async list(cursor) {

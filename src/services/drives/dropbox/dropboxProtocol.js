@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { parseJson } from '../responses';
+import { parseJson } from '../../../lib/sync/parseJson';
 
 const ERROR_CODES_BY_TAG = {
   not_found: 'drive-not-found',

@@ -1,7 +1,8 @@
 import { createDriveError } from '../../../lib/sync/driveErrors';
+import { parseJson } from '../../../lib/sync/parseJson';
 import { createApiClient } from '../createApiClient';
 import { createOAuthSession } from '../createOAuthSession';
-import { createResponseError, parseResponse, parseJson } from '../responses';
+import { createResponseError, parseResponse } from '../responses';
 import { createFormRequest, sendRequest } from '../sendRequest';
 import { createGoogleDriveLister } from './createGoogleDriveLister';
 import {

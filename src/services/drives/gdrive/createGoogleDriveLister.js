@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { createDriveError } from '../../../lib/sync/driveErrors';
+import { parseJson } from '../../../lib/sync/parseJson';
 import { createChangeSet } from '../createChangeSet';
-import { parseResponse, parseJson } from '../responses';
+import { parseResponse } from '../responses';
 import {
   assertSuccess,
   changePageSchema,

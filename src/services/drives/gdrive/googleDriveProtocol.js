@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { createResponseError, parseJson } from '../responses';
+import { parseJson } from '../../../lib/sync/parseJson';
+import { createResponseError } from '../responses';
 
 const DIRECTORY_MIME_TYPE = 'application/vnd.google-apps.folder';
 const RATE_LIMIT_REASONS = ['rateLimitExceeded', 'userRateLimitExceeded'];

@@ -50,3 +50,9 @@ it('revokes the token on a disconnect', async () => {
   await fixture.drive.disconnect();
   expect(fixture.server.oauth.hasGrant()).toBe(false);
 });
+
+it('keeps the token of a connection that starts during a disconnect', async () => {
+  fixture.server.faults.push({ status: 503 }, { status: 503 });
+  await Promise.all([fixture.drive.disconnect(), fixture.drive.connect()]);
+  await expect(fixture.drive.list(null)).resolves.toMatchObject({ isComplete: true });
+});
