@@ -48,11 +48,11 @@ export function ConflictScreen({ route, navigation }) {
 
   return (
     <Screen>
-      <ScreenHeader title="Compare versions" />
+      <ScreenHeader title="Compare versions" subtitle={conflict?.original.title} />
       {conflict ? (
         <>
           <ScreenBody>
-            <AppText color="textSecondary">
+            <AppText variant="caption" color="textSecondary">
               This song changed in two places. If you keep one version, the other goes to Recently
               deleted.
             </AppText>

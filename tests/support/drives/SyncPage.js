@@ -28,6 +28,18 @@ export class SyncPage {
     await this.expectStatus('Up to date');
   }
 
+  /** Continues in the library of a new installation on the same plan, whose drive holds `files`. */
+  async connectNewDevice(files) {
+    await this.app.page.evaluate(() => {
+      const isAppData = (key) => key.startsWith('strumcue/') && !key.includes('/entitlement/');
+      for (const key of Object.keys(localStorage).filter(isAppData)) localStorage.removeItem(key);
+    });
+    await this.app.restart();
+    await this.saveFiles(files);
+    await this.connectDrive();
+    await this.returnToLibrary();
+  }
+
   expectStatus(expectedTitle) {
     return expect(this.app.getAll('sync-status')).toHaveText(expectedTitle);
   }

@@ -16,7 +16,7 @@ const hasVisibleText = (segments) => segments?.some(({ text }) => text.trim() !=
 
 function VersionLines({ version: { key, letter, color }, segments }) {
   const { colors } = useAppearance();
-  const highlightStyle = { backgroundColor: colors[color] + alphaSuffixes.border };
+  const highlightStyle = { backgroundColor: colors[color], color: colors.background };
   return (
     <Row
       gap="md"

@@ -13,12 +13,7 @@ export function VersionCards({ conflict }) {
             <AppText variant="overline" color={color}>
               Version {letter}
             </AppText>
-            <AppText variant="bodyStrong" numberOfLines={3}>
-              {conflict[key].title}
-            </AppText>
-            <AppText variant="caption" color="textSecondary">
-              {formatSyncTime(conflict[key].updatedAt)}
-            </AppText>
+            <AppText variant="caption">{formatSyncTime(conflict[key].updatedAt)}</AppText>
           </Column>
         </Card>
       ))}

@@ -49,7 +49,7 @@ export function DriveSetup() {
       <EmptyView
         icon="cloud-outline"
         title="Your songs on every device"
-        message="Connect the same drive on your phone and your tablet. Songs, setlists, loops and timing follow you."
+        message="Connect the same drive on each one. Songs, setlists, loops and timing follow."
       />
       <CardList>{DRIVE_PROVIDERS.map(renderProvider)}</CardList>
       {isConnecting && (
