@@ -59,8 +59,7 @@ test('keeps both edits of two devices until the user chooses one', async ({ app 
   const filesBeforeEdit = await sync.readFiles();
   await sync.returnToLibrary();
   await sync.editChart('Gate', '[G]Open [Am]up');
-  await sync.openSyncScreen();
-  await sync.expectStatus('Up to date');
+  await expect.poll(() => sync.readCharts()).toMatchObject(matchChart('[G]Open [Am]up'));
   const filesAfterEdit = await sync.readFiles();
 
   await sync.connectNewDevice(filesBeforeEdit);
