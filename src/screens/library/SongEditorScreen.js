@@ -12,6 +12,7 @@ import { sizes, spacingScale } from '../../constants/tokens';
 import { useAppStore, useStoreActions } from '../../contexts/StoresContext';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { usePauseSync } from '../../hooks/usePauseSync';
 import { useStyles } from '../../hooks/useStyles';
 import { getSongFormValues, songFormSchema } from '../../lib/library/songForm';
 import { BLANK_DRAFT } from '../../lib/library/songs';
@@ -29,6 +30,7 @@ const PANES = [
 
 /** Edits the song `route.params.songId`, or a new song if there is none. */
 export function SongEditorScreen({ route, navigation }) {
+  usePauseSync();
   const styles = useStyles(createStyles);
   const song = useAppStore('songs', ({ songsById }) => songsById.get(route.params?.songId));
   const { addSongs, updateSong } = useStoreActions('songs');

@@ -11,6 +11,7 @@ import { StageAppearanceProvider } from '../../contexts/AppearanceContext';
 import { useStoreActions } from '../../contexts/StoresContext';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { usePauseSync } from '../../hooks/usePauseSync';
 import { GigBanner } from './gig/GigBanner';
 import { GigChart } from './gig/GigChart';
 import { GigDock } from './gig/GigDock';
@@ -25,6 +26,7 @@ import { useRememberSetlist } from './useRememberSetlist';
 
 /** `route.params` is `{ setlistId, startIndex }`, `{ songId }` or `{ resumedGig }`. */
 export function GigScreen({ route, navigation }) {
+  usePauseSync();
   useKeepAwake(true);
   useRememberSetlist(route.params.setlistId);
   return (

@@ -14,6 +14,7 @@ import { useStoreActions } from '../../contexts/StoresContext';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { useChart } from '../../hooks/useChart';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { usePauseSync } from '../../hooks/usePauseSync';
 import { useRunAction } from '../../hooks/useRunAction';
 import { formatCount, formatDuration, joinDetails } from '../../lib/format';
 import { resetBarCounts, setBarCounts } from '../../lib/timing/editTiming';
@@ -30,6 +31,7 @@ const listTimeSignatureOptions = (savedTimeSig) =>
 
 /** Edits the tempo, time signature and bars per line of the song `route.params.songId`. */
 export function TimingScreen({ navigation }) {
+  usePauseSync();
   const { song, changes, draft } = useTimingDraft();
   const chart = useChart(draft);
   const sections = useMemo(() => listTimedSections(chart), [chart]);
