@@ -22,7 +22,8 @@ const ANDROID_STORAGE_LIMIT_MB = 1024;
 module.exports = {
   name: 'Strumcue',
   slug: 'strumcue',
-  scheme: 'strumcue',
+  // OAuth redirects use the application id as their scheme.
+  scheme: ['strumcue', APPLICATION_ID],
   version,
   platforms: ['ios', 'android'],
   orientation: 'default',
@@ -78,6 +79,8 @@ module.exports = {
   },
   plugins: [
     'expo-font',
+    'expo-secure-store',
+    'expo-web-browser',
     ['expo-audio', { microphonePermission: MICROPHONE_PURPOSE }],
     [
       'react-native-audio-api',
