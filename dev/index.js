@@ -6,7 +6,6 @@ import { DeveloperApp } from './DeveloperApp';
 import { createDevelopmentDriveServices } from './drives/createDevelopmentDriveServices';
 import { createDeveloperControls } from './standIns/createDeveloperControls';
 import { createFailingStorage } from './standIns/createFailingStorage';
-import { createFakeBilling } from './standIns/createFakeBilling';
 import { createSwitchedNetwork } from './standIns/createSwitchedNetwork';
 
 const commonServices = createCommonServices();
@@ -23,7 +22,6 @@ const services = {
   ...platformServices,
   storage: createFailingStorage(commonServices.storage, controls),
   network: createSwitchedNetwork(commonServices.network, controls),
-  billing: createFakeBilling(controls),
   ...createDevelopmentAccountServices(commonServices, controls),
   ...createDevelopmentDriveServices(commonServices, controls),
 };

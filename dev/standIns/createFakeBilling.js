@@ -1,4 +1,4 @@
-import { UserFacingError } from '../../src/lib/errors';
+import { createBillingError } from '../../src/services/billing/billingErrors';
 import { unavailableBilling } from '../../src/services/billing/unavailableBilling';
 
 const SLOW_RESPONSE_MS = 4000;
@@ -14,12 +14,9 @@ export function createFakeBilling(controls) {
 
   function purchase(tier) {
     const status = controls.getState().purchaseOutcome;
-    if (status === 'failed')
-      throw new UserFacingError(
-        'purchase-failed',
-        'The purchase did not go through. You were not charged.',
-      );
-    if (status === 'purchased') controls.setState({ tier });
+    if (status === 'failed') throw createBillingError('purchase-failed');
+    if (status !== 'purchased') return { status, entitlement: null };
+    controls.setState({ tier });
     return { status, entitlement: getEntitlement() };
   }
 

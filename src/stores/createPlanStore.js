@@ -1,44 +1,91 @@
 import { createStore } from 'zustand/vanilla';
-import { entitlementSchema, FREE_ENTITLEMENT, getActiveTier } from '../lib/plans/entitlements';
-import { createSingleRecord } from './createSingleRecord';
+import { selectEntitlement } from '../lib/account/selectEntitlement';
+import { FREE_ENTITLEMENT } from '../lib/plans/entitlements';
+import { createRetryScheduler } from './account/createRetryScheduler';
+import { createStoredEntitlements } from './account/createStoredEntitlements';
 
-export function createPlanStore({ database, billing, clock }) {
+// setTimeout fires at once for a delay that exceeds a signed 32-bit integer.
+const MAX_TIMER_DELAY_MS = 2 ** 31 - 1;
+
+export function createPlanStore({ database, billing, clock, network, appState }) {
   return createStore((setState, getState) => {
-    const publishEntitlement = (entitlement) =>
-      setState({ entitlement, tier: getActiveTier(entitlement, clock.getTimestampMs()) });
-    const record = createSingleRecord({
-      database,
-      name: 'entitlement',
-      schema: entitlementSchema,
-      defaultValue: FREE_ENTITLEMENT,
-      onChange: publishEntitlement,
-    });
-    const saveEntitlement = (entitlement) => record.saveValue(() => entitlement);
+    const stored = createStoredEntitlements({ database, onChange: publishEntitlement });
+    const retryScheduler = createRetryScheduler({ network, appState }, refreshEntitlement);
+    let uid = null;
+    // Increases with each purchase and account change, which invalidate a refresh in progress.
+    let revision = 0;
+    let expiryTimerId;
+
+    function publishEntitlement() {
+      const nowMs = clock.getTimestampMs();
+      const entitlement = selectEntitlement(stored.listEntitlements(uid), nowMs);
+      setState({ entitlement, tier: entitlement.tier });
+      clearTimeout(expiryTimerId);
+      if (entitlement.expiresAt === null) return;
+      expiryTimerId = setTimeout(refreshEntitlement, Math.min(entitlement.expiresAt - nowMs, MAX_TIMER_DELAY_MS));
+    }
+
+    /** Resubmits the store's purchases. After a failure the stored Entitlement lasts until it expires. */
+    async function refreshEntitlement() {
+      const startRevision = revision;
+      try {
+        const entitlement = await billing.getEntitlement({ isSignedIn: uid !== null });
+        if (revision !== startRevision) return;
+        await stored.saveVerified(uid, entitlement);
+        retryScheduler.reset();
+      } catch (error) {
+        if (error.code === 'verification-failed') retryScheduler.scheduleWithBackoff();
+        else retryScheduler.scheduleOnReconnect();
+        publishEntitlement();
+      }
+    }
+
+    /** Runs a request of the user, and stores the `entitlement` of its result if there is one. */
+    async function runCheckout(runRequest) {
+      const startUid = uid;
+      try {
+        const result = await runRequest();
+        if (!result.entitlement) return result;
+        revision += 1;
+        await (uid === startUid ? stored.saveVerified(uid, result.entitlement) : refreshEntitlement());
+        return result;
+      } catch (error) {
+        if (error.code === 'verification-failed') {
+          revision += 1;
+          retryScheduler.scheduleWithBackoff();
+        }
+        throw error;
+      }
+    }
 
     return {
+      /** The highest Entitlement that has not expired. */
       entitlement: FREE_ENTITLEMENT,
-      /** The tier in effect: "free" once the entitlement has expired. */
       tier: FREE_ENTITLEMENT.tier,
-      loadState: record.loadValue,
+      loadState: stored.loadEntitlements,
       getProducts: () => billing.getProducts(),
+      refreshEntitlement,
+      saveAccountEntitlement: stored.saveForAccount,
+
+      /** Applies the stored Entitlement of the account `nextUid`, or of none if it is null. */
+      selectAccount(nextUid) {
+        uid = nextUid;
+        revision += 1;
+        publishEntitlement();
+      },
 
       /** Resolves to "purchased", "pending" or "cancelled". */
-      async purchaseTier(tier) {
-        const { status, entitlement } = await billing.purchase(tier);
-        if (status === 'purchased') await saveEntitlement(entitlement);
-        return status;
-      },
+      purchaseTier: async (tier) => (await runCheckout(() => billing.purchase(tier))).status,
 
       /** Resolves to the tier in effect afterwards. */
       async restorePurchases() {
-        await saveEntitlement(await billing.restore());
+        await runCheckout(async () => ({ entitlement: await billing.restore({ isSignedIn: uid !== null }) }));
         return getState().tier;
       },
 
-      /** Refreshes the entitlement, and keeps the stored one if the store is unreachable. */
-      async runMaintenance() {
-        const [result] = await Promise.allSettled([billing.getEntitlement().then(saveEntitlement)]);
-        if (result.status === 'rejected') publishEntitlement(getState().entitlement);
+      runMaintenance() {
+        billing.observePurchases?.(refreshEntitlement);
+        return refreshEntitlement();
       },
     };
   });

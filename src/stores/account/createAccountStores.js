@@ -1,3 +1,10 @@
-export function createAccountStores() {
-  return {};
+import { createAccountData } from './createAccountData';
+import { createAccountStore } from './createAccountStore';
+
+export function createAccountStores(dependencies, stores) {
+  const accountData = createAccountData(dependencies, stores);
+  return {
+    account: createAccountStore({ ...dependencies, accountData, planStore: stores.plan }),
+    progressSync: accountData.progressSyncStore,
+  };
 }

@@ -1,0 +1,19 @@
+import { UserFacingError } from '../errors';
+
+export const SERVER_TIMEOUT_MS = 15000;
+
+/** Settles as `runRequest()` does, or rejects after SERVER_TIMEOUT_MS. The request is not aborted. */
+export async function runWithTimeout(runRequest) {
+  let timerId;
+  const timeout = new Promise((resolve, reject) => {
+    timerId = setTimeout(
+      () => reject(new UserFacingError('timeout', 'That took too long. Check your connection and try again.')),
+      SERVER_TIMEOUT_MS,
+    );
+  });
+  try {
+    return await Promise.race([runRequest(), timeout]);
+  } finally {
+    clearTimeout(timerId);
+  }
+}
