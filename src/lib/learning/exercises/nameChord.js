@@ -1,13 +1,12 @@
-import { formatCount } from '../../format';
 import { getKeyInfo, transposeKey } from '../../music/keys';
 import { formatAccidentals, getPitchClass, wrapSemitones } from '../../music/notes';
 import { createRange } from '../../numbers';
 import { createArpeggioAudio, createChordsAudio } from '../audio';
-import { describePosition, getMidiNote } from '../fretboard';
+import { describePosition, getMidiNote, MAX_FRET } from '../fretboard';
 import { createChoiceInput } from '../inputs';
 import { listCombinations, removeDuplicates, rotateItems } from '../lists';
 import { shuffleItems } from '../random';
-import { joinWords } from '../text';
+import { formatQuantity, joinWords } from '../text';
 import {
   describeChordTones,
   formatChordNotes,
@@ -15,7 +14,7 @@ import {
   getPitchSetKey,
   listChords,
 } from '../theory/chords';
-import { formatNote, hasDoubleAccidental } from '../theory/spelling';
+import { formatNote, hasDoubleAccidental, isCommonNote } from '../theory/spelling';
 import { describeDiagram, hasCompleteDiagram } from './chordDiagrams';
 import { CHORDS_FIELD, createClueField } from './fields';
 
@@ -28,6 +27,9 @@ const BARRE_OFFSETS = {
 };
 
 const formatSymbol = (chord) => formatAccidentals(chord.symbol);
+
+const getRootFret = ({ root }, string) =>
+  wrapSemitones(getPitchClass(root) - getMidiNote({ string, fret: 0 }));
 
 function shiftChord({ root, intervals, suffix }, semitones) {
   const key = intervals.includes('3m') ? `${root}m` : root;
@@ -63,9 +65,9 @@ const createDiagramQuestion = ({ chord }, chords, random) => ({
 });
 
 function createNotesQuestion({ chord, rotation }, chords, random) {
-  const sameRootChords = shuffleItems(chords, random).map(({ suffix }) =>
-    getChord(chord.root + suffix),
-  );
+  const sameRootChords = shuffleItems(chords, random)
+    .map(({ suffix }) => getChord(chord.root + suffix))
+    .filter(({ notes }) => notes.every(isCommonNote));
   return {
     prompt: `Which chord is made of **${joinWords(rotateItems(chord.notes, rotation).map(formatNote))}**?`,
     input: createChordInput(
@@ -90,10 +92,14 @@ function createBarreQuestion({ chord, string, fret }, chords, random) {
     getChord(chord.root + (isMinor ? '' : 'm')),
     ...shuffleItems([-2, 2, 5, -5], random).map((semitones) => shiftChord(chord, semitones)),
   ];
+  const getFeedback = (other) =>
+    other.root === chord.root
+      ? `That would have its third one fret ${isMinor ? 'higher' : 'lower'}.`
+      : `On this string, its root would be at fret ${getRootFret(other, string) || MAX_FRET}.`;
   return {
     prompt: 'Which barre chord is this? R marks its root.',
     figure: { kind: 'fretboard', markers },
-    input: createChordInput(chord, candidates, random),
+    input: createChordInput(chord, candidates, random, getFeedback),
     explanation: `This is the ${string === 6 ? 'E' : 'A'}${chord.suffix} shape with its root on ${formatNote(chord.root)} (${describePosition({ string, fret })}), so it is **${formatSymbol(chord)}**.`,
     answerAudio: createArpeggioAudio(chord),
   };
@@ -113,7 +119,7 @@ function createCapoQuestion({ chord, capo }, chords, random) {
   return {
     prompt: `With the capo at fret **${capo}**, which chord does the **${formatSymbol(chord)}** shape sound?`,
     input: createChordInput(soundingChord, candidates, random, getFeedback),
-    explanation: `The capo raises ${formatSymbol(chord)} by ${formatCount(capo, 'half step')}, to **${formatSymbol(soundingChord)}**.`,
+    explanation: `The capo raises ${formatSymbol(chord)} by ${formatQuantity(capo, 'half step')}, to **${formatSymbol(soundingChord)}**.`,
     answerAudio: createArpeggioAudio(soundingChord),
   };
 }
@@ -123,7 +129,7 @@ const listBarreVariants = (chords) =>
     .map(({ chord, string }) => ({
       chord,
       string,
-      fret: wrapSemitones(getPitchClass(chord.root) - getMidiNote({ string, fret: 0 })),
+      fret: getRootFret(chord, string),
     }))
     .filter(
       ({ chord, string, fret }) =>

@@ -10,8 +10,10 @@ import { SectionLabel } from '../../../components/ui/SectionLabel';
 import { ShortcutCard } from '../../../components/ui/ShortcutCard';
 import { Column, Row } from '../../../components/ui/Stack';
 import { spacingScale } from '../../../constants/tokens';
+import { usePickExport } from '../../../hooks/usePickExport';
 import { useStyles } from '../../../hooks/useStyles';
 import { DamagedRecordsNotice } from './DamagedRecordsNotice';
+import { RecentlyDeletedLink } from './RecentlyDeletedLink';
 
 const LEFT_COVER = { gradientIndex: 3, motif: 'peaks' };
 const FRONT_COVER = { gradientIndex: 0, motif: 'rings' };
@@ -39,6 +41,7 @@ function CoverFan() {
 
 export function EmptyLibrary({ onShowSamples }) {
   const navigation = useNavigation();
+  const pickExport = usePickExport();
   const styles = useStyles(createStyles);
   return (
     <ScreenBody>
@@ -57,7 +60,7 @@ export function EmptyLibrary({ onShowSamples }) {
           onPress={() => navigation.navigate('Import')}
         />
         <AppText variant="caption" color="textSecondary" align="center">
-          ChordPro, plain text or pasted text
+          ChordPro, plain text, PDF or pasted text
         </AppText>
         <SectionLabel label="Or start here" />
         <Row gap="md" align="stretch">
@@ -76,6 +79,8 @@ export function EmptyLibrary({ onShowSamples }) {
             onPress={() => navigation.navigate('SongEditor')}
           />
         </Row>
+        <RecentlyDeletedLink />
+        <Button label="Restore from an export" variant="plain" isCompact onPress={pickExport} />
       </Column>
     </ScreenBody>
   );

@@ -7,9 +7,19 @@ export function SongMenu({ song, ...sheetProps }) {
   const { duplicateSong, deleteSong } = useSongActions();
   const actions = [
     {
+      label: 'Open in gig mode',
+      icon: 'mic-outline',
+      onPress: () => navigation.navigate('Gig', { songId: song.id }),
+    },
+    {
       label: 'Edit',
       icon: 'create-outline',
       onPress: () => navigation.navigate('SongEditor', { songId: song.id }),
+    },
+    {
+      label: 'Share or print',
+      icon: 'share-outline',
+      onPress: () => navigation.navigate('ShareSong', { songId: song.id }),
     },
     { label: 'Duplicate', icon: 'copy-outline', onPress: () => duplicateSong(song) },
     {
