@@ -36,7 +36,10 @@ const importZones = [
     except: [`./${area}`],
   })),
   { target: './App.js', from: './src/services' },
-  { target: ['./src', './App.js', './index.js'], from: ['./dev', './tests', './scripts'] },
+  {
+    target: ['./src', './App.js', './index.js'],
+    from: ['./dev', './tests', './scripts', './functions'],
+  },
 ];
 
 const TOKEN_RESTRICTIONS = [
@@ -116,9 +119,34 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: [...TEST_FILES, 'tests/support/**'], languageOptions: { globals: globals.jest } },
   {
-    files: ['**/*.config.js', 'plugins/**', 'scripts/**', 'tests/**', ...TEST_FILES],
+    // Only functions/ is uploaded, and it must have no path to a stand-in.
+    files: ['functions/**'],
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          basePath: __dirname,
+          zones: [{ target: './functions', from: ['./dev', './src', './tests', './scripts'] }],
+        },
+      ],
+    },
+  },
+  {
+    files: [...TEST_FILES, 'tests/support/**', 'tests/backend/**'],
+    languageOptions: { globals: globals.jest },
+  },
+  {
+    files: [
+      '**/*.config.js',
+      'plugins/**',
+      'scripts/**',
+      'tests/**',
+      'functions/**',
+      'dev/backend/**',
+      'dev/functions/**',
+      ...TEST_FILES,
+    ],
     languageOptions: { globals: globals.node },
   },
 ]);

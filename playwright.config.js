@@ -1,14 +1,33 @@
 const { defineConfig } = require('@playwright/test');
 const which = require('which');
+const { BACKEND_PORTS, LOOPBACK_HOST } = require('./dev/backend/settings');
 
 const PORT = Number(process.env.PREVIEW_PORT ?? 8090);
-const BUILD_TIMEOUT_MS = 5 * 60 * 1000;
+const STARTUP_TIMEOUT_MS = 5 * 60 * 1000;
+const SHUTDOWN_TIMEOUT_MS = 30 * 1000;
 const SERVE_COMMAND = `sirv dev/dist --single --quiet --host 127.0.0.1 --port ${PORT}`;
 
 const executablePath = ['chromium', 'chromium-browser']
   .map((name) => which.sync(name, { nothrow: true }))
   .find(Boolean);
 if (!executablePath) throw new Error('Neither "chromium" nor "chromium-browser" was found on PATH');
+
+const previewServer = {
+  // SKIP_PREVIEW_BUILD=1 serves the previous build.
+  command: process.env.SKIP_PREVIEW_BUILD
+    ? SERVE_COMMAND
+    : `npm run build:preview && ${SERVE_COMMAND}`,
+  port: PORT,
+  timeout: STARTUP_TIMEOUT_MS,
+};
+const backendServer = {
+  command: 'node -r esbuild-register scripts/runWithBackend.js --quiet',
+  url: `http://${LOOPBACK_HOST}:${BACKEND_PORTS.inbox}/ready`,
+  reuseExistingServer: true,
+  timeout: STARTUP_TIMEOUT_MS,
+  // The default, SIGKILL, would leave the Firestore emulator running in its own process group.
+  gracefulShutdown: { signal: 'SIGTERM', timeout: SHUTDOWN_TIMEOUT_MS },
+};
 
 module.exports = defineConfig({
   fullyParallel: true,
@@ -28,12 +47,5 @@ module.exports = defineConfig({
     { name: 'screenshots', testDir: 'tests/screenshots' },
     { name: 'benchmark', testDir: 'tests/benchmark', timeout: 10 * 60 * 1000 },
   ],
-  webServer: {
-    // SKIP_PREVIEW_BUILD=1 serves the previous build.
-    command: process.env.SKIP_PREVIEW_BUILD
-      ? SERVE_COMMAND
-      : `npm run build:preview && ${SERVE_COMMAND}`,
-    port: PORT,
-    timeout: BUILD_TIMEOUT_MS,
-  },
+  webServer: process.env.SKIP_BACKEND ? [previewServer] : [previewServer, backendServer],
 });

@@ -1,0 +1,7 @@
+export function getSignInOptions(request, { config }) {
+  return {
+    isPhoneEnabled: config.sms !== undefined,
+    phoneCountryCodes: config.sms?.countryCodes ?? [],
+    isPasskeyEnabled: config.passkeys !== undefined,
+  };
+}

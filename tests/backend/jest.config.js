@@ -1,0 +1,18 @@
+const { projects, testTimeout } = require('../../jest.config');
+
+const { transform, transformIgnorePatterns, modulePathIgnorePatterns } = projects.find(
+  ({ displayName }) => displayName === 'logic',
+);
+
+// Separate from the root configuration because these tests need the emulators.
+module.exports = {
+  displayName: 'backend',
+  rootDir: '../..',
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/tests/backend/**/*.test.js'],
+  setupFiles: ['<rootDir>/tests/backend/support/setUpEmulatorHosts.js'],
+  testTimeout,
+  transform,
+  transformIgnorePatterns,
+  modulePathIgnorePatterns,
+};
