@@ -1,7 +1,6 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/ui/Button';
-import { FeaturedCard } from '../../../components/ui/Card';
+import { CardList, FeaturedCard } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
 import { Notice } from '../../../components/ui/Notice';
 import { ScreenBody, ScreenFooter } from '../../../components/ui/Screen';
@@ -12,38 +11,38 @@ import { TextField } from '../../../components/ui/TextField';
 import { spacingScale } from '../../../constants/tokens';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useBusyAction } from '../../../hooks/useBusyAction';
+import { readAudioExtension } from '../../../lib/audio/audioFile';
 import { UserFacingError } from '../../../lib/errors';
-import { readChartFile } from '../../../lib/files/readChartFile';
-import { createImportItems } from '../../../lib/library/importPreview';
+import { preloadTextDecoder } from '../../../lib/files/decodeText';
 
 const PLACEHOLDER = 'G            C         G\nAmazing grace, how sweet the sound';
+const PICKER_OPENING_MS = 300;
 const MIN_PASTE_BOX_HEIGHT = 140;
 
-/** The file picker and the paste box. `onRead` receives `{ sourceName, items }`. */
-export function ImportSource({ pastedText, onChangePastedText, onRead }) {
+/** The file picker and the paste box. */
+export function ImportSource({
+  pastedText,
+  errorMessage,
+  onChangePastedText,
+  onReadFiles,
+  onReadText,
+  onPickTrack,
+}) {
   const { filePicker, clipboard } = useServices();
-  const [errorMessage, setErrorMessage] = useState(null);
 
-  async function readSource(sourceName, getItems) {
-    try {
-      onRead({ sourceName, items: await getItems() });
-    } catch (error) {
-      if (!(error instanceof UserFacingError)) throw error;
-      setErrorMessage(`${sourceName}: ${error.message}`);
-    }
-  }
-
-  const [pickFile, isReadingFile] = useBusyAction(async () => {
-    const [file] = await filePicker.pickFiles();
-    if (!file) return;
-    await readSource(file.name, async () => {
-      const { text, fileTitle } = await readChartFile(file);
-      return createImportItems(text, fileTitle);
-    });
+  const [pickFiles, isPicking] = useBusyAction(async () => {
+    const filesPromise = filePicker.pickFiles({ allowsMultiple: true });
+    setTimeout(preloadTextDecoder, PICKER_OPENING_MS);
+    const files = await filesPromise;
+    if (files.length > 0) await onReadFiles(files);
   });
-  const [previewText] = useBusyAction(() =>
-    readSource('Pasted text', () => createImportItems(pastedText)),
-  );
+  const [pickTrack] = useBusyAction(async () => {
+    const [file] = await filePicker.pickFiles({ mimeType: 'audio/*' });
+    if (!file) return;
+    await readAudioExtension(file);
+    onPickTrack(file);
+  });
+  const [previewText] = useBusyAction(() => onReadText(pastedText));
   const [pasteText] = useBusyAction(async () => {
     const text = await clipboard.readText();
     if (!text)
@@ -62,11 +61,24 @@ export function ImportSource({ pastedText, onChangePastedText, onRead }) {
           <ListRow
             icon="document-text"
             title="Choose a file"
-            subtitle={isReadingFile ? 'Opening…' : 'ChordPro, OnSong or plain text, up to 20 MB'}
-            onPress={pickFile}
+            subtitle={
+              isPicking
+                ? 'Opening…'
+                : 'ChordPro, PDF, text, OnSong or OpenSong. Pick several, or a zip of your whole songbook.'
+            }
+            onPress={pickFiles}
           />
         </FeaturedCard>
         {errorMessage && <Notice tone="error" message={errorMessage} />}
+        <CardList>
+          <ListRow
+            icon="headset"
+            iconColor="accentSecondaryText"
+            title="Add a backing track"
+            subtitle="Pair an audio file with a song"
+            onPress={pickTrack}
+          />
+        </CardList>
         <SectionLabel label="Or paste a chord sheet" />
         <TextField
           label="Chord sheet"

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { Badge } from '../../../components/ui/Badge';
 import { Button } from '../../../components/ui/Button';
@@ -44,12 +45,14 @@ function PlayedSet({
   const { clock } = useServices();
   const [elapsedMs] = useState(() => Math.max(clock.getTimestampMs() - startedAt, 0));
   return (
-    <>
-      <EmptyView
-        icon="sparkles"
-        title="That’s the set"
-        message={name ?? 'Play another song, or finish here.'}
-      />
+    <Column gap="md" style={styles.playedSet}>
+      <Column>
+        <EmptyView
+          icon="sparkles"
+          title="That’s the set"
+          message={name ?? 'Play another song, or finish here.'}
+        />
+      </Column>
       <Row gap="md" align="stretch">
         <Statistic
           value={playedSongs.length}
@@ -71,7 +74,7 @@ function PlayedSet({
           ))}
         </CardList>
       )}
-    </>
+    </Column>
   );
 }
 
@@ -118,3 +121,5 @@ export function GigSummary({ gig, onFindSong, onFinish }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ playedSet: { flexGrow: 1, justifyContent: 'center' } });
