@@ -7,7 +7,10 @@ import { createFakeStoreClient } from './createFakeStoreClient';
  * selects the fake Billing instead, which grants that tier without a server.
  */
 export function createDevelopmentBilling({ controls, createId, serverLoader }) {
-  const verifiedBilling = createBilling({ storeClient: createFakeStoreClient({ controls, createId }), serverLoader });
+  const verifiedBilling = createBilling({
+    storeClient: createFakeStoreClient({ controls, createId }),
+    serverLoader,
+  });
   const fakeBilling = createFakeBilling(controls);
   const selectBilling = () => (controls.getState().tier === 'free' ? verifiedBilling : fakeBilling);
   return {

@@ -20,7 +20,9 @@ function getExpiryMs({ productId, purchasedAt }, purchaseState) {
 export function createFakeStoreClient({ controls, createId }) {
   const getPurchases = () => controls.getState().storePurchases ?? [];
   const updatePurchases = (getChanges) =>
-    controls.setState({ storePurchases: getPurchases().map((purchase) => ({ ...purchase, ...getChanges(purchase) })) });
+    controls.setState({
+      storePurchases: getPurchases().map((purchase) => ({ ...purchase, ...getChanges(purchase) })),
+    });
 
   function createProof(purchase) {
     const { purchaseState } = controls.getState();
@@ -37,7 +39,13 @@ export function createFakeStoreClient({ controls, createId }) {
     const status = controls.getState().purchaseOutcome;
     if (status === 'failed') throw new Error('The control purchaseOutcome is "failed"');
     if (status === 'cancelled') return { status };
-    const purchase = { purchaseId: createId(), productId, purchasedAt: Date.now(), isPending: status === 'pending', isFinished: false };
+    const purchase = {
+      purchaseId: createId(),
+      productId,
+      purchasedAt: Date.now(),
+      isPending: status === 'pending',
+      isFinished: false,
+    };
     controls.setState({ storePurchases: [...getPurchases(), purchase] });
     return { status, proof: createProof(purchase) };
   }
@@ -59,7 +67,8 @@ export function createFakeStoreClient({ controls, createId }) {
     },
     observePurchases: (onChange) =>
       controls.subscribe((state, previousState) => {
-        if (previousState.purchaseOutcome !== 'pending' || state.purchaseOutcome !== 'purchased') return;
+        if (previousState.purchaseOutcome !== 'pending' || state.purchaseOutcome !== 'purchased')
+          return;
         updatePurchases(() => ({ isPending: false }));
         onChange();
       }),

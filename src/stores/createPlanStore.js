@@ -22,7 +22,10 @@ export function createPlanStore({ database, billing, clock, network, appState })
       setState({ entitlement, tier: entitlement.tier });
       clearTimeout(expiryTimerId);
       if (entitlement.expiresAt === null) return;
-      expiryTimerId = setTimeout(refreshEntitlement, Math.min(entitlement.expiresAt - nowMs, MAX_TIMER_DELAY_MS));
+      expiryTimerId = setTimeout(
+        refreshEntitlement,
+        Math.min(entitlement.expiresAt - nowMs, MAX_TIMER_DELAY_MS),
+      );
     }
 
     /** Resubmits the store's purchases. After a failure the stored Entitlement lasts until it expires. */
@@ -47,7 +50,9 @@ export function createPlanStore({ database, billing, clock, network, appState })
         const result = await runRequest();
         if (!result.entitlement) return result;
         revision += 1;
-        await (uid === startUid ? stored.saveVerified(uid, result.entitlement) : refreshEntitlement());
+        await (uid === startUid
+          ? stored.saveVerified(uid, result.entitlement)
+          : refreshEntitlement());
         return result;
       } catch (error) {
         if (error.code === 'verification-failed') {
@@ -79,7 +84,9 @@ export function createPlanStore({ database, billing, clock, network, appState })
 
       /** Resolves to the tier in effect afterwards. */
       async restorePurchases() {
-        await runCheckout(async () => ({ entitlement: await billing.restore({ isSignedIn: uid !== null }) }));
+        await runCheckout(async () => ({
+          entitlement: await billing.restore({ isSignedIn: uid !== null }),
+        }));
         return getState().tier;
       },
 

@@ -1,4 +1,7 @@
-import { expect, test } from '../support/AppPage';
+import { TEST_LOGINS } from '../../dev/backend/testLogins';
+import { createStorePurchase } from '../support/accountFixtures';
+import { test } from '../support/AccountPage';
+import { expect } from '../support/AppPage';
 import { createNumberedSongs } from '../support/songFixtures';
 
 async function importSixthSong(app, controls) {
@@ -58,4 +61,59 @@ test('loads prices again after the store was unavailable', async ({ app }) => {
   await app.setControls({ store: 'online' });
   await app.pressControl('Try again');
   await expect(app.getControl(/^Get Premium/)).toBeVisible();
+});
+
+test('a purchase that the server cannot confirm is granted by the automatic retry', async ({
+  app,
+}) => {
+  await importSixthSong(app, { purchaseState: 'unavailable' });
+  await app.pressControl(/^Get Pro/);
+  await expect(app.getText('no need to buy again')).toBeVisible();
+  await app.setControls({ purchaseState: 'active' });
+  await expect(app.getControl('Keep Pro')).toBeVisible({ timeout: 30000 });
+});
+
+test('a pending purchase changes the plan once it is approved', async ({ app }) => {
+  await importSixthSong(app, { purchaseOutcome: 'pending' });
+  await app.pressControl(/^Get Pro/);
+  await app.getText('waiting for approval').waitFor();
+  await app.setControls({ purchaseOutcome: 'purchased' });
+  await expect(app.getText('Paid until')).toBeVisible();
+  await expect(app.getText('waiting for approval')).toBeHidden();
+});
+
+test('Restore verifies a purchase that the store account owns', async ({ app }) => {
+  await app.launch();
+  await app.pressControl(/^Teach/, 'tab');
+  await app.getControl(/^Get Premium/).waitFor();
+  await app.setControls({ storePurchases: [createStorePurchase('strumcue_lifetime')] });
+  await app.pressControl('Restore purchases');
+  await expect(app.getText('You are on Lifetime')).toBeVisible();
+});
+
+test('a refund ends the plan at the next launch, keeps every song and applies the cap', async ({
+  app,
+}) => {
+  await importSixthSong(app);
+  await app.pressControl(/^Get Pro/);
+  await app.pressControl('Save to library');
+  await app.getControl('Sixth').waitFor();
+  await app.setControls({ purchaseState: 'refunded' });
+  await app.restart();
+  await expect.poll(async () => (await app.readRecords('entitlement'))[0].value.tier).toBe('free');
+  await app.pressControl('Options for Sixth');
+  await app.pressInSheet('Duplicate');
+  await expect(app.getControl('Room for more songs', 'heading')).toBeVisible();
+  expect(await app.readRecords('songs')).toHaveLength(6);
+});
+
+test('the plan of an account arrives at sign-in and leaves at sign-out', async ({
+  app,
+  account,
+}) => {
+  await app.launch();
+  await account.signIn(TEST_LOGINS.find(({ email }) => email.startsWith('premium')));
+  await expect(app.getControl('Premium plan')).toBeVisible();
+  await account.signOut();
+  await expect(app.getText('5 songs and 2 setlists')).toBeVisible();
 });

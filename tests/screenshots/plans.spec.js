@@ -36,3 +36,19 @@ defineScreenshots('tabs', async ({ app, launch, capture }) => {
     await capture(name.toLowerCase());
   }
 });
+
+defineScreenshots('purchase states', async ({ app, launch, capture }) => {
+  await launch({ controls: { purchaseOutcome: 'pending' } });
+  await app.pressControl('Settings');
+  await app.pressControl('See plans');
+  await app.pressControl(/^Get Pro/);
+  await capture('plans-pending');
+  await app.setControls({ purchaseOutcome: 'purchased' });
+  await app.getText('Paid until').waitFor();
+  await app.pressControl('Lifetime', 'radio');
+  await capture('plans-subscribed');
+  await app.setControls({ purchaseState: 'unavailable' });
+  await app.pressControl(/^Get Lifetime/);
+  await app.getControl('Check again').waitFor();
+  await capture('plans-unconfirmed');
+});

@@ -10,7 +10,8 @@ const MESSAGES = {
   'wrong-credentials': 'That e-mail address and password don’t match.',
   'email-in-use': 'That address already has an account. Sign in, or reset your password.',
   'weak-password': 'That password is too easy to guess. Choose a longer one.',
-  'other-method-required': 'That address signs in another way. Try your password or an e-mailed code.',
+  'other-method-required':
+    'That address signs in another way. Try your password or an e-mailed code.',
   'different-account': 'That is a different account. Use the one you are signed in to.',
   'google-failed': 'Google did not sign you in. Try again, or choose another way.',
   'rate-limited': 'Too many tries. Wait a few minutes and try again.',
@@ -29,7 +30,8 @@ const MESSAGES = {
   'challenge-expired': 'That took too long. Try your passkey again.',
   'passkey-unknown': 'That passkey no longer belongs to an account. Sign in another way.',
   'passkey-rejected': 'That passkey was not accepted. Try again, or choose another way.',
-  'passkey-failed': 'Your device could not use a passkey. It may have none for Strumcue, or no screen lock.',
+  'passkey-failed':
+    'Your device could not use a passkey. It may have none for Strumcue, or no screen lock.',
   'passkey-exists': 'This device already has a passkey for your account.',
 };
 
@@ -62,14 +64,16 @@ function formatDelay(delayMs) {
 }
 
 function getMessage(reason, { remainingAttemptCount, retryAfterMs } = {}) {
-  if (reason === 'rate-limited' && retryAfterMs) return `Too many tries. Try again in ${formatDelay(retryAfterMs)}.`;
+  if (reason === 'rate-limited' && retryAfterMs)
+    return `Too many tries. Try again in ${formatDelay(retryAfterMs)}.`;
   if (reason !== 'code-incorrect') return MESSAGES[reason];
   if (remainingAttemptCount === 0) return MESSAGES['too-many-attempts'];
   return `That code is not right. You can try ${formatCount(remainingAttemptCount, 'more time')}.`;
 }
 
 /** `reason` is a key of MESSAGES, and becomes the error's `code`. */
-export const createAccountError = (reason, cause) => new UserFacingError(reason, MESSAGES[reason], { cause });
+export const createAccountError = (reason, cause) =>
+  new UserFacingError(reason, MESSAGES[reason], { cause });
 
 /** Returns a UserFacingError for a known Firebase error or server refusal, and otherwise `error`. */
 export function translateAccountError(error) {

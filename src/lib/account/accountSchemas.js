@@ -16,13 +16,21 @@ export const getAccountName = ({ email, phoneNumber }) => email ?? phoneNumber ?
 
 export const needsVerification = ({ email, isEmailVerified }) => email !== null && !isEmailVerified;
 
-const emailSchema = z.string().trim().toLowerCase().pipe(z.email('Enter an address like you@example.com.'));
+const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .pipe(z.email('Enter an address like you@example.com.'));
 
 // The output is E.164: a plus sign and at most 15 digits.
 const phoneNumberSchema = z
   .string()
   .transform((text) => text.replace(/[\s().-]/g, ''))
-  .pipe(z.string().regex(/^\+[1-9]\d{6,14}$/, 'Start with + and your country code, like +1 555 555 0123.'));
+  .pipe(
+    z
+      .string()
+      .regex(/^\+[1-9]\d{6,14}$/, 'Start with + and your country code, like +1 555 555 0123.'),
+  );
 
 export const signInFormSchema = z.object({
   email: emailSchema,

@@ -15,5 +15,6 @@ export function isAheadOf(progress, serverProgress) {
  */
 export const listQueuedProgress = (progressById, acknowledgedById) =>
   Array.from(progressById.values()).filter(
-    (progress) => !progress.id.includes('/') && isAheadOf(progress, acknowledgedById.get(progress.id)),
+    (progress) =>
+      !progress.id.includes('/') && isAheadOf(progress, acknowledgedById.get(progress.id)),
   );

@@ -7,7 +7,13 @@ export async function runWithTimeout(runRequest) {
   let timerId;
   const timeout = new Promise((resolve, reject) => {
     timerId = setTimeout(
-      () => reject(new UserFacingError('timeout', 'That took too long. Check your connection and try again.')),
+      () =>
+        reject(
+          new UserFacingError(
+            'timeout',
+            'That took too long. Check your connection and try again.',
+          ),
+        ),
       SERVER_TIMEOUT_MS,
     );
   });

@@ -1,3 +1,4 @@
+import { format } from 'date-fns/format';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { Badge } from '../../components/ui/Badge';
@@ -9,7 +10,7 @@ import { joinDetails } from '../../lib/format';
 
 export const formatPeriod = (period) => (period ? `a ${period}` : 'once');
 
-export function PlanOption({ tier, product, isCurrent, isSelected, onSelect }) {
+export function PlanOption({ tier, product, isCurrent, expiresAt, isSelected, onSelect }) {
   const { name, summary } = PLANS[tier];
   return (
     <Card
@@ -38,6 +39,11 @@ export function PlanOption({ tier, product, isCurrent, isSelected, onSelect }) {
         <AppText variant="caption" color="textSecondary">
           {summary}
         </AppText>
+        {expiresAt !== null && (
+          <AppText variant="captionStrong" color="accentText">
+            Paid until {format(expiresAt, 'd MMM yyyy')}
+          </AppText>
+        )}
       </Column>
       {product && (
         <Column align="flex-end">

@@ -13,10 +13,16 @@ import { formatPeriod, PlanOption } from './PlanOption';
 import { PlansHeadline } from './PlansHeadline';
 import { useCheckout } from './useCheckout';
 
+function describeTerms({ period }, currentTier) {
+  if (period) return `Renews every ${period}. Cancel any time.`;
+  if (currentTier === 'free') return 'One payment. Nothing renews.';
+  return `One payment. Cancel ${PLANS[currentTier].name} in your app store afterwards, or it keeps renewing.`;
+}
+
 /** `route.params` is the requirement of a PlanLimitError that led here, if there was one. */
 export function PlansScreen({ route, navigation }) {
   const requirement = route.params ?? {};
-  const currentTier = useAppStore('plan', (plan) => plan.tier);
+  const { tier: currentTier, expiresAt } = useAppStore('plan', (plan) => plan.entitlement);
   const [selectedTier, setSelectedTier] = useState(() => recommendTier(currentTier, requirement));
   const checkout = useCheckout(() => navigation.goBack());
   const findProduct = (tier) => checkout.products?.find((product) => product.tier === tier);
@@ -42,6 +48,7 @@ export function PlansScreen({ route, navigation }) {
               tier={tier}
               product={findProduct(tier)}
               isCurrent={tier === currentTier}
+              expiresAt={tier === currentTier ? expiresAt : null}
               isSelected={tier === selectedTier}
               onSelect={() => setSelectedTier(tier)}
             />
@@ -51,7 +58,10 @@ export function PlansScreen({ route, navigation }) {
       <ScreenFooter>
         {checkout.notice && <Notice {...checkout.notice} />}
         {checkout.pendingStep === 'products' && <LoadingIndicator label="Getting prices…" />}
-        {product && (
+        {checkout.isUnconfirmed && (
+          <Button label="Check again" onPress={checkout.restorePurchases} />
+        )}
+        {product && !checkout.isUnconfirmed && (
           <>
             <Button
               label={`Get ${PLANS[selectedTier].name} for ${product.price} ${formatPeriod(product.period)}`}
@@ -59,13 +69,11 @@ export function PlansScreen({ route, navigation }) {
               onPress={() => checkout.purchaseTier(selectedTier)}
             />
             <AppText variant="caption" color="textSecondary" align="center">
-              {product.period
-                ? `Renews every ${product.period}. Cancel any time.`
-                : 'One payment. Nothing renews.'}
+              {describeTerms(product, currentTier)}
             </AppText>
           </>
         )}
-        {!product && checkout.products && (
+        {!product && !checkout.isUnconfirmed && checkout.products && (
           <Button
             label={`Keep ${PLANS[currentTier].name}`}
             variant="raised"

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { PLANS } from '../../constants/plans';
-import { useStoreActions } from '../../contexts/StoresContext';
+import { useAppStore, useStoreActions } from '../../contexts/StoresContext';
 import { getErrorMessage } from '../../lib/errors';
 
 const NOTICES_BY_PURCHASE_STATUS = {
@@ -14,7 +14,8 @@ const NOTICES_BY_PURCHASE_STATUS = {
 
 /**
  * Loads the store's products and runs a purchase or a restore. `pendingStep` is "products",
- * "purchase", "restore" or null. `notice` holds the props of a Notice. Calls `onUpgraded` on success.
+ * "purchase", "restore" or null. `notice` holds the props of a Notice. `isUnconfirmed` means
+ * that the server has yet to verify a purchase. Calls `onUpgraded` on success.
  */
 export function useCheckout(onUpgraded) {
   const navigation = useNavigation();
@@ -23,6 +24,14 @@ export function useCheckout(onUpgraded) {
   const [products, setProducts] = useState(null);
   const [attemptCount, setAttemptCount] = useState(1);
   const [status, setStatus] = useState({ pendingStep: 'products', notice: null });
+
+  // A pending or unconfirmed purchase can complete while its notice is on screen.
+  const currentTier = useAppStore('plan', (plan) => plan.tier);
+  const [noticeTier, setNoticeTier] = useState(currentTier);
+  if (currentTier !== noticeTier) {
+    setNoticeTier(currentTier);
+    if (products) setStatus({ pendingStep: status.pendingStep, notice: null });
+  }
 
   useEffect(() => {
     function retryLoading() {
@@ -52,7 +61,13 @@ export function useCheckout(onUpgraded) {
     try {
       setStatus({ pendingStep: null, notice: await getNotice() });
     } catch (error) {
-      setStatus({ pendingStep: null, notice: { tone: 'error', message: getErrorMessage(error) } });
+      const isUnconfirmed = error.code === 'verification-failed';
+      const tone = isUnconfirmed ? 'warning' : 'error';
+      setStatus({
+        pendingStep: null,
+        isUnconfirmed,
+        notice: { tone, message: getErrorMessage(error) },
+      });
     }
   }
 

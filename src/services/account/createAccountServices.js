@@ -21,8 +21,14 @@ export function createAccountServices({ storage }, storeClient = null) {
     loadPersistence: () => loadNativePersistence(storage),
   });
   const googleClient = Platform.select({
-    ios: { clientId: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID, applicationId: Constants.expoConfig.ios?.bundleIdentifier },
-    android: { clientId: process.env.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID, applicationId: Constants.expoConfig.android?.package },
+    ios: {
+      clientId: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
+      applicationId: Constants.expoConfig.ios?.bundleIdentifier,
+    },
+    android: {
+      clientId: process.env.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID,
+      applicationId: Constants.expoConfig.android?.package,
+    },
   });
   return {
     serverLoader,

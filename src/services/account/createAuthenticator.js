@@ -13,7 +13,10 @@ async function runCeremony(requestCredential) {
   } catch (error) {
     const description = `${error.name} ${error.code} ${error.message}`;
     if (CANCELLED_PATTERN.test(description)) return null;
-    throw createAccountError(DUPLICATE_PATTERN.test(description) ? 'passkey-exists' : 'passkey-failed', error);
+    throw createAccountError(
+      DUPLICATE_PATTERN.test(description) ? 'passkey-exists' : 'passkey-failed',
+      error,
+    );
   }
 }
 

@@ -14,12 +14,26 @@ export function createGoogleSignIn({ clientId, applicationId }) {
 
   async function runCodeFlow() {
     const { AuthRequest, exchangeCodeAsync } = require('expo-auth-session');
-    const request = new AuthRequest({ clientId, redirectUri, scopes: ['openid', 'email'], prompt: 'select_account' });
+    const request = new AuthRequest({
+      clientId,
+      redirectUri,
+      scopes: ['openid', 'email'],
+      prompt: 'select_account',
+    });
     const { type, params, error } = await request.promptAsync(DISCOVERY);
-    if (type === 'error' && params.error !== 'access_denied') throw createAccountError('google-failed', error);
+    if (type === 'error' && params.error !== 'access_denied')
+      throw createAccountError('google-failed', error);
     if (type !== 'success') return null;
     const { idToken } = await runWithTimeout(() =>
-      exchangeCodeAsync({ clientId, redirectUri, code: params.code, extraParams: { code_verifier: request.codeVerifier } }, DISCOVERY),
+      exchangeCodeAsync(
+        {
+          clientId,
+          redirectUri,
+          code: params.code,
+          extraParams: { code_verifier: request.codeVerifier },
+        },
+        DISCOVERY,
+      ),
     );
     if (!idToken) throw createAccountError('google-failed');
     return idToken;

@@ -18,4 +18,5 @@ export function createServerLoader(config) {
 }
 
 /** Keeps the session in `storage`. Only the SDK's React Native build has this function. */
-export const loadNativePersistence = (storage) => require('firebase/auth').getReactNativePersistence(storage);
+export const loadNativePersistence = (storage) =>
+  require('firebase/auth').getReactNativePersistence(storage);

@@ -29,7 +29,11 @@ export function createBilling({ storeClient, serverLoader }) {
 
   // An unfinished purchase stays in the store's list, so the next submission finishes it.
   const finishPurchase = (proof) =>
-    storeClient.finishPurchase(proof).catch((error) => console.warn(`finishPurchase failed for productId ${proof.productId}`, error));
+    storeClient
+      .finishPurchase(proof)
+      .catch((error) =>
+        console.warn(`finishPurchase failed for productId ${proof.productId}`, error),
+      );
 
   /** Resolves to `{ entitlement, statuses }`, with one status for each submitted proof. */
   async function submitProofs(allProofs) {
@@ -38,7 +42,11 @@ export function createBilling({ storeClient, serverLoader }) {
       serverLoader.getServer().callFunction('verifyPurchases', { proofs }),
     ).catch(rejectAs('verification-failed'));
     const statuses = results.map(({ status }) => status);
-    await Promise.all(proofs.filter((proof, index) => RECORDED_STATUSES.includes(statuses[index])).map(finishPurchase));
+    await Promise.all(
+      proofs
+        .filter((proof, index) => RECORDED_STATUSES.includes(statuses[index]))
+        .map(finishPurchase),
+    );
     if (statuses.includes('unavailable')) throw createBillingError('verification-failed');
     return { entitlement, statuses };
   }
@@ -51,10 +59,14 @@ export function createBilling({ storeClient, serverLoader }) {
 
   return {
     async getProducts() {
-      const products = await queryStore(() => storeClient.getProducts(Object.values(PRODUCT_IDS_BY_TIER)));
+      const products = await queryStore(() =>
+        storeClient.getProducts(Object.values(PRODUCT_IDS_BY_TIER)),
+      );
       if (products.length === 0) throw createBillingError('store-unavailable');
       return products.map(({ productId, price, period }) => ({
-        tier: Object.keys(PRODUCT_IDS_BY_TIER).find((tier) => PRODUCT_IDS_BY_TIER[tier] === productId),
+        tier: Object.keys(PRODUCT_IDS_BY_TIER).find(
+          (tier) => PRODUCT_IDS_BY_TIER[tier] === productId,
+        ),
         price,
         period,
       }));
@@ -62,18 +74,26 @@ export function createBilling({ storeClient, serverLoader }) {
 
     async purchase(tier) {
       // No timeout: the user is in the store's payment sheet.
-      const { status, proof } = await storeClient.purchase(PRODUCT_IDS_BY_TIER[tier]).catch(rejectAs('purchase-failed'));
+      const { status, proof } = await storeClient
+        .purchase(PRODUCT_IDS_BY_TIER[tier])
+        .catch(rejectAs('purchase-failed'));
       if (status !== 'purchased') return { status, entitlement: null };
       // Plans sells only a tier above the current one, so this proof alone decides the Entitlement.
-      const { entitlement, statuses: [proofStatus] } = await submitProofs([proof]);
+      const {
+        entitlement,
+        statuses: [proofStatus],
+      } = await submitProofs([proof]);
       if (proofStatus === 'active') return { status, entitlement };
       if (proofStatus === 'pending') return { status: 'pending', entitlement: null };
-      throw createBillingError(proofStatus === 'bound-elsewhere' ? proofStatus : 'purchase-rejected');
+      throw createBillingError(
+        proofStatus === 'bound-elsewhere' ? proofStatus : 'purchase-rejected',
+      );
     },
 
     async restore(session) {
       const { entitlement, statuses } = await submitOwnedPurchases(session);
-      if (entitlement.tier === 'free' && statuses.includes('bound-elsewhere')) throw createBillingError('bound-elsewhere');
+      if (entitlement.tier === 'free' && statuses.includes('bound-elsewhere'))
+        throw createBillingError('bound-elsewhere');
       return entitlement;
     },
 

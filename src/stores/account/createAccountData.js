@@ -36,7 +36,11 @@ export function createAccountData(dependencies, { plan, lessonProgress }) {
       const session = { ...dependencies, uid, server: serverLoader.getServer() };
       stopFunctions = [
         startEntitlementSync({ ...session, planStore: plan }),
-        startProgressSync({ ...session, progressStore: lessonProgress, onStatus: progressSyncStore.setState }),
+        startProgressSync({
+          ...session,
+          progressStore: lessonProgress,
+          onStatus: progressSyncStore.setState,
+        }),
       ];
     },
 
@@ -45,7 +49,11 @@ export function createAccountData(dependencies, { plan, lessonProgress }) {
       for (const collection of PROGRESS_COLLECTIONS) {
         const name = `${collection}/${uid}`;
         const records = await database.readRecords(name, lessonProgressSchema);
-        if (records.length > 0) await database.removeRecords(name, records.map(({ id }) => id));
+        if (records.length > 0)
+          await database.removeRecords(
+            name,
+            records.map(({ id }) => id),
+          );
       }
     },
   };

@@ -7,8 +7,14 @@ import { createSignInActions } from './createSignInActions';
 export function createAccountStore(dependencies) {
   const { serverLoader, authenticator, accountData } = dependencies;
   return createStore((setState, getState) => {
-    const session = createSession({ ...dependencies, onChange: (account) => setState({ account }) });
-    const requestServer = createServerRequester({ serverLoader, onSessionRejected: session.endSession });
+    const session = createSession({
+      ...dependencies,
+      onChange: (account) => setState({ account }),
+    });
+    const requestServer = createServerRequester({
+      serverLoader,
+      onSessionRejected: session.endSession,
+    });
 
     async function reloadAccount() {
       const account = await requestServer((server) => server.reloadAccount());
@@ -30,8 +36,9 @@ export function createAccountStore(dependencies) {
       signOut: session.endSession,
 
       async loadSignInOptions() {
-        const options = await requestServer((server) => server.callFunction('getSignInOptions'));
-        setState({ signInOptions: { ...options, canUsePasskey: options.isPasskeyEnabled && authenticator.isSupported() } });
+        setState({
+          signInOptions: await requestServer((server) => server.callFunction('getSignInOptions')),
+        });
       },
 
       /** Needs a recent sign-in, and can be repeated after a failure. Songs stay on the device. */

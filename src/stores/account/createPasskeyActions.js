@@ -1,5 +1,6 @@
 export function createPasskeyActions({ requestServer, authenticator, reloadAccount }) {
-  const callFunction = (name, request) => requestServer((server) => server.callFunction(name, request));
+  const callFunction = (name, request) =>
+    requestServer((server) => server.callFunction(name, request));
 
   return {
     listPasskeys: async () => (await callFunction('listPasskeys')).passkeys,
@@ -11,7 +12,11 @@ export function createPasskeyActions({ requestServer, authenticator, reloadAccou
       const { challengeId, options } = await callFunction('beginPasskeyRegistration');
       const response = await authenticator.createCredential(options);
       if (response === null) return null;
-      const { passkey } = await callFunction('finishPasskeyRegistration', { challengeId, response, name: authenticator.deviceName });
+      const { passkey } = await callFunction('finishPasskeyRegistration', {
+        challengeId,
+        response,
+        name: authenticator.deviceName,
+      });
       return passkey;
     },
   };

@@ -26,7 +26,8 @@ export function createSession({ database, serverLoader, accountData, planStore, 
   }
 
   async function publishAccount(nextAccount) {
-    if (nextAccount?.uid !== account?.uid) await accountData.selectAccount(nextAccount?.uid ?? null);
+    if (nextAccount?.uid !== account?.uid)
+      await accountData.selectAccount(nextAccount?.uid ?? null);
     account = nextAccount;
     onChange(account);
   }
@@ -67,13 +68,15 @@ export function createSession({ database, serverLoader, accountData, planStore, 
       if (storedAccount && serverLoader.isConfigured) await publishAccount(storedAccount);
     },
 
-    resumeSession: () => enqueueTransition(() => account && !unsubscribeFromAuth && connectAccount()),
+    resumeSession: () =>
+      enqueueTransition(() => account && !unsubscribeFromAuth && connectAccount()),
 
     /** Activates `pendingSession`. While signed in, it must be for the same account and renews its sign-in time. */
     startSession: (pendingSession) =>
       enqueueTransition(async () => {
         const isRenewal = account !== null;
-        if (isRenewal && account.uid !== pendingSession.account.uid) throw createAccountError('different-account');
+        if (isRenewal && account.uid !== pendingSession.account.uid)
+          throw createAccountError('different-account');
         // Stored first: after a crash, a record without a Firebase session is detected and removed.
         await record.saveValue(() => pendingSession.account);
         await pendingSession.activate();

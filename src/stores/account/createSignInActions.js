@@ -1,6 +1,7 @@
 /** Each `signIn…` action resolves to true, or to false if the user cancelled a system dialog. */
 export function createSignInActions({ requestServer, session, googleSignIn, authenticator }) {
-  const callFunction = (name, request) => requestServer((server) => server.callFunction(name, request));
+  const callFunction = (name, request) =>
+    requestServer((server) => server.callFunction(name, request));
 
   // After a timeout nothing receives the pending session, so a late answer cannot sign the user in.
   async function signIn(authenticate) {
@@ -15,13 +16,17 @@ export function createSignInActions({ requestServer, session, googleSignIn, auth
     });
 
   return {
-    signInWithPassword: (credentials) => signIn((server) => server.authenticateWithPassword(credentials)),
-    signInWithNewAccount: (credentials) => signIn((server) => server.authenticateNewAccount(credentials)),
+    signInWithPassword: (credentials) =>
+      signIn((server) => server.authenticateWithPassword(credentials)),
+    signInWithNewAccount: (credentials) =>
+      signIn((server) => server.authenticateNewAccount(credentials)),
     sendPasswordReset: (email) => requestServer((server) => server.sendPasswordReset(email)),
 
     /** `channel` is "email" or "phone". Resolves to the `challengeId` for signInWithCode. */
-    requestCode: async ({ channel, destination }) => (await callFunction('requestSignInCode', { channel, destination })).challengeId,
-    signInWithCode: ({ challengeId, code }) => signInThroughFunction('verifySignInCode', { challengeId, code }),
+    requestCode: async ({ channel, destination }) =>
+      (await callFunction('requestSignInCode', { channel, destination })).challengeId,
+    signInWithCode: ({ challengeId, code }) =>
+      signInThroughFunction('verifySignInCode', { challengeId, code }),
 
     async signInWithGoogle() {
       const idToken = await googleSignIn.requestIdToken();
@@ -31,7 +36,9 @@ export function createSignInActions({ requestServer, session, googleSignIn, auth
     async signInWithPasskey() {
       const { challengeId, options } = await callFunction('beginPasskeySignIn');
       const response = await authenticator.getAssertion(options);
-      return response !== null && signInThroughFunction('finishPasskeySignIn', { challengeId, response });
+      return (
+        response !== null && signInThroughFunction('finishPasskeySignIn', { challengeId, response })
+      );
     },
   };
 }

@@ -2,7 +2,9 @@ import { z } from 'zod';
 import { entitlementSchema, FREE_ENTITLEMENT } from '../../lib/plans/entitlements';
 import { createSingleRecord } from '../createSingleRecord';
 
-const accountEntitlementSchema = z.object({ uid: z.string(), entitlement: entitlementSchema }).nullable();
+const accountEntitlementSchema = z
+  .object({ uid: z.string(), entitlement: entitlementSchema })
+  .nullable();
 
 /**
  * Stores two Entitlements: the device's, for purchases that no account holds yet, and that of the
@@ -23,12 +25,14 @@ export function createStoredEntitlements({ database, onChange }) {
     });
   const deviceRecord = createRecord('device', 'entitlement', entitlementSchema);
   const accountRecord = createRecord('account', 'accountEntitlement', accountEntitlementSchema);
-  const saveForAccount = (uid, entitlement) => accountRecord.saveValue(() => ({ uid, entitlement }));
+  const saveForAccount = (uid, entitlement) =>
+    accountRecord.saveValue(() => ({ uid, entitlement }));
 
   return {
     loadEntitlements: () => Promise.all([deviceRecord.loadValue(), accountRecord.loadValue()]),
     /** `uid` is null while signed out. */
-    listEntitlements: (uid) => (values.account?.uid === uid ? [values.device, values.account.entitlement] : [values.device]),
+    listEntitlements: (uid) =>
+      values.account?.uid === uid ? [values.device, values.account.entitlement] : [values.device],
     saveForAccount,
 
     /** Stores Billing's answer. For an account it includes the device's purchases, now bound to it. */

@@ -15,7 +15,8 @@ export function startEntitlementSync({ uid, server, network, appState, planStore
 
   function subscribeToServer() {
     unsubscribeFromServer = server.observeEntitlement(uid, {
-      onChange: (entitlement) => planStore.getState().saveAccountEntitlement(uid, entitlement).catch(handleFailure),
+      onChange: (entitlement) =>
+        planStore.getState().saveAccountEntitlement(uid, entitlement).catch(handleFailure),
       onError: handleFailure,
     });
   }

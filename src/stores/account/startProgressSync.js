@@ -9,7 +9,15 @@ import { createRetryScheduler } from './createRetryScheduler';
  * returned function is called. The queue is the difference between two stored collections, the
  * progress and the server's acknowledgements, so no crash can separate a change from its upload.
  */
-export function startProgressSync({ uid, server, database, network, appState, progressStore, onStatus }) {
+export function startProgressSync({
+  uid,
+  server,
+  database,
+  network,
+  appState,
+  progressStore,
+  onStatus,
+}) {
   let acknowledgedById = new Map();
   const acknowledgements = createCollection({
     database,
@@ -24,7 +32,8 @@ export function startProgressSync({ uid, server, database, network, appState, pr
   let hasFailed = false;
   let isStopped = false;
 
-  const listQueue = () => listQueuedProgress(progressStore.getState().progressById, acknowledgedById);
+  const listQueue = () =>
+    listQueuedProgress(progressStore.getState().progressById, acknowledgedById);
 
   function publishStatus() {
     if (isStopped) return;
@@ -45,7 +54,9 @@ export function startProgressSync({ uid, server, database, network, appState, pr
   // The acknowledgement is stored first, so that an imported record never enters the queue.
   async function storeServerRecords(records) {
     if (isStopped) return;
-    await acknowledgements.saveRecords((recordsById) => records.filter((record) => isAheadOf(record, recordsById.get(record.id))));
+    await acknowledgements.saveRecords((recordsById) =>
+      records.filter((record) => isAheadOf(record, recordsById.get(record.id))),
+    );
     if (isStopped) return;
     const { progressById, importRecords } = progressStore.getState();
     await importRecords(records.filter((record) => isAheadOf(record, progressById.get(record.id))));
@@ -59,6 +70,8 @@ export function startProgressSync({ uid, server, database, network, appState, pr
 
   function setListenerStatus(status) {
     listenerStatus = status;
+    // A server snapshot proves that the connection is back, so the queue need not wait for its retry.
+    if (status === 'synced' && hasFailed) runSync();
     publishStatus();
   }
 
@@ -67,7 +80,8 @@ export function startProgressSync({ uid, server, database, network, appState, pr
     if (!isStopped) await progressStore.getState().adoptSignedOutProgress();
     if (isStopped) return;
     unsubscribeFromServer = server.observeProgress(uid, {
-      onChange: (records) => storeServerRecords(records).then(() => setListenerStatus('synced'), handleListenerFailure),
+      onChange: (records) =>
+        storeServerRecords(records).then(() => setListenerStatus('synced'), handleListenerFailure),
       onOffline: () => setListenerStatus('offline'),
       onError: handleListenerFailure,
     });
@@ -82,7 +96,9 @@ export function startProgressSync({ uid, server, database, network, appState, pr
       while (!isStopped && listQueue().length > 0) {
         publishStatus();
         const [progress] = listQueue();
-        await storeServerRecords([await runWithTimeout(() => server.uploadProgress(uid, progress))]);
+        await storeServerRecords([
+          await runWithTimeout(() => server.uploadProgress(uid, progress)),
+        ]);
       }
       if (!hasFailed) retryScheduler.reset();
       publishStatus();

@@ -1,8 +1,14 @@
 import { createStore } from 'zustand/vanilla';
-import { applyAttempt, EMPTY_PROGRESS, lessonProgressSchema, mergeProgress } from '../../lib/learning/progress/lessonProgress';
+import {
+  applyAttempt,
+  EMPTY_PROGRESS,
+  lessonProgressSchema,
+  mergeProgress,
+} from '../../lib/learning/progress/lessonProgress';
 import { createCollection } from '../createCollection';
 
-const mergeRecords = (progressById, records) => records.map((record) => mergeProgress(progressById.get(record.id), record));
+const mergeRecords = (progressById, records) =>
+  records.map((record) => mergeProgress(progressById.get(record.id), record));
 
 /** Each account has its own collection, and signed-out progress another. One is selected at a time. */
 export function createLessonProgressStore({ database, clock }) {
@@ -33,7 +39,9 @@ export function createLessonProgressStore({ database, clock }) {
       loadState: signedOut.collection.loadRecords,
       /** `result` is `{ score, hasPassed }`. */
       recordAttempt: (lessonId, result) =>
-        updateProgress(lessonId, (progress) => applyAttempt(progress, result, clock.getTimestampMs())),
+        updateProgress(lessonId, (progress) =>
+          applyAttempt(progress, result, clock.getTimestampMs()),
+        ),
       savePageIndex: (lessonId, pageIndex) =>
         updateProgress(lessonId, (progress) => ({
           ...progress,
@@ -42,7 +50,9 @@ export function createLessonProgressStore({ database, clock }) {
         })),
       exportRecords: () => Array.from(getState().progressById.values()),
       importRecords: (records) =>
-        selected.collection.saveRecords((progressById) => mergeRecords(progressById, lessonProgressSchema.array().parse(records))),
+        selected.collection.saveRecords((progressById) =>
+          mergeRecords(progressById, lessonProgressSchema.array().parse(records)),
+        ),
 
       /** Selects the progress of the account `uid`, or signed-out progress if it is null. */
       async selectAccount(uid) {

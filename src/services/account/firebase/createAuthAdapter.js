@@ -1,6 +1,14 @@
 import {
-  createUserWithEmailAndPassword, GoogleAuthProvider, onAuthStateChanged, sendEmailVerification, sendPasswordResetEmail,
-  signInWithCredential, signInWithCustomToken, signInWithEmailAndPassword, signOut, updateCurrentUser,
+  createUserWithEmailAndPassword,
+  GoogleAuthProvider,
+  onAuthStateChanged,
+  sendEmailVerification,
+  sendPasswordResetEmail,
+  signInWithCredential,
+  signInWithCustomToken,
+  signInWithEmailAndPassword,
+  signOut,
+  updateCurrentUser,
 } from 'firebase/auth';
 import { createAccountError } from '../../../lib/account/accountErrors';
 
@@ -35,13 +43,20 @@ export function createAuthAdapter({ auth, stagingAuth }) {
   }
 
   return {
-    authenticateWithPassword: ({ email, password }) => createPendingSession(signInWithEmailAndPassword(stagingAuth, email, password)),
-    authenticateNewAccount: ({ email, password }) => createPendingSession(createUserWithEmailAndPassword(stagingAuth, email, password)),
-    authenticateWithGoogle: (idToken) => createPendingSession(signInWithCredential(stagingAuth, GoogleAuthProvider.credential(idToken))),
-    authenticateWithToken: (customToken) => createPendingSession(signInWithCustomToken(stagingAuth, customToken)),
+    authenticateWithPassword: ({ email, password }) =>
+      createPendingSession(signInWithEmailAndPassword(stagingAuth, email, password)),
+    authenticateNewAccount: ({ email, password }) =>
+      createPendingSession(createUserWithEmailAndPassword(stagingAuth, email, password)),
+    authenticateWithGoogle: (idToken) =>
+      createPendingSession(
+        signInWithCredential(stagingAuth, GoogleAuthProvider.credential(idToken)),
+      ),
+    authenticateWithToken: (customToken) =>
+      createPendingSession(signInWithCustomToken(stagingAuth, customToken)),
 
     /** Calls `onChange(account | null)` once the stored session has loaded, and at each change. */
-    observeAccount: (onChange) => onAuthStateChanged(auth, (user) => onChange(user && toAccount(user))),
+    observeAccount: (onChange) =>
+      onAuthStateChanged(auth, (user) => onChange(user && toAccount(user))),
 
     /** Also refreshes the ID token, whose `email_verified` claim the server reads. */
     async reloadAccount() {

@@ -10,7 +10,9 @@ import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/
 export function createFirebaseClient({ appName = 'strumcue', options, emulator, loadPersistence }) {
   const app = initializeApp(options, appName);
   const auth = initializeAuth(app, { persistence: loadPersistence() });
-  const stagingAuth = initializeAuth(initializeApp(options, `${appName}-staging`), { persistence: inMemoryPersistence });
+  const stagingAuth = initializeAuth(initializeApp(options, `${appName}-staging`), {
+    persistence: inMemoryPersistence,
+  });
   const firestore = getFirestore(app);
   const functions = getFunctions(app);
 

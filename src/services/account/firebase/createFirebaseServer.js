@@ -5,5 +5,9 @@ import { createFirestoreAdapter } from './createFirestoreAdapter';
 /** `callFunction(name, request)` runs one of the callable functions in docs/server.md. */
 export function createFirebaseServer(config) {
   const client = createFirebaseClient(config);
-  return { ...createAuthAdapter(client), ...createFirestoreAdapter(client), callFunction: client.callFunction };
+  return {
+    ...createAuthAdapter(client),
+    ...createFirestoreAdapter(client),
+    callFunction: client.callFunction,
+  };
 }

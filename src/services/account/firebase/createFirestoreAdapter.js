@@ -6,7 +6,8 @@ import { entitlementSchema, FREE_ENTITLEMENT } from '../../../lib/plans/entitlem
 // Without this option, no event reports that a cached snapshot was confirmed by the server.
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
-const toProgress = (snapshot) => lessonProgressSchema.parse({ ...snapshot.data(), id: snapshot.get('lessonId') });
+const toProgress = (snapshot) =>
+  lessonProgressSchema.parse({ ...snapshot.data(), id: snapshot.get('lessonId') });
 
 /**
  * The `observe…` methods return their unsubscribe function. They never deliver a cached snapshot,
@@ -32,7 +33,8 @@ export function createFirestoreAdapter({ firestore }) {
       onSnapshot(
         query(progressCollection, where('userId', '==', uid)),
         LISTEN_OPTIONS,
-        (snapshot) => (snapshot.metadata.fromCache ? onOffline() : onChange(snapshot.docs.map(toProgress))),
+        (snapshot) =>
+          snapshot.metadata.fromCache ? onOffline() : onChange(snapshot.docs.map(toProgress)),
         onError,
       ),
 
@@ -44,7 +46,8 @@ export function createFirestoreAdapter({ firestore }) {
         const serverProgress = snapshot.exists() ? toProgress(snapshot) : undefined;
         const merged = mergeProgress(serverProgress, progress);
         const { id, ...fields } = merged;
-        if (isAheadOf(progress, serverProgress)) transaction.set(reference, { ...fields, userId: uid, lessonId: id });
+        if (isAheadOf(progress, serverProgress))
+          transaction.set(reference, { ...fields, userId: uid, lessonId: id });
         return merged;
       }),
   };

@@ -1,0 +1,20 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useAppStore, useStoreActions } from '../../../contexts/StoresContext';
+
+/**
+ * Returns to the screen that opened SignIn once the user is signed in, also if the sign-in began
+ * on a screen that they have left.
+ */
+export function useCloseSignIn() {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const isSignedIn = useAppStore('account', ({ account }) => account !== null);
+  const { showToast } = useStoreActions('toasts');
+  useEffect(() => {
+    if (!isSignedIn || !isFocused) return;
+    const { routes } = navigation.getState();
+    showToast({ message: 'You are signed in' });
+    navigation.pop(routes.length - routes.findIndex(({ name }) => name === 'SignIn'));
+  }, [isSignedIn, isFocused, navigation, showToast]);
+}

@@ -1,0 +1,102 @@
+import { readSignInCode } from '../../dev/backend/backendClient';
+import { test as appTest } from './AppPage';
+
+/** Drives the account screens. The backend must be running. */
+export class AccountPage {
+  constructor(app) {
+    this.app = app;
+    this.page = app.page;
+  }
+
+  async openSignIn() {
+    await this.app.pressControl('Settings');
+    await this.app.pressControl('Sign in');
+    await this.app.getControl('Sign in', 'heading').waitFor();
+  }
+
+  async fillCredentials({ email, password }) {
+    await this.app.fillField('E-mail address', email);
+    await this.fillPassword(password);
+  }
+
+  fillPassword(password) {
+    return this.page
+      .getByLabel('Password', { exact: true })
+      .filter({ visible: true })
+      .last()
+      .fill(password);
+  }
+
+  async submitCredentials(credentials) {
+    await this.fillCredentials(credentials);
+    await this.app.pressControl('Sign in');
+  }
+
+  /** Goes from the Library to the Account screen of `login`. */
+  async signIn(login) {
+    await this.openSignIn();
+    await this.submitCredentials(login);
+    await this.app.pressControl(login.email);
+  }
+
+  /** Goes from the Account screen to Settings. */
+  async signOut() {
+    await this.app.pressControl('Sign out');
+    await this.app.getControl('Sign out?', 'heading').waitFor();
+    await this.app.pressInSheet('Sign out');
+  }
+
+  /** Waits for the code field and returns the code that `destination` received. */
+  async readCode(destination) {
+    await this.app.getControl('6-digit code', 'textbox').waitFor();
+    return readSignInCode(destination);
+  }
+
+  async confirmDeletion() {
+    await this.app.pressControl('Delete my account');
+    await this.app.pressInSheet('Delete for good');
+  }
+
+  /** Answers the next call of `functionName` as the server does 5 minutes after a sign-in. */
+  requireRecentSignIn(functionName) {
+    const error = {
+      status: 'FAILED_PRECONDITION',
+      message: 'auth_time is too old',
+      details: { reason: 'recent-sign-in-required' },
+    };
+    return this.page.route(
+      `**/${functionName}`,
+      (route) =>
+        route.fulfill({
+          status: 400,
+          headers: { 'Access-Control-Allow-Origin': '*' },
+          json: { error },
+        }),
+      { times: 1 },
+    );
+  }
+
+  async addVirtualAuthenticator() {
+    const session = await this.page.context().newCDPSession(this.page);
+    await session.send('WebAuthn.enable');
+    await session.send('WebAuthn.addVirtualAuthenticator', {
+      options: {
+        protocol: 'ctap2',
+        transport: 'internal',
+        hasResidentKey: true,
+        hasUserVerification: true,
+        isUserVerified: true,
+      },
+    });
+  }
+}
+
+/** WebAuthn refuses an IP address as a passkey's domain. Pass this to `test.use`. */
+export const LOCALHOST_OPTIONS = {
+  baseURL: ({ baseURL }, provideFixture) =>
+    provideFixture(baseURL.replace('127.0.0.1', 'localhost')),
+};
+
+export const test = appTest.extend({
+  account: ({ app }, provideFixture) => provideFixture(new AccountPage(app)),
+});
