@@ -94,6 +94,10 @@ it('refuses to renew a sign-in with another account', async () => {
 });
 
 describe('deleteAccount', () => {
+  // The rules end the account's listeners during the deletion, which logs a warning.
+  beforeAll(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
+  afterAll(() => jest.restoreAllMocks());
+
   it('removes the login', async () => {
     const login = await createLogin();
     const device = await startSignedInDevice(login);
