@@ -32,12 +32,12 @@ test('a new account verifies its address and stays signed in after a restart', a
   await app.pressControl('Create account');
   await app.getText('Check your inbox').waitFor();
   await request.get((await readEmailAction(credentials.email, 'VERIFY_EMAIL')).oobLink);
-  await app.pressControl(credentials.email);
+  await account.getAccountRow(credentials.email).click();
   await app.pressControl('I opened it');
   await app.getControl('Add a passkey').waitFor();
   await app.restart();
   await app.pressControl('Settings');
-  await app.pressControl(credentials.email);
+  await account.getAccountRow(credentials.email).click();
   await expect(app.getText('Up to date')).toBeVisible();
 });
 
@@ -55,7 +55,7 @@ test('a forgotten password is reset by e-mail', async ({ app, account, request }
   resetUrl.searchParams.set('newPassword', credentials.password);
   await request.get(resetUrl.href);
   await app.pressControl('Sign in');
-  await expect(app.getControl(email)).toBeVisible();
+  await expect(account.getAccountRow(email)).toBeVisible();
 });
 
 test('Google signs in', async ({ app, account }) => {
@@ -63,7 +63,7 @@ test('Google signs in', async ({ app, account }) => {
   await app.launch({ controls: { googleEmail } });
   await account.openSignIn();
   await app.pressControl('Continue with Google');
-  await expect(app.getControl(googleEmail)).toBeVisible();
+  await expect(account.getAccountRow(googleEmail)).toBeVisible();
 });
 
 for (const [buttonName, fieldName, createDestination] of [
@@ -85,7 +85,7 @@ for (const [buttonName, fieldName, createDestination] of [
     await app.fillField('6-digit code', alterCode(code));
     await expect(app.getText('You can try 4 more times')).toBeVisible();
     await app.fillField('6-digit code', code);
-    await expect(app.getControl(destination)).toBeVisible();
+    await expect(account.getAccountRow(destination)).toBeVisible();
   });
 }
 
@@ -99,7 +99,7 @@ test('a passkey signs in until it is removed', async ({ app, account }) => {
   await account.signOut();
   await app.pressControl('Sign in');
   await app.pressControl('Use a passkey');
-  await app.pressControl(login.email);
+  await account.getAccountRow(login.email).click();
   await app.pressControl('Remove Browser');
   await app.pressInSheet('Remove passkey');
   await app.getText('No passkeys yet').waitFor();

@@ -42,7 +42,7 @@ defineScreenshots('new account', async ({ app, launch, capture }) => {
   await app.pressControl('Create account');
   await app.getText('Check your inbox').waitFor();
   await capture('account-settings');
-  await app.pressControl(credentials.email);
+  await account.getAccountRow(credentials.email).click();
   await capture('account-unverified');
 });
 
@@ -52,6 +52,10 @@ defineScreenshots('managing an account', async ({ app, launch, capture }) => {
   await launch();
   await account.signIn(await createLogin());
   await app.pressControl('Add a passkey');
+  await app.getControl('Remove Browser').waitFor();
+  await app.restart();
+  await app.pressControl('Settings');
+  await app.pressControl('Your account');
   await app.getControl('Remove Browser').waitFor();
   await capture('account');
   await app.pressControl('Delete account');

@@ -36,7 +36,12 @@ export class AccountPage {
   async signIn(login) {
     await this.openSignIn();
     await this.submitCredentials(login);
-    await this.app.pressControl(login.email);
+    await this.getAccountRow(login.email).click();
+  }
+
+  /** The row in Settings of the account whose address or number is `name`. */
+  getAccountRow(name) {
+    return this.page.getByRole('button').filter({ hasText: name, visible: true }).last();
   }
 
   /** Goes from the Account screen to Settings. */

@@ -30,7 +30,9 @@ export function AccountScreen({ navigation }) {
               <AppText variant="overline" color="accentText">
                 Signed in as
               </AppText>
-              <AppText variant="heading">{getAccountName(account)}</AppText>
+              <AppText variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
+                {getAccountName(account)}
+              </AppText>
             </Column>
           </Row>
         </FeaturedCard>

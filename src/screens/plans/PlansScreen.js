@@ -26,7 +26,12 @@ export function PlansScreen({ route, navigation }) {
   const [selectedTier, setSelectedTier] = useState(() => recommendTier(currentTier, requirement));
   const checkout = useCheckout(() => navigation.goBack());
   const findProduct = (tier) => checkout.products?.find((product) => product.tier === tier);
-  const product = isHigherTier(selectedTier, currentTier) ? findProduct(selectedTier) : undefined;
+  // Offering a purchase while an earlier one is unsettled would invite a second charge.
+  const canBuy =
+    isHigherTier(selectedTier, currentTier) &&
+    !checkout.isUnconfirmed &&
+    !checkout.isAwaitingApproval;
+  const product = canBuy ? findProduct(selectedTier) : undefined;
 
   return (
     <Screen>
@@ -61,7 +66,7 @@ export function PlansScreen({ route, navigation }) {
         {checkout.isUnconfirmed && (
           <Button label="Check again" onPress={checkout.restorePurchases} />
         )}
-        {product && !checkout.isUnconfirmed && (
+        {product && (
           <>
             <Button
               label={`Get ${PLANS[selectedTier].name} for ${product.price} ${formatPeriod(product.period)}`}
@@ -75,7 +80,7 @@ export function PlansScreen({ route, navigation }) {
         )}
         {!product && !checkout.isUnconfirmed && checkout.products && (
           <Button
-            label={`Keep ${PLANS[currentTier].name}`}
+            label={checkout.isAwaitingApproval ? 'Done' : `Keep ${PLANS[currentTier].name}`}
             variant="raised"
             onPress={() => navigation.goBack()}
           />

@@ -81,6 +81,7 @@ export function useCheckout(onUpgraded) {
   return {
     ...status,
     products,
+    isAwaitingApproval: status.notice === NOTICES_BY_PURCHASE_STATUS.pending,
     purchaseTier: (tier) =>
       runStep('purchase', async () => {
         const purchaseStatus = await planActions.purchaseTier(tier);

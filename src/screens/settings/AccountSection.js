@@ -35,8 +35,8 @@ function AccountRow() {
     <ListRow
       icon={isUnverified ? 'mail-unread-outline' : 'person'}
       iconColor={isUnverified ? 'warning' : 'accentText'}
-      title={getAccountName(account)}
-      subtitle={isUnverified ? 'Verify your e-mail address' : 'Sync, passkeys and sign-out'}
+      title={isUnverified ? 'Verify your e-mail address' : 'Your account'}
+      subtitle={getAccountName(account)}
       onPress={() => navigation.navigate('Account')}
     />
   );

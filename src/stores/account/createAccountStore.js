@@ -13,7 +13,7 @@ export function createAccountStore(dependencies) {
     });
     const requestServer = createServerRequester({
       serverLoader,
-      onSessionRejected: session.endSession,
+      onSessionRejected: session.endRejectedSession,
     });
 
     async function reloadAccount() {

@@ -4,7 +4,12 @@ import { createAccountStore } from './createAccountStore';
 export function createAccountStores(dependencies, stores) {
   const accountData = createAccountData(dependencies, stores);
   return {
-    account: createAccountStore({ ...dependencies, accountData, planStore: stores.plan }),
+    account: createAccountStore({
+      ...dependencies,
+      accountData,
+      planStore: stores.plan,
+      toastStore: stores.toasts,
+    }),
     progressSync: accountData.progressSyncStore,
   };
 }

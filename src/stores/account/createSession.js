@@ -6,7 +6,14 @@ import { createSingleRecord } from '../createSingleRecord';
  * Tracks who is signed in. The account is also stored locally, so that a launch shows its data
  * without loading Firebase. Transitions run one at a time; `onChange` receives the account or null.
  */
-export function createSession({ database, serverLoader, accountData, planStore, onChange }) {
+export function createSession({
+  database,
+  serverLoader,
+  accountData,
+  planStore,
+  toastStore,
+  onChange,
+}) {
   let account = null;
   let storedAccount = null;
   let transitionQueue = Promise.resolve();
@@ -49,11 +56,20 @@ export function createSession({ database, serverLoader, accountData, planStore, 
       await record.saveValue(() => null);
     });
 
+  async function endRejectedSession() {
+    if (account === null) return;
+    toastStore
+      .getState()
+      .showToast({ message: createAccountError('sign-in-required').message, tone: 'error' });
+    await endSession();
+  }
+
   // Firebase ends the session itself once the account is deleted or disabled, or its password changes.
   function connectAccount() {
     const { uid } = account;
     unsubscribeFromAuth = serverLoader.getServer().observeAccount((serverAccount) => {
-      const transition = serverAccount?.uid === uid ? updateAccount(serverAccount) : endSession();
+      const transition =
+        serverAccount?.uid === uid ? updateAccount(serverAccount) : endRejectedSession();
       transition.catch((error) => console.warn('The account record was not stored', error));
     });
     accountData.startSync(uid);
@@ -62,6 +78,7 @@ export function createSession({ database, serverLoader, accountData, planStore, 
   return {
     updateAccount,
     endSession,
+    endRejectedSession,
 
     async loadSession() {
       await record.loadValue();

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { IconCircle } from '../../../components/ui/IconCircle';
 import { Screen, ScreenBody } from '../../../components/ui/Screen';
@@ -7,16 +7,19 @@ import { Column } from '../../../components/ui/Stack';
 import { spacingScale } from '../../../constants/tokens';
 
 const MAX_FORM_WIDTH = 420;
+// In a shorter window the icon would push the first field behind the keyboard.
+const MIN_HEIGHT_FOR_ICON = 700;
 
 /** The frame of a sign-in step: a headline above a narrow, scrolling form. */
 export function AccountPage({ icon, iconColor, title, message, headerAction, children }) {
+  const hasIcon = useWindowDimensions().height >= MIN_HEIGHT_FOR_ICON;
   return (
     <Screen>
       <ScreenHeader>{headerAction}</ScreenHeader>
       <ScreenBody>
         <Column gap="md" style={styles.form}>
           <Column gap="sm" align="center" style={styles.headline}>
-            <IconCircle name={icon} color={iconColor} isLarge />
+            {hasIcon && <IconCircle name={icon} color={iconColor} isLarge />}
             <AppText role="heading" variant="largeTitle" align="center">
               {title}
             </AppText>

@@ -1,14 +1,16 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { IconCircle } from '../../../components/ui/IconCircle';
 import { Notice } from '../../../components/ui/Notice';
 import { Column, FLEXIBLE, Row } from '../../../components/ui/Stack';
+import { useServices } from '../../../contexts/ServicesContext';
 import { useStoreActions } from '../../../contexts/StoresContext';
 import { useRequest } from '../hooks/useRequest';
 
 export function VerificationCard() {
+  const { appState } = useServices();
   const { reloadAccount, sendVerification } = useStoreActions('account');
   const { runRequest, pendingName, errorMessage } = useRequest();
   const [notice, setNotice] = useState(null);
@@ -27,6 +29,10 @@ export function VerificationCard() {
       await sendVerification();
       setNotice({ tone: 'success', message: 'A new link is on its way.' });
     });
+
+  // The user returns from their mail app after opening the link.
+  const handleForeground = useEffectEvent(checkVerification);
+  useEffect(() => appState.observeForeground(() => handleForeground()), [appState]);
 
   return (
     <Card>
