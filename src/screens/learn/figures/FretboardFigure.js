@@ -1,31 +1,27 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Fretboard } from '../../../components/music/fretboard/Fretboard';
 import { NoteMarker } from '../../../components/music/fretboard/NoteMarker';
 import { AppText } from '../../../components/ui/AppText';
+import { Card } from '../../../components/ui/Card';
 import { IconButton } from '../../../components/ui/IconButton';
 import { IconCircle } from '../../../components/ui/IconCircle';
 import { Column, FLEXIBLE } from '../../../components/ui/Stack';
-import { Card } from '../../../components/ui/Card';
-import { spacingScale } from '../../../constants/tokens';
-import { StyleSheet } from 'react-native';
+import { sizes, spacingScale } from '../../../constants/tokens';
 import {
   describePosition,
   getMidiNote,
   getPositionName,
   MAX_FRET,
 } from '../../../lib/learning/fretboard';
+import { capitalizeText } from '../../../lib/learning/text';
 import { isSamePosition, listFrets, toBoardMarkers } from './figureMarkers';
 
 const SHORT_NECK_LAST_FRET = 5;
 const NOTE_LABEL_PATTERN = /^[A-G][♭♯]*$/;
 
 /** A fretboard on which every position sounds. Outside a question it also names the tapped note. */
-export function FretboardFigure({
-  figure,
-  player,
-  isInQuestion = false,
-  focusedFrets = listFrets(figure.markers),
-}) {
+export function FretboardFigure({ figure, player, isInQuestion }) {
   const [position, setPosition] = useState(null);
   const markers = toBoardMarkers(figure.markers);
   const fitsShortNeck = isInQuestion && markers.every(({ fret }) => fret <= SHORT_NECK_LAST_FRET);
@@ -48,7 +44,7 @@ export function FretboardFigure({
             ? [...markers, { ...position, label: markerLabel || noteName, tone: 'selected' }]
             : markers
         }
-        focusedFrets={focusedFrets}
+        focusedFrets={listFrets(markers)}
         hidesStringNames={figure.hidesStringNames}
         onPressPosition={playPosition}
       />
@@ -58,7 +54,7 @@ export function FretboardFigure({
             <>
               <NoteMarker label={noteName} tone="selected" />
               <AppText variant="bodyStrong" style={FLEXIBLE}>
-                {describePosition(position)}
+                {capitalizeText(describePosition(position))}
               </AppText>
               <IconButton
                 icon="volume-high"
@@ -85,7 +81,7 @@ const styles = StyleSheet.create({
   readout: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 62,
+    minHeight: sizes.row + spacingScale.sm,
     paddingVertical: spacingScale.sm,
     paddingHorizontal: spacingScale.md,
   },

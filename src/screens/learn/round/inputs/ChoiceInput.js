@@ -1,27 +1,33 @@
-import { StyleSheet } from 'react-native';
 import { AppText } from '../../../../components/ui/AppText';
-import { Column, Row } from '../../../../components/ui/Stack';
+import { Column } from '../../../../components/ui/Stack';
 import { getOptionState, toggleValue } from '../../../../lib/learning/progress/revealAnswer';
-import { WRAPPING } from '../../common/Tile';
+import { getMaxColumnCount, TileGrid } from '../../common/TileGrid';
 import { OptionTile } from './OptionTile';
 
-const MAX_GRID_LABEL_LENGTH = 14;
+const COLUMN_COUNTS = [4, 3, 2];
 
-function OptionGrid({ options, getOptionProps, ...rowProps }) {
-  const isGrid = options.every(({ label }) => label.length <= MAX_GRID_LABEL_LENGTH);
+// Prefers two or more full rows. An odd number of long labels becomes a list.
+function getColumnCount(optionCount, fittingCount) {
+  const evenCount = COLUMN_COUNTS.find(
+    (count) => count <= fittingCount && optionCount % count === 0 && optionCount > count,
+  );
+  return evenCount ?? (fittingCount > 2 || optionCount === 2 ? fittingCount : 1);
+}
+
+function OptionGrid({ options, getOptionProps }) {
+  const fittingCount = getMaxColumnCount(options.map(({ label }) => label));
   return (
-    <Row gap="sm" align="stretch" style={WRAPPING} {...rowProps}>
+    <TileGrid maxColumnCount={getColumnCount(options.length, fittingCount)}>
       {options.map(({ id, label }) => (
         <OptionTile
           key={id}
           testID="option"
           label={label}
-          isLarge={isGrid}
-          style={isGrid ? styles.half : styles.full}
+          isLarge={fittingCount > 2}
           {...getOptionProps(id)}
         />
       ))}
-    </Row>
+    </TileGrid>
   );
 }
 
@@ -58,8 +64,3 @@ export function MultiSelectInput({
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  half: { flexGrow: 1, flexBasis: '40%' },
-  full: { width: '100%' },
-});
