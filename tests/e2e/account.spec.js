@@ -9,8 +9,8 @@ import {
   createPhoneNumber,
   createProgress,
 } from '../support/accountFixtures';
-import { AccountPage, LOCALHOST_OPTIONS, test } from '../support/AccountPage';
-import { AppPage, expect } from '../support/AppPage';
+import { LOCALHOST_OPTIONS, test } from '../support/AccountPage';
+import { expect } from '../support/AppPage';
 import { LearnPage } from '../support/LearnPage';
 import { createNumberedSongs, createTestSong } from '../support/songFixtures';
 
@@ -140,12 +140,10 @@ test('an unreachable server is reported in plain words', async ({ app, account, 
   await expect(app.getText('could not reach the server')).toBeVisible();
 });
 
-test('signed-out progress reaches a second device, and no song is uploaded', async ({
+test('signed-out progress reaches a new installation, and no song is uploaded', async ({
   app,
   account,
   page,
-  browser,
-  baseURL,
 }) => {
   const login = await createLogin();
   const requestBodies = [];
@@ -158,14 +156,13 @@ test('signed-out progress reaches a second device, and no song is uploaded', asy
   await app.getText('Up to date').waitFor();
   expect(requestBodies.join()).not.toContain('Unreleased');
 
-  const tablet = new AppPage(await browser.newPage({ baseURL }));
-  await tablet.launch();
-  await new AccountPage(tablet).signIn(login);
-  await tablet.restart();
-  const learn = new LearnPage(tablet);
+  await account.reinstallApp();
+  await account.signIn(login);
+  await app.getText('Up to date').waitFor();
+  await app.restart();
+  const learn = new LearnPage(app);
   await learn.openMap();
   await expect(learn.getLessonRow(2, 'open')).toBeVisible();
-  await tablet.page.close();
 });
 
 test('deletion asks for a recent sign-in, removes the login and keeps the songs', async ({

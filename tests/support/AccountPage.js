@@ -81,6 +81,15 @@ export class AccountPage {
     );
   }
 
+  /** Restarts the app without its stored data and its Firebase session. */
+  async reinstallApp() {
+    await this.page.evaluate(() => {
+      for (const key of Object.keys(localStorage))
+        if (/^(strumcue\/|firebase:)/.test(key)) localStorage.removeItem(key);
+    });
+    await this.app.restart();
+  }
+
   async addVirtualAuthenticator() {
     const session = await this.page.context().newCDPSession(this.page);
     await session.send('WebAuthn.enable');
