@@ -58,6 +58,8 @@ export function startEmulators({ host, onLog }) {
     ],
     {
       cwd: PROJECT_DIRECTORY,
+      // Keeps Ctrl-C from reaching the CLI, which skips its cleanup on a second signal.
+      detached: true,
       stdio: ['ignore', 'pipe', 'pipe'],
       env: {
         ...process.env,
@@ -77,7 +79,8 @@ export function startEmulators({ host, onLog }) {
     let isReady = false;
     function handleLine(line) {
       if (!isReady) startupLines.push(line);
-      else if (!ROUTINE_LINE_PATTERN.test(stripVTControlCharacters(line))) onLog(line);
+      else if (!child.killed && !ROUTINE_LINE_PATTERN.test(stripVTControlCharacters(line)))
+        onLog(line);
       if (line.includes(READY_TEXT)) {
         isReady = true;
         resolve();
@@ -91,7 +94,7 @@ export function startEmulators({ host, onLog }) {
   });
 
   function stopEmulators() {
-    child.kill('SIGTERM');
+    if (!child.killed) child.kill('SIGTERM');
     return exited;
   }
   return { ready, exited, stopEmulators };
