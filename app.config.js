@@ -1,5 +1,6 @@
 const { version } = require('./package.json');
 
+const { PASSKEY_DOMAIN } = process.env;
 const APPLICATION_ID = 'com.strumcue.app';
 // colorSchemes.dark.background in src/constants/tokens.js.
 const BACKGROUND_COLOR = '#171A21';
@@ -33,6 +34,7 @@ module.exports = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
+    associatedDomains: PASSKEY_DOMAIN ? [`webcredentials:${PASSKEY_DOMAIN}`] : [],
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       // AsyncStorage is excluded from the iOS backup by default.
