@@ -12,6 +12,8 @@ module.exports = {
   testMatch: ['<rootDir>/tests/backend/**/*.test.js'],
   setupFiles: ['<rootDir>/tests/backend/support/setUpEmulatorHosts.js'],
   testTimeout,
+  // The tests mostly wait for the emulators, so two workers help even on two cores.
+  maxWorkers: 2,
   transform,
   transformIgnorePatterns,
   modulePathIgnorePatterns,
