@@ -1,6 +1,6 @@
 const { version } = require('./package.json');
 
-const { PASSKEY_DOMAIN } = process.env;
+const PASSKEY_DOMAIN = process.env.PASSKEY_DOMAIN;
 const APPLICATION_ID = 'com.strumcue.app';
 // colorSchemes.dark.background in src/constants/tokens.js.
 const BACKGROUND_COLOR = '#171A21';
