@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { selectNewerRecords } from '../lib/learning/progress/selectNewerRecords';
+import { selectNewerRecords } from '../lib/selectNewerRecords';
 import { DEFAULT_PRACTICE, practiceSchema } from '../lib/library/songSchema';
 import { createCollection } from './createCollection';
 

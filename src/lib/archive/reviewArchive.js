@@ -1,5 +1,5 @@
 import { PLANS } from '../../constants/plans';
-import { selectNewerRecords } from '../learning/progress/selectNewerRecords';
+import { selectNewerRecords } from '../selectNewerRecords';
 import { getSongMergeStatus } from '../library/mergeSongs';
 import { sortSongs } from '../library/sortSongs';
 import { LEARNING_SECTIONS } from './recordSections';

@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
+import { CardRow } from '../../components/ui/CardRow';
 import { Column, Row } from '../../components/ui/Stack';
 import { Stepper } from '../../components/ui/Stepper';
 import { MAX_BARS_PER_LINE } from '../../constants/limits';
-import { alphaSuffixes, radii, sizes, spacingScale } from '../../constants/tokens';
+import { alphaSuffixes, radii, spacingScale } from '../../constants/tokens';
 import { useStyles } from '../../hooks/useStyles';
 import { getLineBarSymbols } from '../../lib/chart/barChords';
 import { formatAccidentals } from '../../lib/music/notes';
@@ -17,7 +18,7 @@ export function LineTimingRow({ line, isFirst, isLast, onChange }) {
   const title = getLineTitle(line);
   const isEstimated = line.timingSource === 'estimated';
   return (
-    <Row gap="sm" style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
+    <CardRow gap="sm" isFirst={isFirst} isLast={isLast}>
       <Column isFlexible gap="xs">
         <AppText variant="captionStrong" numberOfLines={1}>
           {title}
@@ -57,24 +58,11 @@ export function LineTimingRow({ line, isFirst, isLast, onChange }) {
           {line.barCount}
         </AppText>
       </Stepper>
-    </Row>
+    </CardRow>
   );
 }
 
 const createStyles = ({ colors }) => ({
-  row: {
-    padding: spacingScale.md,
-    borderWidth: sizes.outline,
-    borderTopWidth: 0,
-    borderColor: colors.outline,
-    backgroundColor: colors.surface,
-  },
-  first: {
-    borderTopWidth: sizes.outline,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
   bars: { flexWrap: 'wrap' },
   bar: {
     minWidth: MIN_BAR_WIDTH,

@@ -5,7 +5,7 @@ import {
   ownLessonSchema,
   reorderLessons,
 } from '../../lib/learning/progress/ownLessons';
-import { selectNewerRecords } from '../../lib/learning/progress/selectNewerRecords';
+import { selectNewerRecords } from '../../lib/selectNewerRecords';
 import { createCollection } from '../createCollection';
 
 export function createOwnLessonStore({ database, clock, createId }) {

@@ -5,7 +5,7 @@ import {
   rescheduleItem,
   reviewItemSchema,
 } from '../../lib/learning/progress/reviewQueue';
-import { selectNewerRecords } from '../../lib/learning/progress/selectNewerRecords';
+import { selectNewerRecords } from '../../lib/selectNewerRecords';
 import { createCollection } from '../createCollection';
 
 /** Holds the missed questions. Repeating a write with the same arguments has no further effect. */

@@ -1,8 +1,9 @@
 import { AppText } from '../../../components/ui/AppText';
+import { CardRow } from '../../../components/ui/CardRow';
 import { Icon } from '../../../components/ui/Icon';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { Column, Row } from '../../../components/ui/Stack';
-import { radii, sizes, spacingScale } from '../../../constants/tokens';
+import { sizes } from '../../../constants/tokens';
 import { useStyles } from '../../../hooks/useStyles';
 
 const BRACKET_SPLIT_PATTERN = /(\[[^[\]]*\])/;
@@ -32,11 +33,7 @@ function renderBrackets(text) {
 export function PreviewRow({ row: { kind, text, toggle }, isFirst, isLast, onSetKind }) {
   const styles = useStyles(createStyles);
   return (
-    <Row
-      testID="preview-row"
-      gap="md"
-      style={[styles.row, isFirst && styles.first, isLast && styles.last]}
-    >
+    <CardRow testID="preview-row" gap="md" isFirst={isFirst} isLast={isLast}>
       <Column isFlexible gap="xs">
         <AppText {...TEXT_PROPS_BY_KIND[kind]}>
           {kind === 'line' ? renderBrackets(text) : text}
@@ -59,23 +56,10 @@ export function PreviewRow({ row: { kind, text, toggle }, isFirst, isLast, onSet
           style={styles.toggle}
         />
       )}
-    </Row>
+    </CardRow>
   );
 }
 
 const createStyles = ({ colors }) => ({
-  row: {
-    padding: spacingScale.md,
-    borderWidth: sizes.outline,
-    borderTopWidth: 0,
-    borderColor: colors.outline,
-    backgroundColor: colors.surface,
-  },
-  first: {
-    borderTopWidth: sizes.outline,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
   toggle: { width: 2 * (sizes.touchTarget + sizes.outline), backgroundColor: colors.background },
 });
