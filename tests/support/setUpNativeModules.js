@@ -26,7 +26,7 @@ jest.mock('react-native-audio-api', () => ({
 }));
 jest.mock('react-native-webview', () => ({ WebView: () => null }));
 jest.mock('expo-key-event', () => ({ useKeyEventListener: jest.fn() }));
-// Jest cannot load this ES module package.
+// Jest cannot load this ES module package; tests/e2e/import.spec.js runs the real one.
 jest.mock('music-metadata', () => ({ parseBlob: jest.fn() }));
 
 // The first render in a file also transforms React Native's lazily required modules.

@@ -2,9 +2,6 @@ import { parseBlob } from 'music-metadata';
 import { createMemoryFile } from '../../../tests/support/createMemoryFile';
 import { tagReader } from './tagReader';
 
-// The package has only an ES module build; tests/e2e/import.spec.js runs the real one.
-jest.mock('music-metadata', () => ({ parseBlob: jest.fn() }), { virtual: true });
-
 it('gives the parser ranges of the file', async () => {
   parseBlob.mockImplementation(async (blob) => ({
     common: { title: Buffer.from(await blob.slice(3, 8).arrayBuffer()).toString() },
