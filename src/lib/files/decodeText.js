@@ -5,6 +5,7 @@ import { createBinaryFileError } from '../errors';
 
 // Maps jschardet's encoding names to the labels of the WHATWG Encoding Standard.
 const ENCODING_LABELS = {
+  ascii: 'utf-8',
   'utf-8': 'utf-8',
   'utf-8-sig': 'utf-8',
   'utf-16': 'utf-16le',

@@ -14,7 +14,7 @@ const BRACKET_PATTERN = /\[([^[\]]*)\]/g;
 const TABLATURE_PATTERN =
   /^(?:[A-Ha-h1-6][#b]?\s{0,2})?[|:[]{0,2}[-\d|hpbrsxvt/\\~^*.()<>=[\] –—]{6,}(?:\s.{0,24})?$/;
 const TABLATURE_STRING_PATTERN = /[-–—]{2}.*[-–—]|-\d+-.*-|^[A-Ha-h][#b]? ?\|[-\d]/;
-const FINGERING_LINE_PATTERN = /^([A-H][^\s:=]{0,12})\s{0,16}[\s:=-]\s{0,16}\(?([x\d]{6})\)?$/i;
+const FINGERING_LINE_PATTERN = /^([A-H][^\s:=]{0,12})[\s:=-]{1,16}\(?([x\d]{6})\)?$/i;
 const RULE_PATTERN = /^(?:-{3,}|={3,}|_{3,}|\*{3,})$/;
 const HEADER_HINT_PATTERN = /^(?:[^:=]{1,24}[:=]|[(*[]*(?:no capo|capo|key|tuning|tempo|\d))/i;
 
@@ -35,17 +35,21 @@ function hasInlineChord(line) {
   );
 }
 
+function isTablature(text) {
+  if (!text.includes('-') && !text.includes('–') && !text.includes('—')) return false;
+  return (
+    TABLATURE_PATTERN.test(text) &&
+    TABLATURE_STRING_PATTERN.test(text.slice(0, MAX_HEADER_LINE_LENGTH))
+  );
+}
+
 function classifyLine(text, trimmedText) {
   if (!trimmedText) return { kind: 'blank' };
   if (RULE_PATTERN.test(trimmedText)) return { kind: 'rule' };
-  if (
-    TABLATURE_PATTERN.test(trimmedText) &&
-    TABLATURE_STRING_PATTERN.test(trimmedText.slice(0, MAX_HEADER_LINE_LENGTH))
-  ) {
-    return { kind: 'tab' };
-  }
-  const [, symbol, frets] = FINGERING_LINE_PATTERN.exec(trimmedText) ?? [];
-  if (symbol && isBareChord(symbol)) {
+  if (isTablature(trimmedText)) return { kind: 'tab' };
+  const fingeringMatch = FINGERING_LINE_PATTERN.exec(trimmedText);
+  if (fingeringMatch && isBareChord(fingeringMatch[1])) {
+    const [, symbol, frets] = fingeringMatch;
     return {
       kind: 'converted',
       outputLines: [`{define: ${symbol} base-fret 1 frets ${[...frets].join(' ')}}`],

@@ -3,6 +3,9 @@ import { parseBracketContent } from './inlineChords';
 import { parseRepeatCount, splitTrailingRepeat } from './tokens';
 
 const MAX_HEADING_LENGTH = 60;
+// The length of "Repeat instrumental 2 x 2", the longest heading without punctuation.
+const MAX_BARE_HEADING_LENGTH = 26;
+const HEADING_PUNCTUATION_PATTERN = /[[(:]/;
 const SECTION_TYPES_BY_WORD = new Map(
   Object.entries({
     verse: 'verse',
@@ -75,6 +78,7 @@ function isBracketedLabel(content) {
  */
 export function parseHeadingLine(line) {
   if (line.length > MAX_HEADING_LENGTH) return null;
+  if (line.length > MAX_BARE_HEADING_LENGTH && !HEADING_PUNCTUATION_PATTERN.test(line)) return null;
   const { name, repeatCount } = splitRepeatSuffix(line);
   const [, bracketed, parenthesized, beforeColon] = DELIMITED_PATTERN.exec(name) ?? [];
   const text = bracketed ?? parenthesized ?? beforeColon ?? name;
