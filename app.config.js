@@ -1,6 +1,7 @@
 const { version } = require('./package.json');
 
 const PASSKEY_DOMAIN = process.env.PASSKEY_DOMAIN;
+const LINK_DOMAIN = process.env.EXPO_PUBLIC_LINK_DOMAIN;
 const APPLICATION_ID = 'com.strumcue.app';
 // colorSchemes.dark.background in src/constants/tokens.js.
 const BACKGROUND_COLOR = '#171A21';
@@ -34,7 +35,10 @@ module.exports = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
-    associatedDomains: PASSKEY_DOMAIN ? [`webcredentials:${PASSKEY_DOMAIN}`] : [],
+    associatedDomains: [
+      PASSKEY_DOMAIN && `webcredentials:${PASSKEY_DOMAIN}`,
+      LINK_DOMAIN && `applinks:${LINK_DOMAIN}`,
+    ].filter(Boolean),
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       // AsyncStorage is excluded from the iOS backup by default.
@@ -73,7 +77,13 @@ module.exports = {
         category: ['DEFAULT'],
         data: OPENED_MIME_TYPES.map((mimeType) => ({ scheme: 'content', mimeType })),
       },
-    ],
+      LINK_DOMAIN && {
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: [{ scheme: 'https', host: LINK_DOMAIN, pathPrefix: '/join/' }],
+      },
+    ].filter(Boolean),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       backgroundColor: BACKGROUND_COLOR,

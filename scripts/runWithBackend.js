@@ -6,6 +6,8 @@ import { once } from 'node:events';
 import { isBackendRunning } from '../dev/backend/backendClient';
 import { findMissingPrerequisite } from '../dev/backend/findMissingPrerequisite';
 import { startInboxServer, startSmtpServer } from '../dev/backend/mailServers';
+import { seedCommunity } from '../dev/backend/seedCommunity';
+import { seedTeaching } from '../dev/backend/seedTeaching';
 import { seedTestLogins } from '../dev/backend/seedTestLogins';
 import { LOOPBACK_HOST } from '../dev/backend/settings';
 import { startEmulators } from '../dev/backend/startEmulators';
@@ -44,6 +46,7 @@ async function startBackend() {
   cleanupSteps.push(emulators.stopEmulators);
   await emulators.ready;
   await seedTestLogins();
+  await Promise.all([seedTeaching(), seedCommunity()]);
   await startInboxServer(messages);
 
   printLine('The backend is ready. Test logins:');

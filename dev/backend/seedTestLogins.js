@@ -13,11 +13,16 @@ function createProof({ email, productId }) {
   };
 }
 
-/** Creates the test logins, and grants each its plan through the purchase function. */
-export async function seedTestLogins() {
-  for (const login of TEST_LOGINS) {
-    await createAccount(login);
-    const proofs = login.productId ? [createProof(login)] : [];
+/** Creates an account, grants it `login.productId` through the purchase function, and returns its uid. */
+export async function createAccountWithPlan(login) {
+  const uid = await createAccount(login);
+  if (login.productId) {
+    const proofs = [createProof(login)];
     await callFunction('verifyPurchases', { proofs }, await signInWithPassword(login));
   }
+  return uid;
+}
+
+export async function seedTestLogins() {
+  for (const login of TEST_LOGINS) await createAccountWithPlan(login);
 }

@@ -4,12 +4,13 @@ import { RATE_LIMITS } from '../../functions/shared/rateLimits.js';
 import { createDevelopmentConfig } from './developmentConfig.js';
 import { verifyFakeProof } from './verifyFakeProof.js';
 
-// Every local client shares one IP address, so only the limits for a destination stay in force.
+// Every local client shares one IP address, so only the limits for a destination or a user stay in force.
 const LIFTED_LIMIT_NAMES = [
   'codesPerAddress',
   'callsPerAddress',
   'emailCodesInTotal',
   'phoneCodesInTotal',
+  'inviteGuessesPerAddress',
 ];
 
 const rateLimits = {
@@ -32,6 +33,24 @@ export const {
   removePasskey,
   verifyPurchases,
   deleteAccount,
+  addStudent,
+  renewInvite,
+  removeStudent,
+  previewInvite,
+  acceptInvite,
+  leaveTeacher,
+  claimHandle,
+  copyArrangement,
+  reportContent,
+  syncAssignment,
+  copyLessonResult,
+  awardLessonPoints,
+  awardAssignmentPoints,
+  countFollowers,
+  applyBlock,
+  fanOutArrangement,
+  fanOutFollow,
+  serveLinks,
 } = createFunctions({
   loadServices: () =>
     createServices({

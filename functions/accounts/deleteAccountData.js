@@ -1,3 +1,6 @@
+import { deleteArrangementData } from '../arrangements/deleteArrangementData.js';
+import { deleteMemberData } from '../members/deleteMemberData.js';
+import { deleteTeachingData } from '../teaching/deleteTeachingData.js';
 import { writeDeletionMarker } from './deletionMarker.js';
 
 // Collections whose documents name their owner in `userId`. Deleting a purchase releases it.
@@ -21,6 +24,9 @@ function listQueries({ uid, email, phoneNumber }, firestore) {
 export async function deleteAccountData(user, services) {
   const { firestore, auth } = services;
   await writeDeletionMarker(user.uid, services);
+  await deleteTeachingData(user.uid, services);
+  await deleteArrangementData(user.uid, services);
+  await deleteMemberData(user.uid, services);
 
   const snapshots = await Promise.all(
     listQueries(user, firestore).map((query) => query.select().get()),

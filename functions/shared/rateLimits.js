@@ -9,6 +9,10 @@ export const RATE_LIMITS = {
   callsPerAddress: { maxCount: 300, windowMs: HOUR_MS },
   emailCodesInTotal: { maxCount: 1000, windowMs: HOUR_MS },
   phoneCodesInTotal: { maxCount: 200, windowMs: HOUR_MS },
+  inviteGuessesPerUser: { maxCount: 10, windowMs: HOUR_MS },
+  inviteGuessesPerAddress: { maxCount: 100, windowMs: HOUR_MS },
+  handleClaimsPerUser: { maxCount: 20, windowMs: DAY_MS },
+  reportsPerUser: { maxCount: 30, windowMs: DAY_MS },
 };
 
 /**

@@ -20,6 +20,17 @@ const ERROR_CODES_BY_REASON = {
   'challenge-expired': 'permission-denied',
   'passkey-unknown': 'permission-denied',
   'passkey-rejected': 'permission-denied',
+  'premium-required': 'permission-denied',
+  'invite-unknown': 'not-found',
+  'invite-expired': 'failed-precondition',
+  'invite-used': 'failed-precondition',
+  'invite-own': 'failed-precondition',
+  'already-joined': 'already-exists',
+  'student-unknown': 'not-found',
+  'roster-full': 'resource-exhausted',
+  'handle-taken': 'already-exists',
+  'profile-required': 'failed-precondition',
+  'content-unavailable': 'not-found',
 };
 
 /** Returns an error whose `details.reason` the app turns into text for the user. */

@@ -5,6 +5,9 @@ import { ToastHost } from '../components/ui/ToastHost';
 import { useAppearance } from '../contexts/AppearanceContext';
 import { accountRoutes } from '../screens/account/routes';
 import { archiveRoutes } from '../screens/archive/routes';
+import { communityRoutes } from '../screens/community/routes';
+import { InviteLinkListener } from '../screens/join/InviteLinkListener';
+import { joinRoutes } from '../screens/join/routes';
 import { learnRoutes } from '../screens/learn/routes';
 import { libraryRoutes } from '../screens/library/routes';
 import { plansRoutes } from '../screens/plans/routes';
@@ -14,6 +17,7 @@ import { stageRoutes } from '../screens/stage/routes';
 import { SongDeletionSheet } from '../screens/stage/SongDeletionSheet';
 import { studioRoutes } from '../screens/studio/routes';
 import { syncRoutes } from '../screens/sync/routes';
+import { teachRoutes } from '../screens/teach/routes';
 import { timingRoutes } from '../screens/timing/routes';
 import { tunerRoutes } from '../screens/tuner/routes';
 import { TabBar } from './TabBar';
@@ -26,6 +30,8 @@ const Tabs = createBottomTabNavigator();
 const STACK_ROUTES = [
   ...accountRoutes,
   ...archiveRoutes,
+  ...communityRoutes,
+  ...joinRoutes,
   ...learnRoutes,
   ...libraryRoutes,
   ...plansRoutes,
@@ -33,6 +39,7 @@ const STACK_ROUTES = [
   ...stageRoutes,
   ...studioRoutes,
   ...syncRoutes,
+  ...teachRoutes,
   ...timingRoutes,
   ...tunerRoutes,
 ];
@@ -73,6 +80,7 @@ export function RootNavigator() {
       <ToastHost />
       <SongDeletionSheet />
       <ResumeGigSheet />
+      <InviteLinkListener />
     </NavigationContainer>
   );
 }

@@ -8,6 +8,7 @@ import { clock } from './device/clock';
 import { haptics } from './device/haptics';
 import { network } from './device/network';
 import { screenLock } from './device/screenLock';
+import { createLinkServices } from './links/createLinkServices';
 
 /** Returns the services whose libraries load on every platform that Expo supports. */
 export function createCommonServices() {
@@ -22,5 +23,6 @@ export function createCommonServices() {
     clock,
     haptics,
     screenLock,
+    ...createLinkServices(),
   };
 }

@@ -157,6 +157,13 @@ export function createDatabase({ storage, clock }) {
       return write(() => storage.multiRemove(ids.map((id) => getRecordKey(collection, id))));
     },
 
+    /** Removes `collection` and every collection whose name starts with `collection/`. */
+    removeCollection: (collection) =>
+      enqueueTask(async () => {
+        const keys = await listKeys(`${KEY_PREFIX}${collection}/`);
+        if (keys.length > 0) await write(() => storage.multiRemove(keys));
+      }),
+
     /** Returns the stored text of each record that failed validation. */
     async readDamagedRecords() {
       const keys = await listKeys(DAMAGED_PREFIX);

@@ -1,5 +1,6 @@
 import { createAccountStores } from './account/createAccountStores';
 import { createArchiveStores } from './archive/createArchiveStores';
+import { createArrangementStores } from './arrangements/createArrangementStores';
 import { createAudioStores } from './audio/createAudioStores';
 import { createDatabase } from './createDatabase';
 import { createPlanStore } from './createPlanStore';
@@ -9,8 +10,12 @@ import { createSongStore } from './createSongStore';
 import { createStartupStore } from './createStartupStore';
 import { createToastStore } from './createToastStore';
 import { createLearningStores } from './learning/createLearningStores';
+import { createMemberStores } from './members/createMemberStores';
+import { createRemoteStores } from './remote/createRemoteStores';
 import { createStageStores } from './stage/createStageStores';
+import { createStudentStores } from './student/createStudentStores';
 import { createSyncStores } from './sync/createSyncStores';
+import { createTeachingStores } from './teaching/createTeachingStores';
 
 /** Creates every store from `services`. Nothing is read until `startup.loadApp` is called. */
 export function createStores(services) {
@@ -32,6 +37,11 @@ export function createStores(services) {
     createArchiveStores,
     createAccountStores,
     createSyncStores,
+    createRemoteStores,
+    createTeachingStores,
+    createStudentStores,
+    createMemberStores,
+    createArrangementStores,
   ]) {
     Object.assign(stores, createAreaStores(dependencies, stores));
   }

@@ -1,5 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { createAccount } from '../../dev/backend/backendClient';
+import { createAccountWithPlan } from '../../dev/backend/seedTestLogins';
 
 const PASSWORD = 'correct-horse';
 
@@ -8,10 +8,10 @@ export const createEmail = () => `player-${randomUUID().slice(0, 8)}@strumcue.te
 export const createPhoneNumber = () => `+1555${randomInt(1000000, 9999999)}`;
 export const createCredentials = () => ({ email: createEmail(), password: PASSWORD });
 
-/** Creates a password account in the Auth emulator and returns `{ uid, email, password }`. */
+/** Creates a password account, with the plan `options.productId`, and returns `{ uid, email, password }`. */
 export async function createLogin(options) {
   const credentials = createCredentials();
-  return { ...credentials, uid: await createAccount({ ...credentials, ...options }) };
+  return { ...credentials, uid: await createAccountWithPlan({ ...credentials, ...options }) };
 }
 
 /** Returns a purchase for the fake store's `storePurchases`. */
@@ -22,6 +22,8 @@ export const createStorePurchase = (productId) => ({
   isPending: false,
   isFinished: true,
 });
+
+export const createPremiumLogin = () => createLogin({ productId: 'strumcue_lifetime' });
 
 export const createProgress = (id, bestScore) => ({
   id,

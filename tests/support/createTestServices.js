@@ -6,6 +6,7 @@ import { createTestAccountServices } from './services/createTestAccountServices'
 import { createTestAudioServices } from './services/createTestAudioServices';
 import { createTestDriveServices } from './services/createTestDriveServices';
 import { createTestImportServices } from './services/createTestImportServices';
+import { createTestLinkServices } from './services/createTestLinkServices';
 import { createTestMicrophoneServices } from './services/createTestMicrophoneServices';
 import { createTestPedalServices } from './services/createTestPedalServices';
 import { createTestSharingServices } from './services/createTestSharingServices';
@@ -29,6 +30,7 @@ export function createTestServices({ controls, ...overrides } = {}) {
     ...createTestDriveServices(),
     ...createTestAudioServices(),
     ...createTestImportServices(),
+    ...createTestLinkServices(),
     ...createTestMicrophoneServices(),
     ...createTestPedalServices(),
     ...createTestSharingServices(),

@@ -33,6 +33,19 @@ const MESSAGES = {
   'passkey-failed':
     'Your device could not use a passkey. It may have none for Strumcue, or no screen lock.',
   'passkey-exists': 'This device already has a passkey for your account.',
+  'invalid-request': 'Something in that was not accepted. Check it and try again.',
+  'not-allowed': 'The server did not allow that. Your plan or your access may have changed.',
+  'premium-required': 'This needs Premium on your account. If you have it, restore your purchases.',
+  'invite-unknown': 'We don’t know that code. Check it, or ask your teacher for a new one.',
+  'invite-expired': 'That code has expired. Ask your teacher for a new one.',
+  'invite-used': 'That code has already been used. Ask your teacher for a new one.',
+  'invite-own': 'That is your own invite. Send it to your student.',
+  'already-joined': 'This teacher and student are already connected.',
+  'student-unknown': 'That student is no longer on the roster.',
+  'roster-full': 'Your roster is full. Remove a student first.',
+  'handle-taken': 'That handle is taken. Try another.',
+  'profile-required': 'Choose a handle first.',
+  'content-unavailable': 'That is no longer shared.',
 };
 
 // The emulator and production report a wrong password with different codes.
@@ -54,6 +67,9 @@ const REASONS_BY_FIREBASE_CODE = {
   'functions/internal': 'unreachable',
   'functions/unavailable': 'unreachable',
   'functions/deadline-exceeded': 'unreachable',
+  unavailable: 'unreachable',
+  'deadline-exceeded': 'unreachable',
+  'permission-denied': 'not-allowed',
 };
 
 function formatDelay(delayMs) {

@@ -3,6 +3,7 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { AboutSection } from './AboutSection';
 import { AccountSection } from './AccountSection';
 import { AudioSection } from './AudioSection';
+import { CommunitySection } from './CommunitySection';
 import { DamagedRecordsSection } from './DamagedRecordsSection';
 import { DisplaySection } from './DisplaySection';
 import { DriveSection } from './DriveSection';
@@ -10,6 +11,7 @@ import { ExportSection } from './ExportSection';
 import { GuitarSection } from './GuitarSection';
 import { PlanSection } from './PlanSection';
 import { StageSection } from './StageSection';
+import { TeachingSection } from './TeachingSection';
 
 export function SettingsScreen() {
   return (
@@ -25,6 +27,8 @@ export function SettingsScreen() {
         <AudioSection />
         <StageSection />
         <ExportSection />
+        <TeachingSection />
+        <CommunitySection />
         <AboutSection />
       </ScreenBody>
     </Screen>

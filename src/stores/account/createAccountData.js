@@ -1,11 +1,10 @@
 import { createStore } from 'zustand/vanilla';
-import { lessonProgressSchema } from '../../lib/learning/progress/lessonProgress';
 import { FREE_ENTITLEMENT } from '../../lib/plans/entitlements';
 import { startEntitlementSync } from './startEntitlementSync';
 import { startProgressSync } from './startProgressSync';
 
 const INITIAL_SYNC_STATE = { status: 'syncing', queuedCount: 0 };
-const PROGRESS_COLLECTIONS = ['accountProgress', 'acknowledgedProgress'];
+const ACCOUNT_COLLECTIONS = ['accountProgress', 'acknowledgedProgress', 'outbox'];
 
 /** Selects, syncs and removes the data that this device holds for an account. */
 export function createAccountData(dependencies, { plan, lessonProgress }) {
@@ -46,15 +45,8 @@ export function createAccountData(dependencies, { plan, lessonProgress }) {
 
     async removeStoredData(uid) {
       await plan.getState().saveAccountEntitlement(uid, FREE_ENTITLEMENT);
-      for (const collection of PROGRESS_COLLECTIONS) {
-        const name = `${collection}/${uid}`;
-        const records = await database.readRecords(name, lessonProgressSchema);
-        if (records.length > 0)
-          await database.removeRecords(
-            name,
-            records.map(({ id }) => id),
-          );
-      }
+      for (const collection of ACCOUNT_COLLECTIONS)
+        await database.removeCollection(`${collection}/${uid}`);
     },
   };
 }

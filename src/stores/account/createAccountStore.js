@@ -31,6 +31,7 @@ export function createAccountStore(dependencies) {
       runMaintenance: session.resumeSession,
       ...createSignInActions({ ...dependencies, requestServer, session }),
       ...createPasskeyActions({ requestServer, authenticator, reloadAccount }),
+      requestServer,
       reloadAccount,
       sendVerification: () => requestServer((server) => server.sendVerification()),
       signOut: session.endSession,

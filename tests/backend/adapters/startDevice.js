@@ -42,6 +42,7 @@ export async function startDevice({ controls: initialControls, ...storedData } =
   });
   const device = {
     controls,
+    stores,
     storage: services.storage,
     server: serverLoader.getServer(),
     ...getActions(stores.account),

@@ -1,4 +1,5 @@
 import { createAuthAdapter } from './createAuthAdapter';
+import { createDocumentAdapter } from './createDocumentAdapter';
 import { createFirebaseClient } from './createFirebaseClient';
 import { createFirestoreAdapter } from './createFirestoreAdapter';
 
@@ -8,6 +9,7 @@ export function createFirebaseServer(config) {
   return {
     ...createAuthAdapter(client),
     ...createFirestoreAdapter(client),
+    ...createDocumentAdapter(client),
     callFunction: client.callFunction,
   };
 }

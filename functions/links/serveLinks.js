@@ -1,0 +1,3 @@
+export function serveLinks(request, response) {
+  response.sendStatus(404);
+}

@@ -1,0 +1,1 @@
+export const memberHandlers = { callables: {}, triggers: {} };

@@ -1,0 +1,1 @@
+export const teachingHandlers = { callables: {}, triggers: {} };

@@ -1,0 +1,3 @@
+import { memberRoutes } from './members/routes';
+
+export const communityRoutes = [...memberRoutes];

@@ -1,0 +1,3 @@
+export function InviteLinkListener() {
+  return null;
+}

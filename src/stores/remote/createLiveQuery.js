@@ -1,0 +1,117 @@
+import { translateAccountError } from '../../lib/account/accountErrors';
+import { createDocumentParser, sortDocuments } from '../../lib/remote/queries';
+import { applyWrites } from '../../lib/remote/writes';
+import { createRetryScheduler } from '../account/createRetryScheduler';
+
+/**
+ * Keeps the result of `query` current while it has observers, and calls `onResult` with each
+ * `{ documents, status, error }`. `cache` is null for a query that is not stored.
+ */
+export function createLiveQuery({ query, cache, getPendingWrites, onResult, ...dependencies }) {
+  const retryScheduler = createRetryScheduler(dependencies, subscribeToServer);
+  const parseDocuments = createDocumentParser(query.schema);
+  let state = { serverDocuments: null, status: 'loading', error: null };
+  let observerCount = 0;
+  let unsubscribeFromServer = null;
+  let cacheQueue = Promise.resolve();
+  let isClosed = false;
+
+  function publishResult(changes) {
+    if (isClosed) return;
+    state = { ...state, ...changes };
+    const { serverDocuments, status, error } = state;
+    const documents =
+      serverDocuments &&
+      sortDocuments(
+        parseDocuments(applyWrites(serverDocuments, query, getPendingWrites())),
+        query.orderBy,
+      );
+    onResult({ documents, status, error });
+  }
+
+  function enqueueCacheTask(runTask) {
+    if (!cache) return;
+    cacheQueue = cacheQueue
+      .then(() => !isClosed && runTask())
+      .catch((error) => console.warn(`The cache of query ${query.cacheName} failed`, error));
+  }
+
+  function replaceDocuments(serverDocuments, changes) {
+    publishResult({ ...changes, serverDocuments });
+    enqueueCacheTask(() => cache.saveDocuments(state.serverDocuments));
+  }
+
+  function unsubscribe() {
+    unsubscribeFromServer?.();
+    unsubscribeFromServer = null;
+  }
+
+  function handleError(cause) {
+    unsubscribe();
+    const failure = { status: 'failed', error: translateAccountError(cause) };
+    // The stored copy must not outlive the permission to read it.
+    if (failure.error.code === 'not-allowed') replaceDocuments(null, failure);
+    else publishResult(failure);
+    retryScheduler.scheduleWithBackoff();
+  }
+
+  function subscribeToServer() {
+    unsubscribe();
+    unsubscribeFromServer = dependencies.serverLoader.getServer().observeQuery(query, {
+      onChange(documents) {
+        retryScheduler.reset();
+        replaceDocuments(documents, { status: 'ready', error: null });
+      },
+      onOffline: () => publishResult({ status: 'offline', error: null }),
+      onError: handleError,
+    });
+  }
+
+  function stopListening() {
+    retryScheduler.reset();
+    unsubscribe();
+  }
+
+  enqueueCacheTask(async () => {
+    const serverDocuments = await cache.loadDocuments();
+    if (state.serverDocuments === null && state.error === null) publishResult({ serverDocuments });
+  });
+
+  return {
+    /** Returns a function that removes the observer. */
+    addObserver() {
+      observerCount += 1;
+      if (observerCount === 1) {
+        publishResult({ status: 'loading', error: null });
+        subscribeToServer();
+      }
+      return () => {
+        observerCount -= 1;
+        if (observerCount === 0) stopListening();
+      };
+    },
+
+    retry() {
+      if (observerCount === 0 || state.status === 'ready') return;
+      publishResult({ status: 'loading', error: null });
+      subscribeToServer();
+    },
+
+    /** Republishes after the outbox changed. `sentWrites` were accepted, possibly before their snapshot. */
+    applyOutboxChange(sentWrites) {
+      if (state.serverDocuments === null) return;
+      const serverDocuments = applyWrites(state.serverDocuments, query, sentWrites);
+      if (serverDocuments === state.serverDocuments) publishResult();
+      else replaceDocuments(serverDocuments);
+    },
+
+    isOffline: () => observerCount > 0 && state.status === 'offline',
+
+    /** Resolves once nothing more will be written to the cache. */
+    close() {
+      isClosed = true;
+      stopListening();
+      return cacheQueue;
+    },
+  };
+}
