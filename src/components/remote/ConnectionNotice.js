@@ -19,7 +19,7 @@ export function ConnectionNotice({ results = [], style }) {
   const isOutboxOffline = useAppStore('outbox', (outbox) => outbox.isOffline);
   const runAction = useRunAction();
   const [reviewedEntry, setReviewedEntry] = useState(null);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   const refusedEntry = entries.find((entry) => !isPending(entry));
   const pendingCount = entries.filter(isPending).length;
@@ -37,7 +37,7 @@ export function ConnectionNotice({ results = [], style }) {
 
   function reviewEntry() {
     setReviewedEntry(refusedEntry);
-    setIsSheetOpen(true);
+    setIsSheetVisible(true);
   }
 
   return (
@@ -61,8 +61,8 @@ export function ConnectionNotice({ results = [], style }) {
       )}
       {reviewedEntry && (
         <ActionSheet
-          isOpen={isSheetOpen}
-          onClose={() => setIsSheetOpen(false)}
+          isVisible={isSheetVisible}
+          onClose={() => setIsSheetVisible(false)}
           title={reviewedEntry.label}
           actions={[
             {
