@@ -1,0 +1,31 @@
+import { differenceInCalendarDays, format, isSameYear, isValid, parseISO } from 'date-fns';
+
+// A due date is a calendar day, "YYYY-MM-DD", so it is the same day in every time zone. Such strings
+// compare in calendar order. `today` is the device's current day in the same format.
+
+const DUE_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+const RELATIVE_DAY_NAMES = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
+
+export const isDueDate = (text) => DUE_DATE_PATTERN.test(text) && isValid(parseISO(text));
+
+/** Returns the local calendar day of `date`, which is a Date or a timestamp in milliseconds. */
+export const getCalendarDay = (date) => format(date, 'yyyy-MM-dd');
+
+/** An assignment is overdue from the day after its due date until it is completed. */
+export const isOverdue = ({ dueDate, status }, today) =>
+  status !== 'completed' && dueDate !== null && dueDate < today;
+
+/** Returns "today", "tomorrow", "yesterday", "Fri 15 Jan" or, in another year, "15 Jan 2028". */
+export function formatDay(day, today) {
+  const [date, todayDate] = [parseISO(day), parseISO(today)];
+  return (
+    RELATIVE_DAY_NAMES[differenceInCalendarDays(date, todayDate)] ??
+    format(date, isSameYear(date, todayDate) ? 'EEE d MMM' : 'd MMM yyyy')
+  );
+}
+
+/** Returns "Due tomorrow", "Was due Fri 8 Jan" or, for a null `dueDate`, "No due date". */
+export function describeDueDate(dueDate, today) {
+  if (dueDate === null) return 'No due date';
+  return `${dueDate < today ? 'Was due' : 'Due'} ${formatDay(dueDate, today)}`;
+}
