@@ -1,6 +1,7 @@
 import './preview.css';
 import { createBrowserAudioServices } from './audio/createBrowserAudioServices';
 import { createBrowserImportServices } from './importing/createBrowserImportServices';
+import { browserLinks } from './links/browserLinks';
 import { createBrowserMicrophoneServices } from './microphone/createBrowserMicrophoneServices';
 import { createBrowserPedalServices } from './pedals/createBrowserPedalServices';
 import { createBrowserSharingServices } from './sharing/createBrowserSharingServices';
@@ -14,5 +15,6 @@ export function createBrowserServices(controls) {
     ...createBrowserMicrophoneServices(controls),
     ...createBrowserPedalServices(controls),
     ...createBrowserSharingServices(controls),
+    links: browserLinks,
   };
 }
