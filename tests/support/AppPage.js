@@ -5,7 +5,7 @@ const CLOCK_PAUSE_DELAY_MS = 5000;
 const DEVELOPER_CONTROLS_KEY = 'developer-controls';
 
 /** Drives the browser preview as a user would. Only visible elements are matched. */
-class AppPage {
+export class AppPage {
   constructor(page) {
     this.page = page;
   }
