@@ -1,1 +1,3 @@
-export const memberRoutes = [];
+import { ChooseHandleScreen } from './ChooseHandleScreen';
+
+export const memberRoutes = [{ name: 'ChooseHandle', component: ChooseHandleScreen }];

@@ -1,0 +1,67 @@
+import { ScrollView } from 'react-native';
+import { ConnectionNotice } from '../../../components/remote/ConnectionNotice';
+import { RemoteContent } from '../../../components/remote/RemoteContent';
+import { ScreenBody, ScreenFooter } from '../../../components/ui/Screen';
+import { useRemoteQuery, useUid } from '../../../hooks/useRemoteQuery';
+import { listLeaderboardEntries } from '../../../lib/members/leaderboard';
+import { getLeaderboardQuery } from '../../../lib/members/queries';
+import { OwnRankCard } from './leaderboard/OwnRankCard';
+import { Podium } from './leaderboard/Podium';
+import { PointRules } from './leaderboard/PointRules';
+import { RankList } from './leaderboard/RankList';
+import { SplitView, useIsSplit } from './SplitView';
+import { useOwnProfile } from './useOwnProfile';
+import { useRelations } from './useRelations';
+
+/** The top 50 and the user's own rank. It fills its parent, scrolls itself and shows its own notices. */
+export function Leaderboard() {
+  const uid = useUid();
+  const isSplit = useIsSplit();
+  const topResult = useRemoteQuery(getLeaderboardQuery);
+  const { profile, result: profileResult } = useOwnProfile();
+  const { blockedIds, results: relationResults } = useRelations();
+  const results = [topResult, profileResult, ...relationResults];
+
+  function renderBoard() {
+    const entries = listLeaderboardEntries(topResult.documents, { uid, blockedIds });
+    const ownRank = <OwnRankCard profile={profile} topResult={topResult} />;
+    const podium = (
+      <>
+        <ConnectionNotice results={results} />
+        <Podium entries={entries} />
+      </>
+    );
+    if (isSplit) {
+      return (
+        <SplitView
+          panel={
+            <>
+              {podium}
+              {ownRank}
+              <PointRules />
+            </>
+          }
+        >
+          <ScrollView>
+            <RankList entries={entries} />
+          </ScrollView>
+        </SplitView>
+      );
+    }
+    return (
+      <>
+        <ScreenBody>
+          {podium}
+          <RankList entries={entries} />
+        </ScreenBody>
+        <ScreenFooter>{ownRank}</ScreenFooter>
+      </>
+    );
+  }
+
+  return (
+    <RemoteContent results={results} subject="the leaderboard">
+      {renderBoard}
+    </RemoteContent>
+  );
+}
