@@ -29,6 +29,7 @@ export const {
   reportContent,
   syncAssignment,
   copyLessonResult,
+  restoreLessonReaders,
   awardLessonPoints,
   awardAssignmentPoints,
   countFollowers,

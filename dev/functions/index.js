@@ -44,6 +44,7 @@ export const {
   reportContent,
   syncAssignment,
   copyLessonResult,
+  restoreLessonReaders,
   awardLessonPoints,
   awardAssignmentPoints,
   countFollowers,

@@ -1,9 +1,16 @@
+import { computeKeyedHash } from '../shared/hashes.js';
+import { transferRoster } from '../teaching/teacherDocuments.js';
 import { isSessionRevoked } from './callers.js';
 import { deleteAccountData } from './deleteAccountData.js';
 import { findUser } from './findUser.js';
 import { assertEnabled } from './issueCustomToken.js';
 
-const DUPLICATE_USER_CODES = ['auth/email-already-exists', 'auth/phone-number-already-exists'];
+const DUPLICATE_USER_CODES = [
+  'auth/email-already-exists',
+  'auth/phone-number-already-exists',
+  'auth/uid-already-exists',
+];
+const UID_LENGTH = 28;
 
 async function findOrCreateUser(identifier, properties, services) {
   const user = await findUser(identifier, services);
@@ -32,11 +39,18 @@ async function copyLessonProgress(sourceUserId, targetUserId, { firestore }) {
 
 /**
  * Whoever chose the password of `user` never proved its address, and holds ID tokens that cannot be
- * revoked at once. A new uid locks them out. Progress is copied first, as it is usually the owner's.
+ * revoked at once. A new uid locks them out. Progress and the roster are kept, as they are usually the
+ * owner's. Joined teachers are not: they would receive results that the owner never agreed to share.
  */
 async function replaceUnverifiedUser(user, services) {
-  const { uid } = await services.auth.createUser({});
+  // The uid is derived, so that a repeat after a failure finds the roster that has already moved.
+  const uid = computeKeyedHash(services.config.hashKey, ['replacement-uid', user.uid]).slice(
+    0,
+    UID_LENGTH,
+  );
+  await findOrCreateUser({ uid }, {}, services);
   await copyLessonProgress(user.uid, uid, services);
+  await transferRoster(user.uid, uid, services);
   await deleteAccountData(user, services);
   return services.auth.updateUser(uid, { email: user.email, emailVerified: true });
 }

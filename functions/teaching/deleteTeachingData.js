@@ -1,1 +1,25 @@
-export async function deleteTeachingData() {}
+import { revokeStudent } from './removal.js';
+import { drainQuery, listTeacherQueries } from './teacherDocuments.js';
+
+const deleteResults = (query) => drainQuery(query, (batch, reference) => batch.delete(reference));
+
+/** Each teacher, past or present, keeps only the roster entry that they wrote, with status "removed". */
+async function deleteStudentData(userId, services) {
+  const { firestore } = services;
+  const { docs: invites } = await firestore
+    .collection('invites')
+    .where('userId', '==', userId)
+    .get();
+  for (const invite of invites) {
+    const studentId = invite.get('studentId');
+    await revokeStudent({ studentId, userId, role: 'student' }, services);
+    await deleteResults(firestore.collection('assignments').where('studentId', '==', studentId));
+    // The invite is deleted last, so that a repeat after a failure finds the student again.
+    await invite.ref.delete();
+  }
+}
+
+export async function deleteTeachingData(userId, services) {
+  await deleteStudentData(userId, services);
+  for (const { query } of listTeacherQueries(userId, services)) await deleteResults(query);
+}
