@@ -5,6 +5,7 @@ const { BACKEND_PORTS, LOOPBACK_HOST } = require('./dev/backend/settings');
 const PORT = Number(process.env.PREVIEW_PORT ?? 8090);
 const STARTUP_TIMEOUT_MS = 5 * 60 * 1000;
 const SHUTDOWN_TIMEOUT_MS = 30 * 1000;
+const AUDIT_TIMEOUT_MS = 4 * 60 * 1000;
 const SERVE_COMMAND = `sirv dev/dist --single --quiet --host 127.0.0.1 --port ${PORT}`;
 
 const executablePath = ['chromium', 'chromium-browser']
@@ -44,7 +45,22 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'tests/e2e' },
-    { name: 'screenshots', testDir: 'tests/screenshots' },
+    { name: 'screenshots', testDir: 'tests/screenshots', grepInvert: /@audit/ },
+    {
+      name: 'accessibility',
+      testDir: 'tests',
+      testMatch: '{screenshots,accessibility}/*.spec.js',
+      grep: /@audit/,
+      timeout: AUDIT_TIMEOUT_MS,
+      // Without fades, no text is captured half transparent.
+      use: { colorScheme: 'dark', contextOptions: { reducedMotion: 'reduce' } },
+    },
+    {
+      name: 'route-coverage',
+      testDir: 'tests/accessibility',
+      testMatch: 'routeCoverage.spec.js',
+      dependencies: ['accessibility'],
+    },
     { name: 'benchmark', testDir: 'tests/benchmark', timeout: 10 * 60 * 1000 },
   ],
   webServer: process.env.SKIP_BACKEND ? [previewServer] : [previewServer, backendServer],

@@ -1,0 +1,50 @@
+// The largest text size of iOS. Each component limits it with maxFontSizeMultiplier.
+const SYSTEM_FONT_SCALE = 3.571;
+
+// Runs in the page. react-native-web drops the font scaling props, so they are read from React.
+function scaleRenderedText(systemFontScale) {
+  const TEXT_SELECTOR = '[dir="auto"], [dir="auto"] span, input, textarea';
+  const scaledElements = new WeakSet();
+  const sheet = new CSSStyleSheet();
+  const definedSizes = new Set();
+  document.adoptedStyleSheets = [sheet];
+
+  function findProp(element, name) {
+    let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
+    while (fiber && fiber.memoizedProps?.[name] === undefined) fiber = fiber.return;
+    return fiber?.memoizedProps[name];
+  }
+
+  function getScaledSizes(element) {
+    const maxScale = findProp(element, 'maxFontSizeMultiplier') ?? Infinity;
+    const isScalable = findProp(element, 'allowFontScaling') !== false;
+    const scale = isScalable ? Math.min(systemFontScale, maxScale) : 1;
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    return [fontSize, lineHeight].map((size) =>
+      size === 'normal' ? size : `${parseFloat(size) * scale}px`,
+    );
+  }
+
+  // A rule selected by an attribute survives React's updates of the element's inline style.
+  function applySizes(element, [fontSize, lineHeight]) {
+    const key = `${fontSize}/${lineHeight}`;
+    if (!definedSizes.has(key)) {
+      sheet.insertRule(
+        `[data-text-size="${key}"] { font-size: ${fontSize} !important; line-height: ${lineHeight} !important }`,
+      );
+    }
+    definedSizes.add(key);
+    element.dataset.textSize = key;
+    scaledElements.add(element);
+  }
+
+  new MutationObserver(() => {
+    Array.from(document.querySelectorAll(TEXT_SELECTOR))
+      .filter((element) => !scaledElements.has(element))
+      .map((element) => [element, getScaledSizes(element)])
+      .forEach(([element, sizes]) => applySizes(element, sizes));
+  }).observe(document, { childList: true, subtree: true });
+}
+
+/** Scales text as a phone does at its largest text size. `useWindowDimensions().fontScale` stays 1. */
+export const simulateLargeText = (page) => page.addInitScript(scaleRenderedText, SYSTEM_FONT_SCALE);
