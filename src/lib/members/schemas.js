@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createNameSchema } from '../remote/nameSchema';
 
 const MIN_HANDLE_LENGTH = 3;
-export const MAX_HANDLE_LENGTH = 20;
+const MAX_HANDLE_LENGTH = 20;
 export const MAX_BIO_LENGTH = 160;
 const MAX_DISPLAY_NAME_LENGTH = 40;
 

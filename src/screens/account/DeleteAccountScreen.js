@@ -33,7 +33,7 @@ export function DeleteAccountScreen({ navigation }) {
           icon="close"
           iconColor="error"
           title="Gone for good"
-          subtitle="Your sign-in, passkeys, lesson progress and everything else on our server."
+          subtitle="Your sign-in, passkeys and lesson progress. Your profile, points, shares and follows. Your roster and assignments."
         />
         <ListRow
           icon="checkmark"

@@ -1,4 +1,4 @@
-import { HandleForm } from './HandleForm';
+import { HandleForm } from './handle/HandleForm';
 import { MemberPage } from './MemberPage';
 import { OwnProfileContent } from './OwnProfileContent';
 

@@ -2,17 +2,17 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { AppText } from '../../../components/ui/AppText';
-import { Button } from '../../../components/ui/Button';
-import { CardList } from '../../../components/ui/Card';
-import { FormTextField } from '../../../components/ui/FormTextField';
-import { ListRow } from '../../../components/ui/ListRow';
-import { Notice } from '../../../components/ui/Notice';
-import { ScreenBody, ScreenFooter } from '../../../components/ui/Screen';
-import { useStoreActions } from '../../../contexts/StoresContext';
-import { useBusyAction } from '../../../hooks/useBusyAction';
-import { handleFormSchema } from '../../../lib/members/schemas';
-import { DisplayNameField } from './DisplayNameField';
+import { AppText } from '../../../../components/ui/AppText';
+import { Button } from '../../../../components/ui/Button';
+import { CardList } from '../../../../components/ui/Card';
+import { FormTextField } from '../../../../components/ui/FormTextField';
+import { ListRow } from '../../../../components/ui/ListRow';
+import { Notice } from '../../../../components/ui/Notice';
+import { ScreenBody, ScreenFooter } from '../../../../components/ui/Screen';
+import { useStoreActions } from '../../../../contexts/StoresContext';
+import { useBusyAction } from '../../../../hooks/useBusyAction';
+import { handleFormSchema } from '../../../../lib/members/schemas';
+import { DisplayNameField } from '../DisplayNameField';
 import { ProfilePreview } from './ProfilePreview';
 
 function VisibilityNote() {

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
-import { FeaturedCard } from '../../../components/ui/Card';
-import { normalizeHandle } from '../../../lib/members/schemas';
-import { MemberIdentity } from './MemberIdentity';
+import { FeaturedCard } from '../../../../components/ui/Card';
+import { normalizeHandle } from '../../../../lib/members/schemas';
+import { MemberIdentity } from '../MemberIdentity';
 
 /** Shows the `displayName` and `handle` fields of a form's `control` as other players will see them. */
 export function ProfilePreview({ control }) {

@@ -1,0 +1,27 @@
+import { useStoreActions } from '../../../contexts/StoresContext';
+import { getBlocksQuery } from '../../../lib/members/queries';
+import { MemberPage } from './MemberPage';
+import { RelationList } from './relations/RelationList';
+
+const EMPTY_VIEW_PROPS = {
+  icon: 'shield-checkmark-outline',
+  title: 'Nobody is blocked',
+  message: 'To block a player, open their profile and then its menu.',
+};
+
+export function BlockedMembersScreen() {
+  const { blockMember, unblockMember } = useStoreActions('members');
+  return (
+    <MemberPage title="Blocked players" isOnAnyPlan>
+      <RelationList
+        getQuery={getBlocksQuery}
+        memberIdField="blockedId"
+        subject="the players you blocked"
+        emptyViewProps={EMPTY_VIEW_PROPS}
+        removeLabel="Unblock"
+        onRemove={unblockMember}
+        onRestore={blockMember}
+      />
+    </MemberPage>
+  );
+}

@@ -1,0 +1,27 @@
+import { useStoreActions } from '../../../contexts/StoresContext';
+import { getFollowsQuery } from '../../../lib/members/queries';
+import { MemberPage } from './MemberPage';
+import { RelationList } from './relations/RelationList';
+
+const EMPTY_VIEW_PROPS = {
+  icon: 'people-outline',
+  title: 'You follow nobody yet',
+  message: 'Follow players in Community, and what they share appears under Following.',
+};
+
+export function FollowingScreen() {
+  const { followMember, unfollowMember } = useStoreActions('members');
+  return (
+    <MemberPage title="Players you follow" isOnAnyPlan>
+      <RelationList
+        getQuery={getFollowsQuery}
+        memberIdField="followeeId"
+        subject="the players you follow"
+        emptyViewProps={EMPTY_VIEW_PROPS}
+        removeLabel="Unfollow"
+        onRemove={unfollowMember}
+        onRestore={followMember}
+      />
+    </MemberPage>
+  );
+}

@@ -1,0 +1,50 @@
+import { RemoteContent } from '../../../components/remote/RemoteContent';
+import { EmptyView } from '../../../components/ui/EmptyView';
+import { useRemoteQuery, useUid } from '../../../hooks/useRemoteQuery';
+import { getProfileQuery } from '../../../lib/members/queries';
+import { MemberPage } from './MemberPage';
+import { MemberMenu } from './profile/MemberMenu';
+import { NoProfileView } from './profile/NoProfileView';
+import { ProfileBody } from './profile/ProfileBody';
+import { useHasCommunity } from './useHasCommunity';
+import { useRelations } from './useRelations';
+
+/** The profile of `route.params.userId`. The user's own stays open after the plan has lapsed. */
+export function MemberScreen({ route, navigation }) {
+  const { userId } = route.params;
+  const isOwn = useUid() === userId;
+  const canRead = useHasCommunity() || isOwn;
+  const profileResult = useRemoteQuery(() => (canRead ? getProfileQuery(userId) : null));
+  const { blockedIds, results: relationResults } = useRelations();
+  const results = [profileResult, ...relationResults];
+  const profile = profileResult.documents?.[0];
+  const isBlocked = blockedIds.has(userId);
+
+  function renderProfile() {
+    if (profile)
+      return (
+        <ProfileBody profile={profile} isOwn={isOwn} isBlocked={isBlocked} results={results} />
+      );
+    if (isOwn) return <NoProfileView />;
+    return (
+      <EmptyView
+        icon="person-outline"
+        title="This player has left"
+        message="Their profile and arrangements are no longer here."
+        action={{ label: 'Go back', onPress: () => navigation.goBack() }}
+      />
+    );
+  }
+
+  return (
+    <MemberPage
+      title={isOwn ? 'Your profile' : 'Player'}
+      isOnAnyPlan={isOwn}
+      headerAction={profile && !isOwn && <MemberMenu profile={profile} isBlocked={isBlocked} />}
+    >
+      <RemoteContent results={results} subject="this profile">
+        {renderProfile}
+      </RemoteContent>
+    </MemberPage>
+  );
+}

@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '../../../../components/ui/Button';
+import { Notice } from '../../../../components/ui/Notice';
+import { useHasCommunity } from '../useHasCommunity';
+
+export function OwnProfileActions() {
+  const navigation = useNavigation();
+  if (useHasCommunity())
+    return (
+      <Button
+        label="Edit profile"
+        icon="create-outline"
+        variant="raised"
+        onPress={() => navigation.navigate('EditProfile')}
+      />
+    );
+  return (
+    <Notice
+      message="Your profile and shares stay public. You can remove shares and follows on any plan."
+      action={{
+        label: 'See Premium',
+        onPress: () => navigation.navigate('Plans', { feature: 'community' }),
+      }}
+    />
+  );
+}

@@ -1,0 +1,82 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useForm, useWatch } from 'react-hook-form';
+import { AppText } from '../../../../components/ui/AppText';
+import { Button } from '../../../../components/ui/Button';
+import { CardList } from '../../../../components/ui/Card';
+import { ConfirmSheet } from '../../../../components/ui/ConfirmSheet';
+import { FormTextField } from '../../../../components/ui/FormTextField';
+import { ListRow } from '../../../../components/ui/ListRow';
+import { ScreenBody, ScreenFooter } from '../../../../components/ui/Screen';
+import { useStoreActions } from '../../../../contexts/StoresContext';
+import { useBusyAction } from '../../../../hooks/useBusyAction';
+import { useLeaveGuard } from '../../../../hooks/useLeaveGuard';
+import { MAX_BIO_LENGTH, profileFormSchema } from '../../../../lib/members/schemas';
+import { DisplayNameField } from '../DisplayNameField';
+
+function BioCounter({ control }) {
+  const { length } = useWatch({ control, name: 'bio' });
+  return (
+    <AppText
+      variant="caption"
+      color={length > MAX_BIO_LENGTH ? 'error' : 'textSecondary'}
+      align="right"
+      isTabular
+    >
+      {length} of {MAX_BIO_LENGTH}
+    </AppText>
+  );
+}
+
+export function ProfileForm({ profile: { displayName, bio, handle } }) {
+  const navigation = useNavigation();
+  const { saveProfile } = useStoreActions('members');
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: { displayName, bio },
+    resolver: zodResolver(profileFormSchema),
+    shouldFocusError: false,
+  });
+  const { leaveScreen, confirmProps } = useLeaveGuard(formState.isDirty);
+  const [startSaving, isSaving] = useBusyAction(async (values) => {
+    await saveProfile(values);
+    leaveScreen(() => navigation.goBack());
+  });
+
+  return (
+    <>
+      <ScreenBody>
+        <DisplayNameField control={control} />
+        <FormTextField
+          control={control}
+          name="bio"
+          label="Bio"
+          placeholder="What do you like to play?"
+          isMultiline
+        />
+        <BioCounter control={control} />
+        <CardList>
+          <ListRow
+            icon="at"
+            title="Change handle"
+            subtitle={`@${handle}`}
+            onPress={() => navigation.navigate('ChooseHandle')}
+          />
+        </CardList>
+      </ScreenBody>
+      <ScreenFooter>
+        <Button
+          label="Save"
+          isBusy={isSaving}
+          onPress={handleSubmit((values) => startSaving(values))}
+        />
+      </ScreenFooter>
+      <ConfirmSheet
+        title="Discard your changes?"
+        message="Your profile stays as it was."
+        confirmLabel="Discard changes"
+        cancelLabel="Keep editing"
+        {...confirmProps}
+      />
+    </>
+  );
+}

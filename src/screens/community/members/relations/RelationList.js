@@ -1,0 +1,69 @@
+import { FlashList } from '@shopify/flash-list';
+import { ConnectionNotice } from '../../../../components/remote/ConnectionNotice';
+import { RemoteContent } from '../../../../components/remote/RemoteContent';
+import { Divider } from '../../../../components/ui/Card';
+import { EmptyView } from '../../../../components/ui/EmptyView';
+import { Notice } from '../../../../components/ui/Notice';
+import { ScreenBody } from '../../../../components/ui/Screen';
+import { SectionLabel } from '../../../../components/ui/SectionLabel';
+import { Column } from '../../../../components/ui/Stack';
+import { sizes, spacingScale } from '../../../../constants/tokens';
+import { useRemoteQuery } from '../../../../hooks/useRemoteQuery';
+import { useStyles } from '../../../../hooks/useStyles';
+import { formatCount } from '../../../../lib/format';
+import { sortDocuments } from '../../../../lib/remote/queries';
+import { useHasCommunity } from '../useHasCommunity';
+import { RelationRow } from './RelationRow';
+
+const NO_POSITION_TRACKING = { disabled: true };
+
+/** The follows or blocks of `getQuery`, newest first. Their field `memberIdField` names the other player. */
+export function RelationList({ getQuery, memberIdField, subject, emptyViewProps, ...rowProps }) {
+  const styles = useStyles(createStyles);
+  const hasCommunity = useHasCommunity();
+  const result = useRemoteQuery(getQuery);
+
+  function renderRelations() {
+    const notice = <ConnectionNotice results={[result]} />;
+    if (result.documents.length === 0) {
+      return (
+        <ScreenBody>
+          {notice}
+          <EmptyView {...emptyViewProps} />
+        </ScreenBody>
+      );
+    }
+    return (
+      <Column isFlexible style={styles.column}>
+        <FlashList
+          data={sortDocuments(result.documents, ['createdAt', 'desc'])}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => (
+            <RelationRow memberId={item[memberIdField]} createdAt={item.createdAt} {...rowProps} />
+          )}
+          ItemSeparatorComponent={Divider}
+          ListHeaderComponent={
+            <Column gap="sm">
+              {notice}
+              {!hasCommunity && <Notice message="Other players’ names are shown with Premium." />}
+              <SectionLabel label={formatCount(result.documents.length, 'player')} />
+            </Column>
+          }
+          maintainVisibleContentPosition={NO_POSITION_TRACKING}
+          contentContainerStyle={styles.content}
+        />
+      </Column>
+    );
+  }
+
+  return (
+    <RemoteContent results={[result]} subject={subject}>
+      {renderRelations}
+    </RemoteContent>
+  );
+}
+
+const createStyles = ({ gutter }) => ({
+  column: { width: '100%', maxWidth: sizes.contentWidth + 2 * gutter, alignSelf: 'center' },
+  content: { paddingHorizontal: gutter, paddingBottom: spacingScale.xl },
+});
