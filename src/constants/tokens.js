@@ -29,6 +29,7 @@ export const colorSchemes = {
     warning: '#F5C044',
     violet: '#B3A8F5',
     rose: '#F0A3BE',
+    bronze: '#E8A56B',
   },
   light: {
     ...sharedColors,
@@ -52,6 +53,7 @@ export const colorSchemes = {
     warning: '#7D5600',
     violet: '#5A48B8',
     rose: '#A03562',
+    bronze: '#8A4513',
   },
 };
 
@@ -158,6 +160,9 @@ export const textStyles = {
   giant: createTextStyle(76, 80, 'black', -2),
 };
 
+/** The largest factor by which the system's text size setting scales text. */
+export const maxFontScale = 1.6;
+
 /** The steps of the chart's text size setting. */
 export const chartFontSizes = [15, 18, 22, 28, 34, 48];
 export const defaultChartFontSizes = { phone: 18, tablet: 34 };
@@ -175,5 +180,6 @@ export const sizes = {
   iconCircle: 40,
   outline: 1,
   contentWidth: 640,
+  wideContentWidth: 1040,
 };
 export const durationsMs = { enter: 240, exit: 190, scroll: 260 };
