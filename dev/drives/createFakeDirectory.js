@@ -28,6 +28,8 @@ export function createFakeDirectory({ hasUniqueNames, createId }) {
   return {
     writeFile,
     hasFile: (id) => entriesById.has(id),
+    /** Returns the revision that a write to `{ id, name }` would replace, or null. */
+    getRevision: ({ id, name }) => entriesById.get(id ?? createFileId(name))?.file.revision ?? null,
     readText: (id) => entriesById.get(id).text,
 
     /** Returns every file as `{ id, name, text }`. */

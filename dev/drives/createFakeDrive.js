@@ -25,6 +25,11 @@ export function createFakeDrive(directory, controls) {
     if (!directory.hasFile(id)) throw createDriveError('drive-not-found');
   }
 
+  function assertRevision({ expectedRevision, ...target }) {
+    if (expectedRevision !== undefined && expectedRevision !== directory.getRevision(target))
+      throw createDriveError('drive-changed');
+  }
+
   return {
     get isConfigured() {
       return controls.getState().driveSetup === 'configured';
@@ -52,11 +57,19 @@ export function createFakeDrive(directory, controls) {
       return directory.listFiles(cursor);
     },
 
-    async upload({ id, name, text }) {
+    async upload({ id, name, text, expectedRevision }) {
       await simulateRequest();
       if (controls.getState().driveSpace === 'full') throw createDriveError('drive-full');
       if (id) assertFileExists(id);
+      assertRevision({ id, name, expectedRevision });
       return directory.writeFile({ id, name, text });
+    },
+
+    async remove({ id, expectedRevision }) {
+      await simulateRequest();
+      assertFileExists(id);
+      assertRevision({ id, expectedRevision });
+      directory.removeFile(id);
     },
 
     async download(id) {

@@ -42,11 +42,11 @@ const STATUSES = {
   },
 };
 
-function getStatusKind({ isAllowed, status, error, queuedCount, lastSyncAt }) {
+function getStatusKind({ isAllowed, status, error, queuedCount, isQueueStale, lastSyncAt }) {
   if (!isAllowed) return 'paused';
   if (status === 'error' && error.code === 'drive-revoked') return 'revoked';
   if (status !== 'idle') return status;
-  return queuedCount > 0 || lastSyncAt === null ? 'queued' : 'synced';
+  return queuedCount > 0 || isQueueStale || lastSyncAt === null ? 'queued' : 'synced';
 }
 
 /**

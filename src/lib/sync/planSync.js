@@ -43,11 +43,10 @@ export function selectUploads(document) {
   return uploads;
 }
 
-/** Returns whether `document` uploads a `.cho` that may have been edited since the last listing. */
-export function mayReplaceChart(document, deviceId) {
-  if (!selectUploads(document).some(({ role }) => role === 'chart')) return false;
-  const authors = Object.keys(document.state.parts.content.version);
-  return document.files.length > 0 || authors.some((author) => author !== deviceId);
+/** Returns the `.cho` files of a deleted song. Its sidecar stays on the drive as the tombstone. */
+export function selectRemovals(document) {
+  if (document.state?.parts.content?.hash !== NULL_HASH || !isDocumentWritable(document)) return [];
+  return document.files.filter((file) => file.role === 'chart' && isReplaceable(file));
 }
 
 function isQueued(document, library) {
@@ -56,7 +55,7 @@ function isQueued(document, library) {
   const isEdited = localValues.some(
     ([name, { hash }]) => document.state?.parts[name]?.localHash !== hash,
   );
-  return isEdited || selectUploads(document).length > 0;
+  return isEdited || selectUploads(document).length + selectRemovals(document).length > 0;
 }
 
 /**

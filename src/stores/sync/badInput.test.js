@@ -104,7 +104,7 @@ it('does not revert a song when the drive is rolled back', async () => {
 });
 
 it('reads files with duplicate names as one song', async () => {
-  const { drive, addDevice } = await createSyncedPair({ allowsDuplicateNames: true });
+  const { drive, addDevice } = await createSyncedPair({ isGoogleDrive: true });
   for (const { name, text } of drive.findFiles()) drive.writeFile({ name, text });
   expect((await addDevice('new')).getState('songs').songs).toHaveLength(1);
 });

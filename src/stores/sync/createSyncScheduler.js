@@ -43,6 +43,7 @@ export function createSyncScheduler({
     const queuedCount = isConnected() ? planSync(snapshot).push.length : 0;
     setState({
       queuedCount,
+      isQueueStale: false,
       problems: [...listFileProblems(snapshot.filesById), ...reportedProblems],
     });
     return queuedCount;
@@ -115,6 +116,7 @@ export function createSyncScheduler({
     /** Planning reads the whole library, so it waits until the edits have stopped. */
     handleLibraryChange() {
       if (!isConnected()) return;
+      setState({ isQueueStale: true });
       cancelQueueCheck?.();
       cancelQueueCheck = scheduleTask(syncQueuedChanges, EDIT_DELAY_MS);
     },

@@ -77,7 +77,6 @@ export function createSyncStore(dependencies) {
       if (songsById.size >= previousState.songsById.size) return;
       repository
         .saveErasures(findErasedSongs(songsById, previousState.songsById))
-
         .catch((error) =>
           console.warn('saveErasures failed; sync restores unsynced deletions', error),
         );
@@ -90,6 +89,7 @@ export function createSyncStore(dependencies) {
       lastSyncAt: null,
       progress: null,
       queuedCount: 0,
+      isQueueStale: false,
       problems: [],
       conflicts: [],
       pauseSync,

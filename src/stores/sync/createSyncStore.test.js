@@ -1,6 +1,7 @@
 import { createSyncedPair, getTitles, syncDevices } from '../../../tests/support/sync/syncFixtures';
 import { createMemoryDrive } from '../../../tests/support/sync/createMemoryDrive';
 import { createSyncDevice } from '../../../tests/support/sync/createSyncDevice';
+import { describeSyncStatus } from '../../lib/sync/describeSyncStatus';
 import { createDriveError } from '../../lib/sync/driveErrors';
 
 const getChartText = (drive) => drive.findFiles('.cho')[0].text;
@@ -45,6 +46,20 @@ describe('triggers', () => {
 });
 
 describe('status', () => {
+  const getStatusTitle = (device) =>
+    describeSyncStatus({ ...device.getState('sync'), isAllowed: true }).title;
+
+  it('reads "Waiting to sync" during the delay after an edit', async () => {
+    const { phone, songId } = await createSyncedPair();
+    await phone.editSong(songId, { chordPro: '[G]Second' });
+    expect(getStatusTitle(phone)).toBe('Waiting to sync');
+  });
+
+  it('reads "Up to date" as soon as a download is stored', async () => {
+    const { tablet } = await createSyncedPair();
+    expect(getStatusTitle(tablet)).toBe('Up to date');
+  });
+
   it('reports progress for each song, then the time of the sync', async () => {
     const { phone } = await createSyncedPair();
     const { lastSyncAt } = phone.getState('sync');

@@ -1,7 +1,7 @@
 import { formatChartFile } from '../../lib/sync/chartFile';
 import { refreshDocument } from '../../lib/sync/documents';
 import { createIndexedFile, getFileName } from '../../lib/sync/fileIndex';
-import { mayReplaceChart, planSync, selectDownloads, selectUploads } from '../../lib/sync/planSync';
+import { planSync, selectDownloads, selectRemovals, selectUploads } from '../../lib/sync/planSync';
 import { createSkippedProblem, findRepairedProblem } from '../../lib/sync/problems';
 import { getFingerprints, readDownloads } from '../../lib/sync/readDownloads';
 import { formatSidecar } from '../../lib/sync/sidecar';
@@ -31,7 +31,8 @@ export async function runSync({ drive, repository, assertActive, onProgress, onP
     await repository.saveListing(await sendRequest('list', repository.getConnection().cursor));
   }
 
-  // Resolves to null if the failure concerns only `file`.
+  // Resolves to null if the failure concerns only `file`. After "drive-changed", the next pass
+  // lists and merges the new revision.
   async function sendFileRequest(method, argument, document, file) {
     try {
       return await sendRequest(method, argument);
@@ -42,7 +43,7 @@ export async function runSync({ drive, repository, assertActive, onProgress, onP
       } else if (error.code === 'drive-rejected') {
         rejectedKeys.add(document.key);
         onProblem(createSkippedProblem('rejected-file', file.name));
-      } else {
+      } else if (error.code !== 'drive-changed') {
         throw error;
       }
       return null;
@@ -69,23 +70,31 @@ export async function runSync({ drive, repository, assertActive, onProgress, onP
       id: file?.id ?? null,
       name: file?.name ?? getFileName(document, role, content.value),
     };
-    const text =
+    // Only a `.cho` needs a precondition: a device repeats an upload that was overwritten, but a
+    // computer does not repeat its edit.
+    const upload =
       role === 'chart'
-        ? formatChartFile(document.recordId, content)
-        : formatSidecar(document, merged);
-    const driveFile = await sendFileRequest('upload', { ...target, text }, document, target);
+        ? {
+            text: formatChartFile(document.recordId, content),
+            expectedRevision: file?.revision ?? null,
+          }
+        : { text: formatSidecar(document, merged) };
+    const driveFile = await sendFileRequest('upload', { ...target, ...upload }, document, target);
     if (!driveFile) return false;
     const fingerprints = getFingerprints(role === 'chart' ? { content } : merged.parts);
     await repository.saveFile({ ...createIndexedFile(driveFile), fingerprints });
     return true;
   }
 
+  async function removeFile(document, file) {
+    const removal = { id: file.id, expectedRevision: file.revision };
+    if ((await sendFileRequest('remove', removal, document, file)) !== null)
+      await repository.removeFile(file.id);
+  }
+
   async function pushDocument(plannedDocument) {
     if (listDownloads(plannedDocument).length > 0) return;
     const merged = await repository.saveDocument({ document: plannedDocument }, assertActive);
-    // A device repeats an upload that was overwritten, but a computer does not repeat its edit.
-    if (mayReplaceChart(getCurrentDocument(plannedDocument), repository.getConnection().deviceId))
-      await refreshIndex();
     if (!merged.parts.content || listDownloads(plannedDocument).length > 0) return;
 
     const document = getCurrentDocument(plannedDocument);
@@ -93,6 +102,7 @@ export async function runSync({ drive, repository, assertActive, onProgress, onP
     for (const upload of uploads) {
       if (!(await uploadFile(document, upload, merged))) return;
     }
+    for (const file of selectRemovals(document)) await removeFile(document, file);
     const problem = findRepairedProblem(document, uploads);
     if (problem) onProblem(problem);
   }

@@ -23,6 +23,16 @@ async function pairTrack(device, songId, id, durationMs) {
   await device.editSong(songId, { backingTrackId: id });
 }
 
+/** Edits the `.cho` once, while the next request of `expectedMethod` is in flight. */
+function saveOnComputerBefore(expectedMethod, device, drive) {
+  device.interceptRequest = (sendRequest, method) => {
+    if (method !== expectedMethod) return sendRequest();
+    device.interceptRequest = (sendNextRequest) => sendNextRequest();
+    editDriveFile(drive, '.cho', (text) => text.replace('First', 'Computer'));
+    return sendRequest();
+  };
+}
+
 describe('what syncs', () => {
   it('copies every field of a song, with its timing', async () => {
     const { phone, tablet } = await createSyncedPair();
@@ -95,6 +105,30 @@ describe('deletion', () => {
     await phone.getState('songs').deleteSong(songId);
     await syncDevices(phone, tablet);
     expect(tablet.getSong(songId)).toMatchObject({ deleted: true, chordPro: '[C]First' });
+  });
+
+  it('removes the .cho from the drive and keeps the sidecar', async () => {
+    const { drive, phone, songId } = await createSyncedPair();
+    await phone.getState('songs').deleteSong(songId);
+    await phone.syncNow();
+    expect(drive.findFiles()).toMatchObject([{ name: expect.stringMatching(/\.json$/) }]);
+  });
+
+  it('uploads the .cho again when the song is restored', async () => {
+    const { drive, phone, songId } = await createSyncedPair();
+    await phone.getState('songs').deleteSong(songId);
+    await phone.syncNow();
+    await phone.getState('songs').restoreSong(songId);
+    await phone.syncNow();
+    expect(drive.findFiles('.cho')).toHaveLength(1);
+  });
+
+  it('loses to a computer’s save that arrives just before the removal', async () => {
+    const { drive, phone, songId } = await createSyncedPair();
+    await phone.getState('songs').deleteSong(songId);
+    saveOnComputerBefore('remove', phone, drive);
+    await phone.syncNow();
+    expect(phone.getState('songs').songs).toMatchObject([{ chordPro: '[C]Computer' }]);
   });
 
   it('loses to an older concurrent edit', async () => {
@@ -238,6 +272,17 @@ describe('a .cho that was edited on a computer', () => {
     expect(phone.getState('songs').songs.map(({ chordPro }) => chordPro)).toEqual([
       '[C]Computer',
       '[G]Phone',
+    ]);
+  });
+
+  it('survives an upload that is in flight', async () => {
+    const { drive, phone, songId } = await createSyncedPair();
+    await phone.editSong(songId, { chordPro: '[G]Phone' });
+    saveOnComputerBefore('upload', phone, drive);
+    await phone.syncNow();
+    expect(phone.getState('songs').songs).toMatchObject([
+      { chordPro: '[C]Computer' },
+      { chordPro: '[G]Phone' },
     ]);
   });
 

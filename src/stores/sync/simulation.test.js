@@ -6,6 +6,7 @@ const EXPECTED_EVENT_NAMES = [
   'conflict',
   'deleteSong',
   'editOnComputer',
+  'failedPrecondition',
   'killApp',
   'loseResponse',
   'racingUpload',
@@ -28,6 +29,6 @@ describe(`${SCHEDULE_COUNT} seeded schedules of three devices`, () => {
   });
 });
 
-it('sends 1 request without a change and 5 for one edit, with 1,000 songs', async () => {
-  expect(await countRequests(1000)).toEqual({ idleCount: 1, editCount: 5 });
+it('sends 1 request without a change and 4 for one edit, with 1,000 songs', async () => {
+  expect(await countRequests(1000)).toEqual({ idleCount: 1, editCount: 4 });
 }, 180000);

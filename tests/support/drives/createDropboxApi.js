@@ -49,7 +49,28 @@ export function createDropboxApi() {
     };
   }
 
+  function removeFile(path) {
+    changeLog.push({ '.tag': 'deleted', name: itemsByPath.get(path).entry.name, path_lower: path });
+    itemsByPath.delete(path);
+  }
+
+  function hasConflict({ path, mode, strict_conflict: isStrict }) {
+    const revision = itemsByPath.get(path.toLowerCase())?.entry.rev;
+    if (mode === 'overwrite') return false;
+    if (!revision) return mode !== 'add' && isStrict;
+    return revision !== mode.update;
+  }
+
   const rpcRoutes = {
+    '/api/files/delete_v2': ({ path, parent_rev: expectedRevision }) => {
+      const entry = itemsByPath.get(path)?.entry;
+      if (!entry)
+        return createError(409, { '.tag': 'path_lookup', path_lookup: { '.tag': 'not_found' } });
+      if (expectedRevision && entry.rev !== expectedRevision)
+        return createError(409, { '.tag': 'path_write', path_write: { '.tag': 'conflict' } });
+      removeFile(path);
+      return { body: { metadata: entry } };
+    },
     '/api/files/list_folder': ({ path }) =>
       path === ''
         ? createPage([...itemsByPath.values()].map(({ entry }) => entry))
@@ -63,12 +84,12 @@ export function createDropboxApi() {
   };
 
   const contentRoutes = {
-    '/content/files/upload': ({ path, mode }, text) => {
+    '/content/files/upload': (argument, text) => {
+      const { path } = argument;
       if (!path.startsWith('/') || /[\\]| $/.test(path)) return createUploadError('malformed_path');
       if (path.toLowerCase() === '/thumbs.db') return createUploadError('disallowed_name');
       if (isFull) return createUploadError('insufficient_space');
-      if (mode !== 'overwrite' && itemsByPath.has(path.toLowerCase()))
-        return createUploadError('conflict');
+      if (hasConflict(argument)) return createUploadError('conflict');
       const { '.tag': tag, ...metadata } = saveFile(path.slice(1), text);
       return { body: metadata };
     },
@@ -107,14 +128,7 @@ export function createDropboxApi() {
     createSubdirectory: (name) =>
       saveEntry({ '.tag': 'folder', name, path_lower: `/${name.toLowerCase()}` }),
     resetCursors: () => positionsByCursor.clear(),
-    removeFile(path) {
-      changeLog.push({
-        '.tag': 'deleted',
-        name: itemsByPath.get(path).entry.name,
-        path_lower: path,
-      });
-      itemsByPath.delete(path);
-    },
+    removeFile,
     fillStorage() {
       isFull = true;
     },

@@ -102,6 +102,12 @@ export function createGoogleDriveApi() {
     return { body: { changes, [tokenName]: String(endIndex) } };
   }
 
+  function readFile({ query }, id) {
+    const file = filesById.get(id);
+    if (!file) return createError(404, 'notFound');
+    return { body: query.get('alt') === 'media' ? file.text : describeFile(file) };
+  }
+
   function uploadFile(request, id) {
     const { metadata, text } = parseMultipart(request);
     if (isFull) return createError(403, 'storageQuotaExceeded');
@@ -115,8 +121,8 @@ export function createGoogleDriveApi() {
     const [, path, id] = request.path.match(/^(.*?)(?:(?<=files)\/([^/]+))?$/);
     const routes = {
       'GET /api/files': () => listFiles(request.query),
-      'GET /api/files/id': () =>
-        filesById.has(id) ? { body: filesById.get(id).text } : createError(404, 'notFound'),
+      'GET /api/files/id': () => readFile(request, id),
+      'PATCH /api/files/id': () => ({ body: updateFile(id, JSON.parse(request.body)) }),
       'GET /api/changes': () => listChanges(request.query),
       'POST /api/files': () => ({ body: describeFile(createFile(JSON.parse(request.body))) }),
       'POST /upload/files': () => uploadFile(request),

@@ -14,6 +14,7 @@ function createAdapter(device, drive) {
   const createMethod = (method) => async (argument) => {
     device.requests.push(method);
     if (device.errorCode) throw createDriveError(device.errorCode);
+    if (drive.isGoogleDrive && argument?.expectedRevision) drive.assertRevision(argument);
     return device.interceptRequest(() => drive[method](argument), method, argument);
   };
   return {
@@ -22,6 +23,7 @@ function createAdapter(device, drive) {
     disconnect: async () => {},
     list: createMethod('list'),
     upload: createMethod('upload'),
+    remove: createMethod('remove'),
     download: createMethod('download'),
   };
 }

@@ -1,5 +1,5 @@
 /**
- * Returns the simulation's user actions. Each takes a device and the uploads that are in flight,
+ * Returns the simulation's user actions. Each takes a device and the writes that are in flight,
  * and resolves to whether it changed anything.
  */
 export function createUserActions({ drive, history, pickItem }) {
@@ -45,10 +45,11 @@ export function createUserActions({ drive, history, pickItem }) {
       return device.getState('setlists').deleteSetlist(setlist.id);
     }),
 
-    // Without compare-and-swap, no client can protect a file from an upload that is in flight.
-    editOnComputer(device, heldUploads) {
+    // Google Drive has no compare-and-swap, so there no client can protect a file from a write that is in flight.
+    editOnComputer(device, heldWrites) {
       const file = pickItem(drive.findFiles('.cho'));
-      if (!file || heldUploads.some(({ name }) => name === file.name)) return false;
+      if (!file || (drive.isGoogleDrive && heldWrites.some(({ id }) => id === file.id)))
+        return false;
       const text = file.text.replace('\n# strumcue-sync', ` ${history.createToken()}$&`);
       return drive.writeFile({ ...file, text });
     },

@@ -1,3 +1,4 @@
+import { getDocumentKey } from '../../../src/lib/sync/documents';
 import { getRecordText } from './createEditHistory';
 
 const listRecords = (device) => [
@@ -23,8 +24,13 @@ function findDuplicateCopies(records) {
   return copies.filter((_, index) => texts.indexOf(texts[index]) !== index);
 }
 
+function findOrphanedCharts(drive, records) {
+  const keys = records.map(({ id }) => getDocumentKey('song', id));
+  return drive.findFiles('.cho').filter(({ name }) => !keys.some((key) => name.includes(key)));
+}
+
 /** Returns a description of each guarantee that the settled `devices` break. */
-export function findViolations({ devices, history, isQuiescent }) {
+export function findViolations({ drive, devices, history, isQuiescent }) {
   const records = listRecords(devices[0]);
   const unsettledStates = devices
     .map((device) => device.getState('sync'))
@@ -37,6 +43,7 @@ export function findViolations({ devices, history, isQuiescent }) {
     ),
     ...history.findLostTokens(records).map((token) => `${token} was lost`),
     ...history.findReturnedRecords(records).map(({ id }) => `${id} returned without an edit`),
+    ...findOrphanedCharts(drive, records).map(({ name }) => `${name} outlived its song`),
     ...findDuplicateCopies(records).map(({ id }) => `${id} is a duplicate conflict copy`),
   ];
 }

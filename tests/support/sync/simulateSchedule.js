@@ -30,7 +30,7 @@ export async function simulateSchedule(seed) {
   };
   let nowMs = START_MS;
   const drive = createMemoryDrive({
-    allowsDuplicateNames: seed % 2 === 0,
+    isGoogleDrive: seed % 2 === 0,
     getTimestampMs: () => nowMs,
   });
   const heldRequests = new Map();
@@ -59,9 +59,9 @@ export async function simulateSchedule(seed) {
       );
   }
 
-  const findHeldUploads = () =>
+  const findHeldWrites = () =>
     [...heldRequests.values()]
-      .filter(({ method }) => method === 'upload')
+      .filter(({ method }) => ['upload', 'remove'].includes(method))
       .map(({ argument }) => argument);
 
   function takeRequest(device) {
@@ -71,9 +71,12 @@ export async function simulateSchedule(seed) {
   }
 
   async function applyRequest({ sendRequest, method, argument }) {
-    if (method === 'upload' && findHeldUploads().some(({ name }) => name === argument.name))
+    if (method === 'upload' && findHeldWrites().some(({ name }) => name === argument.name))
       countEvent('racingUpload');
-    return sendRequest();
+    return sendRequest().catch((error) => {
+      if (error.code === 'drive-changed') countEvent('failedPrecondition');
+      throw error;
+    });
   }
 
   function deliverRequest(device) {
@@ -111,7 +114,7 @@ export async function simulateSchedule(seed) {
       deliverRequest(device);
     } else {
       const [name, runEvent] = pickItem(Object.entries(roll < 0.93 ? userActions : faults));
-      if (await runEvent(device, findHeldUploads())) countEvent(name);
+      if (await runEvent(device, findHeldWrites())) countEvent(name);
     }
     await flushMicrotasks();
   }
@@ -132,5 +135,5 @@ export async function simulateSchedule(seed) {
   }
   if (devices[0].getState('songs').songs.some(({ title }) => title.endsWith('(conflict)')))
     countEvent('conflict');
-  return { violations: findViolations({ devices, history, isQuiescent }), eventCounts };
+  return { violations: findViolations({ drive, devices, history, isQuiescent }), eventCounts };
 }

@@ -19,7 +19,7 @@ export async function createSyncedPair(driveOptions) {
   let nowMs = Date.UTC(2027, 0, 1);
   const getTimestampMs = () => (nowMs += 1000);
   const drive = createMemoryDrive({ getTimestampMs, ...driveOptions });
-  const otherDrive = createMemoryDrive({ getTimestampMs, allowsDuplicateNames: true });
+  const otherDrive = createMemoryDrive({ getTimestampMs, isGoogleDrive: true });
 
   async function addDevice(name) {
     const device = createSyncDevice({

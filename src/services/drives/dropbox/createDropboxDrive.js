@@ -8,6 +8,7 @@ import {
   fileSchema,
   formatApiArgument,
   getErrorCode,
+  getWriteMode,
   isCursorRejected,
   isRateLimited,
   pageSchema,
@@ -110,10 +111,20 @@ export function createDropboxDrive(dependencies) {
       throw createDriveError('drive-unavailable', new Error('list_folder was rejected twice'));
     },
 
-    async upload({ id, name, text }) {
-      const argument = { path: getUploadPath(id, name), mode: 'overwrite', mute: true };
+    async upload({ id, name, text, expectedRevision }) {
+      const argument = {
+        path: getUploadPath(id, name),
+        ...getWriteMode(expectedRevision),
+        mute: true,
+      };
       const response = await sendContentRequest('files/upload', argument, text);
       return createDriveFile(parseResponse(response, fileSchema));
+    },
+
+    async remove({ id, expectedRevision }) {
+      assertSuccess(
+        await sendRpcRequest('files/delete_v2', { path: id, parent_rev: expectedRevision }),
+      );
     },
 
     download: async (id) => (await sendContentRequest('files/download', { path: id })).text,

@@ -5,7 +5,8 @@ const ERROR_CODES_BY_TAG = {
   not_found: 'drive-not-found',
   not_file: 'drive-not-found',
   insufficient_space: 'drive-full',
-  conflict: 'drive-rejected',
+  upload_traffic_limit_reached: 'drive-limit',
+  conflict: 'drive-changed',
   disallowed_name: 'drive-rejected',
   malformed_path: 'drive-rejected',
   payload_too_large: 'drive-rejected',
@@ -47,10 +48,18 @@ export const formatApiArgument = (argument) =>
     (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
   );
 
-/** Returns the innermost error tag: an upload nests it under `reason`, other routes under `path`. */
+/** Returns the upload arguments for `expectedRevision`: a rev, null for a new file, or undefined. */
+export function getWriteMode(expectedRevision) {
+  if (expectedRevision === undefined) return { mode: 'overwrite' };
+  const mode = expectedRevision === null ? 'add' : { '.tag': 'update', update: expectedRevision };
+  // Without strict_conflict, a stale rev recreates a deleted file.
+  return { mode, autorename: false, strict_conflict: true };
+}
+
+/** Returns the tag of an error's cause. An upload nests it under `reason`, other routes under the error's tag. */
 function getErrorTag(response) {
   const error = parseJson(response.text)?.error;
-  return (error?.reason ?? error?.path ?? error)?.['.tag'];
+  return (error?.reason ?? error?.[error['.tag']] ?? error)?.['.tag'];
 }
 
 export const isRateLimited = (response) =>

@@ -14,6 +14,14 @@ import {
   isRateLimited,
 } from './googleDriveProtocol';
 
+// Drive reads and writes a trashed file like any other, although no device would find it.
+function parseLiveFile(response) {
+  const file = parseResponse(assertSuccess(response), fileSchema);
+  if (file.trashed)
+    throw createDriveError('drive-not-found', new Error(`File ${file.id} is trashed`));
+  return createDriveFile(file);
+}
+
 /** Returns the DriveSync for Google Drive with the `drive.file` scope. See docs/sync-format.md. */
 export function createGoogleDrive(dependencies) {
   const { config, createId, timeoutMs } = dependencies;
@@ -21,18 +29,27 @@ export function createGoogleDrive(dependencies) {
   const sendApiRequest = createApiClient({ ...dependencies, session, isRateLimited });
   const lister = createGoogleDriveLister({ apiUrl: config.apiUrl, sendApiRequest });
 
+  const getFileUrl = (id) => `${config.apiUrl}/files/${encodeURIComponent(id)}`;
+
+  // Drive v3 has no compare-and-swap, so this read and the write that follows are not atomic.
+  async function assertRevision(id, expectedRevision) {
+    const { revision } = parseLiveFile(
+      await sendApiRequest({ url: `${getFileUrl(id)}?fields=${FILE_FIELDS}` }),
+    );
+    if (revision === expectedRevision) return;
+    throw createDriveError(
+      'drive-changed',
+      new Error(`revision (${revision}) differs from expectedRevision (${expectedRevision})`),
+    );
+  }
+
   async function sendUpload({ method, path, metadata, text }) {
     const response = await sendApiRequest({
       url: `${config.uploadUrl}/${path}?uploadType=multipart&fields=${FILE_FIELDS}`,
       method,
       ...createMultipartContent({ metadata, text, boundary: `strumcue-${createId()}` }),
     });
-    const file = parseResponse(assertSuccess(response), fileSchema);
-    // Drive accepts a write into the trash, where no device would find it.
-    if (file.trashed) {
-      throw createDriveError('drive-not-found', new Error(`File ${file.id} is trashed`));
-    }
-    return createDriveFile(file);
+    return parseLiveFile(response);
   }
 
   async function createFileInDirectory(name, text) {
@@ -51,13 +68,31 @@ export function createGoogleDrive(dependencies) {
     }
   }
 
-  const replaceFile = (id, text) =>
-    sendUpload({ method: 'PATCH', path: `files/${encodeURIComponent(id)}`, metadata: {}, text });
+  async function replaceFile({ id, text, expectedRevision }) {
+    if (expectedRevision) await assertRevision(id, expectedRevision);
+    return sendUpload({
+      method: 'PATCH',
+      path: `files/${encodeURIComponent(id)}`,
+      metadata: {},
+      text,
+    });
+  }
 
   return {
     isConfigured: Boolean(config.clientId),
     list: lister.list,
-    upload: ({ id, name, text }) => (id ? replaceFile(id, text) : createFile(name, text)),
+    upload: (file) => (file.id ? replaceFile(file) : createFile(file.name, file.text)),
+
+    async remove({ id, expectedRevision }) {
+      await assertRevision(id, expectedRevision);
+      const response = await sendApiRequest({
+        url: `${getFileUrl(id)}?fields=id`,
+        method: 'PATCH',
+        headers: { 'Content-Type': 'application/json' },
+        body: JSON.stringify({ trashed: true }),
+      });
+      assertSuccess(response);
+    },
 
     connect() {
       // The user may choose another account.
@@ -69,8 +104,7 @@ export function createGoogleDrive(dependencies) {
     disconnect: session.forgetTokens,
 
     async download(id) {
-      const url = `${config.apiUrl}/files/${encodeURIComponent(id)}?alt=media`;
-      return assertSuccess(await sendApiRequest({ url })).text;
+      return assertSuccess(await sendApiRequest({ url: `${getFileUrl(id)}?alt=media` })).text;
     },
 
     async revoke() {

@@ -6,6 +6,7 @@ const DIRECTORY_MIME_TYPE = 'application/vnd.google-apps.folder';
 const RATE_LIMIT_REASONS = ['rateLimitExceeded', 'userRateLimitExceeded'];
 const ERROR_CODES_BY_REASON = {
   storageQuotaExceeded: 'drive-full',
+  dailyLimitExceeded: 'drive-limit',
   insufficientPermissions: 'drive-revoked',
   appNotAuthorizedToFile: 'drive-rejected',
   insufficientFilePermissions: 'drive-rejected',

@@ -68,6 +68,46 @@ describe.each([
     expect(await fixture.drive.download(id)).toBe('new');
   });
 
+  it('replaces a file that has expectedRevision', async () => {
+    const { id, name, revision } = await createFile('Gate.cho', 'old');
+    await fixture.drive.upload({ id, name, text: 'new', expectedRevision: revision });
+    expect(await fixture.drive.download(id)).toBe('new');
+  });
+
+  it('removes a file that has expectedRevision', async () => {
+    const { id, revision } = await createFile('Gate.cho');
+    await fixture.drive.remove({ id, expectedRevision: revision });
+    expect(await fixture.drive.list(fixture.cursor)).toMatchObject({ files: [], removedIds: [id] });
+  });
+
+  it.each(['upload', 'remove'])(
+    'rejects %s with drive-changed for a stale expectedRevision',
+    async (method) => {
+      const { id, name, revision } = await createFile('Gate.cho', 'old');
+      fixture.remote.saveFile(name, 'computer');
+      await expect(
+        fixture.drive[method]({ id, name, text: 'new', expectedRevision: revision }),
+      ).rejects.toMatchObject({ code: 'drive-changed' });
+      expect(await fixture.drive.download(id)).toBe('computer');
+    },
+  );
+
+  it('keeps a file of the same name when expectedRevision is null', async () => {
+    const { id, name } = await createFile('Gate.cho', 'old');
+    await Promise.allSettled([
+      fixture.drive.upload({ id: null, name, text: 'new', expectedRevision: null }),
+    ]);
+    expect(await fixture.drive.download(id)).toBe('old');
+  });
+
+  it('rejects the removal of a removed file with drive-not-found', async () => {
+    const { id, revision } = await createFile('Gate.cho');
+    fixture.remote.removeFile(id);
+    await expect(fixture.drive.remove({ id, expectedRevision: revision })).rejects.toMatchObject({
+      code: 'drive-not-found',
+    });
+  });
+
   it('reports a file that changed twice once, with a new revision', async () => {
     const file = await createFile('Gate.cho', 'old');
     fixture.remote.saveFile('Gate.cho', 'new');

@@ -6,9 +6,9 @@ import {
 import { createSyncDevice } from '../../../../tests/support/sync/createSyncDevice';
 
 describe.each([
-  ['dropbox', startDropboxFixture],
-  ['gdrive', startGoogleDriveFixture],
-])('the sync engine on the %s adapter', (provider, startFixture) => {
+  ['dropbox', startDropboxFixture, 4],
+  ['gdrive', startGoogleDriveFixture, 5],
+])('the sync engine on the %s adapter', (provider, startFixture, editRequestCount) => {
   const fixture = setUpDriveFixture(startFixture);
 
   async function connectDevice(name) {
@@ -53,9 +53,9 @@ describe.each([
     expect(await countSyncRequests(phone)).toBe(1);
   });
 
-  it('sends five HTTP requests for one edit', async () => {
+  it(`sends ${editRequestCount} HTTP requests for one edit`, async () => {
     const { phone, songId } = await createSyncedSong();
     await phone.editSong(songId, { chordPro: '[D]Second' });
-    expect(await countSyncRequests(phone)).toBe(5);
+    expect(await countSyncRequests(phone)).toBe(editRequestCount);
   });
 });

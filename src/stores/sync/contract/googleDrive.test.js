@@ -78,7 +78,7 @@ it('restarts a listing whose page token is rejected', async () => {
 
 it.each([
   ['appNotAuthorizedToFile', 'drive-rejected'],
-  ['dailyLimitExceeded', 'drive-unavailable'],
+  ['dailyLimitExceeded', 'drive-limit'],
 ])('rejects a 403 for %s with %s', async (reason, code) => {
   fixture.server.faults.push({ status: 403, body: { error: { errors: [{ reason }] } } });
   await expect(fixture.createFile('Gate.cho')).rejects.toMatchObject({ code });
