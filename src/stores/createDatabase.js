@@ -1,5 +1,5 @@
 import { UserFacingError } from '../lib/errors';
-import { writeAllOrNone } from './writeAllOrNone';
+import { createJournal } from './createJournal';
 
 const FORMAT_VERSION = 1;
 const KEY_PREFIX = 'strumcue/';
@@ -30,6 +30,7 @@ function createWriteError(cause) {
  * `strumcue/<collection>/<id>`. Call `open` before anything else.
  */
 export function createDatabase({ storage, clock }) {
+  const journal = createJournal(storage, `${KEY_PREFIX}journal/`);
   let queue = Promise.resolve();
   let openTransaction = null;
 
@@ -60,7 +61,7 @@ export function createDatabase({ storage, clock }) {
     ]);
     try {
       await storage.multiSet(copies);
-      await storage.multiRemove(entries.map(([key]) => key));
+      await journal.removeKeys(entries.map(([key]) => key));
     } catch (error) {
       console.warn(`Quarantine failed for ${entries.length} records`, error);
     }
@@ -70,11 +71,11 @@ export function createDatabase({ storage, clock }) {
     const writes = changes.flatMap(({ collection, records, previousRecordsById }) =>
       records.map((record) => ({
         key: getRecordKey(collection, record.id),
-        record,
-        previousRecord: previousRecordsById.get(record.id),
+        json: JSON.stringify(record),
+        previousJson: JSON.stringify(previousRecordsById.get(record.id)),
       })),
     );
-    if (writes.length > 0) await write(() => writeAllOrNone(storage, writes));
+    if (writes.length > 0) await write(() => journal.writeEntries(writes));
     for (const change of changes) change.onCommitted();
     return changes;
   }
@@ -100,6 +101,7 @@ export function createDatabase({ storage, clock }) {
           'Your library was saved by a newer version of Strumcue. Update the app to open it.',
         );
       }
+      await journal.recoverEntries();
     },
 
     /** Returns the valid records of `collection`. The others are moved aside, unchanged. */
@@ -107,7 +109,7 @@ export function createDatabase({ storage, clock }) {
       const keys = await listKeys(`${KEY_PREFIX}${collection}/`);
       const records = [];
       const damagedEntries = [];
-      for (const entry of keys.length > 0 ? await storage.multiGet(keys) : []) {
+      for (const entry of await journal.readEntries(keys)) {
         const record = parseRecord(entry[1], schema);
         if (record) records.push(record);
         else damagedEntries.push(entry);
@@ -154,20 +156,20 @@ export function createDatabase({ storage, clock }) {
     },
 
     removeRecords(collection, ids) {
-      return write(() => storage.multiRemove(ids.map((id) => getRecordKey(collection, id))));
+      return write(() => journal.removeKeys(ids.map((id) => getRecordKey(collection, id))));
     },
 
     /** Removes `collection` and every collection whose name starts with `collection/`. */
     removeCollection: (collection) =>
       enqueueTask(async () => {
         const keys = await listKeys(`${KEY_PREFIX}${collection}/`);
-        if (keys.length > 0) await write(() => storage.multiRemove(keys));
+        if (keys.length > 0) await write(() => journal.removeKeys(keys));
       }),
 
     /** Returns the stored text of each record that failed validation. */
     async readDamagedRecords() {
-      const keys = await listKeys(DAMAGED_PREFIX);
-      return keys.length > 0 ? (await storage.multiGet(keys)).map(([, json]) => json) : [];
+      const entries = await journal.readEntries(await listKeys(DAMAGED_PREFIX));
+      return entries.map(([, json]) => json);
     },
 
     /** Runs `runTask` after every earlier task has settled, so that it reads their results. */

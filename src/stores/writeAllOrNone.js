@@ -1,11 +1,11 @@
 // New keys are removed first, which frees the space to write the previous values back.
 async function revertWrites(storage, writes) {
-  const addedKeys = writes.filter(({ previousRecord }) => !previousRecord).map(({ key }) => key);
+  const addedKeys = writes.filter(({ previousJson }) => !previousJson).map(({ key }) => key);
   if (addedKeys.length > 0) await storage.multiRemove(addedKeys);
 
   const previousEntries = writes
-    .filter(({ previousRecord }) => previousRecord)
-    .map(({ key, previousRecord }) => [key, JSON.stringify(previousRecord)]);
+    .filter(({ previousJson }) => previousJson)
+    .map(({ key, previousJson }) => [key, previousJson]);
   if (previousEntries.length === 0) return;
   const storedValues = new Map(await storage.multiGet(previousEntries.map(([key]) => key)));
   const changedEntries = previousEntries.filter(([key, json]) => storedValues.get(key) !== json);
@@ -13,12 +13,12 @@ async function revertWrites(storage, writes) {
 }
 
 /**
- * Stores `writes` of `{ key, record, previousRecord }`. AsyncStorage's multiSet is one transaction
+ * Stores `writes` of `{ key, json, previousJson }`. AsyncStorage's multiSet is one transaction
  * on Android, but on iOS it keeps the entries that it could write, so a failure is reverted here.
  */
 export async function writeAllOrNone(storage, writes) {
   try {
-    await storage.multiSet(writes.map(({ key, record }) => [key, JSON.stringify(record)]));
+    await storage.multiSet(writes.map(({ key, json }) => [key, json]));
   } catch (error) {
     if (writes.length > 1) await revertWrites(storage, writes);
     throw error;

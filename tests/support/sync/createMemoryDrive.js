@@ -5,9 +5,12 @@ import { createDriveError } from '../../../src/lib/sync/driveErrors';
  * computer. `isGoogleDrive` allows duplicate names and removes compare-and-swap: only
  * `assertRevision`, a request of its own before the write, then reads `expectedRevision`.
  */
-export function createMemoryDrive({ isGoogleDrive = false, getTimestampMs = Date.now } = {}) {
-  const filesById = new Map();
-  const changedIds = [];
+export function createMemoryDrive({
+  isGoogleDrive = false,
+  getTimestampMs = Date.now,
+  filesById = new Map(),
+  changedIds = [],
+} = {}) {
   const getDriveFile = ({ text, ...file }) => ({ ...file, size: text.length });
 
   function getFile(id) {
@@ -59,6 +62,13 @@ export function createMemoryDrive({ isGoogleDrive = false, getTimestampMs = Date
     remove: withPrecondition(removeFile),
     download: async (id) => getFile(id).text,
 
+    copyDrive: () =>
+      createMemoryDrive({
+        isGoogleDrive,
+        getTimestampMs,
+        filesById: new Map(filesById),
+        changedIds: [...changedIds],
+      }),
     writeFile,
     /** Returns `{ id, name, text }` of each file whose name ends with `suffix`. */
     findFiles: (suffix = '') => [...filesById.values()].filter(({ name }) => name.endsWith(suffix)),
