@@ -10,7 +10,9 @@ export class GigPage {
     this.app = app;
     this.page = app.page;
     this.title = app.getAll('gig-title');
-    this.currentBar = app.getAll('current-bar').first();
+    // The next song's chart is mounted too, transparent.
+    this.chart = app.getAll('current-chart');
+    this.currentBar = this.chart.getByTestId('current-bar').first();
   }
 
   /** `options` are those of createGigData. */
@@ -56,7 +58,7 @@ export class GigPage {
   }
 
   getLine(text) {
-    return this.app.getAll('chart-row').filter({ hasText: text });
+    return this.chart.getByTestId('chart-row').filter({ hasText: text });
   }
 
   expectCurrentBar(text) {

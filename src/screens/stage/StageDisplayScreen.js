@@ -1,4 +1,5 @@
 import { useWindowDimensions, View } from 'react-native';
+import { ChartViewport } from '../../components/music/chart/ChartViewport';
 import { Teleprompter } from '../../components/music/chart/Teleprompter';
 import { StageSettings } from '../../components/music/StageSettings';
 import { Screen, ScreenBody } from '../../components/ui/Screen';
@@ -34,14 +35,19 @@ function StagePreview() {
       aria-label="Preview of the stage display"
       style={[styles.preview, { height }]}
     >
-      <Teleprompter
-        chart={chart}
-        player={player}
-        speed={1}
-        fontSize={fontSize}
-        formatChord={formatChord}
+      <ChartViewport
         screenRatio={0}
-        isLocked
+        renderContent={(viewport) => (
+          <Teleprompter
+            chart={chart}
+            player={player}
+            speed={1}
+            fontSize={fontSize}
+            formatChord={formatChord}
+            isLocked
+            {...viewport}
+          />
+        )}
       />
     </View>
   );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { ChartCell } from './ChartCell';
@@ -12,7 +13,14 @@ const INSET_EM = { atWordStart: 0.32, insideWord: 0.06 };
  * Draws the current bar and dims the played lines, above the chart, so that no line renders when
  * the bar changes. Invisible copies of the preceding cells give the highlight its exact position.
  */
-export function CurrentBar({ player, chart, layout, palette, marginWidth, isBold }) {
+export const CurrentBar = memo(function CurrentBar({
+  player,
+  chart,
+  layout,
+  palette,
+  marginWidth,
+  isBold,
+}) {
   const bar = chart.bars[useStore(player, (state) => state.barIndex)];
   if (!bar) return null;
   const block = layout.getBlock(bar.lineIndex);
@@ -61,7 +69,7 @@ export function CurrentBar({ player, chart, layout, palette, marginWidth, isBold
       {layout.getBarRows(bar).map(renderRow)}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },

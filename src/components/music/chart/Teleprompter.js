@@ -10,7 +10,6 @@ import { createRange } from '../../../lib/numbers';
 import { findBarIndexAtY, getBarTravel, isInBar } from '../../../lib/stage/prompterPosition';
 import { ChartLine } from './ChartLine';
 import { createStagePalette } from './chartPalette';
-import { ChartViewport } from './ChartViewport';
 import { CurrentBar } from './CurrentBar';
 import { CurrentLineBand } from './CurrentLineBand';
 import { DRAG_REPORT_DISTANCE, usePrompterGesture } from './usePrompterGesture';
@@ -21,20 +20,6 @@ const MARGIN_EM = { phone: 0.72, tablet: 1.1, right: 0.36 };
 const LABEL_SCALE = 0.36;
 // Lines this far outside the viewport are rendered too.
 const RENDER_MARGINS = { following: spacingScale.xxl, held: 2 * DRAG_REPORT_DISTANCE };
-
-/**
- * The chart of gig mode: ChartView's layout and lines, moved continuously in step with `player`.
- * A tap or a drag calls `onSeek(barIndex)` unless `isLocked`. A new `songKey` starts without a
- * transition. It needs a StageAppearanceProvider.
- */
-export function Teleprompter({ songKey, screenRatio, ...props }) {
-  return (
-    <ChartViewport
-      screenRatio={screenRatio}
-      renderContent={(viewport) => <PrompterContent key={songKey} {...props} {...viewport} />}
-    />
-  );
-}
 
 function useLineProps(fontSize) {
   const appearance = useAppearance();
@@ -49,7 +34,12 @@ function useLineProps(fontSize) {
   }, [appearance, fontSize]);
 }
 
-function PrompterContent({
+/**
+ * The chart of gig mode: ChartView's layout and lines, moved continuously in step with `player`.
+ * A tap or a drag calls `onSeek(barIndex)` unless `isLocked`. `size` and `anchorY` are those of a
+ * ChartViewport. It needs a StageAppearanceProvider.
+ */
+export function Teleprompter({
   chart,
   player,
   speed,
@@ -127,7 +117,12 @@ function PrompterContent({
       <View collapsable={false} style={styles.viewport}>
         <Animated.View testID="prompter-content" style={[styles.content, { height }, scrollStyle]}>
           {bar && (
-            <CurrentLineBand rows={barRows} fontSize={fontSize} palette={lineProps.palette} />
+            <CurrentLineBand
+              top={barRows[0].top}
+              bottom={barRows.at(-1).top + barRows.at(-1).height}
+              fontSize={fontSize}
+              palette={lineProps.palette}
+            />
           )}
           <View testID="chart-lines" style={StyleSheet.absoluteFill}>
             {blocks.map((block) => (

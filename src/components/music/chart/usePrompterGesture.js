@@ -1,18 +1,14 @@
+import { useEffect, useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { cancelAnimation, clamp, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 
 const ACTIVATION_DISTANCE = 10;
 /** `onDrag` is called again after this much movement. */
 export const DRAG_REPORT_DISTANCE = 80;
 
-/**
- * Returns the gesture that drags `readingY` within 0 to `maxY`, or taps the chart. `onDrag`,
- * `onDrop` and `onTap` each receive a chart offset.
- */
-export function usePrompterGesture({ readingY, maxY, anchorY, isEnabled, onDrag, onDrop, onTap }) {
-  const reportedY = useSharedValue(0);
-
+function createGesture({ readingY, reportedY, maxY, anchorY, isEnabled, onDrag, onDrop, onTap }) {
   function reportDrag() {
     'worklet';
     reportedY.set(readingY.get());
@@ -27,7 +23,7 @@ export function usePrompterGesture({ readingY, maxY, anchorY, isEnabled, onDrag,
       reportDrag();
     })
     .onChange(({ changeY }) => {
-      readingY.set(clamp(readingY.get() - changeY, 0, maxY));
+      readingY.set(clamp(readingY.get() - changeY, 0, maxY.get()));
       if (Math.abs(readingY.get() - reportedY.get()) >= DRAG_REPORT_DISTANCE) reportDrag();
     })
     .onEnd(() => scheduleOnRN(onDrop, readingY.get()));
@@ -38,4 +34,21 @@ export function usePrompterGesture({ readingY, maxY, anchorY, isEnabled, onDrag,
       if (hasSucceeded) scheduleOnRN(onTap, readingY.get() + y - anchorY);
     });
   return Gesture.Race(pan, tap);
+}
+
+/**
+ * Returns the gesture that drags `readingY` within 0 to `maxY`, or taps the chart. `onDrag`,
+ * `onDrop` and `onTap` each receive a chart offset. It is not rebuilt for a new bar or song.
+ */
+export function usePrompterGesture({ readingY, anchorY, isEnabled, ...props }) {
+  const reportedY = useSharedValue(0);
+  const maxY = useSharedValue(props.maxY);
+  useEffect(() => maxY.set(props.maxY), [maxY, props.maxY]);
+  const onDrag = useStableCallback(props.onDrag);
+  const onDrop = useStableCallback(props.onDrop);
+  const onTap = useStableCallback(props.onTap);
+  return useMemo(
+    () => createGesture({ readingY, reportedY, maxY, anchorY, isEnabled, onDrag, onDrop, onTap }),
+    [readingY, reportedY, maxY, anchorY, isEnabled, onDrag, onDrop, onTap],
+  );
 }

@@ -6,7 +6,7 @@ import { useAppearance } from '../../../contexts/AppearanceContext';
 import { useHaptics } from '../../../hooks/useHaptics';
 import { useStyles } from '../../../hooks/useStyles';
 import { GigIconButton } from './GigIconButton';
-import { useStableCallback } from './useStableCallback';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 
 const UNLOCK_ACTIONS = [{ name: 'longpress', label: 'Unlock' }];
 

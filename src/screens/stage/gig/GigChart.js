@@ -1,8 +1,7 @@
-import { Teleprompter } from '../../../components/music/chart/Teleprompter';
+import { ChartViewport } from '../../../components/music/chart/ChartViewport';
 import { EmptyView } from '../../../components/ui/EmptyView';
 import { ScreenBody } from '../../../components/ui/Screen';
-import { useChordFormatter } from '../../../hooks/useChordFormatter';
-import { useStageFontSize } from '../../../hooks/useStageFontSize';
+import { SongPrompters } from './SongPrompters';
 
 const UNPLAYABLE_STATES = {
   empty: {
@@ -27,25 +26,11 @@ const UNPLAYABLE_STATES = {
   },
 };
 
-function SongPrompter({ gig: { item, chart, player, tempo, isLocked, continueFromBar } }) {
-  const [fontSize] = useStageFontSize();
-  const formatChord = useChordFormatter(item.song, chart);
-  return (
-    <Teleprompter
-      songKey={item.id}
-      chart={chart}
-      player={player}
-      speed={tempo.speed}
-      fontSize={fontSize}
-      formatChord={formatChord}
-      isLocked={isLocked}
-      onSeek={continueFromBar}
-    />
-  );
-}
-
 export function GigChart({ gig }) {
-  if (gig.item.status === 'playable') return <SongPrompter gig={gig} />;
+  if (gig.item.status === 'playable')
+    return (
+      <ChartViewport renderContent={(viewport) => <SongPrompters gig={gig} {...viewport} />} />
+    );
   const action = {
     label: 'Continue the set',
     icon: 'play-skip-forward',

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useStore } from 'zustand';
 import { AppText } from '../../../components/ui/AppText';
 import { ElapsedTime } from '../../../components/ui/ElapsedTime';
@@ -25,7 +26,7 @@ function SetProgress({ gig: { player, chart, state, items, isRequest, hasEnded }
   );
 }
 
-function SetTimer({ startedAt, durationMs }) {
+const SetTimer = memo(function SetTimer({ startedAt, durationMs }) {
   const { isTablet } = useAppearance();
   return (
     <Row gap="xs">
@@ -43,7 +44,7 @@ function SetTimer({ startedAt, durationMs }) {
       </AppText>
     </Row>
   );
-}
+});
 
 export function GigHeader({ gig, onExit, onOpenSheet }) {
   const styles = useStyles(createStyles);

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { IconButton } from '../../../components/ui/IconButton';
-import { useStableCallback } from './useStableCallback';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 
 const MemoizedIconButton = memo(IconButton);
 

@@ -9,7 +9,7 @@ import { useStyles } from '../../../hooks/useStyles';
 import { findFloorIndex } from '../../../lib/numbers';
 import { listJumpSections } from '../../../lib/stage/chartJumps';
 import { GigIconButton } from './GigIconButton';
-import { useStableCallback } from './useStableCallback';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 
 // A chart can have thousands of sections; each button is a mounted view.
 const MAX_SECTION_BUTTON_COUNT = 40;
