@@ -34,7 +34,6 @@ function LabelLine({ block, palette, labelStyle, onPressSection }) {
         <Pressable
           role="button"
           aria-label={`Repeat ${block.line.text}`}
-          hitSlop={spacingScale.xs}
           onPress={() => onPressSection(block.line.sectionIndex)}
           style={({ pressed }) => [styles.repeatButton, pressed && styles.pressed]}
         >
@@ -160,7 +159,7 @@ const styles = StyleSheet.create({
   repeatButton: {
     width: sizes.touchTarget,
     marginHorizontal: -spacingScale.md,
-    alignSelf: 'stretch',
+    height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
   },
