@@ -4,7 +4,7 @@ const CODE_LENGTH = 8;
 // The server's alphabet omits 0, O, 1 and I.
 const CODE_PATTERN = /^[A-HJ-NP-Z2-9]{8}$/;
 const SEPARATOR_PATTERN = /[\s\u2010-\u2015\u2212-]/g;
-const INVITE_URL_PATTERN = /^(?:https?:\/\/[^\s/]+|strumcue:\/?)\/join\/([^\s/?#]*)/i;
+const INVITE_URL_PATTERN = /^(?:https?:\/\/[^\s/]+|strumcue:\/{1,2})\/join\/([^\s/?#]*)/i;
 const EMBEDDED_PATH_PATTERN = /\/join\/([a-z0-9-]*)/i;
 
 /** formatInviteCode("K7M2QX9P") returns "K7M2 QX9P". */

@@ -1,1 +1,3 @@
-export const joinRoutes = [];
+import { JoinScreen } from './JoinScreen';
+
+export const joinRoutes = [{ name: 'Join', component: JoinScreen }];

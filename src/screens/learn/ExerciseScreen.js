@@ -1,14 +1,17 @@
-import { useStoreActions } from '../../contexts/StoresContext';
+import { useState } from 'react';
+import { useAppStore, useStoreActions } from '../../contexts/StoresContext';
+import { isLessonDone } from '../../lib/learning/progress/lessonProgress';
 import { getRoundResult } from '../../lib/learning/progress/roundResult';
 import { generateRound } from '../../lib/learning/rounds';
 import { useRouteLesson } from './hooks/useLessons';
 import { LessonResult } from './lesson/LessonResult';
+import { UnavailableLesson } from './lesson/UnavailableLesson';
 import { RoundRunner } from './round/RoundRunner';
 import { useRound } from './round/useRound';
 
-/** One attempt at a lesson's questions. A preview stores nothing. See useRouteLesson for `route.params`. */
-export function ExerciseScreen({ route, navigation }) {
-  const { lesson, isPreview } = useRouteLesson(route.params);
+function LessonRound({ lesson, isPreview, onReread }) {
+  const progress = useAppStore('lessonProgress', ({ progressById }) => progressById.get(lesson.id));
+  const [wasDone] = useState(isLessonDone(progress));
   const { recordAttempt } = useStoreActions('lessonProgress');
   const { addMissedQuestions } = useStoreActions('review');
   const { recordPractice } = useStoreActions('practiceDays');
@@ -31,9 +34,16 @@ export function ExerciseScreen({ route, navigation }) {
           round={round}
           lesson={lesson}
           isPreview={isPreview}
-          onReread={() => navigation.replace('Lesson', route.params)}
+          wasDone={wasDone} onReread={onReread}
         />
       )}
     />
   );
+}
+
+/** One attempt at a lesson's questions. A preview stores nothing. See useRouteLesson for `route.params`. */
+export function ExerciseScreen({ route, navigation }) {
+  const { lesson, isPreview } = useRouteLesson(route.params);
+  if (!lesson) return <UnavailableLesson lessonId={route.params.lessonId} />;
+  return <LessonRound lesson={lesson} isPreview={isPreview} onReread={() => navigation.replace('Lesson', route.params)} />;
 }

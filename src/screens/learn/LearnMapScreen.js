@@ -36,7 +36,7 @@ export function LearnMapScreen({ navigation }) {
     ) : (
       <LessonRow
         entry={item.entry}
-        isCurrent={item.entry === currentEntry}
+        currentNumber={currentEntry?.number}
         isFirst={item.isFirst}
         isLast={item.isLast}
         onPress={handlePressEntry}
@@ -66,10 +66,10 @@ export function LearnMapScreen({ navigation }) {
           />
         </Column>
       </Row>
-      {sheet.entry && (
+      {sheet.entry && currentEntry && (
         <LockedLessonSheet
           {...sheet}
-          previousEntry={entries[sheet.entry.number - 2]}
+          currentEntry={currentEntry}
           onClose={() => setSheet({ ...sheet, isVisible: false })}
         />
       )}

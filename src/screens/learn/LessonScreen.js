@@ -9,15 +9,14 @@ import { EMPTY_PROGRESS } from '../../lib/learning/progress/lessonProgress';
 import { StepHeader } from './common/StepHeader';
 import { useRouteLesson } from './hooks/useLessons';
 import { LessonPage } from './lesson/LessonPage';
+import { UnavailableLesson } from './lesson/UnavailableLesson';
 
 function getOverline(lesson, isPreview) {
   if (lesson.builtIn) return `Unit ${lesson.unit} · Lesson ${lesson.order}`;
   return isPreview ? `Preview · ${lesson.title}` : lesson.title;
 }
 
-/** The pages of a lesson. See useRouteLesson for `route.params`. */
-export function LessonScreen({ route, navigation }) {
-  const { lesson, isPreview } = useRouteLesson(route.params);
+function LessonPages({ lesson, isPreview, onStartQuestions }) {
   const progress = useAppStore(
     'lessonProgress',
     ({ progressById }) => (!isPreview && progressById.get(lesson.id)) || EMPTY_PROGRESS,
@@ -25,15 +24,16 @@ export function LessonScreen({ route, navigation }) {
   const { savePageIndex } = useStoreActions('lessonProgress');
   const runAction = useRunAction();
   const pages = listLessonPages(lesson);
-  const [pageIndex, setPageIndex] = useState(Math.min(progress.pageIndex, pages.length - 1));
+  const [requestedIndex, setRequestedIndex] = useState(progress.pageIndex);
+  // An author can shorten a lesson, also while it is open.
+  const pageIndex = Math.min(requestedIndex, pages.length - 1);
   const isLastPage = pageIndex === pages.length - 1;
   const canSkip = pageIndex === 0 && !isLastPage && (isPreview || progress.attempts > 0);
 
   function showPage(nextIndex) {
-    setPageIndex(nextIndex);
+    setRequestedIndex(nextIndex);
     if (!isPreview) runAction(() => savePageIndex(lesson.id, nextIndex));
   }
-  const startQuestions = () => navigation.replace('Exercise', route.params);
 
   const footer = (
     <ScreenFooter>
@@ -51,11 +51,11 @@ export function LessonScreen({ route, navigation }) {
             label="Questions"
             accessibilityLabel="Skip to the questions"
             variant="raised"
-            onPress={startQuestions}
+            onPress={onStartQuestions}
           />
         )}
         {isLastPage ? (
-          <Button label="Start the questions" onPress={startQuestions} style={FLEXIBLE} />
+          <Button label="Start the questions" onPress={onStartQuestions} style={FLEXIBLE} />
         ) : (
           <Button label="Next page" onPress={() => showPage(pageIndex + 1)} style={FLEXIBLE} />
         )}
@@ -79,4 +79,11 @@ export function LessonScreen({ route, navigation }) {
       />
     </Screen>
   );
+}
+
+/** The pages of a lesson. See useRouteLesson for `route.params`. */
+export function LessonScreen({ route, navigation }) {
+  const { lesson, isPreview } = useRouteLesson(route.params);
+  if (!lesson) return <UnavailableLesson lessonId={route.params.lessonId} />;
+  return <LessonPages lesson={lesson} isPreview={isPreview} onStartQuestions={() => navigation.replace('Exercise', route.params)} />;
 }

@@ -3,14 +3,12 @@ import { useStoreActions } from '../../contexts/StoresContext';
 import { regenerateQuestion } from '../../lib/learning/progress/reviewQueue';
 import { useDueItems } from './hooks/useDueItems';
 import { useLessonsById } from './hooks/useLessons';
+import { UnavailableLesson } from './lesson/UnavailableLesson';
 import { RoundResult } from './round/RoundResult';
 import { RoundRunner } from './round/RoundRunner';
 import { useRound } from './round/useRound';
 
-/** Asks the missed questions that were due when it opened. The map offers it only if there are any. */
-export function ReviewScreen({ navigation }) {
-  const [items] = useState(useDueItems());
-  const lessonsById = useLessonsById();
+function ReviewRound({ items, lessonsById, onClose }) {
   const { recordReview } = useStoreActions('review');
   const { recordPractice } = useStoreActions('practiceDays');
   const round = useRound({
@@ -34,8 +32,17 @@ export function ReviewScreen({ navigation }) {
           ? 'Get a question right on three different days and it leaves your review.'
           : 'The ones you missed come back tomorrow.'
       }
-      primaryAction={{ label: 'Back to the map', onPress: () => navigation.goBack() }}
+      primaryAction={{ label: 'Back to the map', onPress: onClose }}
     />
   );
   return <RoundRunner round={round} renderResult={renderResult} />;
+}
+
+/** Asks the missed questions that were due when it opened. The map offers it only if there are any. */
+export function ReviewScreen({ navigation }) {
+  const [items] = useState(useDueItems());
+  const lessonsById = useLessonsById();
+  const withdrawnItem = items.find(({ lessonId }) => !lessonsById.has(lessonId));
+  if (withdrawnItem) return <UnavailableLesson lessonId={withdrawnItem.lessonId} />;
+  return <ReviewRound items={items} lessonsById={lessonsById} onClose={() => navigation.goBack()} />;
 }

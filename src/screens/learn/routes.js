@@ -6,6 +6,7 @@ import { ProgressScreen } from './ProgressScreen';
 import { ReferenceScreen } from './ReferenceScreen';
 import { ReviewScreen } from './ReviewScreen';
 import { SongQuizScreen } from './SongQuizScreen';
+import { TeachersScreen } from './TeachersScreen';
 
 export const learnRoutes = [
   { name: 'Lesson', component: LessonScreen },
@@ -14,6 +15,7 @@ export const learnRoutes = [
   { name: 'SongQuiz', component: SongQuizScreen },
   { name: 'Progress', component: ProgressScreen },
   { name: 'Reference', component: ReferenceScreen },
+  { name: 'Teachers', component: TeachersScreen },
   { name: 'OwnLessons', component: OwnLessonsScreen },
   { name: 'LessonBuilder', component: LessonBuilderScreen },
 ];

@@ -1,6 +1,6 @@
 import { formatCount } from '../../format';
 
-/** Returns the line under the title of a lesson that is open or done. */
+/** Returns the line under the title of a lesson. */
 export function describeProgress(lesson, { attempts, bestScore, pageIndex }) {
   if (attempts > 0) return `Best score ${bestScore}% · ${formatCount(attempts, 'attempt')}`;
   const pageCount = listLessonPages(lesson).length;

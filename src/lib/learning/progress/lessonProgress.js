@@ -40,20 +40,21 @@ export function mergeProgress(local, incoming) {
   };
 }
 
-function getLessonState(progress, isPreviousDone) {
-  if (isLessonDone(progress)) return 'done';
-  return isPreviousDone ? 'open' : 'locked';
+function getLessonState(index, openIndex) {
+  if (openIndex === -1 || index < openIndex) return 'done';
+  return index === openIndex ? 'open' : 'locked';
 }
 
 /**
  * Returns `{ lesson, number, state, progress }` for each of the ordered `lessons`. `number` starts at
- * 1, and `state` is "locked", "open" or "done".
+ * 1, and `state` is "locked", "open" or "done". A lesson that was passed out of order, as an
+ * assignment, stays locked until every earlier one is done.
  */
 export function listCourseEntries(lessons, progressById) {
+  const openIndex = lessons.findIndex(({ id }) => !isLessonDone(progressById.get(id)));
   return lessons.map((lesson, index) => {
     const progress = progressById.get(lesson.id) ?? EMPTY_PROGRESS;
-    const isPreviousDone = index === 0 || isLessonDone(progressById.get(lessons[index - 1].id));
-    return { lesson, number: index + 1, state: getLessonState(progress, isPreviousDone), progress };
+    return { lesson, number: index + 1, state: getLessonState(index, openIndex), progress };
   });
 }
 

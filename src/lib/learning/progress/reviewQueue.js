@@ -41,7 +41,7 @@ export function rescheduleItem(item, isCorrect, todayId) {
   };
 }
 
-/** Returns the items of the next review, longest overdue first. Items of deleted lessons are skipped. */
+/** Returns the items of the next review, longest overdue first. Items of a lesson that `lessonsById` lacks are skipped. */
 export function listDueItems(items, lessonsById, todayId) {
   return items
     .filter(

@@ -16,11 +16,12 @@ const STATE_ICONS = {
   locked: { name: 'lock-closed', color: 'textMuted', size: 'sm' },
 };
 
-export function LessonRow({ entry, isCurrent, isFirst, isLast, onPress }) {
+/** `currentNumber` is the number of the open lesson, and undefined once the course is complete. */
+export function LessonRow({ entry, currentNumber, isFirst, isLast, onPress }) {
   const styles = useStyles(createStyles);
   const { lesson, number, state, progress } = entry;
   const subtitle =
-    state === 'locked' ? `Pass lesson ${number - 1} to open` : describeProgress(lesson, progress);
+    number === currentNumber + 1 ? `Pass lesson ${currentNumber} to open` : describeProgress(lesson, progress);
   return (
     <Touchable
       accessibilityLabel={`Lesson ${number}, ${lesson.title}, ${state}`}
@@ -47,7 +48,7 @@ export function LessonRow({ entry, isCurrent, isFirst, isLast, onPress }) {
           {subtitle}
         </AppText>
       </Column>
-      {isCurrent && <Badge label="Up next" color="accentText" style={styles.badge} />}
+      {state === 'open' && <Badge label="Up next" color="accentText" style={styles.badge} />}
     </Touchable>
   );
 }

@@ -1,9 +1,16 @@
 import { AppText } from '../../../components/ui/AppText';
 import { BottomSheet } from '../../../components/ui/BottomSheet';
 import { Notice } from '../../../components/ui/Notice';
+import { useLessonAssignments } from '../hooks/useAssignments';
 
-export function LockedLessonSheet({ entry, previousEntry, isVisible, onClose }) {
-  const { number, lesson } = previousEntry;
+function describeLock(entry, { number, lesson }) {
+  return entry.number === number + 1
+    ? `Score ${lesson.passScore}% in lesson ${number}, “${lesson.title}”, to open this one.`
+    : `Lessons open in order. Your next one is lesson ${number}, “${lesson.title}”.`;
+}
+
+export function LockedLessonSheet({ entry, currentEntry, isVisible, onClose }) {
+  const [assignment] = useLessonAssignments(entry.lesson.id);
   return (
     <BottomSheet
       title={entry.lesson.title}
@@ -14,8 +21,9 @@ export function LockedLessonSheet({ entry, previousEntry, isVisible, onClose }) 
       <AppText color="textSecondary">{entry.lesson.summary}</AppText>
       <Notice
         icon="lock-closed"
-        message={`Score ${lesson.passScore}% in lesson ${number}, “${lesson.title}”, to open this one.`}
-      />
+        message={describeLock(entry, currentEntry)}
+ />
+{assignment && <Notice icon="easel" message={`${assignment.teacherName} assigned it to you, so you can open it now from Teachers.`} />}
     </BottomSheet>
   );
 }

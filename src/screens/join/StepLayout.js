@@ -1,0 +1,42 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { AppText } from '../../components/ui/AppText';
+import { ScreenBody, ScreenFooter } from '../../components/ui/Screen';
+import { Column } from '../../components/ui/Stack';
+
+const MAX_COLUMN_WIDTH = 440;
+// In a shorter window the artwork would push the content behind the keyboard or the footer.
+const MIN_HEIGHT_FOR_ARTWORK = 700;
+
+/** A headline above a narrow, scrolling column. An optional `footer` stays at the bottom. */
+export function StepLayout({ artwork, title, message, footer, children }) {
+  const hasArtwork = useWindowDimensions().height >= MIN_HEIGHT_FOR_ARTWORK;
+  return (
+    <>
+      <ScreenBody>
+        <Column gap="lg" style={styles.column}>
+          <Column gap="sm" align="center">
+            {hasArtwork && artwork}
+            <AppText role="heading" variant={hasArtwork ? 'largeTitle' : 'title'} align="center">
+              {title}
+            </AppText>
+            <AppText color="textSecondary" align="center">
+              {message}
+            </AppText>
+          </Column>
+          {children}
+        </Column>
+      </ScreenBody>
+      {footer && (
+        <ScreenFooter>
+          <Column gap="sm" style={styles.column}>
+            {footer}
+          </Column>
+        </ScreenFooter>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { width: '100%', maxWidth: MAX_COLUMN_WIDTH, alignSelf: 'center' },
+});
