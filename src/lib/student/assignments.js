@@ -10,7 +10,8 @@ const courseLessonsById = new Map(COURSE_LESSONS.map((lesson) => [lesson.id, les
 const lessonsByDocument = new WeakMap();
 
 function parseLessonOnce(document) {
-  if (!lessonsByDocument.has(document)) lessonsByDocument.set(document, parseSharedLesson(document));
+  if (!lessonsByDocument.has(document))
+    lessonsByDocument.set(document, parseSharedLesson(document));
   return lessonsByDocument.get(document);
 }
 

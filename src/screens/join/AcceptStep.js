@@ -8,6 +8,7 @@ import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { useAppStore, useStoreActions } from '../../contexts/StoresContext';
 import { useBusyAction } from '../../hooks/useBusyAction';
+import { getAccountName } from '../../lib/account/accountSchemas';
 import { getErrorMessage } from '../../lib/errors';
 import { StepLayout } from './StepLayout';
 
@@ -15,7 +16,7 @@ export function AcceptStep({ teacherName, studentName }) {
   const navigation = useNavigation();
   const { acceptInvite } = useStoreActions('invite');
   const { showToast } = useStoreActions('toasts');
-  const accountName = useAppStore('account', ({ account }) => account?.email ?? account?.phoneNumber);
+  const accountName = useAppStore('account', ({ account }) => account && getAccountName(account));
   const [errorMessage, setErrorMessage] = useState(null);
 
   const [joinTeacher, isJoining] = useBusyAction(async () => {

@@ -52,7 +52,9 @@ export function CodeStep() {
           <Button label="Paste" variant="plain" isCompact onPress={() => runAction(pasteCode)} />
         }
       />
-      {errorMessage && !form.formState.errors.code && <Notice tone="error" message={errorMessage} />}
+      {errorMessage && !form.formState.errors.code && (
+        <Notice tone="error" message={errorMessage} />
+      )}
       <Button label="Continue" isBusy={isChecking} onPress={handleSubmit} />
     </StepLayout>
   );

@@ -21,7 +21,10 @@ function CurrentStep() {
 
 export function JoinScreen({ navigation }) {
   const { discardInvite } = useStoreActions('invite');
-  useEffect(() => navigation.addListener('beforeRemove', discardInvite), [navigation, discardInvite]);
+  useEffect(
+    () => navigation.addListener('beforeRemove', discardInvite),
+    [navigation, discardInvite],
+  );
   return (
     <Screen>
       <ScreenHeader isModal />

@@ -34,7 +34,8 @@ function LessonRound({ lesson, isPreview, onReread }) {
           round={round}
           lesson={lesson}
           isPreview={isPreview}
-          wasDone={wasDone} onReread={onReread}
+          wasDone={wasDone}
+          onReread={onReread}
         />
       )}
     />
@@ -45,5 +46,11 @@ function LessonRound({ lesson, isPreview, onReread }) {
 export function ExerciseScreen({ route, navigation }) {
   const { lesson, isPreview } = useRouteLesson(route.params);
   if (!lesson) return <UnavailableLesson lessonId={route.params.lessonId} />;
-  return <LessonRound lesson={lesson} isPreview={isPreview} onReread={() => navigation.replace('Lesson', route.params)} />;
+  return (
+    <LessonRound
+      lesson={lesson}
+      isPreview={isPreview}
+      onReread={() => navigation.replace('Lesson', route.params)}
+    />
+  );
 }

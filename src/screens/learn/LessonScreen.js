@@ -85,5 +85,11 @@ function LessonPages({ lesson, isPreview, onStartQuestions }) {
 export function LessonScreen({ route, navigation }) {
   const { lesson, isPreview } = useRouteLesson(route.params);
   if (!lesson) return <UnavailableLesson lessonId={route.params.lessonId} />;
-  return <LessonPages lesson={lesson} isPreview={isPreview} onStartQuestions={() => navigation.replace('Exercise', route.params)} />;
+  return (
+    <LessonPages
+      lesson={lesson}
+      isPreview={isPreview}
+      onStartQuestions={() => navigation.replace('Exercise', route.params)}
+    />
+  );
 }

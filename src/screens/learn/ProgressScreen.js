@@ -7,13 +7,14 @@ import { SegmentedProgress } from '../../components/ui/SegmentedProgress';
 import { Column, Row } from '../../components/ui/Stack';
 import { COURSE_UNITS } from '../../constants/curriculum';
 import { useAppStore } from '../../contexts/StoresContext';
-import { formatCount, joinDetails } from '../../lib/format';
+import { formatCount, formatNumber, joinDetails } from '../../lib/format';
 import { listUnitEntries, summarizeEntries } from '../../lib/learning/progress/lessonProgress';
 import { getLongestStreak } from '../../lib/learning/progress/practiceDays';
 import { SplitBody } from './common/SplitBody';
 import { StatCard } from './common/StatCard';
 import { getUnitColor } from './common/unitColors';
 import { useCourseEntries } from './hooks/useLessons';
+import { usePoints } from './hooks/usePoints';
 import { useStreak } from './hooks/useStreak';
 import { PracticeCalendar } from './progress/PracticeCalendar';
 
@@ -68,10 +69,13 @@ function UnitProgress({ unit, entries }) {
 export function ProgressScreen() {
   const entries = useCourseEntries();
   const { doneCount, lessonCount, averageScore, attemptCount } = summarizeEntries(entries);
+  const points = usePoints();
   const stats = [
     { label: 'Lessons', value: `${doneCount}/${lessonCount}` },
     { label: 'Average', value: averageScore === null ? '–' : `${averageScore}%`, color: 'success' },
-    { label: 'Attempts', value: attemptCount, color: 'accentText' },
+    points === null
+      ? { label: 'Attempts', value: attemptCount, color: 'accentText' }
+      : { label: 'Points', value: formatNumber(points), color: 'accentText' },
   ];
   return (
     <Screen>

@@ -44,5 +44,7 @@ export function ReviewScreen({ navigation }) {
   const lessonsById = useLessonsById();
   const withdrawnItem = items.find(({ lessonId }) => !lessonsById.has(lessonId));
   if (withdrawnItem) return <UnavailableLesson lessonId={withdrawnItem.lessonId} />;
-  return <ReviewRound items={items} lessonsById={lessonsById} onClose={() => navigation.goBack()} />;
+  return (
+    <ReviewRound items={items} lessonsById={lessonsById} onClose={() => navigation.goBack()} />
+  );
 }

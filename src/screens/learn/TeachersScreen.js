@@ -25,7 +25,11 @@ function JoinOffer() {
       color="accentSecondaryText"
       title="Learning with a teacher?"
       message="Join with their link or code, and the lessons they assign appear in Learn. It’s free on every plan."
-      action={{ label: 'Join a teacher', variant: 'filled', onPress: () => navigation.navigate('Join') }}
+      action={{
+        label: 'Join a teacher',
+        variant: 'filled',
+        onPress: () => navigation.navigate('Join'),
+      }}
     />
   );
 }
@@ -87,7 +91,11 @@ function SignedInBody() {
   );
   return (
     <SplitBody isTopAligned lead={lead}>
-      <AssignmentSections assignments={assignments} today={today} showsTeacher={enrollments.length > 1} />
+      <AssignmentSections
+        assignments={assignments}
+        today={today}
+        showsTeacher={enrollments.length > 1}
+      />
     </SplitBody>
   );
 }

@@ -34,6 +34,8 @@ export function createEnrollmentStore({ outboxStore, queryStore }) {
       });
     }
 
+    queryStore.subscribe(publishResults);
+
     return {
       /** The user's document of `students` for each teacher. */
       enrollments: [],
@@ -44,7 +46,6 @@ export function createEnrollmentStore({ outboxStore, queryStore }) {
       runMaintenance() {
         queryStore.subscribe((state, previousState) => {
           if (state.uid !== previousState.uid) observeAccount(state);
-          publishResults();
         });
         observeAccount(queryStore.getState());
       },

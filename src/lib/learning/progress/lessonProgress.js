@@ -58,6 +58,10 @@ export function listCourseEntries(lessons, progressById) {
   });
 }
 
+/** Returns the first of the course `entries` after `lesson` that has not been passed, if any. */
+export const findNextEntry = (entries, lesson) =>
+  entries.find((entry) => entry.number > lesson.order && !isLessonDone(entry.progress));
+
 /** Returns the totals of course `entries`. `averageScore` covers done lessons and is null without any. */
 export function summarizeEntries(entries) {
   const doneEntries = entries.filter(({ state }) => state === 'done');

@@ -1,6 +1,7 @@
 import {
   applyAttempt,
   EMPTY_PROGRESS,
+  findNextEntry,
   listCourseEntries,
   mergeProgress,
   summarizeEntries,
@@ -26,8 +27,16 @@ it('keeps the next lesson locked after a fail', () => {
   expect(listStates({ a: FAILED })).toEqual(['open', 'locked', 'locked']);
 });
 
-it('keeps a lesson done when its predecessor is not', () => {
-  expect(listStates({ b: PASSED })).toEqual(['open', 'done', 'open']);
+it('changes no lock when a lesson is passed out of order', () => {
+  expect(listStates({ b: PASSED })).toEqual(['open', 'locked', 'locked']);
+});
+
+it('counts an earlier pass once the course reaches its lesson', () => {
+  expect(listStates({ a: PASSED, b: PASSED })).toEqual(['done', 'done', 'open']);
+});
+
+it('skips a passed lesson when finding the next entry', () => {
+  expect(findNextEntry(listEntries({ b: PASSED }), { order: 1 }).number).toBe(3);
 });
 
 it('keeps bestScore and completedAt after a worse attempt', () => {

@@ -4,7 +4,8 @@ import { useLessonAssignments } from '../hooks/useAssignments';
 
 function describeDelivery({ teacherName, isResultPending }, isOffline) {
   if (!isResultPending) return { tone: 'success', message: `${teacherName} has your result.` };
-  if (!isOffline) return { icon: 'cloud-upload', message: `Sending your result to ${teacherName}.` };
+  if (!isOffline)
+    return { icon: 'cloud-upload', message: `Sending your result to ${teacherName}.` };
   return {
     tone: 'warning',
     icon: 'cloud-offline',

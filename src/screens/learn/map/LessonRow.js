@@ -21,7 +21,9 @@ export function LessonRow({ entry, currentNumber, isFirst, isLast, onPress }) {
   const styles = useStyles(createStyles);
   const { lesson, number, state, progress } = entry;
   const subtitle =
-    number === currentNumber + 1 ? `Pass lesson ${currentNumber} to open` : describeProgress(lesson, progress);
+    number === currentNumber + 1
+      ? `Pass lesson ${currentNumber} to open`
+      : describeProgress(lesson, progress);
   return (
     <Touchable
       accessibilityLabel={`Lesson ${number}, ${lesson.title}, ${state}`}

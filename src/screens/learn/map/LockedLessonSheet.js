@@ -19,11 +19,13 @@ export function LockedLessonSheet({ entry, currentEntry, isVisible, onClose }) {
       onClose={onClose}
     >
       <AppText color="textSecondary">{entry.lesson.summary}</AppText>
-      <Notice
-        icon="lock-closed"
-        message={describeLock(entry, currentEntry)}
- />
-{assignment && <Notice icon="easel" message={`${assignment.teacherName} assigned it to you, so you can open it now from Teachers.`} />}
+      <Notice icon="lock-closed" message={describeLock(entry, currentEntry)} />
+      {assignment && (
+        <Notice
+          icon="easel"
+          message={`${assignment.teacherName} assigned it to you, so you can open it now from Teachers.`}
+        />
+      )}
     </BottomSheet>
   );
 }

@@ -17,7 +17,7 @@ export function MapOverview(continueProps) {
   return (
     <Column gap="md">
       <ContinueCard {...continueProps} />
-<TeacherCards />
+      <TeacherCards />
       {dueCount > 0 && (
         <IconCard
           icon="refresh"
