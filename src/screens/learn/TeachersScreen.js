@@ -12,7 +12,7 @@ import { useUid } from '../../hooks/useRemoteQuery';
 import { listEnrollmentAssignments } from '../../lib/student/assignments';
 import { SplitBody } from './common/SplitBody';
 import { useAssignments } from './hooks/useAssignments';
-import { useTodayId } from './hooks/useTodayId';
+import { useTodayId } from '../../hooks/useTodayId';
 import { AssignmentSections } from './teachers/AssignmentSections';
 import { TeacherSummary } from './teachers/TeacherSummary';
 import { useStudentResults } from './teachers/useStudentResults';

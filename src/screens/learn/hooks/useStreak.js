@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useAppStore } from '../../../contexts/StoresContext';
 import { getCurrentStreak } from '../../../lib/learning/progress/practiceDays';
-import { useTodayId } from './useTodayId';
+import { useTodayId } from '../../../hooks/useTodayId';
 
 /** Returns the length of the current streak in days. */
 export function useStreak() {

@@ -8,7 +8,7 @@ import { joinDetails } from '../../../lib/format';
 import { isCompleted, listEnrollmentAssignments } from '../../../lib/student/assignments';
 import { describeWorkload } from '../../../lib/student/describeAssignments';
 import { useAssignments } from '../hooks/useAssignments';
-import { useTodayId } from '../hooks/useTodayId';
+import { useTodayId } from '../../../hooks/useTodayId';
 import { AssignmentRow } from '../teachers/AssignmentRow';
 import { useStudentResults } from '../teachers/useStudentResults';
 

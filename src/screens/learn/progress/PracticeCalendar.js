@@ -9,7 +9,7 @@ import { alphaSuffixes, radii, sizes } from '../../../constants/tokens';
 import { useAppStore } from '../../../contexts/StoresContext';
 import { useStyles } from '../../../hooks/useStyles';
 import { listRecentWeeks } from '../../../lib/learning/progress/practiceDays';
-import { useTodayId } from '../hooks/useTodayId';
+import { useTodayId } from '../../../hooks/useTodayId';
 
 const WEEK_COUNT = 4;
 const DAY_HEIGHT = 32;

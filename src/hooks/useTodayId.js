@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { useServices } from '../../../contexts/ServicesContext';
-import { getDayId } from '../../../lib/learning/progress/practiceDays';
+import { useServices } from '../contexts/ServicesContext';
+import { getDayId } from '../lib/learning/progress/practiceDays';
 
 const REFRESH_INTERVAL_MS = 60 * 1000;
 
