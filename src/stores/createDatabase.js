@@ -91,6 +91,7 @@ export function createDatabase({ storage, clock }) {
   }
 
   return {
+    /** Resolves to `{ isFirstLaunch }`, which is true if no version of the app has run before. */
     async open() {
       const storedVersion = await storage.getItem(FORMAT_VERSION_KEY);
       if (storedVersion === null)
@@ -102,6 +103,7 @@ export function createDatabase({ storage, clock }) {
         );
       }
       await journal.recoverEntries();
+      return { isFirstLaunch: storedVersion === null };
     },
 
     /** Returns the valid records of `collection`. The others are moved aside, unchanged. */

@@ -16,15 +16,20 @@ export function createStartupStore({ database, stores }) {
   return createStore((setState) => ({
     status: 'loading',
     error: null,
+    isFirstLaunch: false,
     /** The stored text of each record that failed validation. */
     damagedRecords: [],
 
     async loadApp() {
       setState({ status: 'loading', error: null });
       try {
-        await database.open();
+        const { isFirstLaunch } = await database.open();
         await Promise.all(stores.map((store) => store.getState().loadState?.()));
-        setState({ status: 'ready', damagedRecords: await database.readDamagedRecords() });
+        setState({
+          status: 'ready',
+          isFirstLaunch,
+          damagedRecords: await database.readDamagedRecords(),
+        });
       } catch (error) {
         setState({ status: 'failed', error });
         return;
