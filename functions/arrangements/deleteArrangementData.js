@@ -1,1 +1,49 @@
-export async function deleteArrangementData() {}
+import { FieldValue } from 'firebase-admin/firestore';
+import { runInChunks } from '../members/runInChunks.js';
+import {
+  getArrangements,
+  getCopyRecords,
+  getFeedItems,
+  getReports,
+  isCopyCounted,
+} from './references.js';
+
+async function listReferences(query) {
+  const { docs } = await query.select().get();
+  return docs.map(({ ref }) => ref);
+}
+
+function removeCopy(copyReference, services) {
+  return services.firestore.runTransaction(async (transaction) => {
+    const copyRecord = await transaction.get(copyReference);
+    if (!copyRecord.exists) return;
+    const arrangement = await transaction.get(
+      getArrangements(services).doc(copyRecord.get('arrangementId')),
+    );
+    if (isCopyCounted(copyRecord, arrangement))
+      transaction.update(arrangement.ref, { copies: FieldValue.increment(-1) });
+    transaction.delete(copyReference);
+  });
+}
+
+/**
+ * Removes the shares, feed items, reports and copy records of `userId`, and takes its copies out of
+ * other users' `copies`. It can be repeated. deleteMemberData revokes the points for those copies.
+ */
+export async function deleteArrangementData(userId, services) {
+  // The arrangements go first: without them, nobody can add a copy record or a feed item.
+  for (const query of [
+    getArrangements(services).where('ownerId', '==', userId),
+    getCopyRecords(services).where('ownerId', '==', userId),
+    getFeedItems(services).where('ownerId', '==', userId),
+    getFeedItems(services).where('followerId', '==', userId),
+    getReports(services).where('ownerId', '==', userId),
+    getReports(services).where('reporterId', '==', userId),
+  ]) {
+    await runInChunks(await listReferences(query), (reference) => reference.delete());
+  }
+  await runInChunks(
+    await listReferences(getCopyRecords(services).where('copierId', '==', userId)),
+    (reference) => removeCopy(reference, services),
+  );
+}

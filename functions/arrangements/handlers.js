@@ -1,1 +1,11 @@
-export const arrangementHandlers = { callables: {}, triggers: {} };
+import { copyArrangement } from './copyArrangement.js';
+import { fanOutArrangement, fanOutFollow } from './fanOut.js';
+import { reportContent } from './reportContent.js';
+
+export const arrangementHandlers = {
+  callables: { copyArrangement, reportContent },
+  triggers: {
+    fanOutArrangement: { collection: 'arrangements', handleWrite: fanOutArrangement },
+    fanOutFollow: { collection: 'follows', handleWrite: fanOutFollow },
+  },
+};
