@@ -1,3 +1,9 @@
-export function createArrangementStores() {
-  return {};
+import { createArrangementStore } from './createArrangementStore';
+import { createFeedStore } from './createFeedStore';
+
+export function createArrangementStores(dependencies, stores) {
+  return {
+    arrangements: createArrangementStore(dependencies, stores),
+    feeds: createFeedStore(dependencies, stores),
+  };
 }

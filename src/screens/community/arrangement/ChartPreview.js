@@ -1,0 +1,94 @@
+import { ScrollView } from 'react-native';
+import { ChartView } from '../../../components/music/chart/ChartView';
+import { KeySummary } from '../../../components/music/KeySummary';
+import { AppText } from '../../../components/ui/AppText';
+import { ErrorView } from '../../../components/ui/EmptyView';
+import { ScreenFooter } from '../../../components/ui/Screen';
+import { Column } from '../../../components/ui/Stack';
+import { defaultChartFontSizes, radii, sizes, spacingScale } from '../../../constants/tokens';
+import { useChordFormatter } from '../../../hooks/useChordFormatter';
+import { useStyles } from '../../../hooks/useStyles';
+import { formatCount, joinDetails } from '../../../lib/format';
+import { SplitView, useIsSplit } from '../members/SplitView';
+
+function Chart({ chart, fields }) {
+  const styles = useStyles(createStyles);
+  const formatChord = useChordFormatter(fields, chart);
+  return (
+    <>
+      <AppText variant="caption" color="textSecondary" align="center" style={styles.summary}>
+        <KeySummary chart={chart} capo={fields.capo} />
+        {' · '}
+        {joinDetails(
+          fields.timeSig,
+          fields.bpm && `${fields.bpm} BPM`,
+          formatCount(chart.bars.length, 'bar'),
+        )}
+      </AppText>
+      <ChartView chart={chart} fontSize={defaultChartFontSizes.phone} formatChord={formatChord} />
+    </>
+  );
+}
+
+/**
+ * The `chart` of an arrangement's `fields`, or `error` under `errorTitle`, between `details` and
+ * `actions`. A wide window moves those two to a side panel.
+ */
+export function ChartPreview({ chart, fields, error, errorTitle, details, actions }) {
+  const styles = useStyles(createStyles);
+  const isSplit = useIsSplit();
+  const content = error ? (
+    <ScrollView contentContainerStyle={styles.error}>
+      <ErrorView title={errorTitle} message={error.message} />
+    </ScrollView>
+  ) : (
+    <Chart chart={chart} fields={fields} />
+  );
+
+  if (isSplit) {
+    return (
+      <SplitView
+        panel={
+          <>
+            {details}
+            {actions}
+          </>
+        }
+      >
+        <Column isFlexible style={styles.frame}>
+          {content}
+        </Column>
+      </SplitView>
+    );
+  }
+  return (
+    <>
+      <Column gap="sm" style={styles.details}>
+        {details}
+      </Column>
+      <Column isFlexible style={styles.band}>
+        {content}
+      </Column>
+      <ScreenFooter>{actions}</ScreenFooter>
+    </>
+  );
+}
+
+const createStyles = ({ colors, gutter }) => ({
+  details: { paddingHorizontal: gutter, paddingBottom: spacingScale.md },
+  summary: { paddingHorizontal: gutter, paddingVertical: spacingScale.sm },
+  error: { flexGrow: 1 },
+  band: {
+    borderTopWidth: sizes.outline,
+    borderBottomWidth: sizes.outline,
+    borderColor: colors.outline,
+  },
+  frame: {
+    marginTop: spacingScale.xs,
+    marginBottom: spacingScale.lg,
+    borderWidth: sizes.outline,
+    borderRadius: radii.card,
+    borderColor: colors.outline,
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,53 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../../components/ui/AppText';
+import { Avatar } from '../../../components/ui/Avatar';
+import { Column, Row } from '../../../components/ui/Stack';
+import { Touchable } from '../../../components/ui/Touchable';
+import { sizes, spacingScale } from '../../../constants/tokens';
+import { useServices } from '../../../contexts/ServicesContext';
+import { useUid } from '../../../hooks/useRemoteQuery';
+import { formatAge } from '../../../lib/arrangements/summarizeArrangement';
+import { FollowButton } from '../members/FollowButton';
+
+/** Who shared `arrangement` and when. The name opens the profile. */
+export function OwnerRow({ arrangement: { owner, createdAt } }) {
+  const navigation = useNavigation();
+  const { clock } = useServices();
+  const isOwn = useUid() === owner.id;
+  const ageText = `Shared ${formatAge(createdAt, clock.getTimestampMs())}`;
+  return (
+    <Row gap="sm">
+      <Touchable
+        accessibilityLabel={`${owner.displayName}, @${owner.handle}`}
+        accessibilityHint={ageText}
+        onPress={() => navigation.dispatch(StackActions.push('Member', { userId: owner.id }))}
+        style={styles.identity}
+      >
+        <Avatar name={owner.displayName} />
+        <Column isFlexible>
+          <AppText variant="bodyStrong" numberOfLines={1}>
+            {owner.displayName}
+            <AppText variant="caption" color="textMuted">
+              {isOwn ? ' (you)' : ` @${owner.handle}`}
+            </AppText>
+          </AppText>
+          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+            {ageText}
+          </AppText>
+        </Column>
+      </Touchable>
+      <FollowButton member={owner} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacingScale.sm,
+    minHeight: sizes.touchTarget,
+  },
+});

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { SearchField } from '../../../components/ui/SearchField';
+import { SegmentedControl } from '../../../components/ui/SegmentedControl';
+import { Column, FLEXIBLE, Row } from '../../../components/ui/Stack';
+import { spacingScale } from '../../../constants/tokens';
+import { useStyles } from '../../../hooks/useStyles';
+import { Leaderboard } from '../members/Leaderboard';
+import { useIsSplit } from '../members/SplitView';
+import { FollowingFeed } from './FollowingFeed';
+import { LatestFeed } from './LatestFeed';
+import { SearchResults } from './SearchResults';
+import { useDebouncedValue } from './useDebouncedValue';
+
+const SEARCH_DELAY_MS = 300;
+const SEGMENTS = [
+  { value: 'latest', label: 'Latest' },
+  { value: 'following', label: 'Following' },
+  { value: 'leaderboard', label: 'Leaderboard' },
+];
+
+/** The three segments. A search covers the whole community and replaces either feed. */
+export function FeedBrowser() {
+  const styles = useStyles(createStyles);
+  const isSplit = useIsSplit();
+  const [segment, setSegment] = useState('latest');
+  const [typedText, setTypedText] = useState('');
+  const searchText = useDebouncedValue(typedText.trim(), SEARCH_DELAY_MS);
+  const Controls = isSplit ? Row : Column;
+  const controlStyle = isSplit && FLEXIBLE;
+
+  function selectSegment(value) {
+    setSegment(value);
+    setTypedText('');
+  }
+
+  function renderSegment() {
+    if (segment === 'leaderboard') return <Leaderboard />;
+    if (typedText.trim() && searchText)
+      return (
+        <SearchResults key={searchText} searchText={searchText} onClear={() => setTypedText('')} />
+      );
+    if (segment === 'following')
+      return <FollowingFeed onShowLatest={() => selectSegment('latest')} />;
+    return <LatestFeed />;
+  }
+
+  return (
+    <>
+      <Controls gap="md" style={styles.controls}>
+        <SegmentedControl
+          accessibilityLabel="Community"
+          options={SEGMENTS}
+          value={segment}
+          onChange={selectSegment}
+          style={controlStyle}
+        />
+        {segment !== 'leaderboard' && (
+          <SearchField
+            label="Search songs and players"
+            value={typedText}
+            onChangeText={setTypedText}
+            style={controlStyle}
+          />
+        )}
+      </Controls>
+      {renderSegment()}
+    </>
+  );
+}
+
+const createStyles = ({ gutter }) => ({
+  controls: { paddingHorizontal: gutter, paddingBottom: spacingScale.md },
+});
