@@ -1,6 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { fontFamilies } from '../../../constants/tokens';
-import { CHART_METRICS } from '../../../lib/chart/layout/wrapLine';
+import { CHART_METRICS } from '../../../lib/chart/layout/buildRow';
 import { renderAccidentals } from '../../ui/AppText';
 
 const NO_BREAK_SPACE = '\u00a0';
