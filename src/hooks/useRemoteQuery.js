@@ -21,5 +21,5 @@ export function useRemoteQuery(getQuery) {
 
   useEffect(() => (key ? startObserving() : undefined), [key, uid]);
 
-  return { ...(result ?? LOADING_RESULT), retry: () => retryQuery(query) };
+  return { ...(result ?? LOADING_RESULT), retry: () => query && retryQuery(query) };
 }

@@ -2,8 +2,8 @@ import { UserFacingError } from '../errors';
 
 export const SERVER_TIMEOUT_MS = 15000;
 
-/** Settles as `runRequest()` does, or rejects after SERVER_TIMEOUT_MS. The request is not aborted. */
-export async function runWithTimeout(runRequest) {
+/** Settles as `runRequest()` does, or rejects after `timeoutMs`. The request is not aborted. */
+export async function runWithTimeout(runRequest, timeoutMs = SERVER_TIMEOUT_MS) {
   let timerId;
   const timeout = new Promise((resolve, reject) => {
     timerId = setTimeout(
@@ -14,7 +14,7 @@ export async function runWithTimeout(runRequest) {
             'That took too long. Check your connection and try again.',
           ),
         ),
-      SERVER_TIMEOUT_MS,
+      timeoutMs,
     );
   });
   try {

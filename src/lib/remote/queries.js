@@ -3,9 +3,16 @@
 // `orderBy` is `[field, "asc" | "desc"]`, and `startAfter` is the last document of the previous page.
 // The result of a query with a `cacheName` is stored on the device.
 
-/** Returns a string that is equal for queries with the same result. */
-export const getQueryKey = ({ collection, documentId, where, orderBy, limit, startAfter }) =>
-  JSON.stringify([collection, documentId, where, orderBy, limit, startAfter?.id]);
+/** Returns a string that is equal for queries with the same result. They must have the same `schema`. */
+export const getQueryKey = ({
+  collection,
+  documentId,
+  where,
+  orderBy,
+  limit,
+  startAfter,
+  cacheName,
+}) => JSON.stringify([collection, documentId, where, orderBy, limit, startAfter?.id, cacheName]);
 
 function matchesFilter(document, [field, operator, value]) {
   if (operator === '==') return document[field] === value;

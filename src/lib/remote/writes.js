@@ -32,6 +32,20 @@ export const outboxEntrySchema = z.object({
 
 export const isPending = ({ errorMessage }) => errorMessage === null;
 
+const getPath = ({ collection, id }) => `${collection}/${id}`;
+
+/**
+ * Returns the refused `entries` that write a document of `newWrites`, without those writes. Retrying
+ * them would undo the newer change.
+ */
+export function trimSupersededEntries(entries, newWrites) {
+  const newPaths = new Set(newWrites.map(getPath));
+  const isSuperseded = (write) => newPaths.has(getPath(write));
+  return entries
+    .filter((entry) => !isPending(entry) && entry.writes.some(isSuperseded))
+    .map((entry) => ({ ...entry, writes: entry.writes.filter((write) => !isSuperseded(write)) }));
+}
+
 /** Returns the result that `query` will have after `writes`, or `documents` if none concerns it. */
 export function applyWrites(documents, query, writes) {
   const relevantWrites = writes.filter(({ collection }) => collection === query.collection);

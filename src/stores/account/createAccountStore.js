@@ -4,6 +4,9 @@ import { createServerRequester } from './createServerRequester';
 import { createSession } from './createSession';
 import { createSignInActions } from './createSignInActions';
 
+// The function may use its whole 60 s for a large roster.
+const DELETION_TIMEOUT_MS = 65000;
+
 export function createAccountStore(dependencies) {
   const { serverLoader, authenticator, accountData } = dependencies;
   return createStore((setState, getState) => {
@@ -45,7 +48,7 @@ export function createAccountStore(dependencies) {
       /** Needs a recent sign-in, and can be repeated after a failure. Songs stay on the device. */
       async deleteAccount() {
         const { uid } = getState().account;
-        await requestServer((server) => server.callFunction('deleteAccount'));
+        await requestServer((server) => server.callFunction('deleteAccount'), DELETION_TIMEOUT_MS);
         await session.endSession();
         await accountData.removeStoredData(uid);
       },

@@ -1,3 +1,4 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import { translateAccountError } from '../../lib/account/accountErrors';
 import { createDocumentParser, sortDocuments } from '../../lib/remote/queries';
 import { applyWrites } from '../../lib/remote/writes';
@@ -11,19 +12,25 @@ export function createLiveQuery({ query, cache, getPendingWrites, onResult, ...d
   const retryScheduler = createRetryScheduler(dependencies, subscribeToServer);
   const parseDocuments = createDocumentParser(query.schema);
   let state = { serverDocuments: null, status: 'loading', error: null };
+  let pendingWrites = [];
+  let snapshotAtMs = -Infinity;
   let observerCount = 0;
   let unsubscribeFromServer = null;
   let cacheQueue = Promise.resolve();
   let isClosed = false;
 
+  const listPendingWrites = () =>
+    getPendingWrites().filter(({ collection }) => collection === query.collection);
+
   function publishResult(changes) {
     if (isClosed) return;
     state = { ...state, ...changes };
+    pendingWrites = listPendingWrites();
     const { serverDocuments, status, error } = state;
     const documents =
       serverDocuments &&
       sortDocuments(
-        parseDocuments(applyWrites(serverDocuments, query, getPendingWrites())),
+        parseDocuments(applyWrites(serverDocuments, query, pendingWrites)),
         query.orderBy,
       );
     onResult({ documents, status, error });
@@ -60,6 +67,7 @@ export function createLiveQuery({ query, cache, getPendingWrites, onResult, ...d
     unsubscribeFromServer = dependencies.serverLoader.getServer().observeQuery(query, {
       onChange(documents) {
         retryScheduler.reset();
+        snapshotAtMs = dependencies.clock.getMonotonicMs();
         replaceDocuments(documents, { status: 'ready', error: null });
       },
       onOffline: () => publishResult({ status: 'offline', error: null }),
@@ -97,15 +105,18 @@ export function createLiveQuery({ query, cache, getPendingWrites, onResult, ...d
       subscribeToServer();
     },
 
-    /** Republishes after the outbox changed. `sentWrites` were accepted, possibly before their snapshot. */
-    applyOutboxChange(sentWrites) {
-      if (state.serverDocuments === null) return;
-      const serverDocuments = applyWrites(state.serverDocuments, query, sentWrites);
-      if (serverDocuments === state.serverDocuments) publishResult();
-      else replaceDocuments(serverDocuments);
+    applyOutboxChange() {
+      if (!shallow(pendingWrites, listPendingWrites())) publishResult();
     },
 
-    isOffline: () => observerCount > 0 && state.status === 'offline',
+    /** Keeps accepted `writes` in the result until their snapshot, unless one came after `sentAtMs`. */
+    applySentWrites(writes, sentAtMs) {
+      if (state.serverDocuments === null || snapshotAtMs > sentAtMs) return;
+      const serverDocuments = applyWrites(state.serverDocuments, query, writes);
+      if (serverDocuments !== state.serverDocuments) replaceDocuments(serverDocuments);
+    },
+
+    hasStatus: (status) => observerCount > 0 && state.status === status,
 
     /** Resolves once nothing more will be written to the cache. */
     close() {

@@ -1,14 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 import { createAccountError } from '../../lib/account/accountErrors';
-import { isPending, outboxEntrySchema } from '../../lib/remote/writes';
+import { isPending, outboxEntrySchema, trimSupersededEntries } from '../../lib/remote/writes';
 import { createCollection } from '../createCollection';
 import { startOutboxSender } from './startOutboxSender';
 
 /**
  * Stores the signed-in account's changes until the server has accepted them. They survive a restart
- * and a sign-out. `onChange(sentWrites)` follows every change of `entries`.
+ * and a sign-out. `getQueries` returns the state of the query store, which shows them meanwhile.
  */
-export function createOutboxStore({ database, createId, onChange, ...dependencies }) {
+export function createOutboxStore({ database, createId, getQueries, ...dependencies }) {
   return createStore((setState, getState) => {
     let session = null;
 
@@ -22,19 +22,22 @@ export function createOutboxStore({ database, createId, onChange, ...dependencie
           setState({
             entries: Array.from(entriesById.values()).sort((a, b) => a.sequence - b.sequence),
           });
-          onChange([]);
+          getQueries().applyOutboxChange();
         },
       });
       const sender = startOutboxSender({
         ...dependencies,
         getNextEntry: () => getState().entries.find(isPending),
-        onSent(entry) {
+        isServerReachable: () => getQueries().isServerReachable(),
+        onSent(entry, sentAtMs) {
           setState({ isOffline: false });
-          onChange(entry.writes);
+          getQueries().applySentWrites(entry.writes, sentAtMs);
           return collection.removeRecords([entry.id]);
         },
-        onRefused: (entry, errorMessage) =>
-          collection.saveRecords(() => [{ ...entry, errorMessage }]),
+        onRefused(entry, errorMessage) {
+          setState({ isOffline: false });
+          return collection.saveRecords(() => [{ ...entry, errorMessage }]);
+        },
         onOffline: () => setState({ isOffline: true }),
       });
       return { collection, sender, loading: collection.loadRecords() };
@@ -46,6 +49,7 @@ export function createOutboxStore({ database, createId, onChange, ...dependencie
       await loading;
       await collection.saveRecords(getEntries);
       sender.sendEntries();
+      return collection;
     }
 
     return {
@@ -55,10 +59,18 @@ export function createOutboxStore({ database, createId, onChange, ...dependencie
       isOffline: false,
 
       /** Resolves once `{ label, writes, call }` is stored on the device. */
-      enqueueChange: (change) =>
-        saveEntries(() => [
-          { ...change, id: createId(), sequence: (getState().entries.at(-1)?.sequence ?? 0) + 1 },
-        ]),
+      async enqueueChange(change) {
+        let supersededEntries;
+        const collection = await saveEntries(() => {
+          const { entries } = getState();
+          supersededEntries = trimSupersededEntries(entries, change.writes ?? []);
+          const sequence = (entries.at(-1)?.sequence ?? 0) + 1;
+          return [...supersededEntries, { ...change, id: createId(), sequence }];
+        });
+        await collection.removeRecords(
+          supersededEntries.filter(({ writes }) => writes.length === 0).map(({ id }) => id),
+        );
+      },
 
       retryEntry: (id) =>
         saveEntries((entriesById) =>

@@ -11,9 +11,14 @@ export function createQueryStore({ requestServer, getPendingWrites, ...dependenc
     const liveQueriesByKey = new Map();
     const reconnectScheduler = createRetryScheduler(dependencies, restartConnection);
 
+    const hasQueryWithStatus = (status) =>
+      Array.from(liveQueriesByKey.values()).some((liveQuery) => liveQuery.hasStatus(status));
+
     function restartConnection() {
-      if (Array.from(liveQueriesByKey.values()).some((liveQuery) => liveQuery.isOffline()))
-        serverLoader.getServer().restartConnection().catch(console.warn);
+      if (!hasQueryWithStatus('offline')) return;
+      serverLoader.getServer().restartConnection().catch(console.warn);
+      // A restart that finds no connection raises no snapshot.
+      reconnectScheduler.scheduleOnReconnect();
     }
 
     function getLiveQuery(query) {
@@ -64,8 +69,15 @@ export function createQueryStore({ requestServer, getPendingWrites, ...dependenc
 
       countDocuments: (query) => requestServer((server) => server.countDocuments(query)),
 
-      applyOutboxChange(sentWrites) {
-        for (const liveQuery of liveQueriesByKey.values()) liveQuery.applyOutboxChange(sentWrites);
+      isServerReachable: () => hasQueryWithStatus('ready'),
+
+      applyOutboxChange() {
+        for (const liveQuery of liveQueriesByKey.values()) liveQuery.applyOutboxChange();
+      },
+
+      applySentWrites(writes, sentAtMs) {
+        for (const liveQuery of liveQueriesByKey.values())
+          liveQuery.applySentWrites(writes, sentAtMs);
       },
 
       /** Drops the previous account's results, also from the device. */

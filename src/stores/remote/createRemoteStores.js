@@ -8,7 +8,7 @@ export function createRemoteStores(dependencies, { account }) {
   const outbox = createOutboxStore({
     ...dependencies,
     requestServer,
-    onChange: (sentWrites) => queries.getState().applyOutboxChange(sentWrites),
+    getQueries: () => queries.getState(),
   });
   const queries = createQueryStore({
     ...dependencies,

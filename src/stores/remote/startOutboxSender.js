@@ -1,7 +1,10 @@
+import { createAccountError } from '../../lib/account/accountErrors';
 import { getErrorMessage } from '../../lib/errors';
 import { createRetryScheduler } from '../account/createRetryScheduler';
 
 const PARALLEL_WRITE_COUNT = 10;
+// A function that crashes looks like a lost connection, and would block the entries behind it.
+const MAX_FAILURE_COUNT_WHILE_REACHABLE = 4;
 const TEMPORARY_ERROR_CODES = ['unreachable', 'timeout', 'sign-in-required'];
 
 /**
@@ -11,12 +14,14 @@ const TEMPORARY_ERROR_CODES = ['unreachable', 'timeout', 'sign-in-required'];
 export function startOutboxSender({
   requestServer,
   getNextEntry,
+  isServerReachable,
   onSent,
   onRefused,
   onOffline,
   ...dependencies
 }) {
   const retryScheduler = createRetryScheduler(dependencies, sendEntries);
+  let failureCount = 0;
   let isRunning = false;
   let isStopped = false;
 
@@ -37,16 +42,25 @@ export function startOutboxSender({
   }
 
   async function sendEntry(entry) {
+    const sentAtMs = dependencies.clock.getMonotonicMs();
     try {
       const { call, writes } = entry;
       if (call) await requestServer((server) => server.callFunction(call.name, call.request));
       else await sendWrites(writes);
     } catch (error) {
-      if (isStopped || TEMPORARY_ERROR_CODES.includes(error.code)) throw error;
-      await onRefused(entry, getErrorMessage(error));
+      const isTemporary = TEMPORARY_ERROR_CODES.includes(error.code);
+      failureCount = isServerReachable() ? failureCount + 1 : 0;
+      if (isStopped || (isTemporary && failureCount < MAX_FAILURE_COUNT_WHILE_REACHABLE))
+        throw error;
+      failureCount = 0;
+      await onRefused(
+        entry,
+        getErrorMessage(isTemporary ? createAccountError('server-failed') : error),
+      );
       return;
     }
-    if (!isStopped) await onSent(entry);
+    failureCount = 0;
+    if (!isStopped) await onSent(entry, sentAtMs);
   }
 
   async function sendEntries() {

@@ -17,6 +17,7 @@ import {
   Timestamp,
   where,
 } from 'firebase/firestore';
+import { SERVER_TIMEOUT_MS } from '../../../lib/account/runWithTimeout';
 
 // A snapshot is also "from cache" for a moment while the SDK confirms it with a reachable server.
 const OFFLINE_DELAY_MS = 2000;
@@ -97,10 +98,14 @@ export function createDocumentAdapter({ firestore }) {
       (await getCountFromServer(buildReference(request))).data().count,
 
     // Unlike setDoc, a transaction fails while offline instead of waiting in the SDK's memory.
-    sendWrite: ({ type, collection: collectionName, id, fields, initialFields }) =>
-      runTransaction(firestore, async (transaction) => {
+    sendWrite({ type, collection: collectionName, id, fields, initialFields }) {
+      const deadlineMs = Date.now() + SERVER_TIMEOUT_MS;
+      return runTransaction(firestore, async (transaction) => {
         const reference = doc(firestore, collectionName, id);
-        if ((await transaction.get(reference)).exists()) {
+        const snapshot = await transaction.get(reference);
+        // The caller has given up, and a late commit could undo a newer write.
+        if (Date.now() > deadlineMs) throw new Error(`The write to ${reference.path} timed out`);
+        if (snapshot.exists()) {
           if (type === 'delete') transaction.delete(reference);
           else if (Object.keys(fields).length > 0) transaction.update(reference, fields);
         } else if (type === 'set') {
@@ -108,7 +113,8 @@ export function createDocumentAdapter({ firestore }) {
           if (TIMESTAMP_FIELD in document) document[TIMESTAMP_FIELD] = serverTimestamp();
           transaction.set(reference, document);
         }
-      }),
+      });
+    },
 
     /** Ends the SDK's backoff of up to a minute; on React Native it cannot detect a new connection. */
     async restartConnection() {
