@@ -1,13 +1,11 @@
-import { useRef } from 'react';
 import { AppText } from '../../components/ui/AppText';
 import { useStoreActions } from '../../contexts/StoresContext';
 import { useRunAction } from '../../hooks/useRunAction';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { MIN_PASSWORD_LENGTH, newAccountFormSchema } from '../../lib/account/accountSchemas';
 import { AccountPage } from './common/AccountPage';
-import { EmailField } from './common/EmailField';
-import { PasswordField } from './common/PasswordField';
+import { CredentialFields } from './common/CredentialFields';
 import { RequestButton } from './common/RequestButton';
-import { useAccountForm } from './hooks/useAccountForm';
 import { useCloseSignIn } from './hooks/useCloseSignIn';
 import { useRequest } from './hooks/useRequest';
 
@@ -17,8 +15,7 @@ export function CreateAccountScreen({ route }) {
   const { showToast } = useStoreActions('toasts');
   const runAction = useRunAction();
   const request = useRequest();
-  const passwordRef = useRef(null);
-  const form = useAccountForm(newAccountFormSchema, { email: route.params.email, password: '' });
+  const form = useSchemaForm(newAccountFormSchema, { email: route.params.email, password: '' });
 
   const handleSubmit = form.handleSubmit(async (credentials) => {
     if (!(await request.runRequest('create', () => signInWithNewAccount(credentials)))) return;
@@ -33,18 +30,11 @@ export function CreateAccountScreen({ route }) {
       title="Create an account"
       message="It’s free, and the lessons you have done come with you."
     >
-      <EmailField
-        control={form.control}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => passwordRef.current.focus()}
-      />
-      <PasswordField
-        ref={passwordRef}
+      <CredentialFields
         control={form.control}
         autoComplete="new-password"
         placeholder={`At least ${MIN_PASSWORD_LENGTH} characters`}
-        onSubmitEditing={handleSubmit}
+        onSubmit={handleSubmit}
       />
       <RequestButton
         request={request}

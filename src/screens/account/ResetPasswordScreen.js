@@ -1,17 +1,17 @@
 import { useState } from 'react';
 import { Button } from '../../components/ui/Button';
 import { useStoreActions } from '../../contexts/StoresContext';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { resetFormSchema } from '../../lib/account/accountSchemas';
 import { AccountPage } from './common/AccountPage';
 import { EmailField } from './common/EmailField';
 import { RequestButton } from './common/RequestButton';
-import { useAccountForm } from './hooks/useAccountForm';
 import { useRequest } from './hooks/useRequest';
 
 export function ResetPasswordScreen({ route, navigation }) {
   const { sendPasswordReset } = useStoreActions('account');
   const request = useRequest();
-  const form = useAccountForm(resetFormSchema, { email: route.params.email });
+  const form = useSchemaForm(resetFormSchema, { email: route.params.email });
   const [recipient, setRecipient] = useState(null);
   const handleSubmit = form.handleSubmit(({ email }) =>
     request.runRequest('reset', async () => {

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { Button } from '../../components/ui/Button';
 import { FormTextField } from '../../components/ui/FormTextField';
 import { useStoreActions } from '../../contexts/StoresContext';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { DESTINATION_FORM_SCHEMAS } from '../../lib/account/accountSchemas';
 import { AccountPage } from './common/AccountPage';
 import { CodeForm } from './common/CodeForm';
 import { EmailField } from './common/EmailField';
 import { RequestButton } from './common/RequestButton';
-import { useAccountForm } from './hooks/useAccountForm';
 import { useCloseSignIn } from './hooks/useCloseSignIn';
 import { useRequest } from './hooks/useRequest';
 
@@ -45,7 +45,7 @@ export function SignInCodeScreen({ route }) {
   const { icon, title, changeLabel, Field } = CHANNELS[channel];
   const { requestCode } = useStoreActions('account');
   const request = useRequest();
-  const form = useAccountForm(DESTINATION_FORM_SCHEMAS[channel], {
+  const form = useSchemaForm(DESTINATION_FORM_SCHEMAS[channel], {
     destination: channel === 'email' ? email : '',
   });
   const [challenge, setChallenge] = useState(null);

@@ -1,13 +1,11 @@
-import { useRef } from 'react';
 import { Button } from '../../components/ui/Button';
 import { Column } from '../../components/ui/Stack';
 import { useStoreActions } from '../../contexts/StoresContext';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { signInFormSchema } from '../../lib/account/accountSchemas';
 import { AccountPage } from './common/AccountPage';
-import { EmailField } from './common/EmailField';
-import { PasswordField } from './common/PasswordField';
+import { CredentialFields } from './common/CredentialFields';
 import { RequestButton } from './common/RequestButton';
-import { useAccountForm } from './hooks/useAccountForm';
 import { useCloseSignIn } from './hooks/useCloseSignIn';
 import { useRequest } from './hooks/useRequest';
 import { OtherMethods } from './signIn/OtherMethods';
@@ -16,12 +14,11 @@ export function SignInScreen({ navigation }) {
   useCloseSignIn();
   const { signInWithPassword } = useStoreActions('account');
   const request = useRequest();
-  const passwordRef = useRef(null);
-  const form = useAccountForm(signInFormSchema, { email: '', password: '' });
+  const form = useSchemaForm(signInFormSchema, { email: '', password: '' });
   const handleSubmit = form.handleSubmit((credentials) =>
     request.runRequest('password', () => signInWithPassword(credentials)),
   );
-  const openWithEmail = (routeName, params) =>
+  const navigateWithEmail = (routeName, params) =>
     navigation.navigate(routeName, { ...params, email: form.getValues('email') });
 
   return (
@@ -34,28 +31,22 @@ export function SignInScreen({ navigation }) {
           label="Create account"
           variant="plain"
           isCompact
-          onPress={() => openWithEmail('CreateAccount')}
+          onPress={() => navigateWithEmail('CreateAccount')}
         />
       }
     >
-      <EmailField
-        control={form.control}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => passwordRef.current.focus()}
-      />
-      <PasswordField ref={passwordRef} control={form.control} onSubmitEditing={handleSubmit} />
+      <CredentialFields control={form.control} onSubmit={handleSubmit} />
       <Column gap="sm">
         <RequestButton request={request} name="password" label="Sign in" onPress={handleSubmit} />
         <Button
           label="Forgot your password?"
           variant="plain"
           isCompact
-          onPress={() => openWithEmail('ResetPassword')}
+          onPress={() => navigateWithEmail('ResetPassword')}
         />
         <OtherMethods
           request={request}
-          onChooseCode={(channel) => openWithEmail('SignInCode', { channel })}
+          onChooseCode={(channel) => navigateWithEmail('SignInCode', { channel })}
         />
       </Column>
     </AccountPage>

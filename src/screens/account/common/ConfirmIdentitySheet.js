@@ -2,27 +2,24 @@ import { useState } from 'react';
 import { AppText } from '../../../components/ui/AppText';
 import { BottomSheet } from '../../../components/ui/BottomSheet';
 import { useStoreActions } from '../../../contexts/StoresContext';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { getAccountName, signInFormSchema } from '../../../lib/account/accountSchemas';
-import { useAccountForm } from '../hooks/useAccountForm';
 import { useRequest } from '../hooks/useRequest';
-import { useSignInOptions } from '../hooks/useSignInOptions';
 import { CodeForm } from './CodeForm';
+import { DeviceSignInButtons } from './DeviceSignInButtons';
 import { PasswordField } from './PasswordField';
 import { RequestButton } from './RequestButton';
 
 function IdentityMethods({ account, onConfirmed }) {
   const actions = useStoreActions('account');
-  const { canUseGoogle, canUsePasskey } = useSignInOptions();
   const request = useRequest();
-  const form = useAccountForm(signInFormSchema, { email: account.email, password: '' });
+  const form = useSchemaForm(signInFormSchema, { email: account.email, password: '' });
   const [challenge, setChallenge] = useState(null);
 
-  const confirmWith = (name, signIn) =>
-    request.runRequest(name, async () => {
-      if (await signIn()) onConfirmed();
-    });
   const submitPassword = form.handleSubmit((credentials) =>
-    confirmWith('password', () => actions.signInWithPassword(credentials)),
+    request.runRequest('password', async () => {
+      if (await actions.signInWithPassword(credentials)) onConfirmed();
+    }),
   );
   const requestCode = () =>
     request.runRequest('code', async () => {
@@ -54,16 +51,11 @@ function IdentityMethods({ account, onConfirmed }) {
           />
         </>
       )}
-      {account.hasGoogle && canUseGoogle && (
-        <RequestButton
-          request={request}
-          name="google"
-          label="Continue with Google"
-          icon="logo-google"
-          variant="raised"
-          onPress={() => confirmWith('google', actions.signInWithGoogle)}
-        />
-      )}
+      <DeviceSignInButtons
+        request={request}
+        offersGoogle={account.hasGoogle}
+        onSignedIn={onConfirmed}
+      />
       <RequestButton
         request={request}
         name="code"
@@ -72,16 +64,6 @@ function IdentityMethods({ account, onConfirmed }) {
         variant="raised"
         onPress={requestCode}
       />
-      {canUsePasskey && (
-        <RequestButton
-          request={request}
-          name="passkey"
-          label="Use a passkey"
-          icon="finger-print"
-          variant="raised"
-          onPress={() => confirmWith('passkey', actions.signInWithPasskey)}
-        />
-      )}
     </>
   );
 }

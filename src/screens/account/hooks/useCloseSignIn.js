@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useAppStore, useStoreActions } from '../../../contexts/StoresContext';
+import { closeRoutesFrom } from './closeRoutesFrom';
 
 /**
  * Returns to the screen that opened SignIn once the user is signed in, also if the sign-in began
@@ -13,8 +14,7 @@ export function useCloseSignIn() {
   const { showToast } = useStoreActions('toasts');
   useEffect(() => {
     if (!isSignedIn || !isFocused) return;
-    const { routes } = navigation.getState();
     showToast({ message: 'You are signed in' });
-    navigation.pop(routes.length - routes.findIndex(({ name }) => name === 'SignIn'));
+    closeRoutesFrom(navigation, 'SignIn');
   }, [isSignedIn, isFocused, navigation, showToast]);
 }

@@ -1,6 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useAppStore } from '../../../contexts/StoresContext';
+import { closeRoutesFrom } from './closeRoutesFrom';
 
 /** Returns the account, and closes the screen at sign-out. The last account stays for its exit animation. */
 export function useSignedInAccount() {
@@ -11,8 +12,7 @@ export function useSignedInAccount() {
   if (account !== null && account !== lastAccount) setLastAccount(account);
   useEffect(() => {
     if (account !== null || !isFocused) return;
-    const { routes } = navigation.getState();
-    navigation.pop(routes.length - routes.findIndex(({ name }) => name === 'Account'));
+    closeRoutesFrom(navigation, 'Account');
   }, [account, isFocused, navigation]);
   return lastAccount;
 }

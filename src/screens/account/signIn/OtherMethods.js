@@ -2,14 +2,12 @@ import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { Divider } from '../../../components/ui/Card';
 import { Column, FLEXIBLE, Row } from '../../../components/ui/Stack';
-import { useStoreActions } from '../../../contexts/StoresContext';
-import { RequestButton } from '../common/RequestButton';
+import { DeviceSignInButtons } from '../common/DeviceSignInButtons';
 import { useSignInOptions } from '../hooks/useSignInOptions';
 
 /** The methods that need no password. `onChooseCode` receives the channel, "email" or "phone". */
 export function OtherMethods({ request, onChooseCode }) {
-  const { signInWithGoogle, signInWithPasskey } = useStoreActions('account');
-  const { canUseGoogle, canUsePasskey, canUsePhone } = useSignInOptions();
+  const { canUsePhone } = useSignInOptions();
   return (
     <Column gap="sm">
       <Row gap="md">
@@ -23,26 +21,7 @@ export function OtherMethods({ request, onChooseCode }) {
           <Divider />
         </Column>
       </Row>
-      {canUseGoogle && (
-        <RequestButton
-          request={request}
-          name="google"
-          label="Continue with Google"
-          icon="logo-google"
-          variant="raised"
-          onPress={() => request.runRequest('google', signInWithGoogle)}
-        />
-      )}
-      {canUsePasskey && (
-        <RequestButton
-          request={request}
-          name="passkey"
-          label="Use a passkey"
-          icon="finger-print"
-          variant="raised"
-          onPress={() => request.runRequest('passkey', signInWithPasskey)}
-        />
-      )}
+      <DeviceSignInButtons request={request} />
       <Row gap="sm" align="stretch">
         <Button
           label="E-mail a code"

@@ -11,7 +11,7 @@ export function MemberPage({ title, headerAction, isOnAnyPlan = false, children 
         feature={isOnAnyPlan ? undefined : 'community'}
         icon="people-outline"
         title="Play with others"
-        message="Share arrangements, follow other players and climb the leaderboard."
+        message="Share your arrangements, follow other players and climb the leaderboard."
       >
         {children}
       </AccountGate>

@@ -3,6 +3,7 @@ import { EmptyView } from '../../../components/ui/EmptyView';
 import { useRemoteQuery, useUid } from '../../../hooks/useRemoteQuery';
 import { getProfileQuery } from '../../../lib/members/queries';
 import { MemberPage } from './MemberPage';
+import { BlockedProfile } from './profile/BlockedProfile';
 import { MemberMenu } from './profile/MemberMenu';
 import { NoProfileView } from './profile/NoProfileView';
 import { ProfileBody } from './profile/ProfileBody';
@@ -21,10 +22,8 @@ export function MemberScreen({ route, navigation }) {
   const isBlocked = blockedIds.has(userId);
 
   function renderProfile() {
-    if (profile)
-      return (
-        <ProfileBody profile={profile} isOwn={isOwn} isBlocked={isBlocked} results={results} />
-      );
+    if (profile && isBlocked) return <BlockedProfile profile={profile} results={results} />;
+    if (profile) return <ProfileBody profile={profile} isOwn={isOwn} results={results} />;
     if (isOwn) return <NoProfileView />;
     return (
       <EmptyView

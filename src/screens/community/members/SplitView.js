@@ -4,7 +4,6 @@ import { spacingScale } from '../../../constants/tokens';
 import { useStyles } from '../../../hooks/useStyles';
 
 const MIN_SPLIT_WIDTH = 700;
-const MAX_WIDTH = 1200;
 
 /** Whether the window has room for a SplitView: a tablet, or a phone in landscape. */
 export const useIsSplit = () => useWindowDimensions().width >= MIN_SPLIT_WIDTH;
@@ -23,7 +22,7 @@ export function SplitView({ panel, children }) {
 }
 
 const createStyles = ({ gutter }) => ({
-  row: { width: '100%', maxWidth: MAX_WIDTH, alignSelf: 'center', paddingHorizontal: gutter },
+  row: { paddingHorizontal: gutter },
   panel: { width: '44%' },
   panelContent: {
     gap: spacingScale.md,

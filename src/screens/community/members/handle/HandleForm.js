@@ -1,7 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { AppText } from '../../../../components/ui/AppText';
 import { Button } from '../../../../components/ui/Button';
 import { CardList } from '../../../../components/ui/Card';
@@ -11,6 +9,7 @@ import { Notice } from '../../../../components/ui/Notice';
 import { ScreenBody, ScreenFooter } from '../../../../components/ui/Screen';
 import { useStoreActions } from '../../../../contexts/StoresContext';
 import { useBusyAction } from '../../../../hooks/useBusyAction';
+import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { handleFormSchema } from '../../../../lib/members/schemas';
 import { DisplayNameField } from '../DisplayNameField';
 import { ProfilePreview } from './ProfilePreview';
@@ -40,10 +39,9 @@ export function HandleForm({ profile, memberToFollow }) {
   // The new profile can arrive before the answer to its claim, and must not change the open form.
   const [isFirstClaim] = useState(profile === null);
   const handleFieldRef = useRef(null);
-  const { control, handleSubmit, setError } = useForm({
-    defaultValues: { displayName: profile?.displayName ?? '', handle: profile?.handle ?? '' },
-    resolver: zodResolver(handleFormSchema),
-    shouldFocusError: false,
+  const { control, handleSubmit, setError } = useSchemaForm(handleFormSchema, {
+    displayName: profile?.displayName ?? '',
+    handle: profile?.handle ?? '',
   });
 
   const [saveHandle, isSaving] = useBusyAction(async (values) => {

@@ -4,6 +4,7 @@ import { ConfirmSheet } from '../../../../components/ui/ConfirmSheet';
 import { IconButton } from '../../../../components/ui/IconButton';
 import { useStoreActions } from '../../../../contexts/StoresContext';
 import { useRunAction } from '../../../../hooks/useRunAction';
+import { ReportSheet } from '../../ReportSheet';
 
 /** The header button of another player's profile, with its sheets. */
 export function MemberMenu({ profile, isBlocked }) {
@@ -27,6 +28,7 @@ export function MemberMenu({ profile, isBlocked }) {
         title={profile.displayName}
         subtitle={`@${profile.handle}`}
         actions={[
+          { label: 'Report', icon: 'flag-outline', onPress: () => setSheetName('report') },
           isBlocked
             ? {
                 label: 'Unblock',
@@ -41,6 +43,7 @@ export function MemberMenu({ profile, isBlocked }) {
               },
         ]}
       />
+      <ReportSheet {...getSheetProps('report')} targetType="profile" targetId={profile.id} />
       <ConfirmSheet
         {...getSheetProps('block')}
         title="Block this player?"

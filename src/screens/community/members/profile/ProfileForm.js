@@ -1,6 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { AppText } from '../../../../components/ui/AppText';
 import { Button } from '../../../../components/ui/Button';
 import { CardList } from '../../../../components/ui/Card';
@@ -11,6 +10,7 @@ import { ScreenBody, ScreenFooter } from '../../../../components/ui/Screen';
 import { useStoreActions } from '../../../../contexts/StoresContext';
 import { useBusyAction } from '../../../../hooks/useBusyAction';
 import { useLeaveGuard } from '../../../../hooks/useLeaveGuard';
+import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { MAX_BIO_LENGTH, profileFormSchema } from '../../../../lib/members/schemas';
 import { DisplayNameField } from '../DisplayNameField';
 
@@ -31,10 +31,9 @@ function BioCounter({ control }) {
 export function ProfileForm({ profile: { displayName, bio, handle } }) {
   const navigation = useNavigation();
   const { saveProfile } = useStoreActions('members');
-  const { control, handleSubmit, formState } = useForm({
-    defaultValues: { displayName, bio },
-    resolver: zodResolver(profileFormSchema),
-    shouldFocusError: false,
+  const { control, handleSubmit, formState } = useSchemaForm(profileFormSchema, {
+    displayName,
+    bio,
   });
   const { leaveScreen, confirmProps } = useLeaveGuard(formState.isDirty);
   const [startSaving, isSaving] = useBusyAction(async (values) => {

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 
-export const useAccountForm = (schema, defaultValues) =>
+/** A react-hook-form form of FormTextFields that the zod `schema` validates on submit. */
+export const useSchemaForm = (schema, defaultValues) =>
   useForm({ defaultValues, resolver: zodResolver(schema), shouldFocusError: false });
