@@ -49,8 +49,10 @@ service cloud.firestore {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
     }
 
+    // The forms count code points, as a pattern does; size() counts UTF-16 units. RE2 limits maxLength to 1000.
     function isText(value, minLength, maxLength) {
-      return value is string && value.size() >= minLength && value.size() <= maxLength;
+      return value is string
+        && value.matches('(?s).{' + string(minLength) + ',' + string(maxLength) + '}');
     }
 
     // One line that is not blank and has no control or direction override character.
@@ -118,9 +120,15 @@ service cloud.firestore {
     }
 
     match /assignments/{assignmentId} {
+      function isCalendarDate(year, month, day) {
+        let februaryLength = year % 4 == 0 ? 29 : 28;
+        return day <= [31, februaryLength, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31][month - 1];
+      }
+
       function isDueDate(value) {
         return value == null
-          || value.matches('20[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
+          || (value.matches('20[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+            && isCalendarDate(int(value[0:4]), int(value[5:7]), int(value[8:10])));
       }
 
       function isOwnStudent(student) {
@@ -152,8 +160,9 @@ service cloud.firestore {
     }
 
     match /lessons/{lessonId} {
+      // Rules cannot parse JSON, so the app validates the content when it reads a lesson.
       function isJsonArray(value, maxLength) {
-        return isText(value, 4, maxLength) && value[0:2] == '[{' && value[value.size() - 1] == ']';
+        return value is string && value.size() <= maxLength && value.matches('(?s)\\[\\{.*\\}\\]');
       }
 
       function isValidLesson(lesson) {
