@@ -1,6 +1,20 @@
 import { z } from 'zod';
 
 const textSchema = z.string().min(1);
+const storeUrlSchema = z.url({ protocol: /^https$/ }).optional();
+
+const linksSchema = z.strictObject({
+  ios: z
+    .strictObject({ appId: z.string().regex(/^[A-Z0-9]{10}\..+/), storeUrl: storeUrlSchema })
+    .optional(),
+  android: z
+    .strictObject({
+      packageName: textSchema,
+      certificateFingerprints: z.array(z.string().regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/)).min(1),
+      storeUrl: storeUrlSchema,
+    })
+    .optional(),
+});
 
 /** The content of the SERVER_CONFIG secret. An absent optional section turns its feature off. */
 export const serverConfigSchema = z.strictObject({
@@ -19,6 +33,7 @@ export const serverConfigSchema = z.strictObject({
     })
     .optional(),
   passkeys: z.strictObject({ domain: textSchema, origins: z.array(textSchema).min(1) }).optional(),
+  links: linksSchema.optional(),
   appStore: z
     .strictObject({
       bundleId: textSchema,

@@ -3,7 +3,7 @@ import { BACKEND_PORTS, FIREBASE_OPTIONS, LOOPBACK_HOST } from './settings';
 const { projectId, apiKey } = FIREBASE_OPTIONS;
 const AUTH_URL = `http://${LOOPBACK_HOST}:${BACKEND_PORTS.auth}`;
 const IDENTITY_URL = `${AUTH_URL}/identitytoolkit.googleapis.com/v1`;
-const FUNCTIONS_URL = `http://${LOOPBACK_HOST}:${BACKEND_PORTS.functions}/${projectId}/us-central1`;
+export const FUNCTIONS_URL = `http://${LOOPBACK_HOST}:${BACKEND_PORTS.functions}/${projectId}/us-central1`;
 const INBOX_URL = `http://${LOOPBACK_HOST}:${BACKEND_PORTS.inbox}`;
 // The Auth emulator's documented bearer token for administrative requests.
 const EMULATOR_ADMIN_TOKEN = 'owner';

@@ -13,6 +13,14 @@ export function createDevelopmentConfig({ smtpPort, previewPort = DEFAULT_PREVIE
       requireTls: false,
     },
     sms: { addressTemplate: '{digits}@sms.strumcue.test', countryCodes: ['+1', '+44', '+49'] },
+    links: {
+      ios: { appId: 'DEVELOPER1.com.strumcue.app', storeUrl: 'https://app-store.strumcue.test/' },
+      android: {
+        packageName: 'com.strumcue.app',
+        certificateFingerprints: [Array(32).fill('00').join(':')],
+        storeUrl: 'https://google-play.strumcue.test/',
+      },
+    },
     passkeys: {
       domain: 'localhost',
       origins: [METRO_PORT, previewPort].map((port) => `http://localhost:${port}`),
