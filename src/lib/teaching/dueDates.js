@@ -1,23 +1,20 @@
 import { differenceInCalendarDays, format, isSameYear, isValid, parseISO } from 'date-fns';
 
 // A due date is a calendar day, "YYYY-MM-DD", so it is the same day in every time zone. Such strings
-// compare in calendar order. `today` is the device's current day in the same format.
+// compare in calendar order. `todayId` is the device's current day (getDayId).
 
 const DUE_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 const RELATIVE_DAY_NAMES = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
 export const isDueDate = (text) => DUE_DATE_PATTERN.test(text) && isValid(parseISO(text));
 
-/** Returns the local calendar day of `date`, which is a Date or a timestamp in milliseconds. */
-export const getCalendarDay = (date) => format(date, 'yyyy-MM-dd');
-
 /** An assignment is overdue from the day after its due date until it is completed. */
-export const isOverdue = ({ dueDate, status }, today) =>
-  status !== 'completed' && dueDate !== null && dueDate < today;
+export const isOverdue = ({ dueDate, status }, todayId) =>
+  status !== 'completed' && dueDate !== null && dueDate < todayId;
 
 /** Returns "today", "tomorrow", "yesterday", "Fri 15 Jan" or, in another year, "15 Jan 2028". */
-export function formatDay(day, today) {
-  const [date, todayDate] = [parseISO(day), parseISO(today)];
+export function formatDay(day, todayId) {
+  const [date, todayDate] = [parseISO(day), parseISO(todayId)];
   return (
     RELATIVE_DAY_NAMES[differenceInCalendarDays(date, todayDate)] ??
     format(date, isSameYear(date, todayDate) ? 'EEE d MMM' : 'd MMM yyyy')
@@ -25,7 +22,7 @@ export function formatDay(day, today) {
 }
 
 /** Returns "Due tomorrow", "Was due Fri 8 Jan" or, for a null `dueDate`, "No due date". */
-export function describeDueDate(dueDate, today) {
+export function describeDueDate(dueDate, todayId) {
   if (dueDate === null) return 'No due date';
-  return `${dueDate < today ? 'Was due' : 'Due'} ${formatDay(dueDate, today)}`;
+  return `${dueDate < todayId ? 'Was due' : 'Due'} ${formatDay(dueDate, todayId)}`;
 }

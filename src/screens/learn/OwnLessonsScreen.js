@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { OwnLessonMenu } from '../../components/teaching/OwnLessonMenu';
 import { Button } from '../../components/ui/Button';
 import { EmptyView } from '../../components/ui/EmptyView';
 import { ReorderableList } from '../../components/ui/ReorderableList';
@@ -11,7 +12,6 @@ import { useAppStore, useStoreActions } from '../../contexts/StoresContext';
 import { useRunAction } from '../../hooks/useRunAction';
 import { useStyles } from '../../hooks/useStyles';
 import { IconCard } from './common/IconCard';
-import { OwnLessonMenu } from './own/OwnLessonMenu';
 import { OwnLessonRow } from './own/OwnLessonRow';
 
 export function OwnLessonsScreen({ navigation }) {

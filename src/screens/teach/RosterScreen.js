@@ -1,17 +1,94 @@
-import { EmptyView } from '../../components/ui/EmptyView';
+import { useState } from 'react';
+import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { TabHeader } from '../../components/ui/TabHeader';
+import { spacingScale } from '../../constants/tokens';
+import { useAppStore } from '../../contexts/StoresContext';
+import { useStyles } from '../../hooks/useStyles';
+import { hasFeature } from '../../lib/plans/entitlements';
+import { AssignmentsPane } from './assignments/AssignmentsPane';
+import { DashboardGate } from './common/DashboardGate';
+import { useDashboard } from './hooks/useDashboard';
+import { useSheet } from './hooks/useSheet';
+import { useTeachLayout } from './hooks/useTeachLayout';
+import { LessonsPane } from './lessons/LessonsPane';
+import { AddStudentSheet } from './students/AddStudentSheet';
+import { InviteSheet } from './students/InviteSheet';
+import { StudentsPane } from './students/StudentsPane';
 
-export function RosterScreen({ navigation }) {
+const SEGMENTS = [
+  { value: 'students', label: 'Students' },
+  { value: 'lessons', label: 'Lessons' },
+  { value: 'assignments', label: 'Assignments' },
+];
+const HEADER_SEGMENTS_WIDTH = 360;
+
+export function RosterScreen() {
+  const styles = useStyles(createStyles);
+  const { isSplit } = useTeachLayout();
+  const { results, dashboard } = useDashboard();
+  const canTeach =
+    useAppStore('plan', ({ tier }) => hasFeature(tier, 'teach')) && dashboard !== null;
+  const [segment, setSegment] = useState('students');
+  const addition = useSheet();
+  const invite = useSheet();
+
+  const segments = canTeach && (
+    <SegmentedControl
+      accessibilityLabel="Show"
+      options={SEGMENTS}
+      value={segment}
+      onChange={setSegment}
+      style={isSplit ? styles.headerSegments : styles.segments}
+    />
+  );
+  const openAddition = () => addition.openSheet();
+
   return (
     <Screen hasBottomBar>
-      <TabHeader title="Teach" />
-      <EmptyView
-        icon="easel-outline"
-        title="Teaching is on its way"
-        message="Rosters and assignments are not in this version yet."
-        action={{ label: 'Open your library', onPress: () => navigation.navigate('Library') }}
-      />
+      <TabHeader title="Teach">
+        {isSplit && segments}
+        {canTeach && (
+          <IconButton
+            icon="person-add-outline"
+            accessibilityLabel="Add student"
+            onPress={openAddition}
+          />
+        )}
+      </TabHeader>
+      {!isSplit && segments}
+      <DashboardGate results={results} dashboard={dashboard}>
+        {() => (
+          <>
+            {segment === 'students' && (
+              <StudentsPane
+                dashboard={dashboard}
+                onAddStudent={openAddition}
+                onShowInvite={invite.openSheet}
+              />
+            )}
+            {segment === 'lessons' && <LessonsPane dashboard={dashboard} />}
+            {segment === 'assignments' && (
+              <AssignmentsPane dashboard={dashboard} onAddStudent={openAddition} />
+            )}
+            <AddStudentSheet
+              dashboard={dashboard}
+              onInvite={invite.openSheet}
+              {...addition.sheetProps}
+            />
+            <InviteSheet
+              student={dashboard.summariesById.get(invite.subject)?.student}
+              {...invite.sheetProps}
+            />
+          </>
+        )}
+      </DashboardGate>
     </Screen>
   );
 }
+
+const createStyles = ({ gutter }) => ({
+  segments: { marginHorizontal: gutter, marginBottom: spacingScale.md },
+  headerSegments: { width: HEADER_SEGMENTS_WIDTH, marginRight: spacingScale.md },
+});

@@ -1,3 +1,7 @@
-export function createTeachingStores() {
-  return {};
+import { createTeachingStore } from './createTeachingStore';
+import { startLessonPublisher } from './startLessonPublisher';
+
+export function createTeachingStores(dependencies, stores) {
+  startLessonPublisher(stores);
+  return { teaching: createTeachingStore(dependencies, stores) };
 }

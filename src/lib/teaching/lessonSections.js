@@ -1,0 +1,34 @@
+import { COURSE_UNITS } from '../../constants/curriculum';
+import { getLessonSummary } from './lessonCatalog';
+import { filterByText } from './search';
+
+function searchCatalog(catalog, sources, query, getUnitText = () => '') {
+  const entries = Array.from(catalog.values()).filter(({ source }) => sources.includes(source));
+  return filterByText(
+    entries,
+    query,
+    (entry) => `${entry.title} ${getLessonSummary(entry)} ${getUnitText(entry)}`,
+  );
+}
+
+/** Returns the list section of the teacher's assignable lessons that match `query`. */
+export const createOwnSection = (catalog, query = '') => ({
+  id: 'own',
+  label: 'Your lessons',
+  items: searchCatalog(catalog, ['own', 'remote'], query),
+});
+
+/** Returns a list section for each unit of the course, with the lessons that match `query`. */
+export function listCourseSections(catalog, query) {
+  const entries = searchCatalog(
+    catalog,
+    ['course'],
+    query,
+    ({ lesson }) => COURSE_UNITS[lesson.unit - 1].subject,
+  );
+  return COURSE_UNITS.map(({ number, subject }) => ({
+    id: `unit-${number}`,
+    label: `Unit ${number} · ${subject}`,
+    items: entries.filter(({ lesson }) => lesson.unit === number),
+  }));
+}

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import { Icon } from '../../components/ui/Icon';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { SearchField } from '../../components/ui/SearchField';
+import { describeAssignment, describeLessonUse } from '../../lib/teaching/describeAssignments';
+import { createOwnSection, listCourseSections } from '../../lib/teaching/lessonSections';
+import { DashboardGate } from './common/DashboardGate';
+import { GroupedList } from './common/GroupedList';
+import { NoMatchView } from './common/NoMatchView';
+import { useDashboard } from './hooks/useDashboard';
+import { LessonRow } from './lessons/LessonRow';
+
+/** The first step of an assignment. With `route.params.studentId` it shows that student's results. */
+export function ChooseLessonScreen({ route, navigation }) {
+  const { studentId } = route.params;
+  const { results, dashboard } = useDashboard();
+  const [query, setQuery] = useState('');
+  const summary = dashboard?.summariesById.get(studentId);
+
+  function describeLesson(lessonId) {
+    if (!summary) return describeLessonUse(dashboard.lessonGroupsById.get(lessonId));
+    const assignment = summary.assignments.find((candidate) => candidate.lessonId === lessonId);
+    return assignment && describeAssignment(assignment, dashboard.todayId).text;
+  }
+
+  // popTo replaces this screen if the form is not open beneath it.
+  const chooseLesson = (lessonId) => navigation.popTo('AssignLesson', { lessonId, studentId });
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title="Choose a lesson"
+        subtitle={summary && `For ${summary.student.displayName}`}
+      />
+      <DashboardGate results={results} dashboard={dashboard}>
+        {({ catalog }) => (
+          <GroupedList
+            sections={[createOwnSection(catalog, query), ...listCourseSections(catalog, query)]}
+            header={<SearchField label="Search lessons" value={query} onChangeText={setQuery} />}
+            emptyView={<NoMatchView noun="lessons" onClear={() => setQuery('')} />}
+            renderItem={(entry) => (
+              <LessonRow
+                entry={entry}
+                assignmentText={describeLesson(entry.id)}
+                trailing={<Icon name="chevron-forward" color="textMuted" />}
+                onPress={() => chooseLesson(entry.id)}
+              />
+            )}
+          />
+        )}
+      </DashboardGate>
+    </Screen>
+  );
+}

@@ -1,0 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Button } from '../../../components/ui/Button';
+import { CardList } from '../../../components/ui/Card';
+import { EmptyView } from '../../../components/ui/EmptyView';
+import { ListRow } from '../../../components/ui/ListRow';
+import { SearchField } from '../../../components/ui/SearchField';
+import { useServices } from '../../../contexts/ServicesContext';
+import { useAppStore } from '../../../contexts/StoresContext';
+import { formatCount } from '../../../lib/format';
+import { describeLessonUse } from '../../../lib/teaching/describeAssignments';
+import { createOwnSection, listCourseSections } from '../../../lib/teaching/lessonSections';
+import { GroupedList } from '../common/GroupedList';
+import { NoMatchView } from '../common/NoMatchView';
+import { SplitPanes } from '../common/SplitPanes';
+import { useSheet } from '../hooks/useSheet';
+import { useTeachLayout } from '../hooks/useTeachLayout';
+import { LessonMenu } from './LessonMenu';
+import { LessonRow } from './LessonRow';
+
+export function LessonsPane({ dashboard: { catalog, lessonGroupsById } }) {
+  const navigation = useNavigation();
+  const { createId } = useServices();
+  const { isSplit } = useTeachLayout();
+  const draftCount = useAppStore('lessonDrafts', ({ draftsById }) => draftsById.size);
+  const [query, setQuery] = useState('');
+  const menu = useSheet();
+  const assignLesson = ({ id }) => navigation.navigate('AssignLesson', { lessonId: id });
+
+  const renderLesson = (entry) => (
+    <LessonRow
+      entry={entry}
+      assignmentText={describeLessonUse(lessonGroupsById.get(entry.id))}
+      onPress={() => menu.openSheet(entry)}
+      action={
+        <Button
+          label="Assign"
+          accessibilityLabel={`Assign ${entry.title}`}
+          variant="plain"
+          isCompact
+          onPress={() => assignLesson(entry)}
+        />
+      }
+    />
+  );
+  const builderLinks = (
+    <CardList>
+      <ListRow
+        icon="add"
+        iconColor="violet"
+        title="New lesson"
+        subtitle="Your own pages, diagrams and questions"
+        onPress={() => navigation.navigate('LessonBuilder', { lessonId: createId() })}
+      />
+      {draftCount > 0 && (
+        <ListRow
+          icon="create"
+          iconColor="warning"
+          title={`Continue ${formatCount(draftCount, 'draft')}`}
+          subtitle="Save a lesson to assign it"
+          onPress={() => navigation.navigate('OwnLessons')}
+        />
+      )}
+    </CardList>
+  );
+  const searchField = (
+    <SearchField
+      label={isSplit ? 'Search the course' : 'Search lessons'}
+      value={query}
+      onChangeText={setQuery}
+    />
+  );
+  const courseSections = listCourseSections(catalog, query);
+  const noMatchView = <NoMatchView noun="lessons" onClear={() => setQuery('')} />;
+
+  return (
+    <>
+      {isSplit ? (
+        <SplitPanes
+          secondPane={
+            <GroupedList
+              sections={courseSections}
+              header={searchField}
+              emptyView={noMatchView}
+              renderItem={renderLesson}
+            />
+          }
+        >
+          <GroupedList
+            sections={[createOwnSection(catalog)]}
+            header={builderLinks}
+            emptyView={
+              <EmptyView
+                icon="create-outline"
+                color="violet"
+                title="Teach it your way"
+                message="The lessons you build appear here, ready to assign."
+              />
+            }
+            renderItem={renderLesson}
+          />
+        </SplitPanes>
+      ) : (
+        <GroupedList
+          sections={[createOwnSection(catalog, query), ...courseSections]}
+          header={
+            <>
+              {searchField}
+              {query === '' && builderLinks}
+            </>
+          }
+          emptyView={noMatchView}
+          renderItem={renderLesson}
+        />
+      )}
+      {menu.subject && (
+        <LessonMenu
+          entry={menu.subject}
+          onAssign={() => assignLesson(menu.subject)}
+          {...menu.sheetProps}
+        />
+      )}
+    </>
+  );
+}

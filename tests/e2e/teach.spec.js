@@ -1,0 +1,148 @@
+import { readFile } from 'node:fs/promises';
+import { getAdminFirestore } from '../../dev/backend/adminFirestore';
+import { COURSE_LESSONS } from '../../src/constants/curriculum';
+import { createLogin, createPremiumLogin } from '../support/accountFixtures';
+import { test as appTest, expect } from '../support/AppPage';
+import { createOwnLessonRecord, createTestLesson } from '../support/lessonFixtures';
+import { createInviteFields, getShiftedDayId, seedTeacher } from '../support/seedRoster';
+import { provideStudentDevice } from '../support/StudentPage';
+import { createPass } from '../support/teachingFixtures';
+import { TeachPage } from '../support/TeachPage';
+
+const [FIRST_LESSON] = COURSE_LESSONS;
+// The emulator runs every test's triggers in one queue.
+const TRIGGER_WAIT = { timeout: 30000 };
+
+const test = appTest.extend({
+  teach: ({ app }, provideFixture) => provideFixture(new TeachPage(app)),
+  student: provideStudentDevice,
+});
+
+/** Signs a new teacher in, and lets `student` join as Ben on the second device. */
+async function inviteAndJoin({ teach, student }) {
+  await Promise.all([teach.openRoster(await createPremiumLogin()), student.app.launch()]);
+  await teach.addStudent('Ben', 'Maya');
+  await student.joinTeacher(await teach.readInviteCode(), await createLogin());
+  await teach.app.pressInSheet('Done');
+}
+
+async function readAssignments({ uid }) {
+  const { docs } = await getAdminFirestore()
+    .collection('assignments')
+    .where('teacherId', '==', uid)
+    .get();
+  return docs.map((document) => document.data());
+}
+
+test.describe('with a student on a second device', () => {
+  test.slow();
+
+  test('acceptance check 9: a student joins, and a completed assignment shows 100%', async ({
+    app,
+    teach,
+    student,
+  }) => {
+    await app.launch();
+    await inviteAndJoin({ teach, student });
+    await expect(teach.getStudent('Ben')).toContainText('Joined today');
+    await teach.chooseLesson(FIRST_LESSON.title);
+    await teach.submitAssignment();
+    await expect(teach.getStudent('Ben')).toContainText('0%');
+    await student.getAssignment(FIRST_LESSON.title).waitFor(TRIGGER_WAIT);
+    await student.takeAssignment(FIRST_LESSON);
+    await expect(app.getControl('Completed 100%', 'group')).toBeVisible(TRIGGER_WAIT);
+    await expect(
+      app.getControl(/^Ben, Practised today, 100% done, average score 100%$/),
+    ).toBeVisible();
+  });
+
+  test('an own lesson reaches the student, and so does its edit', async ({
+    app,
+    teach,
+    student,
+  }) => {
+    await app.launch({ records: { ownLessons: [createOwnLessonRecord(createTestLesson())] } });
+    await inviteAndJoin({ teach, student });
+    await teach.selectSegment('Lessons');
+    await app.pressControl('Assign Power chords');
+    await teach.submitAssignment();
+    await expect(student.getAssignment('Power chords')).toBeVisible(TRIGGER_WAIT);
+    await teach.pressRow('lesson-row', 'Power chords');
+    await app.pressInSheet('Edit');
+    await app.fillField('Lesson title', 'Rock chords');
+    await app.pressControl('Save lesson');
+    await expect(student.getAssignment('Rock chords')).toBeVisible(TRIGGER_WAIT);
+  });
+
+  test('a removed student loses the assignment', async ({ app, teach, student }) => {
+    await app.launch();
+    await inviteAndJoin({ teach, student });
+    await teach.chooseLesson(FIRST_LESSON.title);
+    await teach.submitAssignment();
+    await student.getAssignment(FIRST_LESSON.title).waitFor(TRIGGER_WAIT);
+    await teach.removeStudent('Ben');
+    await expect(student.getAssignment(FIRST_LESSON.title)).toBeHidden(TRIGGER_WAIT);
+    await expect(app.getControl('Show 1 former student')).toBeVisible();
+  });
+});
+
+test('a student and an assignment added offline are sent after reconnecting', async ({
+  app,
+  teach,
+}) => {
+  const login = await createPremiumLogin();
+  await app.launch();
+  await teach.openRoster(login);
+  await teach.setOffline(true);
+  await teach.addStudent('Ben', 'Maya');
+  await app.pressInSheet('Close');
+  await teach.chooseLesson(FIRST_LESSON.title);
+  await teach.submitAssignment();
+  await expect(app.getText('2 changes will be sent')).toBeVisible(TRIGGER_WAIT);
+  await teach.setOffline(false);
+  await expect(teach.getStudent('Ben')).toContainText('14 days left', TRIGGER_WAIT);
+  await expect.poll(() => readAssignments(login), TRIGGER_WAIT).toHaveLength(1);
+});
+
+test('an expired invite gets a new code', async ({ app, teach }) => {
+  await app.launch();
+  await teach.openRoster(await seedTeacher([{ displayName: 'Iris', ...createInviteFields(-1) }]));
+  await app.pressControl('Renew for Iris');
+  await app.pressControl('Make a new code');
+  await expect(app.getText('Expires in 14 days')).toBeVisible(TRIGGER_WAIT);
+});
+
+test('a new due date applies to the unfinished assignments only', async ({ app, teach }) => {
+  const dueDate = getShiftedDayId(-2);
+  const login = await seedTeacher([
+    { displayName: 'Leo', assignments: [{ dueDate }] },
+    { displayName: 'Sam', assignments: [{ dueDate, ...createPass(90) }] },
+  ]);
+  await app.launch();
+  await teach.openRoster(login);
+  await teach.selectSegment('Assignments');
+  await teach.pressRow('lesson-group-row', '1 of 2 passed · 1 overdue');
+  await app.pressControl('Change the due date');
+  await app.pressInSheet('No due date', 'radio');
+  await expect
+    .poll(async () =>
+      Object.fromEntries((await readAssignments(login)).map((item) => [item.status, item.dueDate])),
+    )
+    .toEqual({ assigned: null, completed: dueDate });
+});
+
+test('a teacher without Premium exports the records from Settings', async ({
+  app,
+  teach,
+  page,
+}) => {
+  const login = await seedTeacher([{ displayName: '=Leo', assignments: [createPass(90)] }], {
+    hasPremium: false,
+  });
+  await app.launch();
+  await teach.signIn(login);
+  const downloadPromise = page.waitForEvent('download');
+  await app.pressControl('Export teaching records');
+  const text = await readFile(await (await downloadPromise).path(), 'utf8');
+  expect(text).toMatch(/"'=Leo","Joined",.*"Passed","No",90,1,/);
+});

@@ -1,0 +1,62 @@
+import { addDays } from 'date-fns';
+import { randomUUID } from 'node:crypto';
+import { getAdminFirestore } from '../../dev/backend/adminFirestore';
+import { getDayId } from '../../src/lib/learning/progress/practiceDays';
+import { createRange } from '../../src/lib/numbers';
+import { createLogin, createPremiumLogin } from './accountFixtures';
+import { createAssignment, createPass, createStudent } from './teachingFixtures';
+
+/** Returns the current time of day, `dayCount` days from today. */
+export const getShiftedTimeMs = (dayCount) => addDays(Date.now(), dayCount).getTime();
+
+export const getShiftedDayId = (dayCount) => getDayId(getShiftedTimeMs(dayCount));
+
+/** Returns the fields of an invited student whose code expires in `dayCount` days. */
+export const createInviteFields = (dayCount) => ({
+  status: 'invited',
+  joinedAt: null,
+  inviteCode: 'K7MQ4XRD',
+  inviteExpiresAt: getShiftedTimeMs(dayCount),
+});
+
+/** Returns `studentCount` students for seedTeacher, who have passed varying shares of `lessonCount` lessons. */
+export const generateStudents = (studentCount, lessonCount) =>
+  createRange(1, studentCount).map((number) => ({
+    displayName: `Student ${number}`,
+    assignments: createRange(0, lessonCount - 1).map((index) => ({
+      dueDate: getShiftedDayId(index - lessonCount + 5),
+      ...(index < lessonCount - (number % 7) &&
+        createPass(80 + (number % 21), getShiftedTimeMs(-((index + number) % 20)))),
+    })),
+  }));
+
+/**
+ * Creates a login with `students` and returns it. A student holds document fields, and the
+ * fields of their `assignments` in the order of the course.
+ */
+export async function seedTeacher(students, { hasPremium = true } = {}) {
+  const login = await (hasPremium ? createPremiumLogin() : createLogin());
+  const firestore = getAdminFirestore();
+  const writer = firestore.bulkWriter({ throttling: false });
+  const joinedAt = getShiftedTimeMs(-21);
+  const writeDocument = (collection, { id, ...fields }) =>
+    writer.set(firestore.doc(`${collection}/${id}`), {
+      ...fields,
+      teacherId: login.uid,
+      createdAt: new Date(joinedAt),
+    });
+
+  for (const { displayName, assignments = [], ...fields } of students) {
+    const id = randomUUID();
+    const userId = fields.status === undefined ? `user-${id}` : null;
+    writeDocument('students', createStudent(displayName, { id, userId, joinedAt, ...fields }));
+    assignments.forEach((result, index) =>
+      writeDocument(
+        'assignments',
+        createAssignment(id, index, { studentUserId: userId, ...result }),
+      ),
+    );
+  }
+  await writer.close();
+  return login;
+}
