@@ -45,6 +45,7 @@ module.exports = {
       testMatch: [
         ...logicTestPatterns.map((directory) => `${directory}**/*.test.js`),
         '<rootDir>/plugins/*.test.js',
+        '<rootDir>/scripts/**/*.test.js',
       ],
       setupFiles: ['<rootDir>/tests/support/seedPropertyTests.js'],
     },
