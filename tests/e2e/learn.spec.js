@@ -69,6 +69,19 @@ test.describe('course', () => {
     await expect(app.getText(`Score 80% in lesson 1, “${FIRST_LESSON.title}”`)).toBeVisible();
   });
 
+  test('three lessons from a fresh install lead to a first song', async ({ app, learn }) => {
+    test.slow();
+    await learn.answerRound(await startFirstRound(learn));
+    for (const lesson of COURSE_LESSONS.slice(1, 3)) {
+      await app.pressControl(`Start lesson ${lesson.order}`);
+      await learn.readPages(lesson);
+      await learn.answerRound(learn.listQuestions(lesson));
+    }
+    await app.pressControl('Back to the map');
+    await app.pressControl('Your first song: Play along to Amazing Grace');
+    await app.expectChartToStartWith(['G', 'G7', 'C']);
+  });
+
   test('leaving mid-round asks first and records no attempt', async ({ app, learn }) => {
     const [question] = await startFirstRound(learn);
     await learn.answerQuestion(question);

@@ -1,6 +1,7 @@
 import { COURSE_LESSONS } from '../../src/constants/curriculum';
 import { createCredentials, createLogin } from '../support/accountFixtures';
 import { test as appTest, expect } from '../support/AppPage';
+import { GigPage } from '../support/GigPage';
 import { createTestLesson } from '../support/lessonFixtures';
 import { createInvitingTeacher } from '../support/studentFixtures';
 import { StudentPage } from '../support/StudentPage';
@@ -40,6 +41,16 @@ test.describe('joining', () => {
     await expect(app.getControl('Learn with Maya Okafor', 'heading')).toBeVisible(SERVER_TIMEOUT);
     await student.acceptInvite();
     await expect(app.getControl('Maya Okafor')).toContainText('Your teacher');
+  });
+
+  test('a link waits until the gig has ended', async ({ app, student }) => {
+    const gig = new GigPage(app);
+    await gig.startGig();
+    await student.openInviteLink('K7M2QX9P');
+    await expect.poll(() => app.readRecords('pendingInvite')).toHaveLength(1);
+    await expect(gig.title).toBeVisible();
+    await app.pressControl('@EXIT@');
+    await expect(app.getText('K7M2 QX9P')).toBeVisible();
   });
 
   test('each unusable code has its own message', async ({ app, context, student }) => {

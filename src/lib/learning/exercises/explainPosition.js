@@ -9,7 +9,7 @@ const isNaturalPosition = (position) => isNaturalPitch(getMidiNote(position));
 function explainAccidental({ string, fret }, note) {
   const direction = note.endsWith('#') ? 'above' : 'below';
   const location = fret === 0 ? 'the open' : `at fret ${fret} of the`;
-  return `**${formatNote(note)}** is a half step ${direction} ${note[0]}, ${location} ${getStringName(string)} string.`;
+  return `**${formatNote(note)}** is a half step ${direction} ${note[0]}, so it is ${location} ${getStringName(string)} string.`;
 }
 
 function explainNatural(position) {

@@ -1,4 +1,5 @@
 import { AppText } from '../../../components/ui/AppText';
+import { Icon } from '../../../components/ui/Icon';
 import { Row } from '../../../components/ui/Stack';
 import { Tile, WRAPPING } from './Tile';
 
@@ -28,9 +29,12 @@ export function ChipGroup({
             tint={isSelected && 'accentText'}
             onPress={() => onPressValue(value)}
           >
-            <AppText variant="captionStrong" color={isSelected ? 'accentText' : 'textSecondary'}>
-              {label}
-            </AppText>
+            <Row gap="xs">
+              {isSelected && <Icon name="checkmark" size="xs" color="accentText" />}
+              <AppText variant="captionStrong" color={isSelected ? 'accentText' : 'textSecondary'}>
+                {label}
+              </AppText>
+            </Row>
           </Tile>
         );
       })}

@@ -16,6 +16,7 @@ export function StepHeader({ accessibilityLabel, stepColors, stepIndex }) {
     <Row gap="md" style={[styles.header, { paddingRight: gutter }]}>
       <IconButton icon="close" accessibilityLabel="Close" onPress={() => navigation.goBack()} />
       <Row
+        accessible
         role="progressbar"
         aria-label={accessibilityLabel}
         aria-valuemin={0}
@@ -25,7 +26,14 @@ export function StepHeader({ accessibilityLabel, stepColors, stepIndex }) {
         isFlexible
       >
         {stepColors.map((color, index) => (
-          <View key={index} style={[styles.segment, { backgroundColor: colors[color] }]} />
+          <View
+            key={index}
+            style={[
+              styles.segment,
+              { backgroundColor: colors[color] },
+              color === 'error' && styles.errorSegment,
+            ]}
+          />
         ))}
       </Row>
       <AppText variant="captionStrong" color="textSecondary" isTabular>
@@ -37,5 +45,7 @@ export function StepHeader({ accessibilityLabel, stepColors, stepIndex }) {
 
 const styles = StyleSheet.create({
   header: { minHeight: sizes.row, paddingLeft: spacingScale.sm },
+  // A wrong answer differs in shape as well as in colour.
+  errorSegment: { height: SEGMENT_HEIGHT / 3 },
   segment: { flex: 1, height: SEGMENT_HEIGHT, borderRadius: radii.full },
 });

@@ -49,11 +49,11 @@ export function FretboardFigure({ figure, player, isInQuestion }) {
         onPressPosition={playPosition}
       />
       {!isInQuestion && (
-        <Card aria-live="polite" style={styles.readout}>
+        <Card style={styles.readout}>
           {position ? (
             <>
               <NoteMarker label={noteName} tone="selected" />
-              <AppText variant="bodyStrong" style={FLEXIBLE}>
+              <AppText aria-live="polite" variant="bodyStrong" style={FLEXIBLE}>
                 {capitalizeText(describePosition(position))}
               </AppText>
               <IconButton
