@@ -49,7 +49,8 @@ test.describe('joining', () => {
     await student.openInviteLink('K7M2QX9P');
     await expect.poll(() => app.readRecords('pendingInvite')).toHaveLength(1);
     await expect(gig.title).toBeVisible();
-    await app.pressControl('@EXIT@');
+    await app.pressControl('Leave gig mode');
+    await app.pressInSheet('Leave');
     await expect(app.getText('K7M2 QX9P')).toBeVisible();
   });
 
