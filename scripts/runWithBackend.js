@@ -45,8 +45,8 @@ async function startBackend() {
   });
   cleanupSteps.push(emulators.stopEmulators);
   await emulators.ready;
-  await seedTestLogins();
-  await Promise.all([seedTeaching(), seedCommunity()]);
+  const userIdsByEmail = await seedTestLogins();
+  await Promise.all([seedTeaching(), seedCommunity(userIdsByEmail)]);
   await startInboxServer(messages);
 
   printLine('The backend is ready. Test logins:');

@@ -14,6 +14,8 @@ async function requestJson(url, { body, bearerToken } = {}) {
     method: body ? 'POST' : 'GET',
     headers: {
       'Content-Type': 'application/json',
+      // The emulators close an idle connection after 5 s, which fails a request that reuses it just then.
+      Connection: 'close',
       ...(bearerToken && { Authorization: `Bearer ${bearerToken}` }),
     },
     body: body && JSON.stringify(body),

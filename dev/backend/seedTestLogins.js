@@ -23,6 +23,9 @@ export async function createAccountWithPlan(login) {
   return uid;
 }
 
+/** Returns the uids of the test logins by e-mail address. */
 export async function seedTestLogins() {
-  for (const login of TEST_LOGINS) await createAccountWithPlan(login);
+  const userIdsByEmail = {};
+  for (const login of TEST_LOGINS) userIdsByEmail[login.email] = await createAccountWithPlan(login);
+  return userIdsByEmail;
 }
