@@ -13,13 +13,13 @@ export const colorSchemes = {
     surface: '#212630',
     surfaceElevated: '#2A303C',
     outline: '#333B4A',
-    featured: '#1A3A54',
+    featured: '#19374F',
     featuredOutline: '#2B5573',
     selected: '#1E3141',
     accentFill: '#1E7CB5',
     text: '#F4F6FA',
     textSecondary: '#A8B2C4',
-    textMuted: '#8A94A8',
+    textMuted: '#8F99AD',
     accent: '#2A99DB',
     accentText: '#62BBF2',
     accentSecondary: '#1D93A1',
@@ -43,12 +43,12 @@ export const colorSchemes = {
     accentFill: '#176A9E',
     text: '#161D29',
     textSecondary: '#41506A',
-    textMuted: '#56647D',
+    textMuted: '#525F78',
     accent: '#176A9E',
     accentText: '#125F90',
     accentSecondary: '#0E6F7B',
     accentSecondaryText: '#0B636E',
-    success: '#046C4E',
+    success: '#04684B',
     error: '#B4123A',
     warning: '#7D5600',
     violet: '#5A48B8',
@@ -160,8 +160,11 @@ export const textStyles = {
   giant: createTextStyle(76, 80, 'black', -2),
 };
 
-/** The largest factor by which the system's text size setting scales text. */
-export const maxFontScale = 1.6;
+/**
+ * The largest factors by which the system's text size setting scales text. `compact` is for
+ * headlines, which are large already, and for labels in a box of a fixed width.
+ */
+export const maxFontScales = { body: 1.6, compact: 1.2 };
 
 /** The steps of the chart's text size setting. */
 export const chartFontSizes = [15, 18, 22, 28, 34, 48];

@@ -1,10 +1,11 @@
 import { Children } from 'react';
 import { StyleSheet, Text } from 'react-native';
-import { fontFamilies, textStyles } from '../../constants/tokens';
+import { fontFamilies, maxFontScales, textStyles } from '../../constants/tokens';
 import { useAppearance } from '../../contexts/AppearanceContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 const ACCIDENTAL_PATTERN = /([♭♯])/;
-const MAX_FONT_SCALE = 1.6;
+const HEADLINE_VARIANTS = ['largeTitle', 'display', 'hero', 'giant'];
 
 /** Wraps each ♭ and ♯ among `children` in the font that has those glyphs. */
 export function renderAccidentals(children) {
@@ -22,7 +23,16 @@ export function renderAccidentals(children) {
   });
 }
 
-/** `variant` is a key of textStyles, and `color` a key of a colour scheme. */
+// React Native's Text ignores aria-live, unlike its View.
+function LiveText({ text, ...textProps }) {
+  useAnnouncement(text, { includesInitialText: textProps.role === 'alert' });
+  return <Text accessibilityLiveRegion="polite" {...textProps} />;
+}
+
+/**
+ * `variant` is a key of textStyles, and `color` a key of a colour scheme. With `aria-live`, screen
+ * readers read the text when it changes; its children must then be strings or numbers.
+ */
 export function AppText({
   variant = 'body',
   color = 'text',
@@ -33,20 +43,19 @@ export function AppText({
   ...textProps
 }) {
   const { colors } = useAppearance();
-  return (
-    <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[
-        textStyles[variant],
-        { color: colors[color], textAlign: align },
-        isTabular && styles.tabular,
-        style,
-      ]}
-      {...textProps}
-    >
-      {renderAccidentals(children)}
-    </Text>
-  );
+  const styledProps = {
+    maxFontSizeMultiplier: maxFontScales[HEADLINE_VARIANTS.includes(variant) ? 'compact' : 'body'],
+    style: [
+      textStyles[variant],
+      { color: colors[color], textAlign: align },
+      isTabular && styles.tabular,
+      style,
+    ],
+    children: renderAccidentals(children),
+    ...textProps,
+  };
+  if (!textProps['aria-live']) return <Text {...styledProps} />;
+  return <LiveText text={Children.toArray(children).join('')} {...styledProps} />;
 }
 
 const styles = StyleSheet.create({

@@ -20,6 +20,8 @@ import { ToastHost } from './ToastHost';
 
 const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 const MAX_SHEET_WIDTH = 560;
+// iOS dismisses a modal on its main thread after React's commit, and presents nothing until then.
+const DISMISSAL_DELAY_MS = 50;
 
 /**
  * A modal sheet. `onClose` asks the parent to clear `isVisible`. `onClosed` runs after it has
@@ -32,7 +34,7 @@ export function BottomSheet({ isVisible, onClosed, ...sheetProps }) {
 
   const finishClosing = useEffectEvent(() => {
     setIsMounted(false);
-    if (onClosed) setTimeout(onClosed);
+    if (onClosed) setTimeout(onClosed, DISMISSAL_DELAY_MS);
   });
   useEffect(() => {
     if (isVisible || !isMounted) return undefined;
@@ -86,11 +88,7 @@ function SheetWindow({
             style={StyleSheet.absoluteFill}
           />
         </Animated.View>
-        <Animated.View
-          aria-modal
-          onAccessibilityEscape={onClose}
-          style={[styles.sheet, slideStyle]}
-        >
+        <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, slideStyle]}>
           <Row gap="md" style={styles.header}>
             <Column isFlexible>
               <AppText role="heading" variant="title" numberOfLines={2}>

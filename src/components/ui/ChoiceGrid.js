@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { radii, sizes } from '../../constants/tokens';
+import { maxFontScales, radii, sizes } from '../../constants/tokens';
 import { useStyles } from '../../hooks/useStyles';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -27,7 +27,7 @@ export function ChoiceGrid({ accessibilityLabel, options, value, onChange, colum
               <AppText
                 variant="button"
                 color={isSelected ? 'onAccent' : 'text'}
-                maxFontSizeMultiplier={1.2}
+                maxFontSizeMultiplier={maxFontScales.compact}
               >
                 {option.label}
               </AppText>

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { alphaSuffixes, radii, sizes, spacingScale } from '../../constants/tokens';
 import { useAppearance } from '../../contexts/AppearanceContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -17,6 +18,7 @@ const TONES = {
 export function Notice({ tone = 'info', icon = TONES[tone].icon, message, action, style }) {
   const { colors } = useAppearance();
   const { color } = TONES[tone];
+  useAnnouncement(message, { includesInitialText: tone !== 'info' });
   return (
     <Row
       role={tone === 'error' ? 'alert' : 'status'}

@@ -19,13 +19,13 @@ export function Screen({ hasBottomBar = false, children }) {
   );
 }
 
-/** Scrolling content within the gutters, limited to a readable width. */
-export function ScreenBody({ children }) {
+/** Scrolling content within the gutters, limited to a readable width, or `isWide` for columns. */
+export function ScreenBody({ isWide = false, children }) {
   const styles = useStyles(createStyles);
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.column, styles.body]}
+      contentContainerStyle={[styles.column, styles.body, isWide && styles.wide]}
     >
       {children}
     </ScrollView>
@@ -46,6 +46,7 @@ const createStyles = ({ colors, gutter }) => ({
     alignSelf: 'center',
     paddingHorizontal: gutter,
   },
+  wide: { maxWidth: sizes.wideContentWidth + 2 * gutter },
   body: {
     flexGrow: 1,
     gap: spacingScale.md,

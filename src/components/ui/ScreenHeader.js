@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { sizes, spacingScale } from '../../constants/tokens';
+import { maxFontScales, sizes, spacingScale } from '../../constants/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
@@ -17,12 +17,24 @@ export function ScreenHeader({ title, subtitle, isModal = false, onBack, childre
       />
       <Column isFlexible>
         {title && (
-          <AppText role="heading" variant="heading" align="center" numberOfLines={1}>
+          <AppText
+            role="heading"
+            variant="heading"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScales.compact}
+          >
             {title}
           </AppText>
         )}
         {subtitle && (
-          <AppText variant="caption" color="textSecondary" align="center" numberOfLines={2}>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={maxFontScales.compact}
+          >
             {subtitle}
           </AppText>
         )}

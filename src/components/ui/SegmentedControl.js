@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { radii, sizes, spacingScale } from '../../constants/tokens';
+import { maxFontScales, radii, sizes, spacingScale } from '../../constants/tokens';
 import { useStyles } from '../../hooks/useStyles';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -33,7 +33,12 @@ export function SegmentedControl({ accessibilityLabel, options, value, onChange,
             <View style={[styles.segment, isSelected && styles.selected]}>
               {option.icon && <Icon name={option.icon} color={color} size="sm" />}
               {option.label && (
-                <AppText variant="captionStrong" color={color} align="center">
+                <AppText
+                  variant="captionStrong"
+                  color={color}
+                  align="center"
+                  maxFontSizeMultiplier={maxFontScales.compact}
+                >
                   {option.label}
                 </AppText>
               )}

@@ -14,6 +14,7 @@ export function SegmentedProgress({ accessibilityLabel, value, total }) {
   const filledCount = (value / total) * segmentCount;
   return (
     <Row
+      accessible
       role="progressbar"
       aria-label={accessibilityLabel}
       aria-valuemin={0}

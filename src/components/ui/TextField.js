@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { TextInput } from 'react-native';
-import { radii, sizes, spacingScale, textStyles } from '../../constants/tokens';
+import { maxFontScales, radii, sizes, spacingScale, textStyles } from '../../constants/tokens';
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { useStyles } from '../../hooks/useStyles';
 import { AppText } from './AppText';
@@ -59,6 +59,8 @@ export function TextField({
         {icon && <Icon name={icon} color="textSecondary" style={styles.icon} />}
         <TextInput
           aria-label={label}
+          accessibilityHint={error}
+          maxFontSizeMultiplier={maxFontScales.body}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.accent}
           keyboardAppearance={isDark ? 'dark' : 'light'}

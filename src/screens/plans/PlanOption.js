@@ -2,48 +2,48 @@ import { format } from 'date-fns/format';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { Badge } from '../../components/ui/Badge';
-import { Card } from '../../components/ui/Card';
+import { Card, Divider } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
-import { Column, Row } from '../../components/ui/Stack';
+import { Column, FLEXIBLE, Row } from '../../components/ui/Stack';
 import { PLANS } from '../../constants/plans';
+import { useAppearance } from '../../contexts/AppearanceContext';
 import { joinDetails } from '../../lib/format';
+import { listBenefits } from '../../lib/plans/listBenefits';
 
 export const formatPeriod = (period) => (period ? `a ${period}` : 'once');
 
-export function PlanOption({ tier, product, isCurrent, expiresAt, isSelected, onSelect }) {
-  const { name, summary } = PLANS[tier];
+function SelectionMark({ isSelected }) {
   return (
-    <Card
-      role="radio"
-      aria-checked={isSelected}
-      accessibilityLabel={name}
-      accessibilityHint={joinDetails(
-        isCurrent && 'Your plan',
-        summary,
-        product && `${product.price} ${formatPeriod(product.period)}`,
-      )}
-      isSelected={isSelected}
-      onPress={onSelect}
-      style={styles.card}
-    >
-      <Icon
-        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-        size="lg"
-        color={isSelected ? 'accentText' : 'textMuted'}
-      />
+    <Icon
+      name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+      size="lg"
+      color={isSelected ? 'accentText' : 'textMuted'}
+    />
+  );
+}
+
+function PaidUntil({ expiresAt }) {
+  if (expiresAt === null) return null;
+  return (
+    <AppText variant="captionStrong" color="accentText">
+      Paid until {format(expiresAt, 'd MMM yyyy')}
+    </AppText>
+  );
+}
+
+function PhoneContent({ tier, product, isCurrent, expiresAt, isSelected }) {
+  return (
+    <Row gap="md">
+      <SelectionMark isSelected={isSelected} />
       <Column isFlexible gap="xs">
-        <Row gap="sm">
-          <AppText variant="heading">{name}</AppText>
+        <Row gap="sm" style={styles.wrapping}>
+          <AppText variant="heading">{PLANS[tier].name}</AppText>
           {isCurrent && <Badge label="Your plan" />}
         </Row>
         <AppText variant="caption" color="textSecondary">
-          {summary}
+          {PLANS[tier].summary}
         </AppText>
-        {expiresAt !== null && (
-          <AppText variant="captionStrong" color="accentText">
-            Paid until {format(expiresAt, 'd MMM yyyy')}
-          </AppText>
-        )}
+        <PaidUntil expiresAt={expiresAt} />
       </Column>
       {product && (
         <Column align="flex-end">
@@ -53,8 +53,73 @@ export function PlanOption({ tier, product, isCurrent, expiresAt, isSelected, on
           </AppText>
         </Column>
       )}
+    </Row>
+  );
+}
+
+function describePrice(tier, product) {
+  if (product) return { price: product.price, period: formatPeriod(product.period) };
+  return tier === 'free'
+    ? { price: 'No cost', period: 'for good' }
+    : { price: '–', period: 'no price yet' };
+}
+
+function TabletContent({ tier, product, isCurrent, expiresAt, isSelected }) {
+  const { price, period } = describePrice(tier, product);
+  return (
+    <>
+      <Row gap="sm">
+        <AppText variant="heading" style={FLEXIBLE}>
+          {PLANS[tier].name}
+        </AppText>
+        <SelectionMark isSelected={isSelected} />
+      </Row>
+      <Column>
+        <AppText variant="largeTitle">{price}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {period}
+        </AppText>
+      </Column>
+      <Divider />
+      {listBenefits(tier).map(({ label, isIncluded }) => (
+        <Row key={label} gap="sm">
+          <Icon
+            name={isIncluded ? 'checkmark' : 'close'}
+            size="sm"
+            color={isIncluded ? 'success' : 'textMuted'}
+          />
+          <AppText variant="caption" color={isIncluded ? 'text' : 'textSecondary'} style={FLEXIBLE}>
+            {label}
+          </AppText>
+        </Row>
+      ))}
+      {isCurrent && <Badge label="Your plan" />}
+      <PaidUntil expiresAt={expiresAt} />
+    </>
+  );
+}
+
+/** One plan of the radio group: a row on a phone, and a column of its benefits on a tablet. */
+export function PlanOption({ onSelect, style, ...planProps }) {
+  const { isTablet } = useAppearance();
+  const { tier, product, isCurrent, isSelected } = planProps;
+  return (
+    <Card
+      role="radio"
+      aria-checked={isSelected}
+      accessibilityLabel={PLANS[tier].name}
+      accessibilityHint={joinDetails(
+        isCurrent && 'Your plan',
+        PLANS[tier].summary,
+        product && `${product.price} ${formatPeriod(product.period)}`,
+      )}
+      isSelected={isSelected}
+      onPress={onSelect}
+      style={style}
+    >
+      {isTablet ? <TabletContent {...planProps} /> : <PhoneContent {...planProps} />}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { flexDirection: 'row', alignItems: 'center' } });
+const styles = StyleSheet.create({ wrapping: { flexWrap: 'wrap' } });

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { LoadingIndicator } from '../../components/ui/LoadingIndicator';
@@ -7,6 +8,7 @@ import { Screen, ScreenBody, ScreenFooter } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { Column } from '../../components/ui/Stack';
 import { PLANS, TIERS } from '../../constants/plans';
+import { useAppearance } from '../../contexts/AppearanceContext';
 import { useAppStore } from '../../contexts/StoresContext';
 import { isHigherTier, recommendTier } from '../../lib/plans/entitlements';
 import { formatPeriod, PlanOption } from './PlanOption';
@@ -21,6 +23,8 @@ function describeTerms({ period }, currentTier) {
 
 /** `route.params` is the requirement of a PlanLimitError that led here, if there was one. */
 export function PlansScreen({ route, navigation }) {
+  const { isTablet } = useAppearance();
+  const { width, height } = useWindowDimensions();
   const requirement = route.params ?? {};
   const { tier: currentTier, expiresAt } = useAppStore('plan', (plan) => plan.entitlement);
   const [selectedTier, setSelectedTier] = useState(() => recommendTier(currentTier, requirement));
@@ -44,20 +48,23 @@ export function PlansScreen({ route, navigation }) {
           onPress={checkout.restorePurchases}
         />
       </ScreenHeader>
-      <ScreenBody>
-        <PlansHeadline currentTier={currentTier} requirement={requirement} />
-        <Column role="radiogroup" aria-label="Plans" gap="md">
-          {TIERS.map((tier) => (
-            <PlanOption
-              key={tier}
-              tier={tier}
-              product={findProduct(tier)}
-              isCurrent={tier === currentTier}
-              expiresAt={tier === currentTier ? expiresAt : null}
-              isSelected={tier === selectedTier}
-              onSelect={() => setSelectedTier(tier)}
-            />
-          ))}
+      <ScreenBody isWide={isTablet}>
+        <Column gap="md" style={isTablet && styles.centered}>
+          <PlansHeadline currentTier={currentTier} requirement={requirement} />
+          <Column role="radiogroup" aria-label="Plans" gap="md" style={isTablet && styles.grid}>
+            {TIERS.map((tier) => (
+              <PlanOption
+                key={tier}
+                tier={tier}
+                product={findProduct(tier)}
+                isCurrent={tier === currentTier}
+                expiresAt={tier === currentTier ? expiresAt : null}
+                isSelected={tier === selectedTier}
+                style={isTablet && (width > height ? styles.quarter : styles.half)}
+                onSelect={() => setSelectedTier(tier)}
+              />
+            ))}
+          </Column>
         </Column>
       </ScreenBody>
       <ScreenFooter>
@@ -89,3 +96,11 @@ export function PlansScreen({ route, navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  centered: { marginVertical: 'auto' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  // Each basis leaves room for the gaps, and flexGrow fills the rest of the row.
+  quarter: { flexBasis: '22%', flexGrow: 1 },
+  half: { flexBasis: '45%', flexGrow: 1 },
+});

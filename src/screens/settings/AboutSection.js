@@ -1,12 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { CardList } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
 import { SectionLabel } from '../../components/ui/SectionLabel';
 import { useServices } from '../../contexts/ServicesContext';
-import { useSyncStatus } from '../../hooks/useSyncStatus';
 
 export function AboutSection() {
+  const navigation = useNavigation();
   const { appVersion } = useServices();
-  const { drive } = useSyncStatus();
   return (
     <>
       <SectionLabel label="About" />
@@ -14,12 +14,16 @@ export function AboutSection() {
         <ListRow
           icon="lock-closed"
           iconColor="success"
-          title={
-            drive
-              ? `Your songs stay on your devices and your ${drive.name}`
-              : 'Your songs stay on this device'
-          }
-          subtitle="They are part of your device’s own backup. No account is needed."
+          title="What is stored where"
+          subtitle="This device, your drive and our server"
+          onPress={() => navigation.navigate('StorageLocations')}
+        />
+        <ListRow
+          icon="document-text-outline"
+          iconColor="violet"
+          title="Licences"
+          subtitle="Fonts, data and libraries"
+          onPress={() => navigation.navigate('Licences')}
         />
         <ListRow icon="musical-notes" title="Strumcue" subtitle={`Version ${appVersion}`} />
       </CardList>

@@ -10,7 +10,7 @@ export function ExportSection() {
   const pickExport = usePickExport();
   return (
     <>
-      <SectionLabel label="Your data" />
+      <SectionLabel label="Export and restore" />
       <CardList>
         <ListRow
           icon="share-outline"

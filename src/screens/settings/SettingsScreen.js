@@ -1,5 +1,7 @@
 import { Screen, ScreenBody } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { Column, Row } from '../../components/ui/Stack';
+import { useAppearance } from '../../contexts/AppearanceContext';
 import { AboutSection } from './AboutSection';
 import { AccountSection } from './AccountSection';
 import { AudioSection } from './AudioSection';
@@ -13,24 +15,63 @@ import { PlanSection } from './PlanSection';
 import { StageSection } from './StageSection';
 import { TeachingSection } from './TeachingSection';
 
+function ServiceSections() {
+  return (
+    <>
+      <PlanSection />
+      <DamagedRecordsSection />
+      <AccountSection />
+      <DriveSection />
+    </>
+  );
+}
+
+function PreferenceSections() {
+  return (
+    <>
+      <DisplaySection />
+      <GuitarSection />
+      <AudioSection />
+      <StageSection />
+    </>
+  );
+}
+
+function DataSections() {
+  return (
+    <>
+      <ExportSection />
+      <TeachingSection />
+      <CommunitySection />
+      <AboutSection />
+    </>
+  );
+}
+
 export function SettingsScreen() {
+  const { isTablet } = useAppearance();
   return (
     <Screen>
       <ScreenHeader title="Settings" />
-      <ScreenBody>
-        <PlanSection />
-        <DamagedRecordsSection />
-        <AccountSection />
-        <DriveSection />
-        <DisplaySection />
-        <GuitarSection />
-        <AudioSection />
-        <StageSection />
-        <ExportSection />
-        <TeachingSection />
-        <CommunitySection />
-        <AboutSection />
-      </ScreenBody>
+      {isTablet ? (
+        <ScreenBody isWide>
+          <Row gap="xl" align="flex-start">
+            <Column gap="md" isFlexible>
+              <ServiceSections />
+              <DataSections />
+            </Column>
+            <Column gap="md" isFlexible>
+              <PreferenceSections />
+            </Column>
+          </Row>
+        </ScreenBody>
+      ) : (
+        <ScreenBody>
+          <ServiceSections />
+          <PreferenceSections />
+          <DataSections />
+        </ScreenBody>
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,80 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { AppText } from '../../../components/ui/AppText';
+import { BottomSheet } from '../../../components/ui/BottomSheet';
+import { CardList, Divider } from '../../../components/ui/Card';
+import { ListRow } from '../../../components/ui/ListRow';
+import { Screen } from '../../../components/ui/Screen';
+import { ScreenHeader } from '../../../components/ui/ScreenHeader';
+import { SectionLabel } from '../../../components/ui/SectionLabel';
+import { Column } from '../../../components/ui/Stack';
+import { sizes } from '../../../constants/tokens';
+import { useStyles } from '../../../hooks/useStyles';
+import { formatNumber } from '../../../lib/format';
+import { unwrapParagraphs } from '../../../lib/settings/unwrapParagraphs';
+
+// scripts/buildLicences.js writes this large file. `require` defers its evaluation to first use.
+const loadLicences = () => require('../../../../assets/generated/licences.json');
+
+const getEntryKey = ({ name, detail }) => `${name} ${detail}`;
+
+export function LicencesScreen() {
+  const styles = useStyles(createStyles);
+  const { texts, assets, libraries } = loadLicences();
+  const [shownEntry, setShownEntry] = useState(assets[0]);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  function renderEntry(entry) {
+    function showLicence() {
+      setShownEntry(entry);
+      setIsSheetVisible(true);
+    }
+    return (
+      <ListRow key={entry.name} title={entry.name} subtitle={entry.detail} onPress={showLicence} />
+    );
+  }
+
+  const header = (
+    <Column gap="md">
+      <AppText color="textSecondary">
+        Strumcue is built with the work of these projects. The sample songs are in the public
+        domain.
+      </AppText>
+      <SectionLabel label="Fonts and data" />
+      <CardList>{assets.map(renderEntry)}</CardList>
+      <SectionLabel label="Libraries" value={formatNumber(libraries.length)} />
+    </Column>
+  );
+  return (
+    <Screen>
+      <ScreenHeader title="Licences" />
+      <Column isFlexible style={styles.column}>
+        <FlashList
+          data={libraries}
+          keyExtractor={getEntryKey}
+          renderItem={({ item }) => renderEntry(item)}
+          ItemSeparatorComponent={Divider}
+          ListHeaderComponent={header}
+          contentContainerStyle={styles.list}
+        />
+      </Column>
+      <BottomSheet
+        title={shownEntry.name}
+        subtitle={shownEntry.detail}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      >
+        {unwrapParagraphs(texts[shownEntry.textIndex]).map((paragraph, index) => (
+          <AppText key={index} variant="caption" color="textSecondary" selectable>
+            {paragraph}
+          </AppText>
+        ))}
+      </BottomSheet>
+    </Screen>
+  );
+}
+
+const createStyles = ({ gutter }) => ({
+  column: { width: '100%', maxWidth: sizes.contentWidth + 2 * gutter, alignSelf: 'center' },
+  list: { paddingHorizontal: gutter },
+});
