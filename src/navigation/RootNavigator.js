@@ -1,8 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
 import { ToastHost } from '../components/ui/ToastHost';
 import { useAppearance } from '../contexts/AppearanceContext';
+import { useAppStore } from '../contexts/StoresContext';
 import { accountRoutes } from '../screens/account/routes';
 import { archiveRoutes } from '../screens/archive/routes';
 import { communityRoutes } from '../screens/community/routes';
@@ -20,6 +22,7 @@ import { syncRoutes } from '../screens/sync/routes';
 import { teachRoutes } from '../screens/teach/routes';
 import { timingRoutes } from '../screens/timing/routes';
 import { tunerRoutes } from '../screens/tuner/routes';
+import { welcomeRoutes } from '../screens/welcome/routes';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
 
@@ -42,8 +45,14 @@ const STACK_ROUTES = [
   ...teachRoutes,
   ...timingRoutes,
   ...tunerRoutes,
+  ...welcomeRoutes,
 ];
 const NO_HEADER = { headerShown: false };
+// Since iOS 26 a swipe anywhere goes back by default, which takes drags from sliders and fretboards.
+const STACK_OPTIONS = { ...NO_HEADER, fullScreenGestureEnabled: false };
+const CROSS_FADE = { animation: 'fade' };
+// The tabs are mounted beneath the welcome screen, so that they receive an opened file.
+const FIRST_LAUNCH_STATE = { index: 1, routes: [{ name: 'Tabs' }, { name: 'Welcome' }] };
 
 const renderTabBar = (props) => <TabBar {...props} />;
 
@@ -64,17 +73,26 @@ function TabNavigator() {
 
 export function RootNavigator() {
   const { colors, isDark } = useAppearance();
+  const isFirstLaunch = useAppStore('startup', (startup) => startup.isFirstLaunch);
+  const isMotionReduced = useReducedMotion();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const theme = {
     ...baseTheme,
     colors: { ...baseTheme.colors, background: colors.background, card: colors.background },
   };
   return (
-    <NavigationContainer theme={theme}>
-      <Stack.Navigator screenOptions={NO_HEADER}>
+    <NavigationContainer
+      theme={theme}
+      initialState={isFirstLaunch ? FIRST_LAUNCH_STATE : undefined}
+    >
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {STACK_ROUTES.map((route) => (
-          <Stack.Screen key={route.name} {...route} />
+          <Stack.Screen
+            key={route.name}
+            {...route}
+            options={{ ...route.options, ...(isMotionReduced && CROSS_FADE) }}
+          />
         ))}
       </Stack.Navigator>
       <ToastHost />

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { AppText } from '../components/ui/AppText';
 import { Icon } from '../components/ui/Icon';
 import { Touchable } from '../components/ui/Touchable';
@@ -9,13 +9,15 @@ import { hasFeature } from '../lib/plans/entitlements';
 import { TABS } from './tabs';
 
 const MAX_TAB_WIDTH = 132;
+// iOS has no trait for the role "tab". VoiceOver derives it from a parent with the tab bar trait.
+const TAB_LIST_ROLE = Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles(createStyles);
   const tier = useAppStore('plan', (plan) => plan.tier);
   return (
     <View
-      role="tablist"
+      {...TAB_LIST_ROLE}
       style={[
         styles.bar,
         { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },

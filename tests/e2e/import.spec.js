@@ -30,7 +30,8 @@ async function previewText(app, text, storedData) {
 test('acceptance check 1: an imported ChordPro file appears in the library with its chords', async ({
   app,
 }) => {
-  await openImport(app);
+  await app.launch({ isFreshInstall: true });
+  await app.pressControl('Import a song');
   await app.pickFiles('Choose a file', createChartFile('Shenandoah'));
   await app.pressControl('Save to library');
   await expect(app.getAll('song-title')).toHaveText(['Shenandoah']);

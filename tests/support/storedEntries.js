@@ -1,6 +1,7 @@
 /**
  * Returns the storage entries of an installation with `songs`, other `records` by collection name,
- * `settings`, the plan's `tier` and raw `entries` by key.
+ * `settings`, the plan's `tier` and raw `entries` by key. With `isFreshInstall` the format
+ * version is absent, so the app opens on the welcome screen.
  */
 export function createStoredEntries({
   songs = [],
@@ -8,6 +9,7 @@ export function createStoredEntries({
   settings,
   tier = 'free',
   entries = {},
+  isFreshInstall = false,
 }) {
   const collections = {
     songs,
@@ -18,5 +20,6 @@ export function createStoredEntries({
   const recordEntries = Object.entries(collections).flatMap(([name, items]) =>
     items.map((item) => [`strumcue/${name}/${item.id}`, JSON.stringify(item)]),
   );
-  return [...recordEntries, ...Object.entries(entries)];
+  const versionEntries = isFreshInstall ? [] : [['strumcue/formatVersion', '1']];
+  return [...versionEntries, ...recordEntries, ...Object.entries(entries)];
 }
