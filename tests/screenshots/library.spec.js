@@ -41,7 +41,8 @@ defineScreenshots('damaged record and long title', async ({ app, launch, capture
 
 defineScreenshots('newer data format', async ({ launch, capture }) => {
   await launch({ entries: { 'strumcue/formatVersion': '99' } });
-  await capture('startup-error');
+  // The settings are not read, so the appearance is the default.
+  await capture('startup-error', { schemeNames: ['dark'] });
 });
 
 defineScreenshots('import', async ({ app, launch, capture }) => {

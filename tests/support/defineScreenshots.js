@@ -22,10 +22,10 @@ const HIDE_DEVELOPER_HANDLE = '[data-testid="developer-handle"] { display: none;
 const TRANSITION_TIMEOUT_MS = 2 * durationsMs.enter;
 
 function runOnDevice(runScenario, { app, device, appearance, onCapture }) {
-  const launch = (data = {}) => app.launch({ ...data, settings: { appearance, ...data.settings } });
-  async function capture(name) {
+  const launch = (data = {}) => app.launch({ ...data, settings: { ...data.settings, appearance } });
+  async function capture(name, options) {
     await app.page.waitForTimeout(TRANSITION_TIMEOUT_MS);
-    await onCapture(name);
+    await onCapture(name, options);
   }
   return runScenario({ app, launch, capture, device });
 }
@@ -44,8 +44,9 @@ function defineDeviceTest(title, runScenario, device) {
 function defineAuditTest(title, runScenario) {
   test(`${title} @audit`, async ({ app, page, auditPage }, testInfo) => {
     const snapshots = [];
-    async function onCapture(name) {
-      for (const snapshot of await takeSnapshots(page)) snapshots.push({ name, ...snapshot });
+    async function onCapture(name, options) {
+      for (const snapshot of await takeSnapshots(page, options))
+        snapshots.push({ name, ...snapshot });
     }
     await runOnDevice(runScenario, { app, device: 'phone', appearance: 'system', onCapture });
     await page.close();
@@ -66,7 +67,8 @@ function defineAuditTest(title, runScenario) {
 /**
  * Defines a scenario. `runScenario({ app, launch, capture, device })` calls `capture(name)` for
  * each state. The "screenshots" project saves `screenshots/<device>/<name>.png` on every device,
- * and the "accessibility" project audits the state on a phone in both colour schemes.
+ * and the "accessibility" project audits the state on a phone in both colour schemes, or in
+ * those of `capture(name, { schemeNames })`.
  */
 export function defineScreenshots(title, runScenario) {
   for (const device of Object.keys(DEVICES)) defineDeviceTest(title, runScenario, device);

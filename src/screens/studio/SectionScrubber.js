@@ -52,7 +52,8 @@ export function SectionScrubber({ studio: { chart, player, loop, speed } }) {
   return (
     <View
       accessible
-      role="slider"
+      // iOS maps only this name to its adjustable trait, and ignores role="slider".
+      accessibilityRole="adjustable"
       aria-label="Position"
       aria-valuetext={positionText}
       accessibilityActions={ADJUST_ACTIONS}

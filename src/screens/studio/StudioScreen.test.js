@@ -12,7 +12,7 @@ async function openStudio() {
 it('goes to a tapped bar', async () => {
   await openStudio();
   await pressControl(/^Bar 6,/);
-  expect(screen.getByRole('slider', { name: 'Position' })).toHaveAccessibilityValue({
+  expect(screen.getByRole('adjustable', { name: 'Position' })).toHaveAccessibilityValue({
     text: 'Bar 6 of 64',
   });
 });

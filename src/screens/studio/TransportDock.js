@@ -9,6 +9,12 @@ import { formatAccidentals } from '../../lib/music/notes';
 import { SectionScrubber } from './SectionScrubber';
 import { LoopButton, MuteButton, PlayButton, RestartButton, SoundButton } from './TransportButtons';
 
+const TRAINER_TILE_PROPS = {
+  valueColor: 'accentSecondaryText',
+  icon: 'arrow-up',
+  accessibilityHint: 'Speed trainer is on',
+};
+
 const MIN_WIDTH_FOR_ONE_ROW = 640;
 const MAX_NARROW_WIDTH = 350;
 const CONTROLS_WIDTH = 360;
@@ -44,7 +50,7 @@ export function TransportDock({ studio, onOpenSheet }) {
         <ValueTile
           label="Speed"
           value={formatPercent(studio.speed)}
-          valueColor={studio.trainer.isOn ? 'accentSecondaryText' : undefined}
+          {...(studio.trainer.isOn && TRAINER_TILE_PROPS)}
           onPress={() => onOpenSheet('speed')}
         />
         <ValueTile

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { CardRow } from '../../components/ui/CardRow';
+import { Icon } from '../../components/ui/Icon';
 import { Column, Row } from '../../components/ui/Stack';
 import { Stepper } from '../../components/ui/Stepper';
 import { MAX_BARS_PER_LINE } from '../../constants/limits';
@@ -36,6 +37,7 @@ export function LineTimingRow({ line, isFirst, isLast, onChange }) {
               </AppText>
             </View>
           ))}
+          {isEstimated && <Icon name="help-circle-outline" size="sm" color="warning" />}
         </Row>
       </Column>
       <Stepper

@@ -4,6 +4,7 @@ import { AppText } from '../../components/ui/AppText';
 import { Badge } from '../../components/ui/Badge';
 import { Column, Row } from '../../components/ui/Stack';
 import { spacingScale } from '../../constants/tokens';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { joinDetails } from '../../lib/format';
 import { describeOffset, formatNoteLetter, getAdvice } from '../../lib/tuner/readings';
 import { TunerGauge } from './TunerGauge';
@@ -37,6 +38,7 @@ export function TunerReadout({ tuner, notes, width }) {
   const { reading, chosenIndex, isToneSounding } = tuner;
   const { kind, label } = getAdvice(reading, notes, chosenIndex);
   const advice = isToneSounding ? TONE_ADVICE : { ...ADVICE_STYLES[kind], label };
+  useAnnouncement(advice.label);
   const note = reading?.note ?? notes[chosenIndex];
   const heardColor = reading?.isInTune ? 'success' : 'text';
   return (

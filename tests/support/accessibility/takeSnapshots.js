@@ -23,14 +23,14 @@ function serializePage() {
 }
 
 /**
- * Returns a static `{ schemeName, routeName, html }` of `page` in each colour scheme. The app's
+ * Returns a static `{ schemeName, routeName, html }` of `page` in each of `schemeNames`. The app's
  * appearance must be "system". Auditing a copy later leaves the timing of the scenario unchanged.
  */
-export async function takeSnapshots(page) {
+export async function takeSnapshots(page, { schemeNames = Object.keys(colorSchemes) } = {}) {
   const snapshots = [];
-  for (const [schemeName, colors] of Object.entries(colorSchemes)) {
+  for (const schemeName of schemeNames) {
     await page.emulateMedia({ colorScheme: schemeName });
-    await page.waitForFunction(hasBackgroundColor, colors.background);
+    await page.waitForFunction(hasBackgroundColor, colorSchemes[schemeName].background);
     snapshots.push({ schemeName, ...(await page.evaluate(serializePage)) });
   }
   await page.emulateMedia({ colorScheme: 'dark' });

@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { spacingScale, textStyles } from '../../../constants/tokens';
 import { useSetting } from '../../../hooks/useSetting';
 import { MAX_FRET } from '../../../lib/learning/fretboard';
@@ -41,14 +42,15 @@ function MeasuredFretboard({ width, lastFret = MAX_FRET, focusedFrets = [], ...c
     [lastFret, width, isMirrored],
   );
   const { frets, fretWidth, pages } = layout;
+  const isMotionReduced = useReducedMotion();
   const scrollRef = useRef(null);
   const focusOffset = layout.getOffsetForFrets(focusedFrets);
   const [pageFret, setPageFret] = useState(findNearestPage(pages, focusOffset).lowFret);
   const focusKey = focusedFrets.join();
 
   useEffect(() => {
-    scrollRef.current.scrollTo({ x: focusOffset, animated: true });
-  }, [focusOffset, focusKey]);
+    scrollRef.current.scrollTo({ x: focusOffset, animated: !isMotionReduced });
+  }, [focusOffset, focusKey, isMotionReduced]);
 
   function handleResize() {
     scrollRef.current?.scrollTo({ x: focusOffset, animated: false });
@@ -87,7 +89,9 @@ function MeasuredFretboard({ width, lastFret = MAX_FRET, focusedFrets = [], ...c
         <FretPager
           pages={pages}
           currentLowFret={pageFret}
-          onSelectPage={({ offset }) => scrollRef.current.scrollTo({ x: offset })}
+          onSelectPage={({ offset }) =>
+            scrollRef.current.scrollTo({ x: offset, animated: !isMotionReduced })
+          }
         />
       )}
     </>

@@ -33,7 +33,8 @@ function WaveformOverview({ alignment: { peaks, track }, playhead, width }) {
   return (
     <View
       accessible
-      role="slider"
+      // iOS maps only this name to its adjustable trait, and ignores role="slider".
+      accessibilityRole="adjustable"
       aria-label="Track position"
       aria-valuetext={formatDuration(Math.max(windowStartMs, 0))}
       accessibilityActions={ADJUST_ACTIONS}

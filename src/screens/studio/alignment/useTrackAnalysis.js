@@ -1,9 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useStoreActions } from '../../../contexts/StoresContext';
 
-// Tempo detection blocks the JavaScript thread, so the waveform must be on screen before it starts.
-const DETECTION_DELAY_MS = 400;
-
 /**
  * Returns `{ peaks, detectedBpm, error }` of a track. The first two are undefined until they are
  * known, and null for a track that is too long to draw or has no steady beat.
@@ -17,7 +14,6 @@ export function useTrackAnalysis(trackId) {
     async function runAnalysis() {
       const { peaks } = await analyzeTrack(trackId);
       setAnalysis({ peaks });
-      await new Promise((resolve) => setTimeout(resolve, DETECTION_DELAY_MS));
       if (!isCancelled) setAnalysis({ peaks, detectedBpm: await detectTrackTempo(trackId) });
     }
     runAnalysis().catch((error) => setAnalysis({ peaks: null, detectedBpm: null, error }));
