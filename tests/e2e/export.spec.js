@@ -68,6 +68,27 @@ test('audio can be left out', async ({ app, archive }) => {
   );
 });
 
+test('Cancel stops an export without sharing a file, and a retry succeeds', async ({
+  app,
+  archive,
+  page,
+}) => {
+  const downloads = [];
+  page.on('download', (download) => downloads.push(download));
+  await app.launch(FULL_LIBRARY);
+  await archive.storeTrackFile();
+  await archive.openSettingsRow('Export all');
+  const resumeFileReads = await archive.suspendFileReads();
+  await app.pressControl('Export zip');
+  await app.pressControl('Cancel');
+  await resumeFileReads();
+  await expect(app.getText('This was cancelled')).toBeVisible();
+  expect(downloads).toEqual([]);
+  expect(await listPaths(await archive.receiveSharedFile('Export zip'))).toContain(
+    'audio/Grace (live).mp3',
+  );
+});
+
 test('a restore past the cap opens Plans, then restores the songs that were chosen', async ({
   app,
   archive,

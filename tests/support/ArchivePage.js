@@ -26,6 +26,18 @@ export class ArchivePage {
     );
   }
 
+  /** Suspends every read of a stored file, and resolves to a function that resumes them. */
+  async suspendFileReads() {
+    await this.page.evaluate(() => {
+      const { arrayBuffer } = Blob.prototype;
+      const resumed = new Promise((resolve) => (globalThis.resumeFileReads = resolve));
+      Blob.prototype.arrayBuffer = function readAfterResume() {
+        return resumed.then(() => arrayBuffer.call(this));
+      };
+    });
+    return () => this.page.evaluate(() => globalThis.resumeFileReads());
+  }
+
   /** Presses the control `name`, and resolves to the `{ name, content }` of the shared file. */
   async receiveSharedFile(name) {
     const downloadPromise = this.page.waitForEvent('download');

@@ -1,30 +1,33 @@
 import './installTextDecoder';
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { decode } from 'iconv-lite';
 import { chardet } from 'jschardet';
 import { createBinaryFileError } from '../errors';
 
-// Maps jschardet's encoding names to the labels of the WHATWG Encoding Standard.
-const ENCODING_LABELS = {
-  ascii: 'utf-8',
-  'utf-8': 'utf-8',
-  'utf-8-sig': 'utf-8',
-  'utf-16': 'utf-16le',
-  'utf-16-le': 'utf-16le',
-  'utf-16-be': 'utf-16be',
-  cp1250: 'windows-1250',
-  cp1251: 'windows-1251',
-  cp1252: 'windows-1252',
-};
+const ENCODINGS = [
+  'ascii',
+  'utf-8',
+  'utf-8-sig',
+  'utf-16',
+  'utf-16-le',
+  'utf-16-be',
+  'utf-32',
+  'utf-32-le',
+  'utf-32-be',
+  'cp1250',
+  'cp1251',
+  'cp1252',
+];
 
 /** Decodes `bytes` in their detected encoding. Throws a UserFacingError if they are not text. */
 export function decodeText(bytes) {
   const { encoding } = chardet.detect(bytes, {
-    includeEncodings: Object.keys(ENCODING_LABELS),
+    includeEncodings: ENCODINGS,
     compatNames: false,
     maxBytes: bytes.length + 1,
   });
   if (!encoding) throw createBinaryFileError();
-  return legacyHookDecode(bytes, ENCODING_LABELS[encoding]);
+  // jschardet names UTF-8 with a byte order mark "utf-8-sig". iconv-lite removes the mark itself.
+  return decode(bytes, encoding.replace('-sig', ''));
 }
 
 /** jschardet decompresses its model on first use, which takes seconds. Call this while the user waits anyway. */

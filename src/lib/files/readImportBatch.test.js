@@ -1,3 +1,4 @@
+import { encode } from 'iconv-lite';
 import { createMemoryFile } from '../../../tests/support/createMemoryFile';
 import { createZipBytes } from '../../../tests/support/zipFixtures';
 import { MAX_CHART_FILE_BYTES } from '../../constants/limits';
@@ -11,13 +12,15 @@ const createZipFile = async (contents) =>
   createMemoryFile('songs.zip', await createZipBytes(contents));
 const getTitles = ({ items }) => items.map(({ draft }) => draft.title);
 const getRefusals = ({ refusals }) => refusals.map(({ name, error }) => [name, error.code]);
-const encodeUtf16 = (text) => Buffer.from(`\ufeff${text}`, 'utf16le');
 
 it.each([
   ['UTF-8 with a byte order mark', 'a.txt', `\ufeff${CHART}`],
-  ['UTF-16 LE', 'a.txt', encodeUtf16(CHART)],
-  ['UTF-16 BE', 'a.txt', encodeUtf16(CHART).swap16()],
-  ['Windows-1252', 'a.txt', Buffer.from(CHART.replace('’', '\x92'), 'latin1')],
+  ['UTF-16 LE', 'a.txt', encode(CHART, 'utf-16le', { addBOM: true })],
+  ['UTF-16 BE', 'a.txt', encode(CHART, 'utf-16be', { addBOM: true })],
+  ['UTF-32 LE', 'a.txt', encode(CHART, 'utf-32le', { addBOM: true })],
+  ['UTF-32 BE', 'a.txt', encode(CHART, 'utf-32be', { addBOM: true })],
+  ['UTF-32 without a byte order mark', 'a.txt', encode(CHART, 'utf-32le')],
+  ['Windows-1252', 'a.txt', encode(CHART, 'cp1252')],
   ['CR line endings', 'a.txt', CHART.replaceAll('\n', '\r')],
   ['tabs', 'a.txt', CHART.replace('G       C', 'G\tC')],
   ['non-breaking spaces', 'a.txt', CHART.replaceAll(' ', '\u00a0')],
@@ -31,12 +34,8 @@ it.each([
 
 it('reads Windows-1251', async () => {
   const title = 'во поле береза стояла';
-  const bytes = Array.from(`{t: ${title}}`, (character) => character.charCodeAt(0)).map((code) =>
-    code > 0xff ? code - 0x350 : code,
-  );
-  expect(getTitles(await readFiles(createMemoryFile('a.cho', Uint8Array.from(bytes))))).toEqual([
-    title,
-  ]);
+  const bytes = encode(`{t: ${title}}`, 'cp1251');
+  expect(getTitles(await readFiles(createMemoryFile('a.cho', bytes)))).toEqual([title]);
 });
 
 it('titles a song without a header after its file', async () => {

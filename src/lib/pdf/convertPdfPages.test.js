@@ -148,6 +148,27 @@ describe('text that is not part of the song', () => {
     expect(importLines(runs, runs)).toEqual([...VERSE, ...VERSE]);
   });
 
+  it('keeps two lyrics that recur at the bottom of two pages', () => {
+    const printPage = (firstLine) =>
+      [firstLine, 'Carry me home to the hill', 'Where the water is still'].map((text, index) =>
+        createRun(text, MARGIN, 690 + PITCH * index),
+      );
+    const lines = importLines(
+      [createTitle('Road'), ...printPage('Walking down the old road')],
+      printPage('Never looking back at all'),
+    );
+    expect(lines.filter((line) => line === 'Where the water is still')).toHaveLength(2);
+  });
+
+  it('keeps evenly spaced chords that are alone on the last page', () => {
+    const outro = ['A', 'B', 'E'].map((symbol, index) =>
+      createBoldRun(symbol, MARGIN + 40 * index, 120),
+    );
+    expect(importLines([createTitle('Road'), ...printLines(VERSE)], outro).at(-1)).toMatch(
+      /\[A\].*\[B\].*\[E\]/,
+    );
+  });
+
   it('drops the captions and finger numbers of diagrams', () => {
     const diagrams = ['G', 'C'].flatMap((name, index) => [
       createBoldRun(name, 70 + 60 * index, 300),

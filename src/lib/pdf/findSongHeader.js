@@ -1,10 +1,9 @@
 import { hasChords, hasSameFont } from './classifySegments';
-import { groupRows } from './segments';
+import { groupRows, MAX_LINE_PITCH_EM } from './segments';
 
 const MAX_TITLE_LENGTH = 100;
 const CENTER_TOLERANCE_RATIO = 0.05;
 const MAX_HEADER_ROW_COUNT = 8;
-const MAX_LINE_PITCH_EM = 1.7;
 
 export const canBeTitle = ({ kind, text }) =>
   kind === 'lyrics' && text.length <= MAX_TITLE_LENGTH && /\p{L}/u.test(text);

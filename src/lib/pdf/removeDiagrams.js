@@ -38,9 +38,9 @@ function findMarkedDiagram(caption, segments) {
 }
 
 // Captions of drawn diagrams are distinct chords, centred at equal distances over empty space. A
-// line of played chords starts at the margin of the text instead.
+// line of played chords starts at the margin of the lyrics instead, so without lyrics it is kept.
 function isCaptionRow(row, segments) {
-  if (row.length < MIN_CAPTION_COUNT) return false;
+  if (row.length < MIN_CAPTION_COUNT || !segments.some(isLyricPhrase)) return false;
   const { x, fontSize } = row[0];
   const tolerance = PITCH_TOLERANCE_EM * fontSize;
   const pitches = row

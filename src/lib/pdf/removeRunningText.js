@@ -1,8 +1,8 @@
 import { hasChords, hasSameFont } from './classifySegments';
+import { MAX_LINE_PITCH_EM } from './segments';
 
 const MARGIN_RATIO = 0.12;
 const POSITION_STEP_POINTS = 4;
-const MAX_LINE_PITCH_EM = 1.7;
 const PAGE_LABEL_PATTERNS = [
   /^[-–— ]*(?:page|p\.|seite|página)? ?\d{1,4}(?: ?(?:of|\/|von|de) ?\d{1,4})?[-–— ]*$/i,
   /^(?:https?:\/\/|file:\/\/|www\.|about:blank)\S*$/i,
@@ -36,11 +36,19 @@ function countPagesByKey(pages) {
   return pageCounts;
 }
 
-// A chorus line can recur at the same position of two pages, but it touches the other lines.
-function isBodyText(segment, otherSegments, bodyFont) {
-  const isAdjacent = (other) =>
-    other.y !== segment.y && Math.abs(other.y - segment.y) < MAX_LINE_PITCH_EM * segment.fontSize;
-  return hasSameFont(segment, bodyFont) && otherSegments.some(isAdjacent);
+const areAdjacent = (segment, other) =>
+  other.y !== segment.y && Math.abs(other.y - segment.y) < MAX_LINE_PITCH_EM * segment.fontSize;
+
+// A chorus can recur at the same position of two pages, but its lines adjoin the body, directly or
+// through each other.
+function excludeBodyText(recurring, page, bodyFont) {
+  const body = page.segments.filter((segment) => !recurring.includes(segment));
+  const isBodyText = (segment) =>
+    hasSameFont(segment, bodyFont) && body.some((other) => areAdjacent(segment, other));
+  const remaining = recurring.filter((segment) => !isBodyText(segment));
+  return remaining.length < recurring.length
+    ? excludeBodyText(remaining, page, bodyFont)
+    : remaining;
 }
 
 // "3/4" has the form of a page label, but a time signature stands at the top of a song.
@@ -57,12 +65,12 @@ export function removeRunningText(pages, bodyFont) {
   return pages.map((page) => {
     const candidates = listCandidates(page);
     const recurring = candidates.filter((segment) => pageCounts.get(getRepeatKey(segment)) > 1);
-    const others = page.segments.filter((segment) => !recurring.includes(segment));
+    const runningText = excludeBodyText(recurring, page, bodyFont);
     const printTime = candidates.find(({ text }) => PRINT_TIME_PATTERN.test(text));
     const segments = page.segments.flatMap((segment) => {
       if (!candidates.includes(segment)) return [segment];
       if (isPageLabel(segment, page) || segment.y === printTime?.y) return [];
-      if (!recurring.includes(segment) || isBodyText(segment, others, bodyFont)) return [segment];
+      if (!runningText.includes(segment)) return [segment];
       // Two songs of a book can state the same capo at the same position.
       return segment.y < page.height / 2
         ? [{ ...segment, isRepeated: segment.kind !== 'tags' }]

@@ -2,6 +2,8 @@
 // fontName }`. `offsets` holds the x position of each UTF-16 code unit of `text`.
 
 // Distances are in em, multiples of the font size.
+/** Consecutive lines of one paragraph are closer than this. */
+export const MAX_LINE_PITCH_EM = 1.7;
 const BASELINE_TOLERANCE_EM = 0.25;
 const MIN_WORD_GAP_EM = 0.15;
 const MIN_SEGMENT_GAP_EM = 1.2;

@@ -62,4 +62,4 @@ export function describeSyncStatus(state) {
 export const formatQueuedCount = (count) => `${formatCount(count, 'change')} waiting`;
 
 /** Returns an absolute local time such as "11 Jan 2027, 9:05 PM", which never becomes stale. */
-export const formatSyncTime = (timestampMs) => format(timestampMs, 'd MMM yyyy, p');
+export const formatSyncTime = (timestampMs) => format(timestampMs, 'd MMM yyyy, h:mm\u00a0a');

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { EmptyView } from '../../components/ui/EmptyView';
 import { Screen, ScreenBody } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { useStoreActions } from '../../contexts/StoresContext';
+import { useAppStore, useStoreActions } from '../../contexts/StoresContext';
 import { usePickExport } from '../../hooks/usePickExport';
 import { getErrorMessage } from '../../lib/errors';
 import { JobProgress } from './JobProgress';
@@ -41,9 +41,9 @@ function RestoreSteps({ file, onCancel }) {
   );
 }
 
-/** Restores the picked export `route.params.file`. */
-export function RestoreScreen({ route, navigation }) {
-  const { file } = route.params;
+/** Restores the export that was passed to useOpenRestore. */
+export function RestoreScreen({ navigation }) {
+  const file = useAppStore('restoring', (state) => state.file);
   return (
     <Screen>
       <ScreenHeader title="Restore" subtitle={file.name} />

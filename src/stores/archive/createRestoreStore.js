@@ -47,7 +47,11 @@ export function createRestoreStore({ database, exportFiles, mediaStore, clock },
     }
   }
 
-  return createStore(() => ({
+  return createStore((setState) => ({
+    /** The picked file that the Restore screen shows. It has methods, so it cannot be a route param. */
+    file: null,
+    selectFile: (file) => setState({ file }),
+
     /**
      * Reads and validates the export `file`, and writes nothing. Resolves to the archive
      * (readArchive) with `presentTrackIds`, its tracks whose audio is already on the device.

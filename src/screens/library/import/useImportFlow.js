@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '../../../contexts/ServicesContext';
+import { useOpenRestore } from '../../../hooks/useOpenRestore';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { guardFileRead } from '../../../lib/files/fileErrors';
 import { formatCount } from '../../../lib/format';
@@ -13,7 +13,7 @@ const PASTED_SOURCE_NAME = 'Pasted text';
  * an `errorMessage`. `incomingUri` is a file from another app, which is read at once.
  */
 export function useImportFlow(incomingUri) {
-  const navigation = useNavigation();
+  const openRestore = useOpenRestore();
   const { incomingFiles } = useServices();
   const runAction = useRunAction();
   const { progress, readBatch, cancelReading } = useBatchReader();
@@ -24,7 +24,7 @@ export function useImportFlow(incomingUri) {
     const batch = await readBatch(source);
     if (!batch) return;
     const { items, refusals, handover } = batch;
-    if (handover?.kind === 'export') navigation.navigate('Restore', { file: handover.file });
+    if (handover?.kind === 'export') openRestore(handover.file);
     else if (handover) setOutcome({ trackFile: handover.file });
     else if (items.length === 0 && refusals.length === 1)
       setOutcome({ errorMessage: `${refusals[0].name}: ${refusals[0].error.message}` });

@@ -8,6 +8,11 @@ import { useAppStore } from '../../../contexts/StoresContext';
 import { formatCount, formatNumber, formatPercent } from '../../../lib/format';
 import { formatSyncTime } from '../../../lib/sync/describeSyncStatus';
 
+function describeQueue(queuedCount, isQueueStale) {
+  if (queuedCount > 0) return formatCount(queuedCount, 'change');
+  return isQueueStale ? 'Counting…' : 'Nothing';
+}
+
 function DetailRow({ label, value }) {
   return (
     <Row gap="md">
@@ -35,6 +40,7 @@ function TransferRing({ completedCount, totalCount }) {
 export function StatusCard({ drive, status }) {
   const progress = useAppStore('sync', (state) => state.progress);
   const queuedCount = useAppStore('sync', (state) => state.queuedCount);
+  const isQueueStale = useAppStore('sync', (state) => state.isQueueStale);
   const lastSyncAt = useAppStore('sync', (state) => state.lastSyncAt);
   const isTransferring = progress?.totalCount > 0;
   return (
@@ -65,10 +71,7 @@ export function StatusCard({ drive, status }) {
           label="Last sync"
           value={lastSyncAt === null ? 'Not yet' : formatSyncTime(lastSyncAt)}
         />
-        <DetailRow
-          label="Waiting to upload"
-          value={queuedCount === 0 ? 'Nothing' : formatCount(queuedCount, 'change')}
-        />
+        <DetailRow label="Waiting to upload" value={describeQueue(queuedCount, isQueueStale)} />
       </Column>
     </FeaturedCard>
   );
