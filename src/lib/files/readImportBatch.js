@@ -9,16 +9,23 @@ import { readChartFile } from './readChartFile';
 const MAX_SONGS_PER_IMPORT = 5000;
 // Hermes has no workers, so the reader returns to the event loop after each time slice.
 const TIME_SLICE_MS = 50;
+// Each report renders the screen, which would take a third of the time at one for each slice.
+const PROGRESS_INTERVAL_MS = 250;
+const CONCURRENT_INSPECTION_COUNT = 50;
 
 function createBatchReader({ pdfReader, signal, onProgress }) {
   const batch = { items: [], refusals: [], handover: null };
   let progress = { fileName: '', fileIndex: 0, fileCount: 1, part: null };
   let sliceStartMs = Date.now();
+  let reportedAtMs = 0;
 
   async function reportProgress(changes) {
     progress = { ...progress, ...changes };
     if (Date.now() - sliceStartMs < TIME_SLICE_MS) return;
-    onProgress?.(progress);
+    if (Date.now() - reportedAtMs >= PROGRESS_INTERVAL_MS) {
+      reportedAtMs = Date.now();
+      onProgress?.(progress);
+    }
     await new Promise((resolve) => setTimeout(resolve, 0));
     sliceStartMs = Date.now();
   }
@@ -68,10 +75,17 @@ function createBatchReader({ pdfReader, signal, onProgress }) {
 
   async function listChartFiles(files) {
     const chartFiles = [];
-    for (const file of files) {
+    let inspections = [];
+    for (const [index, file] of files.entries()) {
       if (signal?.aborted) break;
+      if (inspections.length === 0) {
+        inspections = files
+          .slice(index, index + CONCURRENT_INSPECTION_COUNT)
+          .map(inspectPickedFile);
+        await Promise.allSettled(inspections);
+      }
       await captureRefusal(file.name, async () => {
-        const { kind, chartFiles: ownFiles } = await inspectPickedFile(file);
+        const { kind, chartFiles: ownFiles } = await inspections.shift();
         if (kind === 'charts') ownFiles.forEach((chartFile) => chartFiles.push(chartFile));
         else if (files.length === 1) batch.handover = { kind, file };
         else throw createFileError(`${kind}-file`);

@@ -32,10 +32,15 @@ it.each([
   ]);
 });
 
-it('reads Windows-1251', async () => {
-  const title = 'во поле береза стояла';
-  const bytes = encode(`{t: ${title}}`, 'cp1251');
-  expect(getTitles(await readFiles(createMemoryFile('a.cho', bytes)))).toEqual([title]);
+it.each([
+  ['cp1251', 'во поле береза стояла'],
+  ['cp1251', 'Ніч яка місячна, зоряна, ясная'],
+  ['cp1250', 'Skákal pes přes oves, přes zelenou louku'],
+  ['cp1252', 'Perché la città è più bella così'],
+  ['cp1252', 'Je pense à toi, là où le vent nous mène'],
+])('reads the %s title "%s"', async (encoding, title) => {
+  const file = createMemoryFile('a.cho', encode(`{t: ${title}}`, encoding));
+  expect(getTitles(await readFiles(file))).toEqual([title]);
 });
 
 it('titles a song without a header after its file', async () => {

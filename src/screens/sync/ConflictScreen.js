@@ -51,7 +51,7 @@ export function ConflictScreen({ route, navigation }) {
       <ScreenHeader title="Compare versions" subtitle={conflict?.original.title} />
       {conflict ? (
         <>
-          <ScreenBody>
+          <ScreenBody isWide>
             <AppText variant="caption" color="textSecondary">
               This song changed in two places. If you keep one version, the other goes to Recently
               deleted.

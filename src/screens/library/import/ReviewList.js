@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useRef } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { Divider } from '../../../components/ui/Card';
@@ -42,7 +43,9 @@ function SelectionBar({ selection: { selectedIds, selectAll, selectNone } }) {
 export function ReviewList({ batch: { items, refusals }, duplicates, selection, onOpenItem }) {
   const listRef = useRef(null);
   const entries = useMemo(() => listEntries(items, refusals), [items, refusals]);
-  const showRefusals = () => listRef.current.scrollToIndex({ index: items.length, animated: true });
+  const isMotionReduced = useReducedMotion();
+  const showRefusals = () =>
+    listRef.current.scrollToIndex({ index: items.length, animated: !isMotionReduced });
 
   function renderEntry({ item: { type, item, refusal } }) {
     if (type === 'label') return <SectionLabel label="Not imported" />;

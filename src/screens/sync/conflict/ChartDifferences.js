@@ -14,12 +14,13 @@ const PAGE_SIZE = 20;
 
 const hasVisibleText = (segments) => segments?.some(({ text }) => text.trim() !== '');
 
-function VersionLines({ version: { key, letter, color }, segments }) {
+function VersionLines({ version: { key, letter, color }, segments, isFlexible }) {
   const { colors } = useAppearance();
   const highlightStyle = { backgroundColor: colors[color], color: colors.background };
   return (
     <Row
       gap="md"
+      isFlexible={isFlexible}
       align="baseline"
       style={[styles.lines, { backgroundColor: colors[color] + alphaSuffixes.tint }]}
     >
@@ -50,6 +51,8 @@ function VersionLines({ version: { key, letter, color }, segments }) {
 /** `hunks` come from compareVersions. */
 export function ChartDifferences({ hunks }) {
   const [hunkCount, setHunkCount] = useState(PAGE_SIZE);
+  const { isTablet } = useAppearance();
+  const VersionStack = isTablet ? Row : Column;
   return (
     <>
       <SectionLabel
@@ -61,11 +64,16 @@ export function ChartDifferences({ hunks }) {
           <AppText variant="caption" color="textSecondary">
             Line {hunk.lineNumber}
           </AppText>
-          <Column gap="xs">
+          <VersionStack gap="xs" align="stretch">
             {VERSIONS.map((version) => (
-              <VersionLines key={version.key} version={version} segments={hunk[version.key]} />
+              <VersionLines
+                key={version.key}
+                version={version}
+                segments={hunk[version.key]}
+                isFlexible={isTablet}
+              />
             ))}
-          </Column>
+          </VersionStack>
         </Card>
       ))}
       {hunks.length > hunkCount && (

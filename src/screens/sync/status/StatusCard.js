@@ -51,11 +51,11 @@ export function StatusCard({ drive, status }) {
         ) : (
           <IconCircle name={status.icon} color={status.color} isLarge />
         )}
-        <Column isFlexible role="status" aria-live="polite">
+        <Column isFlexible role="status">
           <AppText variant="overline" color="accentText">
             {drive.name}
           </AppText>
-          <AppText testID="sync-status" variant="title">
+          <AppText testID="sync-status" aria-live="polite" variant="title">
             {status.title}
           </AppText>
         </Column>
