@@ -4,6 +4,16 @@ import { DAY_MS } from '../shared/durations.js';
 import { deriveEntitlement } from './products.js';
 
 export const RECHECK_INTERVAL_MS = DAY_MS;
+// Both stores retry a failed renewal for up to 60 days.
+const BILLING_RETRY_MS = 60 * DAY_MS;
+
+/** Returns when to ask the store again, or null. The rules end a plan at `expiresAt`, when it usually renews. */
+function getRecheckTime({ status, expiresAt, checkedAt, isReplaced }) {
+  const nextDayMs = checkedAt + RECHECK_INTERVAL_MS;
+  if (status === 'active') return Math.min(nextDayMs, expiresAt ?? Infinity);
+  const canRenew = status === 'expired' && !isReplaced && checkedAt < expiresAt + BILLING_RETRY_MS;
+  return canRenew ? nextDayMs : null;
+}
 
 export const createPurchaseQuery = (userId, { firestore }) =>
   firestore.collection('purchases').where('userId', '==', userId);
@@ -36,11 +46,10 @@ function updatePurchase(id, getRecord, services) {
       const otherPurchases = purchases.filter((purchase) => purchase.id !== id);
       writeEntitlement(transaction, record.userId, [...otherPurchases, record], services);
     }
-    const isRechecked = isBound && record.status === 'active';
     const storedRecord = {
       ...record,
       userId: isBound ? record.userId : null,
-      recheckAt: isRechecked ? record.checkedAt + RECHECK_INTERVAL_MS : null,
+      recheckAt: isBound ? getRecheckTime(record) : null,
     };
     transaction.set(reference, storedRecord);
     return storedRecord;

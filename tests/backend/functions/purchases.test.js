@@ -195,6 +195,30 @@ describe('recheckPurchases', () => {
     expect(await readEntitlement()).toMatchObject({ tier: 'pro' });
   });
 
+  async function recheckAfter(durationMs) {
+    server.advanceClock(durationMs);
+    await recheckPurchases(server.services);
+  }
+
+  it('applies a renewal at the expiry, also within a day of the last check', async () => {
+    await recheckAfter(30 * DAY_MS - HOUR_MS);
+    changeStoreState({ expiresAt: 4e12 });
+    await recheckAfter(HOUR_MS);
+    expect(await readEntitlement()).toMatchObject({ tier: 'pro', expiresAt: 4e12 });
+  });
+
+  it('applies a renewal that succeeds after the expiry', async () => {
+    await recheckAfter(30 * DAY_MS);
+    changeStoreState({ expiresAt: 4e12 });
+    await recheckAfter(DAY_MS);
+    expect(await readEntitlement()).toMatchObject({ tier: 'pro' });
+  });
+
+  it('stops checking 60 days after the expiry', async () => {
+    await recheckAfter(90 * DAY_MS);
+    expect(await server.readCollection('purchases')).toMatchObject([{ recheckAt: null }]);
+  });
+
   it('keeps the plan while the store is unreachable', async () => {
     failVerification();
     server.advanceClock(DAY_MS);
