@@ -20,6 +20,8 @@ import {
 } from './passkeyRecords.js';
 
 const MAX_PASSKEY_COUNT = 10;
+// react-native-passkeys on iOS rejects options with any other transport, such as the legacy "cable".
+const KNOWN_TRANSPORTS = ['ble', 'hybrid', 'internal', 'nfc', 'smart-card', 'usb'];
 
 const registrationSchema = ceremonyResultSchema.extend({ name: z.string().trim().min(1).max(60) });
 const transportsSchema = z.array(z.string().max(20)).max(10).catch([]);
@@ -74,7 +76,10 @@ export async function beginPasskeyRegistration({ caller, ipAddress }, services) 
     userName: contact,
     userDisplayName: contact,
     timeout: CHALLENGE_LIFETIME_MS,
-    excludeCredentials: passkeys.map(({ credential: { id, transports } }) => ({ id, transports })),
+    excludeCredentials: passkeys.map(({ credential: { id, transports } }) => ({
+      id,
+      transports: transports.filter((transport) => KNOWN_TRANSPORTS.includes(transport)),
+    })),
     authenticatorSelection: { residentKey: 'required', userVerification: 'required' },
   });
   const challengeId = await storeChallenge(

@@ -57,6 +57,19 @@ describe('registration', () => {
     expect(options.excludeCredentials).toMatchObject([{ id: ownerAuthenticator.credentialId }]);
   });
 
+  it('omits an unknown transport from the excluded passkeys', async () => {
+    function createCredential(options) {
+      const credential = ownerAuthenticator.createCredential(options);
+      return {
+        ...credential,
+        response: { ...credential.response, transports: ['cable', 'internal'] },
+      };
+    }
+    await registerPasskey({ authenticator: { createCredential } });
+    const { options } = await server.call(beginPasskeyRegistration, { caller: owner });
+    expect(options.excludeCredentials).toMatchObject([{ transports: ['internal'] }]);
+  });
+
   it('refuses a signed-out caller', async () => {
     expect(await getOutcome(registerPasskey({ caller: null }))).toBe('sign-in-required');
   });
