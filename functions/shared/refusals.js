@@ -29,8 +29,6 @@ const ERROR_CODES_BY_REASON = {
   'student-unknown': 'not-found',
   'roster-full': 'resource-exhausted',
   'handle-taken': 'already-exists',
-  'profile-required': 'failed-precondition',
-  'content-unavailable': 'not-found',
 };
 
 /** Returns an error whose `details.reason` the app turns into text for the user. */

@@ -59,6 +59,15 @@ it('refuses a short hashKey', () => {
   );
 });
 
+it.each([
+  ['2001:db8:0:1:2:3:4:5', '2001:db8:0:1::/64'],
+  ['2001:db8::1:2:3:4:5', '2001:db8:0:1::/64'],
+  ['2001:db8::5', '2001:db8:0:0::/64'],
+  ['::ffff:192.0.2.1', '::ffff:192.0.2.1'],
+])('identifies the IPv6 client %s as %s', (address, expectedAddress) => {
+  expect(getClientAddress({ headers: { 'x-forwarded-for': address } })).toBe(expectedAddress);
+});
+
 it('ignores the X-Forwarded-For entries that the client sent', () => {
   expect(getClientAddress({ headers: { 'x-forwarded-for': '192.0.2.9, 192.0.2.1' } })).toBe(
     '192.0.2.1',

@@ -60,6 +60,7 @@ describe.each([
   'handles',
   'pointAwards',
   'reports',
+  'arrangementCopies',
 ])('the server-only collection %s', (name) => {
   it('denies a get', async () => {
     await rules.seedDocuments({ [`${name}/record`]: { userId: 'ann' } });
