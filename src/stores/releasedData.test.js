@@ -13,6 +13,39 @@ import {
   TRACK_ID,
 } from '../../tests/support/releasedData';
 import { createSyncDevice } from '../../tests/support/sync/createSyncDevice';
+import { getOwnArrangementsQuery } from '../lib/arrangements/queries';
+import {
+  getBlocksQuery,
+  getFollowsQuery,
+  getLeaderboardQuery,
+  getProfileQuery,
+} from '../lib/members/queries';
+import { getQueryKey } from '../lib/remote/queries';
+import {
+  getEnrollmentsQuery,
+  getReceivedAssignmentsQuery,
+  getReceivedLessonsQuery,
+} from '../lib/student/queries';
+import {
+  getPublishedLessonsQuery,
+  getRosterAssignmentsQuery,
+  getRosterQuery,
+} from '../lib/teaching/queries';
+
+const UID = 'uid-ana';
+const CACHED_QUERIES = [
+  getBlocksQuery,
+  getEnrollmentsQuery,
+  getFollowsQuery,
+  getLeaderboardQuery,
+  getOwnArrangementsQuery,
+  getProfileQuery,
+  getPublishedLessonsQuery,
+  getReceivedAssignmentsQuery,
+  getReceivedLessonsQuery,
+  getRosterAssignmentsQuery,
+  getRosterQuery,
+].map((getQuery) => getQuery(UID));
 
 const asSingleRecord = (value) => [{ id: 'current', value }];
 
@@ -28,6 +61,7 @@ const READERS = {
   reviewItems: ['review', ({ items }) => items],
   practiceDays: ['practiceDays', ({ dayIds }) => Array.from(dayIds, (id) => ({ id }))],
   gig: ['gig', ({ interruptedGig }) => asSingleRecord(interruptedGig)],
+  pendingInvite: ['invite', ({ code }) => asSingleRecord(code)],
   settings: ['settings', asSingleRecord],
   entitlement: ['plan', ({ entitlement }) => asSingleRecord(entitlement)],
 };
@@ -90,6 +124,21 @@ describe('a stored account of format version 1', () => {
   it('stays signed in', () => {
     expect(asSingleRecord(app.getState('account').account)).toMatchObject(
       readStoredRecords('account'),
+    );
+  });
+
+  it('keeps its outbox', () => {
+    expect(app.getState('outbox').entries).toMatchObject(readStoredRecords('outbox'));
+  });
+
+  it.each(CACHED_QUERIES)('shows the stored document of $cacheName offline', async (query) => {
+    const { id } = readStoredRecords(`queryCache/${UID}/${query.cacheName}`).find(
+      (record) => record.id !== '__result__',
+    );
+    app.getState('queries').observeQuery(query);
+    await new Promise(setImmediate);
+    expect(app.getState('queries').resultsByKey.get(getQueryKey(query)).documents).toContainEqual(
+      expect.objectContaining({ id }),
     );
   });
 

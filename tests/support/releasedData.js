@@ -10,7 +10,9 @@ const readFixture = (name) =>
   readFileSync(path.join(__dirname, '../fixtures/formatVersion1', name));
 const readPickedFile = (name) => createMemoryFile(name, new Uint8Array(readFixture(name)));
 
-export const STORED_ENTRIES = Object.entries(JSON.parse(readFixture('storage.json')));
+export const STORED_ENTRIES = ['storage.json', 'remoteStorage.json'].flatMap((name) =>
+  Object.entries(JSON.parse(readFixture(name))),
+);
 export const EXPORT_FILE = readPickedFile('export.zip');
 export const TRACK_FILE = readPickedFile('track.wav');
 export const TRACK_ID = 'id-5';
@@ -50,7 +52,7 @@ export async function loadReleasedData(serviceOverrides) {
   const services = createTestServices({
     storage: createMemoryStorage(STORED_ENTRIES),
     billing: { getEntitlement: () => Promise.reject(new Error('The store is unreachable')) },
-    clock: { getTimestampMs: () => NOW_MS },
+    clock: { getTimestampMs: () => NOW_MS, getMonotonicMs: () => NOW_MS },
     createId: () => 'new-id',
     drives: { dropbox: drive },
     scheduleTask: () => () => {},
