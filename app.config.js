@@ -21,11 +21,16 @@ const OPENED_MIME_TYPES = [
 ];
 const ANDROID_STORAGE_LIMIT_MB = 1024;
 
+const ASSOCIATED_DOMAINS = [
+  PASSKEY_DOMAIN && `webcredentials:${PASSKEY_DOMAIN}`,
+  LINK_DOMAIN && `applinks:${LINK_DOMAIN}`,
+].filter(Boolean);
+
 module.exports = {
   name: 'Strumcue',
   slug: 'strumcue',
-  // OAuth redirects use the application id as their scheme.
-  scheme: ['strumcue', APPLICATION_ID],
+  // One string, because expo-sharing's plugin does not accept a list.
+  scheme: 'strumcue',
   version,
   platforms: ['ios', 'android'],
   orientation: 'default',
@@ -35,10 +40,8 @@ module.exports = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
-    associatedDomains: [
-      PASSKEY_DOMAIN && `webcredentials:${PASSKEY_DOMAIN}`,
-      LINK_DOMAIN && `applinks:${LINK_DOMAIN}`,
-    ].filter(Boolean),
+    // An empty list would still need the entitlement in the provisioning profile.
+    associatedDomains: ASSOCIATED_DOMAINS.length > 0 ? ASSOCIATED_DOMAINS : undefined,
     config: { usesNonExemptEncryption: false },
     infoPlist: {
       // AsyncStorage is excluded from the iOS backup by default.
@@ -71,6 +74,14 @@ module.exports = {
   },
   android: {
     package: APPLICATION_ID,
+    // OAuth redirects use the application id as their scheme. On iOS, Expo adds it by itself.
+    scheme: APPLICATION_ID,
+    // Expo's template asks for these. Files come from the system picker, which needs no permission.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     intentFilters: [
       {
         action: 'VIEW',
@@ -91,26 +102,32 @@ module.exports = {
   },
   plugins: [
     'expo-font',
-    'expo-secure-store',
+    // withAndroidBackup replaces this plugin's rules, which back up nothing but preferences.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     'expo-web-browser',
-    ['expo-audio', { microphonePermission: MICROPHONE_PURPOSE }],
+    // Playback pauses in the background, so neither audio library gets a background mode or service.
+    ['expo-audio', { microphonePermission: MICROPHONE_PURPOSE, enableBackgroundPlayback: false }],
     [
       'react-native-audio-api',
       {
         iosMicrophonePermission: MICROPHONE_PURPOSE,
+        iosBackgroundMode: false,
+        androidForegroundService: false,
         // This list replaces the plugin's defaults.
         androidPermissions: [
           'android.permission.RECORD_AUDIO',
           'android.permission.MODIFY_AUDIO_SETTINGS',
-          'android.permission.FOREGROUND_SERVICE',
-          'android.permission.FOREGROUND_SERVICE_MEDIA_PLAYBACK',
         ],
       },
     ],
+    // The iOS share sheet offers the app through CFBundleDocumentTypes, without a share extension.
+    ['expo-sharing', { android: { enabled: true, singleShareMimeTypes: OPENED_MIME_TYPES } }],
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 200, backgroundColor: BACKGROUND_COLOR },
     ],
+    './plugins/withAndroidBackup',
+    './plugins/withPedalConfigChanges',
     ['./plugins/withAsyncStorageSize', { sizeInMegabytes: ANDROID_STORAGE_LIMIT_MB }],
   ],
 };
