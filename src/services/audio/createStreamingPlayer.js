@@ -3,6 +3,9 @@ import { createAudioPlayer } from 'expo-audio';
 const LOAD_TIMEOUT_MS = 10000;
 // Within this distance of the end, the position no longer follows the clock.
 const END_MARGIN_MS = 150;
+// The player reports the position that is being heard, whereas the audio clock runs ahead of the
+// speaker. Without the same lead, each bar would be drawn late and each click heard late.
+const OUTPUT_LATENCY_MS = 20;
 
 function waitUntilLoaded(player) {
   return new Promise((resolve, reject) => {
@@ -43,6 +46,7 @@ function createSource(player, audioOutput, { positionMs, rate }) {
     await Promise.allSettled([seekPromise]);
     if (isStopped || positionMs >= getEndMs()) return;
     trackOriginMs = startTimeMs - positionMs / rate;
+    player.muted = false;
     player.play();
   }
 
@@ -52,7 +56,7 @@ function createSource(player, audioOutput, { positionMs, rate }) {
     getLagMs() {
       const trackMs = player.currentTime * 1000;
       if (trackOriginMs !== null && trackMs < getEndMs() && !hasFailed)
-        lagMs = audioOutput.getTimeMs() - trackOriginMs - trackMs / rate;
+        lagMs = audioOutput.getTimeMs() - trackOriginMs - trackMs / rate - OUTPUT_LATENCY_MS;
       return lagMs;
     },
     startSource({ startTimeMs }) {
@@ -64,8 +68,17 @@ function createSource(player, audioOutput, { positionMs, rate }) {
       clearTimeout(timerId);
       subscription.remove();
       player.pause();
+      player.muted = true;
     },
   };
+}
+
+// After a call or a return to the foreground, expo-audio resumes the players that it paused, even
+// if the app has paused them since. A stopped source leaves the player muted, which marks it as idle.
+function pauseUnrequestedPlayback(player) {
+  return player.addListener('playbackStatusUpdate', ({ playing }) => {
+    if (playing && player.muted) player.pause();
+  });
 }
 
 /** Plays a file of any length without decoding it first. It cannot shift pitch or loop a range. */
@@ -74,7 +87,9 @@ export function createStreamingPlayer(audioOutput) {
     async loadTrack(uri) {
       // Without keepAudioSessionActive, a pause deactivates the iOS session of the whole app.
       const player = createAudioPlayer({ uri }, { keepAudioSessionActive: true });
+      const subscription = pauseUnrequestedPlayback(player);
       const releaseTrack = () => {
+        subscription.remove();
         player.remove();
         player.release();
       };

@@ -24,6 +24,9 @@ afterEach(() => jest.useRealTimers());
 const loadTrack = () =>
   createStreamingPlayer({ getTimeMs: () => Date.now() }).loadTrack('file:///audio.mp3');
 
+const emitStatus = (status) =>
+  player.addListener.mock.calls.forEach(([, listener]) => listener(status));
+
 async function startSource() {
   const source = (await loadTrack()).createSource({ positionMs: 10000, rate: 0.5 });
   source.startSource({ startTimeMs: 1000 });
@@ -68,11 +71,27 @@ it('does not play a source that was stopped during its seek', async () => {
   expect(player.play).not.toHaveBeenCalled();
 });
 
-it('reports how far its position is behind the schedule', async () => {
+it('pauses again, muted, when the library resumes a stopped source', async () => {
+  const source = await startSource();
+  await jest.advanceTimersByTimeAsync(2000);
+  source.stopSource();
+  emitStatus({ playing: true });
+  expect([player.muted, player.pause.mock.calls.length]).toEqual([true, 2]);
+});
+
+it('lets the next source play unmuted', async () => {
+  (await startSource()).stopSource();
+  await startSource();
+  await jest.advanceTimersByTimeAsync(2000);
+  emitStatus({ playing: true });
+  expect([player.muted, player.pause.mock.calls.length]).toEqual([false, 1]);
+});
+
+it('reports how far its position is behind the schedule, less the output latency', async () => {
   const source = await startSource();
   await jest.advanceTimersByTimeAsync(3000);
   player.currentTime = 10.9;
-  expect(source.getLagMs()).toBeCloseTo(200);
+  expect(source.getLagMs()).toBeCloseTo(200 - 20);
 });
 
 it('stops accumulating lag at the end of the track', async () => {
@@ -84,7 +103,7 @@ it('stops accumulating lag at the end of the track', async () => {
 
 it('stops accumulating lag after a playback error', async () => {
   const source = await startSource();
-  player.addListener.mock.lastCall[1]({ error: 'malformed frame' });
+  emitStatus({ error: 'malformed frame' });
   await jest.advanceTimersByTimeAsync(5000);
   expect(source.getLagMs()).toBe(0);
 });
@@ -92,7 +111,7 @@ it('stops accumulating lag after a playback error', async () => {
 it('releases a player that fails to load', async () => {
   player.isLoaded = false;
   const promise = loadTrack();
-  player.addListener.mock.calls[0][1]({ isLoaded: false, error: 'unsupported format' });
+  emitStatus({ isLoaded: false, error: 'unsupported format' });
   await expect(promise).rejects.toThrow('unsupported format');
   expect(player.release).toHaveBeenCalledTimes(1);
 });
