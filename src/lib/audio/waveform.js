@@ -1,7 +1,9 @@
-export const PEAK_INTERVAL_MS = 10;
+import { runInSlices } from './runInSlices';
 
-/** Returns the peak amplitude of each PEAK_INTERVAL_MS of `channels`, scaled to a maximum of 1. */
-export function computePeaks(channels, sampleRate) {
+export const PEAK_INTERVAL_MS = 10;
+const PEAKS_PER_STEP = 32;
+
+function* scanPeaks(channels, sampleRate) {
   const framesPerPeak = (sampleRate * PEAK_INTERVAL_MS) / 1000;
   const frameCount = channels[0].length;
   const peaks = new Float32Array(Math.ceil(frameCount / framesPerPeak));
@@ -20,9 +22,13 @@ export function computePeaks(channels, sampleRate) {
     }
     peaks[peakIndex] = peak;
     maxPeak = Math.max(maxPeak, peak);
+    if (peakIndex % PEAKS_PER_STEP === 0) yield;
   }
   return maxPeak > 0 ? peaks.map((peak) => peak / maxPeak) : peaks;
 }
+
+/** Resolves to the peak amplitude of each PEAK_INTERVAL_MS of `channels`, scaled to a maximum of 1. */
+export const computePeaks = (channels, sampleRate) => runInSlices(scanPeaks(channels, sampleRate));
 
 /** Returns the level, from 0 to 1, of `columnCount` columns that divide a time range evenly. */
 export function getColumnLevels(peaks, { startMs, durationMs, columnCount }) {

@@ -20,8 +20,8 @@ async function decodeTrack(audioDecoder, uri) {
     throw new RangeError(`durationMs (${durationMs}) must be at least ${MIN_DURATION_MS}`);
   return {
     durationMs,
-    peaks: computePeaks(channels, ANALYSIS_SAMPLE_RATE),
-    tempoExcerpt: extractTempoExcerpt(channels, ANALYSIS_SAMPLE_RATE),
+    peaks: await computePeaks(channels, ANALYSIS_SAMPLE_RATE),
+    tempoExcerpt: await extractTempoExcerpt(channels, ANALYSIS_SAMPLE_RATE),
   };
 }
 

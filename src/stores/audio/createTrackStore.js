@@ -121,12 +121,12 @@ export function createTrackStore({ database, mediaStore, audioDecoder, createId,
         await deleteUnusedTracksOrWarn();
       },
 
-      /** Resolves to the track's tempo, or null. The result is stored, as detection takes seconds. */
+      /** Resolves to the track's tempo, or null. The result is stored with the track. */
       async detectTrackTempo(trackId) {
         const storedBpm = getState().tracksById.get(trackId).detectedBpm;
         if (storedBpm !== null) return storedBpm;
         const { tempoExcerpt } = await analyzeTrack(trackId);
-        const detectedBpm = tempoExcerpt && detectTempo(tempoExcerpt, ANALYSIS_SAMPLE_RATE);
+        const detectedBpm = tempoExcerpt && (await detectTempo(tempoExcerpt, ANALYSIS_SAMPLE_RATE));
         await collection
           .saveRecords((tracksById) =>
             tracksById.has(trackId) ? [{ ...tracksById.get(trackId), detectedBpm }] : [],
