@@ -1,12 +1,18 @@
-import { render, screen } from '@testing-library/react-native';
-import { registerRootComponent } from 'expo';
+import { screen } from '@testing-library/react-native';
+import { launchProductionApp } from './tests/support/launchProductionApp';
+import { pressControl } from './tests/support/renderApp';
 
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
-jest.mock('expo-constants', () => ({ expoConfig: { version: '1.0.0' } }));
+it.each(['Learn', 'Stage'])(
+  'opens %s on the production services without build settings',
+  async (tabName) => {
+    await launchProductionApp();
+    await pressControl(tabName, 'tab');
+    expect(await screen.findByRole('heading', { name: tabName })).toBeOnTheScreen();
+  },
+);
 
-it('starts on the production services with an empty library', async () => {
-  require('./index');
-  const [Root] = registerRootComponent.mock.calls[0];
-  render(<Root />);
-  expect(await screen.findByText('No songs yet')).toBeOnTheScreen();
+it('says that accounts are not set up', async () => {
+  await launchProductionApp();
+  await pressControl('Settings');
+  expect(await screen.findByText('Accounts are not set up')).toBeOnTheScreen();
 });
