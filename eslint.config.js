@@ -57,6 +57,11 @@ const TOKEN_RESTRICTIONS = [
     message: 'Use a text style from constants/tokens.js.',
   },
 ];
+const MOTION_RESTRICTION = {
+  selector:
+    'CallExpression[callee.property.name=/^scrollTo/] Property[key.name="animated"][value.value=true]',
+  message: 'Set `animated` to `!useReducedMotion()`.',
+};
 const LABEL_RESTRICTION = {
   selector:
     'JSXOpeningElement[name.name=/^(Touchable|IconButton|AppSlider|SegmentedControl|ChoiceGrid)$/]:not(:has(JSXAttribute[name.name="accessibilityLabel"]))',
@@ -91,7 +96,12 @@ module.exports = defineConfig([
     rules: {
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
       'no-restricted-globals': ['error', 'window', 'document', 'Buffer', 'localStorage'],
-      'no-restricted-syntax': ['error', ...TOKEN_RESTRICTIONS, LABEL_RESTRICTION],
+      'no-restricted-syntax': [
+        'error',
+        ...TOKEN_RESTRICTIONS,
+        MOTION_RESTRICTION,
+        LABEL_RESTRICTION,
+      ],
       'no-console': ['error', { allow: ['warn', 'error'] }],
     },
   },

@@ -37,6 +37,7 @@ export function createPlanStore({ database, billing, clock, network, appState })
         await stored.saveVerified(uid, entitlement);
         retryScheduler.reset();
       } catch (error) {
+        if (revision !== startRevision) return;
         if (error.code === 'verification-failed') retryScheduler.scheduleWithBackoff();
         else retryScheduler.scheduleOnReconnect();
         publishEntitlement();

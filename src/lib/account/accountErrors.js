@@ -45,8 +45,6 @@ const MESSAGES = {
   'student-unknown': 'That student is no longer on the roster.',
   'roster-full': 'Your roster is full. Remove a student first.',
   'handle-taken': 'That handle is taken. Try another.',
-  'profile-required': 'Choose a handle first.',
-  'content-unavailable': 'That is no longer shared.',
 };
 
 // The emulator and production report a wrong password with different codes.

@@ -10,6 +10,7 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SectionLabel } from '../../components/ui/SectionLabel';
 import { Column, FLEXIBLE, Row } from '../../components/ui/Stack';
 import { useServices } from '../../contexts/ServicesContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useSetting } from '../../hooks/useSetting';
 import {
   DEFAULT_PEDAL_BINDINGS,
@@ -49,6 +50,7 @@ export function PedalsScreen() {
   const [learnedAction, setLearnedAction] = useState(null);
   const [lastKey, setLastKey] = useState(null);
   const status = getStatus({ learnedAction, lastKey, bindings });
+  useAnnouncement(`${status.title}. ${status.message}`);
 
   function finishLearning(nextBindings) {
     setLearnedAction(null);

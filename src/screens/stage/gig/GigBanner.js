@@ -4,6 +4,7 @@ import { AppText } from '../../../components/ui/AppText';
 import { Row } from '../../../components/ui/Stack';
 import { radii, spacingScale } from '../../../constants/tokens';
 import { useAppearance } from '../../../contexts/AppearanceContext';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useStyles } from '../../../hooks/useStyles';
 
 function getPromptText({ prompt, isRequest, nextItem }) {
@@ -25,6 +26,7 @@ export function GigBanner({ gig }) {
     isInIntro && 'Track intro',
     gig.hasEnded && 'End of the song',
   ].find(Boolean);
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <View style={styles.overlay}>
