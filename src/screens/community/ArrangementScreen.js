@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
+import { Button } from '../../components/ui/Button';
 import { EmptyView } from '../../components/ui/EmptyView';
 import { useRemoteQuery, useUid } from '../../hooks/useRemoteQuery';
 import { buildArrangementChart } from '../../lib/arrangements/arrangements';
@@ -70,7 +71,13 @@ function CurrentArrangement({ feedEntry }) {
           <OwnerRow arrangement={arrangement} />
         </>
       }
-      actions={!error && <ArrangementButton arrangement={arrangement} onUnshared={goBack} />}
+      actions={
+        error ? (
+          <Button label="Go back" variant="raised" onPress={goBack} />
+        ) : (
+          <ArrangementButton arrangement={arrangement} onUnshared={goBack} />
+        )
+      }
     />
   );
 }

@@ -6,26 +6,35 @@ import { ErrorView } from '../../../components/ui/EmptyView';
 import { ScreenFooter } from '../../../components/ui/Screen';
 import { Column } from '../../../components/ui/Stack';
 import { defaultChartFontSizes, radii, sizes, spacingScale } from '../../../constants/tokens';
+import { useAppearance } from '../../../contexts/AppearanceContext';
 import { useChordFormatter } from '../../../hooks/useChordFormatter';
 import { useStyles } from '../../../hooks/useStyles';
 import { formatCount, joinDetails } from '../../../lib/format';
 import { SplitView, useIsSplit } from '../members/SplitView';
+import { ChordShapes } from './ChordShapes';
+
+const TABLET_FONT_SIZE = 22;
 
 function Chart({ chart, fields }) {
   const styles = useStyles(createStyles);
+  const { isTablet } = useAppearance();
   const formatChord = useChordFormatter(fields, chart);
   return (
     <>
       <AppText variant="caption" color="textSecondary" align="center" style={styles.summary}>
         <KeySummary chart={chart} capo={fields.capo} />
-        {' · '}
+        {fields.capo > 0 ? '\n' : ' · '}
         {joinDetails(
           fields.timeSig,
           fields.bpm && `${fields.bpm} BPM`,
           formatCount(chart.bars.length, 'bar'),
         )}
       </AppText>
-      <ChartView chart={chart} fontSize={defaultChartFontSizes.phone} formatChord={formatChord} />
+      <ChartView
+        chart={chart}
+        fontSize={isTablet ? TABLET_FONT_SIZE : defaultChartFontSizes.phone}
+        formatChord={formatChord}
+      />
     </>
   );
 }
@@ -52,6 +61,7 @@ export function ChartPreview({ chart, fields, error, errorTitle, details, action
           <>
             {details}
             {actions}
+            {chart && <ChordShapes chart={chart} />}
           </>
         }
       >

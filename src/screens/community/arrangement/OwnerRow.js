@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { Avatar } from '../../../components/ui/Avatar';
 import { Column, Row } from '../../../components/ui/Stack';
@@ -10,17 +10,20 @@ import { useUid } from '../../../hooks/useRemoteQuery';
 import { formatAge } from '../../../lib/arrangements/summarizeArrangement';
 import { FollowButton } from '../members/FollowButton';
 
+const MIN_WIDTH_FOR_PREFIX = 360;
+
 /** Who shared `arrangement` and when. The name opens the profile. */
 export function OwnerRow({ arrangement: { owner, createdAt } }) {
   const navigation = useNavigation();
   const { clock } = useServices();
   const isOwn = useUid() === owner.id;
-  const ageText = `Shared ${formatAge(createdAt, clock.getTimestampMs())}`;
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_PREFIX;
+  const ageText = formatAge(createdAt, clock.getTimestampMs());
   return (
     <Row gap="sm">
       <Touchable
         accessibilityLabel={`${owner.displayName}, @${owner.handle}`}
-        accessibilityHint={ageText}
+        accessibilityHint={`Shared ${ageText}`}
         onPress={() => navigation.dispatch(StackActions.push('Member', { userId: owner.id }))}
         style={styles.identity}
       >
@@ -33,7 +36,7 @@ export function OwnerRow({ arrangement: { owner, createdAt } }) {
             </AppText>
           </AppText>
           <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-            {ageText}
+            {isNarrow ? ageText : `Shared ${ageText}`}
           </AppText>
         </Column>
       </Touchable>

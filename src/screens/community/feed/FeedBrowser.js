@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { SearchField } from '../../../components/ui/SearchField';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
-import { Column, FLEXIBLE, Row } from '../../../components/ui/Stack';
+import { Column, Row } from '../../../components/ui/Stack';
 import { spacingScale } from '../../../constants/tokens';
 import { useStyles } from '../../../hooks/useStyles';
 import { Leaderboard } from '../members/Leaderboard';
@@ -26,7 +26,7 @@ export function FeedBrowser() {
   const [typedText, setTypedText] = useState('');
   const searchText = useDebouncedValue(typedText.trim(), SEARCH_DELAY_MS);
   const Controls = isSplit ? Row : Column;
-  const controlStyle = isSplit && FLEXIBLE;
+  const controlStyle = isSplit && styles.halfWidth;
 
   function selectSegment(value) {
     setSegment(value);
@@ -69,5 +69,6 @@ export function FeedBrowser() {
 }
 
 const createStyles = ({ gutter }) => ({
+  halfWidth: { width: '50%', flexShrink: 1 },
   controls: { paddingHorizontal: gutter, paddingBottom: spacingScale.md },
 });

@@ -7,8 +7,8 @@ import { useOwnEntries } from './useOwnEntries';
 
 /**
  * Loads `feed` (src/lib/arrangements/feeds.js) and returns the props of an ArrangementList, without
- * the entries of blocked players or those that fail `isIncluded`. A new `revision` reloads the feed,
- * unless the user has read beyond its first page.
+ * the entries of blocked players or those that fail `isIncluded`. Mounting or a new `revision` reloads
+ * the feed, unless the user has read beyond its first page.
  */
 export function useFeed(feed, { isIncluded = () => true, revision } = {}) {
   const uid = useUid();
@@ -23,15 +23,11 @@ export function useFeed(feed, { isIncluded = () => true, revision } = {}) {
   const isConnected = ownResult.status === 'ready';
 
   const refresh = () => refreshFeed(feed);
-  const handleFeedChange = useEffectEvent(refresh);
   const handleRevision = useEffectEvent(() => state.pageCount <= 1 && refresh());
   const handleConnection = useEffectEvent(() => state.status === 'offline' && refresh());
   useEffect(() => {
-    handleFeedChange();
-  }, [feed.name]);
-  useEffect(() => {
-    if (revision) handleRevision();
-  }, [revision]);
+    handleRevision();
+  }, [feed.name, revision]);
   useEffect(() => {
     if (isConnected) handleConnection();
   }, [isConnected]);
