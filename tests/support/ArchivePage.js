@@ -73,10 +73,12 @@ export class ArchivePage {
     await this.app.pickFiles('Restore from an export', file);
   }
 
-  /** Removes the app's records and audio, as a reinstall does, and keeps its settings. */
+  /** Removes the app's records and audio, as a reinstall does, and stays past the welcome screen with its settings. */
   async eraseData() {
     await this.page.evaluate(async () => {
-      const keys = Object.keys(localStorage).filter((key) => /^strumcue\/(?!settings\/)/.test(key));
+      const keys = Object.keys(localStorage).filter((key) =>
+        /^strumcue\/(?!settings\/|formatVersion)/.test(key),
+      );
       for (const key of keys) localStorage.removeItem(key);
       await caches.delete('tracks');
     });

@@ -10,13 +10,21 @@ import { MANIFEST_PATH, parseManifest, parseSetlists, SETLISTS_PATH } from './ma
 import { openZip } from './openZip';
 
 const MAX_JSON_BYTES = 40 * BYTES_PER_MEGABYTE;
+const REPLACEMENT_CHARACTER = '\ufffd';
 
 const decodeUtf8 = (bytes) => new TextDecoder().decode(bytes);
 
-// A file that was edited on a computer no longer has the exact header, and goes through the importer.
+function importEditedChart(bytes) {
+  const drafts = importCharts(decodeText(bytes));
+  if (drafts.length === 1) return drafts[0];
+  throw new UserFacingError('several-songs', 'It holds more than one song. Add it through Import.');
+}
+
+// A file that is not as the app wrote it, in UTF-8 with the exact header, goes through the importer.
 function parseChartFields(bytes) {
   const text = decodeUtf8(bytes);
-  const fields = parseSongFile(text) ?? importCharts(decodeText(bytes))[0];
+  const fields =
+    (!text.includes(REPLACEMENT_CHARACTER) && parseSongFile(text)) || importEditedChart(bytes);
   buildChart(fields);
   return fields;
 }
@@ -34,9 +42,9 @@ async function readSong({ path, ...songFields }, entry) {
 /**
  * Reads and validates an export, except for the data of its audio. Resolves to the manifest's
  * `{ exportedAt, scope, part, records }` with `{ songs, setlists, audioEntriesByTrackId }`.
- * `trackProgress(totalAmount)` returns a function as createProgressTracker does.
+ * `createTracker(totalAmount)` returns a function as createProgressTracker does.
  */
-export async function readArchive(file, trackProgress) {
+export async function readArchive(file, createTracker) {
   const entries = await openZip(file);
   const refusedEntry = entries.find(({ error }) => error);
   if (refusedEntry) throw refusedEntry.error;
@@ -56,7 +64,7 @@ export async function readArchive(file, trackProgress) {
   );
   const setlists = parseSetlists(await readJsonText(SETLISTS_PATH));
   const audioEntriesByTrackId = new Map(manifest.audio.map(({ id, path }) => [id, getEntry(path)]));
-  const advanceProgress = trackProgress(manifest.songs.length);
+  const advanceProgress = createTracker(manifest.songs.length);
   const songs = [];
   for (const manifestSong of manifest.songs) {
     songs.push(await readSong(manifestSong, getEntry(manifestSong.path)));

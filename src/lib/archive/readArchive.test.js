@@ -37,8 +37,22 @@ it('reads a song file that was edited on a computer', async () => {
   expect(songs[1]).toMatchObject({ id: 'home-1', title: 'Home again', chordPro: '[D]Edited' });
 });
 
+it('reads a song file that was saved as Windows-1252', async () => {
+  const text = Buffer.from(contents['songs/Home.cho']).toString().replace('Hello', 'Schöne Grüße');
+  const { songs } = await readContents({
+    ...contents,
+    'songs/Home.cho': Buffer.from(text, 'latin1'),
+  });
+  expect(songs[1].chordPro).toContain('Schöne Grüße');
+});
+
 it.each([
   ['no manifest', { 'manifest.json': null }, 'was not exported by Strumcue'],
+  [
+    'two songs in one file',
+    { 'songs/Home.cho': '[C]One\n{new_song}\n[D]Two' },
+    'more than one song',
+  ],
   [
     "another app's manifest",
     { 'manifest.json': '{"name":"other"}' },

@@ -1,6 +1,5 @@
+import { NO_PAIRING } from '../library/noPairing';
 import { selectRecords } from './recordSections';
-
-const NO_TRACK = { backingTrackId: null, trackOffsetMs: 0, trackKeyOffset: 0 };
 
 function selectSetlistContents({ songs, setlists, records }, { setlistId, audioTrackIds }) {
   const setlist = setlists.find(({ id }) => id === setlistId);
@@ -11,7 +10,7 @@ function selectSetlistContents({ songs, setlists, records }, { setlistId, audioT
   // A bandmate who gets no audio would otherwise see "Track not found" for each paired song.
   const setlistSongs = songs
     .filter(({ id }) => entrySongIds.has(id))
-    .map((song) => (audioTrackIds.has(song.backingTrackId) ? song : { ...song, ...NO_TRACK }));
+    .map((song) => (audioTrackIds.has(song.backingTrackId) ? song : { ...song, ...NO_PAIRING }));
   return {
     scope: 'setlist',
     name: setlist.name,

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { trackIdSchema, trackSchema } from '../audio/trackSchema';
 import { isSongTextWithinLimit } from '../chart/chartLimits';
+import { NO_PAIRING } from '../library/noPairing';
 import { chartFieldsSchema, practiceSchema, songSchema } from '../library/songSchema';
 import { createSong } from '../library/songs';
 import { addConflictSuffix } from './conflicts';
 
 const CHART_FIELD_NAMES = Object.keys(chartFieldsSchema.shape);
-const NO_PAIRING = { backingTrackId: null, trackOffsetMs: 0, trackKeyOffset: 0 };
 // Decoders on iOS and Android report slightly different durations for one file.
 const DURATION_TOLERANCE_MS = 500;
 
