@@ -18,9 +18,11 @@ async function prepareRecount(transaction, followeeId, services) {
   };
 }
 
-export function countFollowers({ before, after }, services) {
+export async function countFollowers({ before, after }, services) {
+  // The emulator also reports a transaction that only read a missing document.
+  if (!before && !after) return;
   const { followeeId } = after ?? before;
-  return services.firestore.runTransaction(async (transaction) => {
+  await services.firestore.runTransaction(async (transaction) => {
     const storeCount = await prepareRecount(transaction, followeeId, services);
     storeCount(0);
   });

@@ -65,7 +65,7 @@ export function SignInCodeScreen({ route }) {
         icon={icon}
         iconColor="accentSecondaryText"
         title="Enter your code"
-        message={`We sent it to ${challenge.destination}. It works for 10 minutes.`}
+        message={`It works for 10 minutes. We sent it to\n${challenge.destination}`}
         headerAction={
           <Button
             label={changeLabel}

@@ -1,9 +1,8 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 import { claimHandle } from '../../../functions/members/claimHandle';
+import { BUILT_IN_LESSON_ID } from './documentFixtures';
 import { createProgress } from './serverFixtures';
-
-export const BUILT_IN_LESSON_ID = '5c0e7a10-0000-4000-8000-000000000001';
 
 export const createHandle = () => `h${randomUUID().slice(0, 8)}`;
 

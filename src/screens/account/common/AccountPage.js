@@ -5,20 +5,22 @@ import { Screen, ScreenBody } from '../../../components/ui/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { Column } from '../../../components/ui/Stack';
 import { spacingScale } from '../../../constants/tokens';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 
-const MAX_FORM_WIDTH = 420;
-// In a shorter window the icon would push the first field behind the keyboard.
-const MIN_HEIGHT_FOR_ICON = 700;
+const MAX_COLUMN_WIDTH = 420;
 
-/** The frame of a sign-in step: a headline above a narrow, scrolling form. */
+/** The frame of an account step: a headline above a narrow, scrolling form, or beside it in landscape. */
 export function AccountPage({ icon, iconColor, title, message, headerAction, children }) {
-  const hasIcon = useWindowDimensions().height >= MIN_HEIGHT_FOR_ICON;
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+  const hasIcon = !useIsShortWindow() || isLandscape;
+  const columnStyle = isLandscape ? styles.sideColumn : styles.stackedColumn;
   return (
     <Screen>
       <ScreenHeader>{headerAction}</ScreenHeader>
-      <ScreenBody>
-        <Column gap="md" style={styles.form}>
-          <Column gap="sm" align="center" style={styles.headline}>
+      <ScreenBody isWide={isLandscape}>
+        <Column gap={isLandscape ? 'xxl' : 'lg'} style={isLandscape && styles.landscape}>
+          <Column gap="sm" align="center" style={columnStyle}>
             {hasIcon && <IconCircle name={icon} color={iconColor} isLarge />}
             <AppText role="heading" variant="largeTitle" align="center">
               {title}
@@ -27,7 +29,9 @@ export function AccountPage({ icon, iconColor, title, message, headerAction, chi
               {message}
             </AppText>
           </Column>
-          {children}
+          <Column gap="md" style={columnStyle}>
+            {children}
+          </Column>
         </Column>
       </ScreenBody>
     </Screen>
@@ -35,6 +39,12 @@ export function AccountPage({ icon, iconColor, title, message, headerAction, chi
 }
 
 const styles = StyleSheet.create({
-  form: { width: '100%', maxWidth: MAX_FORM_WIDTH, alignSelf: 'center' },
-  headline: { paddingBottom: spacingScale.xs },
+  stackedColumn: { width: '100%', maxWidth: MAX_COLUMN_WIDTH, alignSelf: 'center' },
+  sideColumn: { flex: 1, maxWidth: MAX_COLUMN_WIDTH },
+  landscape: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    marginVertical: 'auto',
+    paddingBottom: spacingScale.xxxl,
+  },
 });

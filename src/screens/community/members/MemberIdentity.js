@@ -2,12 +2,19 @@ import { AppText } from '../../../components/ui/AppText';
 import { Avatar } from '../../../components/ui/Avatar';
 import { Column, Row } from '../../../components/ui/Stack';
 
+// A longer name takes a smaller size, so that it fits a 320-point phone.
+const MAX_TITLE_LENGTH = 16;
+
 export function MemberIdentity({ displayName, handle, avatarColor }) {
   return (
     <Row gap="md">
       <Avatar name={displayName} color={avatarColor} isLarge />
       <Column isFlexible>
-        <AppText role="heading" variant="title" numberOfLines={3}>
+        <AppText
+          role="heading"
+          variant={displayName.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+          numberOfLines={3}
+        >
           {displayName}
         </AppText>
         <AppText color="textSecondary" numberOfLines={1}>

@@ -6,6 +6,7 @@ import { countFollowers } from '../../../../functions/members/follows';
 import { awardLessonPoints } from '../../../../functions/members/lessonPoints';
 import { addCopyAward } from '../../../../functions/members/points';
 import { createMemberFixtures } from '../../support/createMemberFixtures';
+import { listPathsWithUid } from '../../support/listPathsWithUid';
 import { setUpServer } from '../../support/setUpServer';
 
 const server = setUpServer();
@@ -14,16 +15,6 @@ const { createMember, readProfile, storeBlock, storeFollow, storeProgress } =
 let deletedMember;
 let otherMember;
 let events;
-
-/** Resolves to the path of every document whose path or data contains `uid`. */
-async function listPathsWithUid({ uid }) {
-  const collections = await server.services.firestore.listCollections();
-  const snapshots = await Promise.all(collections.map((collection) => collection.get()));
-  return snapshots
-    .flatMap(({ docs }) => docs)
-    .filter((snapshot) => JSON.stringify([snapshot.id, snapshot.data()]).includes(uid))
-    .map(({ ref }) => ref.path);
-}
 
 function awardCopy(owner, copier) {
   const batch = server.services.firestore.batch();
@@ -62,7 +53,9 @@ beforeEach(async () => {
 it('leaves only the deletion marker, also after late triggers', async () => {
   await server.call(deleteAccount, { caller: deletedMember });
   await deliverEvents();
-  expect(await listPathsWithUid(deletedMember)).toEqual([`deletedAccounts/${deletedMember.uid}`]);
+  expect(await listPathsWithUid(server, deletedMember)).toEqual([
+    `deletedAccounts/${deletedMember.uid}`,
+  ]);
 });
 
 it('subtracts the follow and the copy of the deleted user from another profile', async () => {

@@ -3,7 +3,8 @@ import {
   awardAssignmentPoints,
   awardLessonPoints,
 } from '../../../../functions/members/lessonPoints';
-import { BUILT_IN_LESSON_ID, createMemberFixtures } from '../../support/createMemberFixtures';
+import { createMemberFixtures } from '../../support/createMemberFixtures';
+import { BUILT_IN_LESSON_ID } from '../../support/documentFixtures';
 import { setUpServer } from '../../support/setUpServer';
 
 const server = setUpServer();

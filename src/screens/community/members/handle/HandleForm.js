@@ -9,6 +9,7 @@ import { Notice } from '../../../../components/ui/Notice';
 import { ScreenBody, ScreenFooter } from '../../../../components/ui/Screen';
 import { useStoreActions } from '../../../../contexts/StoresContext';
 import { useBusyAction } from '../../../../hooks/useBusyAction';
+import { useIsShortWindow } from '../../../../hooks/useIsShortWindow';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { handleFormSchema } from '../../../../lib/members/schemas';
 import { DisplayNameField } from '../DisplayNameField';
@@ -34,6 +35,7 @@ function VisibilityNote() {
 
 export function HandleForm({ profile, memberToFollow }) {
   const navigation = useNavigation();
+  const isShortWindow = useIsShortWindow();
   const { claimHandle, followMember } = useStoreActions('members');
   const { showToast } = useStoreActions('toasts');
   // The new profile can arrive before the answer to its claim, and must not change the open form.
@@ -61,7 +63,7 @@ export function HandleForm({ profile, memberToFollow }) {
   return (
     <>
       <ScreenBody>
-        <ProfilePreview control={control} />
+        {!isShortWindow && <ProfilePreview control={control} />}
         {isFirstClaim && (
           <DisplayNameField
             control={control}

@@ -43,7 +43,7 @@ export function OwnRankCard({ profile, topResult }) {
       <ListRow
         icon="at"
         title="Join the leaderboard"
-        subtitle="Choose a handle. Lessons you’ve passed count."
+        subtitle="Choose a handle to get your rank"
         trailing={<Icon name="chevron-forward" color="textMuted" />}
       />
     </Card>

@@ -7,6 +7,7 @@ import { Column, FLEXIBLE, Row } from '../../../../components/ui/Stack';
 import { Touchable } from '../../../../components/ui/Touchable';
 import { alphaSuffixes, radii, sizes, spacingScale } from '../../../../constants/tokens';
 import { useAppearance } from '../../../../contexts/AppearanceContext';
+import { useIsShortWindow } from '../../../../hooks/useIsShortWindow';
 import { formatNumber } from '../../../../lib/format';
 import { useEntryControl } from './useEntryControl';
 
@@ -37,6 +38,7 @@ function Pedestal({ rank }) {
 
 function OccupiedStep({ entry }) {
   const { colors } = useAppearance();
+  const isShortWindow = useIsShortWindow();
   const { displayName, points, rank, isOwn } = entry;
   const { color } = MEDALS_BY_RANK[rank];
   const { accessibilityLabel, onPress } = useEntryControl(entry);
@@ -45,7 +47,7 @@ function OccupiedStep({ entry }) {
       <Column align="center">
         {rank === 1 && <Icon name="trophy" color={color} size="lg" />}
         <View style={[styles.ring, { borderColor: colors[color] }]}>
-          <Avatar name={displayName} color={color} isLarge />
+          <Avatar name={displayName} color={color} isLarge={!isShortWindow} />
         </View>
       </Column>
       <AppText

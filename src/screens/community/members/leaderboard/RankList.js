@@ -40,7 +40,7 @@ export function RankList({ entries }) {
               {entries.length === 0 ? 'Be the first on the board' : 'There’s room for more'}
             </AppText>
             <AppText variant="caption" color="textSecondary" align="center">
-              Pass a lesson, or share an arrangement that others copy.
+              Pass a lesson, or share a song.
             </AppText>
           </Column>
         </Card>

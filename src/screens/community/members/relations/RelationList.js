@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { ConnectionNotice } from '../../../../components/remote/ConnectionNotice';
 import { RemoteContent } from '../../../../components/remote/RemoteContent';
-import { Divider } from '../../../../components/ui/Card';
+import { CardRow } from '../../../../components/ui/CardRow';
 import { EmptyView } from '../../../../components/ui/EmptyView';
 import { Notice } from '../../../../components/ui/Notice';
 import { ScreenBody } from '../../../../components/ui/Screen';
@@ -23,6 +23,14 @@ export function RelationList({ getQuery, memberIdField, subject, emptyViewProps,
   const hasCommunity = useHasCommunity();
   const result = useRemoteQuery(getQuery);
 
+  const renderRow = ({ item, index }) => (
+    <CardRow isFirst={index === 0} isLast={index === result.documents.length - 1}>
+      <Column isFlexible style={styles.rowContent}>
+        <RelationRow memberId={item[memberIdField]} createdAt={item.createdAt} {...rowProps} />
+      </Column>
+    </CardRow>
+  );
+
   function renderRelations() {
     const notice = <ConnectionNotice results={[result]} />;
     if (result.documents.length === 0) {
@@ -38,12 +46,9 @@ export function RelationList({ getQuery, memberIdField, subject, emptyViewProps,
         <FlashList
           data={sortDocuments(result.documents, ['createdAt', 'desc'])}
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => (
-            <RelationRow memberId={item[memberIdField]} createdAt={item.createdAt} {...rowProps} />
-          )}
-          ItemSeparatorComponent={Divider}
+          renderItem={renderRow}
           ListHeaderComponent={
-            <Column gap="sm">
+            <Column gap="sm" style={styles.header}>
               {notice}
               {!hasCommunity && <Notice message="Other players’ names are shown with Premium." />}
               <SectionLabel label={formatCount(result.documents.length, 'player')} />
@@ -65,5 +70,8 @@ export function RelationList({ getQuery, memberIdField, subject, emptyViewProps,
 
 const createStyles = ({ gutter }) => ({
   column: { width: '100%', maxWidth: sizes.contentWidth + 2 * gutter, alignSelf: 'center' },
+  header: { paddingBottom: spacingScale.md },
+  // CardRow and its content both have vertical padding.
+  rowContent: { marginVertical: -spacingScale.sm },
   content: { paddingHorizontal: gutter, paddingBottom: spacingScale.xl },
 });
