@@ -124,6 +124,13 @@ test.describe('runner', () => {
     await expect(app.getAll('score')).toHaveText('0%');
   });
 
+  test('a tap anywhere on a string answers a question on open strings', async ({ app, learn }) => {
+    const exercise = { ...createExercise('tapNote'), clue: 'openString', strings: [5] };
+    await startOwnRound(learn, createTestLesson({ exercises: [exercise] }));
+    await learn.getPosition({ string: 5, fret: 2 }).click();
+    await expect(app.getAll('feedback-correct')).toBeVisible();
+  });
+
   test('a question by ear offers a picture', async ({ app, learn }) => {
     const exercise = { ...createExercise('identifyAudio'), clue: 'interval' };
     await startOwnRound(learn, createTestLesson({ exercises: [exercise] }));

@@ -101,13 +101,14 @@ export class LearnPage {
     );
   }
 
-  tapAnswerPosition({ correctPositions }, isCorrect) {
+  tapAnswerPosition({ correctPositions, maxFret }, isCorrect) {
     const [{ string, fret }] = correctPositions;
     const wrongPosition = [
       { string, fret: Math.abs(fret - 1) },
       ...STRING_NUMBERS.map((otherString) => ({ string: otherString, fret })),
     ].find(
       (position) =>
+        position.fret <= maxFret &&
         !correctPositions.some(
           (item) => item.string === position.string && item.fret === position.fret,
         ),

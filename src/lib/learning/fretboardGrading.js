@@ -49,3 +49,9 @@ function findPlayedMistake({ acceptedMidiNotes, startMidiNote }, midiNote) {
 /** Returns `{ title, detail }` for a wrong tapped `position` or played `midiNote`, and null for a right one. */
 export const findFretboardMistake = (input, { position, midiNote }) =>
   position ? findTappedMistake(input, position) : findPlayedMistake(input, midiNote);
+
+/** In a question on open strings, a tap anywhere on a string means that string played open. */
+export const resolveTappedPosition = ({ maxFret }, { string, fret }) => ({
+  string,
+  fret: maxFret === 0 ? 0 : fret,
+});

@@ -3,19 +3,58 @@ import { useState } from 'react';
 import { AppText } from '../../components/ui/AppText';
 import { Avatar } from '../../components/ui/Avatar';
 import { Button } from '../../components/ui/Button';
-import { CardList } from '../../components/ui/Card';
-import { ListRow } from '../../components/ui/ListRow';
+import { Card } from '../../components/ui/Card';
+import { IconCircle } from '../../components/ui/IconCircle';
 import { Notice } from '../../components/ui/Notice';
+import { Column, Row } from '../../components/ui/Stack';
 import { useAppStore, useStoreActions } from '../../contexts/StoresContext';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { getAccountName } from '../../lib/account/accountSchemas';
 import { getErrorMessage } from '../../lib/errors';
 import { StepLayout } from './StepLayout';
 
+const TERMS = [
+  {
+    icon: 'eye',
+    color: 'accentSecondaryText',
+    title: 'They will see',
+    text: 'Your status, best score, attempts and last activity in each lesson they assign, including results from before.',
+  },
+  {
+    icon: 'eye-off',
+    color: 'violet',
+    title: 'They won’t see',
+    text: 'Your other lessons, songs, setlists, e-mail address or phone number.',
+  },
+  {
+    icon: 'exit',
+    color: 'rose',
+    title: 'You can leave any time',
+    text: 'They keep the results they already have, and see nothing new.',
+  },
+];
+
+function TermsCard() {
+  return (
+    <Card>
+      {TERMS.map(({ icon, color, title, text }) => (
+        <Row key={title} gap="md" align="flex-start">
+          <IconCircle name={icon} color={color} />
+          <Column isFlexible>
+            <AppText variant="bodyStrong">{title}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {text}
+            </AppText>
+          </Column>
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
 export function AcceptStep({ teacherName, studentName }) {
   const navigation = useNavigation();
   const { acceptInvite } = useStoreActions('invite');
-  const { showToast } = useStoreActions('toasts');
   const accountName = useAppStore('account', ({ account }) => account && getAccountName(account));
   const [errorMessage, setErrorMessage] = useState(null);
 
@@ -27,7 +66,6 @@ export function AcceptStep({ teacherName, studentName }) {
       setErrorMessage(getErrorMessage(error));
       return;
     }
-    showToast({ message: `${teacherName} is now your teacher` });
     if (navigation.isFocused()) navigation.popTo('Tabs', { screen: 'Learn' });
   });
 
@@ -43,26 +81,7 @@ export function AcceptStep({ teacherName, studentName }) {
         </>
       }
     >
-      <CardList>
-        <ListRow
-          icon="eye"
-          iconColor="accentSecondaryText"
-          title="They will see"
-          subtitle="For each lesson they assign: whether you have started or passed it, your best score, your number of attempts and when you last worked on it. Earlier results for that lesson count."
-        />
-        <ListRow
-          icon="eye-off"
-          iconColor="violet"
-          title="They won’t see"
-          subtitle="Your other lessons, your songs and setlists, your e-mail address or your phone number."
-        />
-        <ListRow
-          icon="exit"
-          iconColor="rose"
-          title="You can leave at any time"
-          subtitle="They keep the results they already have, and see nothing new."
-        />
-      </CardList>
+      <TermsCard />
       {accountName && (
         <AppText variant="caption" color="textSecondary" align="center">
           {`Signed in as ${accountName}`}

@@ -29,7 +29,7 @@ export function createEnrollmentStore({ outboxStore, queryStore }) {
       documentLists = nextDocumentLists;
       const [enrollments, assignments, lessonDocuments] = documentLists;
       setState({
-        enrollments,
+        enrollments: [...enrollments].sort((a, b) => a.joinedAt - b.joinedAt),
         assignments: resolveAssignments({ enrollments, assignments, lessonDocuments }),
       });
     }
@@ -37,7 +37,7 @@ export function createEnrollmentStore({ outboxStore, queryStore }) {
     queryStore.subscribe(publishResults);
 
     return {
-      /** The user's document of `students` for each teacher. */
+      /** The user's document of `students` for each teacher, in the order of joining. */
       enrollments: [],
       /** See resolveAssignments. */
       assignments: [],

@@ -1,6 +1,8 @@
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { Icon } from '../../../components/ui/Icon';
 import { Row } from '../../../components/ui/Stack';
+import { spacingScale } from '../../../constants/tokens';
 import { Tile, WRAPPING } from './Tile';
 
 /** Wrapping chips for `options` of `{ value, label }`. They are checkboxes if `isMultiple`. */
@@ -29,15 +31,20 @@ export function ChipGroup({
             tint={isSelected && 'accentText'}
             onPress={() => onPressValue(value)}
           >
-            <Row gap="xs">
-              {isSelected && <Icon name="checkmark" size="xs" color="accentText" />}
-              <AppText variant="captionStrong" color={isSelected ? 'accentText' : 'textSecondary'}>
-                {label}
-              </AppText>
-            </Row>
+            <AppText variant="captionStrong" color={isSelected ? 'accentText' : 'textSecondary'}>
+              {label}
+            </AppText>
+            {isSelected && (
+              <Icon name="checkmark" size="xs" color="accentText" style={styles.checkmark} />
+            )}
           </Tile>
         );
       })}
     </Row>
   );
 }
+
+// Outside the layout, so that selecting a chip does not move the others.
+const styles = StyleSheet.create({
+  checkmark: { position: 'absolute', top: spacingScale.xs / 2, right: spacingScale.xs },
+});

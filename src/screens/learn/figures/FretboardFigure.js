@@ -24,7 +24,9 @@ const NOTE_LABEL_PATTERN = /^[A-G][♭♯]*$/;
 export function FretboardFigure({ figure, player, isInQuestion }) {
   const [position, setPosition] = useState(null);
   const markers = toBoardMarkers(figure.markers);
-  const fitsShortNeck = isInQuestion && markers.every(({ fret }) => fret <= SHORT_NECK_LAST_FRET);
+  // A page offers the whole neck to explore, unless it is only about open strings.
+  const maxMarkedFret = isInQuestion ? SHORT_NECK_LAST_FRET : 0;
+  const fitsShortNeck = markers.every(({ fret }) => fret <= maxMarkedFret);
   const markerLabel = position && markers.find((marker) => isSamePosition(marker, position))?.label;
   // A marker's own spelling is preferred, because it follows the key of the figure.
   const noteName =

@@ -7,6 +7,7 @@ import { IconCard } from '../common/IconCard';
 import { RichText } from '../common/RichText';
 import { SplitBody } from '../common/SplitBody';
 import { Figure } from '../figures/Figure';
+import { useIsShort } from '../hooks/useIsShort';
 import { useLessonAudio } from '../hooks/useLessonAudio';
 
 function ClosingTask({ text, passScore }) {
@@ -44,13 +45,14 @@ function ClosingTask({ text, passScore }) {
 /** One of listLessonPages. */
 export function LessonPage({ page, overline, passScore, footer }) {
   const player = useLessonAudio();
+  const isShort = useIsShort();
   const lead = (
     <Column gap="sm">
       <Column gap="xs">
         <AppText variant="overline" color="accentText" numberOfLines={1}>
           {overline}
         </AppText>
-        <AppText role="heading" variant="largeTitle">
+        <AppText role="heading" variant={isShort ? 'title' : 'largeTitle'}>
           {page.title}
         </AppText>
       </Column>

@@ -16,14 +16,16 @@ const STATE_ICONS = {
   locked: { name: 'lock-closed', color: 'textMuted', size: 'sm' },
 };
 
+function getSubtitle({ lesson, number, state, progress }, currentNumber) {
+  if (state !== 'locked' || progress.attempts > 0) return describeProgress(lesson, progress);
+  return number === currentNumber + 1 ? `Pass lesson ${currentNumber} to open` : lesson.summary;
+}
+
 /** `currentNumber` is the number of the open lesson, and undefined once the course is complete. */
 export function LessonRow({ entry, currentNumber, isFirst, isLast, onPress }) {
   const styles = useStyles(createStyles);
-  const { lesson, number, state, progress } = entry;
-  const subtitle =
-    number === currentNumber + 1
-      ? `Pass lesson ${currentNumber} to open`
-      : describeProgress(lesson, progress);
+  const { lesson, number, state } = entry;
+  const subtitle = getSubtitle(entry, currentNumber);
   return (
     <Touchable
       accessibilityLabel={`Lesson ${number}, ${lesson.title}, ${state}`}

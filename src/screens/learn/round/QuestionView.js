@@ -9,6 +9,7 @@ import { joinDetails } from '../../../lib/format';
 import { EmphasizedText, removeEmphasis } from '../common/RichText';
 import { SplitBody } from '../common/SplitBody';
 import { Figure } from '../figures/Figure';
+import { useIsShort } from '../hooks/useIsShort';
 import { useLessonAudio } from '../hooks/useLessonAudio';
 import { FeedbackPanel } from './FeedbackPanel';
 import { ChoiceInput, MultiSelectInput } from './inputs/ChoiceInput';
@@ -40,8 +41,9 @@ export function QuestionView({ question, outcome, status, nextLabel, onAnswer, o
   const scrollRef = useRef(null);
   // A second tap can arrive before the render that locks the input.
   const isAnsweredRef = useRef(false);
+  const isShort = useIsShort();
   const promptVariant =
-    removeEmphasis(prompt).length > MAX_LARGE_PROMPT_LENGTH ? 'title' : 'largeTitle';
+    isShort || removeEmphasis(prompt).length > MAX_LARGE_PROMPT_LENGTH ? 'title' : 'largeTitle';
   const isFigureInInput = input.kind === 'fretboard' && figure?.kind === 'fretboard';
 
   function handleAnswer(answer) {

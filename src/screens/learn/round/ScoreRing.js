@@ -3,10 +3,12 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { AppText } from '../../../components/ui/AppText';
 import { ProgressRing } from '../../../components/ui/ProgressRing';
+import { spacingScale } from '../../../constants/tokens';
 import { useAppearance } from '../../../contexts/AppearanceContext';
+import { useIsShort } from '../hooks/useIsShort';
 
-const RING_DIAMETER = 176;
-const RING_THICKNESS = 12;
+const REGULAR_RING = { diameter: 188, thickness: 12, scoreVariant: 'hero' };
+const SHORT_RING = { diameter: 128, thickness: 8, scoreVariant: 'display' };
 const FRAME = { width: 320, height: 196 };
 const PICK_PATH = 'M0 9C-4 6-8-1-8-5C-8-10 8-10 8-5C8-1 4 6 0 9Z';
 const PICKS = [
@@ -22,6 +24,7 @@ const PICKS = [
 
 export function ScoreRing({ score, label, isSuccess }) {
   const { colors } = useAppearance();
+  const { diameter, thickness, scoreVariant } = useIsShort() ? SHORT_RING : REGULAR_RING;
   const color = isSuccess ? 'success' : 'warning';
   return (
     <View style={styles.frame}>
@@ -44,13 +47,12 @@ export function ScoreRing({ score, label, isSuccess }) {
           </Svg>
         </Animated.View>
       )}
-      <ProgressRing
-        ratio={score / 100}
-        diameter={RING_DIAMETER}
-        thickness={RING_THICKNESS}
-        color={color}
-      >
-        <AppText testID="score" variant="hero" maxFontSizeMultiplier={1}>{`${score}%`}</AppText>
+      <ProgressRing ratio={score / 100} diameter={diameter} thickness={thickness} color={color}>
+        <AppText
+          testID="score"
+          variant={scoreVariant}
+          maxFontSizeMultiplier={1}
+        >{`${score}%`}</AppText>
         <AppText variant="overline" color={color} maxFontSizeMultiplier={1.2}>
           {label}
         </AppText>
@@ -60,5 +62,5 @@ export function ScoreRing({ score, label, isSuccess }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { height: FRAME.height, alignItems: 'center', justifyContent: 'center' },
+  frame: { alignItems: 'center', paddingVertical: spacingScale.xs },
 });

@@ -23,7 +23,7 @@ export function AssignmentRow({ assignment, today, showsTeacher = false }) {
   const { lessonId, title, teacherName } = assignment;
   const iconProps = getIconProps(assignment, today);
   const deadline = describeDeadline(assignment, today);
-  const details = joinDetails(showsTeacher && `From ${teacherName}`, describeStatus(assignment));
+  const details = joinDetails(describeStatus(assignment), showsTeacher && `From ${teacherName}`);
   return (
     <Touchable
       testID="assignment"

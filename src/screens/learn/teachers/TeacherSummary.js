@@ -27,7 +27,7 @@ export function TeacherSummary({ enrollment, assignments, today }) {
       <Row gap="md">
         <Avatar name={teacherName} />
         <Column isFlexible>
-          <AppText variant="heading">{teacherName}</AppText>
+          <AppText variant="bodyStrong">{teacherName}</AppText>
           <AppText variant="caption" color="textSecondary">
             {describeWorkload(assignments, today)}
           </AppText>

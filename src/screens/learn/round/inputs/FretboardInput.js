@@ -1,6 +1,7 @@
 import { Fretboard } from '../../../../components/music/fretboard/Fretboard';
 import { Column } from '../../../../components/ui/Stack';
 import { getMidiNote, getPositionName } from '../../../../lib/learning/fretboard';
+import { resolveTappedPosition } from '../../../../lib/learning/fretboardGrading';
 import { listFrets, toBoardMarkers } from '../../figures/figureMarkers';
 import { MicrophoneAnswer } from './MicrophoneAnswer';
 
@@ -32,7 +33,8 @@ function listFocusedFrets(givenMarkers, outcome) {
 export function FretboardInput({ question: { figure, input }, outcome, player, onAnswer }) {
   const givenMarkers = figure?.kind === 'fretboard' ? toBoardMarkers(figure.markers) : [];
 
-  function handlePressPosition(position) {
+  function handlePressPosition(tappedPosition) {
+    const position = resolveTappedPosition(input, tappedPosition);
     player.playNotes([getMidiNote(position)]);
     onAnswer({ position });
   }
