@@ -1,5 +1,6 @@
+import { callFunction, signInWithPassword } from '../../dev/backend/backendClient';
 import { COURSE_LESSONS } from '../../src/constants/curriculum';
-import { createCredentials, createLogin } from '../support/accountFixtures';
+import { createCredentials, createLogin, createPremiumLogin } from '../support/accountFixtures';
 import { test as appTest, expect } from '../support/AppPage';
 import { GigPage } from '../support/GigPage';
 import { createTestLesson } from '../support/lessonFixtures';
@@ -114,6 +115,40 @@ test.describe('assignments', () => {
     await expect
       .poll(() => teacher.readAssignment(lesson.id), SERVER_TIMEOUT)
       .toMatchObject({ status: 'completed', bestScore: 100 });
+  });
+
+  test('a teacher’s lesson opens after a restart without the server', async ({
+    app,
+    page,
+    baseURL,
+    student,
+  }) => {
+    const { teacher, login } = await joinNewTeacher(student);
+    const lesson = await receiveOwnLesson(student, teacher);
+    await expect
+      .poll(() => app.readRecords(`queryCache/${login.uid}/receivedLessons`))
+      .toContainEqual(expect.objectContaining({ id: lesson.id }));
+    await page.route(
+      (url) => url.origin !== baseURL,
+      (route) => route.abort(),
+    );
+    await app.restart();
+    await student.learn.openMap();
+    await student.getAssignment(lesson.title).click();
+    await expect(app.getControl(lesson.pages[0].title, 'heading')).toBeVisible();
+  });
+
+  test('a first pass shows its points to a member', async ({ app, student }) => {
+    const [teacher, login] = await Promise.all([createInvitingTeacher(), createPremiumLogin()]);
+    const profile = { handle: `sam_${teacher.code.toLowerCase()}`, displayName: 'Sam' };
+    await callFunction('claimHandle', profile, await signInWithPassword(login));
+    await app.launch();
+    await student.joinTeacher(teacher.code, login);
+    await student.takeAssignment(await receiveOwnLesson(student, teacher));
+    await expect(app.page.getByLabel('Points: +10')).toBeVisible();
+    await app.pressControl('Done');
+    await app.pressControl('Progress');
+    await expect(app.page.getByLabel('Points: 10')).toBeVisible(SERVER_TIMEOUT);
   });
 
   test('a malformed lesson explains itself', async ({ app, student }) => {

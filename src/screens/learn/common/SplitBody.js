@@ -4,6 +4,9 @@ import { sizes, spacingScale } from '../../../constants/tokens';
 import { useStyles } from '../../../hooks/useStyles';
 import { useIsSplit } from '../hooks/useIsSplit';
 
+// Keeps the footer near the content on a tablet in portrait.
+const MAX_STACK_HEIGHT = 840;
+
 /**
  * Stacks `lead`, `children` and a fixed `footer`. On a wide screen `children` get a column of their
  * own beside the other two, and both columns are centred unless `isTopAligned`.
@@ -15,18 +18,20 @@ export function SplitBody({ lead, footer, isTopAligned = false, children, ...scr
   const alignment = !isTopAligned && styles.centered;
   if (!isSplit || !children) {
     return (
-      <>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={FLEXIBLE}
-          contentContainerStyle={[styles.content, styles.readable]}
-          {...scrollProps}
-        >
-          {lead}
-          {children}
-        </ScrollView>
-        {footer}
-      </>
+      <Column isFlexible style={alignment}>
+        <Column isFlexible style={!isTopAligned && styles.limited}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={FLEXIBLE}
+            contentContainerStyle={[styles.content, styles.readable]}
+            {...scrollProps}
+          >
+            {lead}
+            {children}
+          </ScrollView>
+          {footer}
+        </Column>
+      </Column>
     );
   }
   return (
@@ -62,6 +67,7 @@ const createStyles = ({ colors, gutter }) => ({
   },
   readable: { width: '100%', maxWidth: sizes.contentWidth + 2 * gutter, alignSelf: 'center' },
   centered: { flexGrow: 1, justifyContent: 'center' },
+  limited: { maxHeight: MAX_STACK_HEIGHT },
   leadColumn: { flex: 2 },
   mainColumn: { flex: 3, borderLeftWidth: sizes.outline, borderColor: colors.outline },
 });

@@ -1,44 +1,58 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { Icon } from '../../../components/ui/Icon';
 import { Row } from '../../../components/ui/Stack';
 import { spacingScale } from '../../../constants/tokens';
 import { Tile, WRAPPING } from '../common/Tile';
 
-const MIN_WIDTH_FOR_ONE_ROW = 375;
-const SHORTCUTS = [
-  { routeName: 'Progress', label: 'Progress', icon: 'stats-chart', color: 'warning' },
-  { routeName: 'Reference', label: 'Reference', icon: 'book', color: 'accentText' },
-  { routeName: 'OwnLessons', label: 'My lessons', icon: 'create', color: 'violet' },
-  { routeName: 'Teachers', label: 'Teachers', icon: 'easel', color: 'accentSecondaryText' },
+// Four tiles of this width fit a 375-point phone.
+const MIN_TILE_WIDTH = 79;
+// The tiles wrap in pairs, so a narrow screen or large text gives two even rows.
+const SHORTCUT_PAIRS = [
+  [
+    { routeName: 'Progress', label: 'Progress', icon: 'stats-chart', color: 'warning' },
+    { routeName: 'Reference', label: 'Reference', icon: 'book', color: 'accentText' },
+  ],
+  [
+    { routeName: 'OwnLessons', label: 'My lessons', icon: 'create', color: 'violet' },
+    { routeName: 'Teachers', label: 'Teachers', icon: 'easel', color: 'accentSecondaryText' },
+  ],
 ];
 
-export function MapShortcuts() {
+function ShortcutTile({ routeName, label, icon, color }) {
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const hasOneRow = fontScale <= 1 && width >= MIN_WIDTH_FOR_ONE_ROW;
   return (
-    <Row gap="sm" align="stretch" style={WRAPPING}>
-      {SHORTCUTS.map(({ routeName, label, icon, color }) => (
-        <Tile
-          key={routeName}
-          accessibilityLabel={label}
-          onPress={() => navigation.navigate(routeName)}
-          style={hasOneRow ? styles.quarterTile : styles.halfTile}
-        >
-          <Icon name={icon} color={color} />
-          <AppText variant="captionStrong" align="center" style={styles.label}>
-            {label}
-          </AppText>
-        </Tile>
+    <Tile
+      accessibilityLabel={label}
+      onPress={() => navigation.navigate(routeName)}
+      style={styles.tile}
+    >
+      <Icon name={icon} color={color} />
+      <AppText variant="captionStrong">{label}</AppText>
+    </Tile>
+  );
+}
+
+export function MapShortcuts() {
+  return (
+    <Row gap="sm" style={WRAPPING}>
+      {SHORTCUT_PAIRS.map(([first, second]) => (
+        <Row key={first.routeName} gap="sm" style={styles.pair}>
+          <ShortcutTile {...first} />
+          <ShortcutTile {...second} />
+        </Row>
       ))}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  quarterTile: { flex: 1, gap: spacingScale.xs, paddingHorizontal: 0 },
-  halfTile: { flexGrow: 1, flexBasis: '40%', flexDirection: 'row', gap: spacingScale.sm },
-  label: { flexShrink: 1 },
+  pair: { flexGrow: 1 },
+  tile: {
+    flexGrow: 1,
+    minWidth: MIN_TILE_WIDTH,
+    gap: spacingScale.xs,
+    paddingHorizontal: spacingScale.xs / 2,
+  },
 });
