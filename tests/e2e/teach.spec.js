@@ -4,7 +4,12 @@ import { COURSE_LESSONS } from '../../src/constants/curriculum';
 import { createLogin, createPremiumLogin } from '../support/accountFixtures';
 import { test as appTest, expect } from '../support/AppPage';
 import { createOwnLessonRecord, createTestLesson } from '../support/lessonFixtures';
-import { createInviteFields, getShiftedDayId, seedTeacher } from '../support/seedRoster';
+import {
+  createInviteFields,
+  expirePremium,
+  getShiftedDayId,
+  seedTeacher,
+} from '../support/seedRoster';
 import { provideStudentDevice } from '../support/StudentPage';
 import { createPass } from '../support/teachingFixtures';
 import { TeachPage } from '../support/TeachPage';
@@ -131,18 +136,44 @@ test('a new due date applies to the unfinished assignments only', async ({ app, 
     .toEqual({ assigned: null, completed: dueDate });
 });
 
-test('a teacher without Premium exports the records from Settings', async ({
+test('a renamed student keeps the name after a restart', async ({ app, teach }) => {
+  await app.launch();
+  await teach.openRoster(await seedTeacher([{ displayName: 'Leo' }]));
+  await teach.pressRow('student-row', 'Leo');
+  await app.pressControl('Options for Leo');
+  await app.pressInSheet('Rename');
+  await app.fillField('Student’s name', 'Leonard');
+  await app.pressInSheet('Save name');
+  await app.restart();
+  await app.pressControl('Teach', 'tab');
+  await expect(teach.getStudent('Leonard')).toBeVisible();
+});
+
+test('a lesson that is too large for the server cannot be assigned', async ({ app, teach }) => {
+  // JSON escapes a control character as six characters.
+  const pages = new Array(12).fill({ title: 'Page', text: '\u0001'.repeat(2000), figure: null });
+  await app.launch({
+    records: { ownLessons: [createOwnLessonRecord(createTestLesson({ pages }))] },
+  });
+  await teach.openRoster(await seedTeacher([{ displayName: 'Leo' }]));
+  await teach.chooseLesson('Power chords');
+  await expect(app.getText('too large to send')).toBeVisible();
+  await expect(app.getControl('Assign to 1 student')).toBeDisabled();
+});
+
+test('a teacher whose plan lapsed exports the records from Settings', async ({
   app,
   teach,
   page,
 }) => {
-  const login = await seedTeacher([{ displayName: '=Leo', assignments: [createPass(90)] }], {
-    hasPremium: false,
-  });
+  const login = await seedTeacher([{ displayName: '=Leo', assignments: [createPass(90)] }]);
+  await expirePremium(login);
   await app.launch();
   await teach.signIn(login);
   const downloadPromise = page.waitForEvent('download');
   await app.pressControl('Export teaching records');
   const text = await readFile(await (await downloadPromise).path(), 'utf8');
   expect(text).toMatch(/"'=Leo","Joined",.*"Passed","No",90,1,/);
+  await app.pressControl('Back');
+  await expect(app.getControl('Teach, needs Premium', 'tab')).toBeVisible();
 });

@@ -63,12 +63,17 @@ const listStudents = () => [
   { displayName: 'Zara' },
 ];
 
+// The toast may time out first.
+const dismissToast = (app) =>
+  app.getControl('Dismiss').evaluateAll((buttons) => buttons.forEach((button) => button.click()));
+
 /** Starts the app on the roster of a new teacher with `students`. */
 async function openRoster({ app, launch }, students) {
   const teach = new TeachPage(app);
   const login = await seedTeacher(students);
   await launch({ records: { ownLessons: OWN_LESSONS } });
   await teach.openRoster(login);
+  await dismissToast(app);
   return teach;
 }
 
@@ -144,6 +149,7 @@ defineScreenshots('assigning', async ({ app, launch, capture }) => {
   await app.pressControl('Select all');
   await capture('teach-assign');
   await teach.submitAssignment();
+  await dismissToast(app);
   await teach.selectSegment('Lessons');
   await capture('teach-lessons');
   await teach.pressRow('lesson-row', 'Power chords');

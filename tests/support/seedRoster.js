@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { getAdminFirestore } from '../../dev/backend/adminFirestore';
 import { getDayId } from '../../src/lib/learning/progress/practiceDays';
 import { createRange } from '../../src/lib/numbers';
-import { createLogin, createPremiumLogin } from './accountFixtures';
+import { createPremiumLogin } from './accountFixtures';
 import { createAssignment, createPass, createStudent } from './teachingFixtures';
 
 /** Returns the current time of day, `dayCount` days from today. */
@@ -31,11 +31,11 @@ export const generateStudents = (studentCount, lessonCount) =>
   }));
 
 /**
- * Creates a login with `students` and returns it. A student holds document fields, and the
+ * Creates a Premium login with `students` and returns it. A student holds document fields, and the
  * fields of their `assignments` in the order of the course.
  */
-export async function seedTeacher(students, { hasPremium = true } = {}) {
-  const login = await (hasPremium ? createPremiumLogin() : createLogin());
+export async function seedTeacher(students) {
+  const login = await createPremiumLogin();
   const firestore = getAdminFirestore();
   const writer = firestore.bulkWriter({ throttling: false });
   const joinedAt = getShiftedTimeMs(-21);
@@ -59,4 +59,14 @@ export async function seedTeacher(students, { hasPremium = true } = {}) {
   }
   await writer.close();
   return login;
+}
+
+/** Ends the plan of `login` on the server. */
+export async function expirePremium({ uid }) {
+  const firestore = getAdminFirestore();
+  const { docs } = await firestore.collection('purchases').where('userId', '==', uid).get();
+  await Promise.all(docs.map(({ ref }) => ref.delete()));
+  await firestore
+    .doc(`entitlements/${uid}`)
+    .update({ tier: 'premium', expiresAt: getShiftedTimeMs(-1) });
 }

@@ -61,6 +61,7 @@ it('lists those who need attention first and invited students last', () => {
 
 it.each([
   ['Joined today', {}, []],
+  ['Needs a first lesson', { joinedAt: getPastMs(1) }, []],
   ['Joined 30 days ago', { joinedAt: getPastMs(30) }, [{}]],
   ['Joined today', {}, [createPass(90, getPastMs(40))]],
   ['Practised yesterday', { joinedAt: getPastMs(30) }, [createPass(90, getPastMs(1))]],

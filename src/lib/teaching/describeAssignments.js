@@ -1,4 +1,5 @@
-import { joinDetails } from '../format';
+import { differenceInCalendarDays, parseISO } from 'date-fns';
+import { formatCount, joinDetails } from '../format';
 import { getDayId } from '../learning/progress/practiceDays';
 import { describeDueDate, formatDay } from './dueDates';
 import { formatCompletion, formatScore, isCompleted } from './results';
@@ -20,7 +21,8 @@ export function describeAssignment(assignment, todayId) {
     };
   }
   if (isOverdue) {
-    const text = joinDetails(`Overdue, was due ${formatDay(dueDate, todayId)}`, attemptsText);
+    const dayCount = differenceInCalendarDays(parseISO(todayId), parseISO(dueDate));
+    const text = joinDetails(`${formatCount(dayCount, 'day')} overdue`, attemptsText);
     return { text, color: 'error', icon: 'alert', iconColor: 'error' };
   }
   const dueText = dueDate && describeDueDate(dueDate, todayId);

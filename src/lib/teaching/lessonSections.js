@@ -1,4 +1,4 @@
-import { COURSE_UNITS } from '../../constants/curriculum';
+import { COURSE_LESSONS, COURSE_UNITS } from '../../constants/curriculum';
 import { getLessonSummary } from './lessonCatalog';
 import { filterByText } from './search';
 
@@ -31,4 +31,15 @@ export function listCourseSections(catalog, query) {
     label: `Unit ${number} · ${subject}`,
     items: entries.filter(({ lesson }) => lesson.unit === number),
   }));
+}
+
+/** Returns a section with the course lesson after the last of `assignedLessonIds`, if there is one. */
+export function createNextLessonSection(catalog, assignedLessonIds) {
+  const lastIndex = COURSE_LESSONS.findLastIndex(({ id }) => assignedLessonIds.includes(id));
+  const nextLesson = lastIndex === -1 ? undefined : COURSE_LESSONS[lastIndex + 1];
+  return {
+    id: 'next',
+    label: 'Next in the course',
+    items: nextLesson ? [catalog.get(nextLesson.id)] : [],
+  };
 }

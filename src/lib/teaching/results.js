@@ -1,4 +1,5 @@
-import { startOfDay, subDays, differenceInCalendarDays } from 'date-fns';
+import { addDays, startOfDay } from 'date-fns';
+import { createRange, findFloorIndex } from '../numbers';
 
 const PASS_HISTORY_DAY_COUNT = 14;
 
@@ -26,12 +27,13 @@ export function summarizeResults(assignments) {
 
 /** Returns the number of passes on each of the last 14 local days, oldest first. */
 export function countDailyPasses(assignments, nowMs) {
-  const passCounts = new Array(PASS_HISTORY_DAY_COUNT).fill(0);
-  const firstDayMs = startOfDay(subDays(nowMs, PASS_HISTORY_DAY_COUNT - 1)).getTime();
+  const dayStartsMs = createRange(1 - PASS_HISTORY_DAY_COUNT, 0).map((dayOffset) =>
+    startOfDay(addDays(nowMs, dayOffset)).getTime(),
+  );
+  const passCounts = dayStartsMs.map(() => 0);
   for (const { completedAt } of assignments) {
-    if (completedAt === null || completedAt < firstDayMs) continue;
-    // completedAt comes from the student's clock, which can be ahead.
-    passCounts[differenceInCalendarDays(Math.min(completedAt, nowMs), firstDayMs)] += 1;
+    if (completedAt !== null && completedAt >= dayStartsMs[0])
+      passCounts[findFloorIndex(dayStartsMs, completedAt, Number)] += 1;
   }
   return passCounts;
 }

@@ -1,4 +1,4 @@
-import { differenceInCalendarDays } from 'date-fns';
+import { differenceInCalendarDays, isSameDay } from 'date-fns';
 import { formatCount } from '../format';
 import { getInviteValidity } from './invites';
 
@@ -11,6 +11,7 @@ const STATUS_COLORS = {
   stuck: 'warning',
   inactive: 'warning',
   inviteExpired: 'warning',
+  unassigned: 'accentText',
   active: 'textSecondary',
   invited: 'textSecondary',
   removed: 'textSecondary',
@@ -48,6 +49,9 @@ function getJoinedStatus(student, assignments, nowMs) {
     return createStatus('stuck', `Stuck after ${attemptCount} tries`);
 
   const joinedAt = student.joinedAt ?? nowMs;
+  if (assignments.length === 0 && !isSameDay(joinedAt, nowMs))
+    return createStatus('unassigned', 'Needs a first lesson');
+
   const lastActivityAt = Math.max(0, ...assignments.map((assignment) => assignment.lastActivityAt));
   // Time without an open assignment does not count as inactivity.
   const firstAssignedAt = Math.min(

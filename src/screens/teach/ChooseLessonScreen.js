@@ -4,7 +4,11 @@ import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SearchField } from '../../components/ui/SearchField';
 import { describeAssignment, describeLessonUse } from '../../lib/teaching/describeAssignments';
-import { createOwnSection, listCourseSections } from '../../lib/teaching/lessonSections';
+import {
+  createNextLessonSection,
+  createOwnSection,
+  listCourseSections,
+} from '../../lib/teaching/lessonSections';
 import { DashboardGate } from './common/DashboardGate';
 import { GroupedList } from './common/GroupedList';
 import { NoMatchView } from './common/NoMatchView';
@@ -24,6 +28,15 @@ export function ChooseLessonScreen({ route, navigation }) {
     return assignment && describeAssignment(assignment, dashboard.todayId).text;
   }
 
+  function listSections(catalog) {
+    const sections = [createOwnSection(catalog, query), ...listCourseSections(catalog, query)];
+    if (query !== '') return sections;
+    const assignedLessonIds = summary
+      ? summary.assignments.map(({ lessonId }) => lessonId)
+      : dashboard.lessonGroups.map(({ id }) => id);
+    return [createNextLessonSection(catalog, assignedLessonIds), ...sections];
+  }
+
   // popTo replaces this screen if the form is not open beneath it.
   const chooseLesson = (lessonId) => navigation.popTo('AssignLesson', { lessonId, studentId });
 
@@ -36,7 +49,7 @@ export function ChooseLessonScreen({ route, navigation }) {
       <DashboardGate results={results} dashboard={dashboard}>
         {({ catalog }) => (
           <GroupedList
-            sections={[createOwnSection(catalog, query), ...listCourseSections(catalog, query)]}
+            sections={listSections(catalog)}
             header={<SearchField label="Search lessons" value={query} onChangeText={setQuery} />}
             emptyView={<NoMatchView noun="lessons" onClear={() => setQuery('')} />}
             renderItem={(entry) => (

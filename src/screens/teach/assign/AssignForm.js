@@ -53,7 +53,7 @@ export function AssignForm({ dashboard, entry, initialStudentId }) {
         <ListRow
           leading={<LessonMark entry={entry} />}
           title={entry.title}
-          subtitle="Tap to choose another lesson"
+          subtitle="Tap to change the lesson"
           onPress={() => navigation.navigate('ChooseLesson', { studentId: initialStudentId })}
         />
         {!isSplit && (

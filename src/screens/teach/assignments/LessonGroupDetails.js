@@ -12,7 +12,9 @@ import { listUnfinished } from '../../../lib/teaching/results';
 import { GroupedList } from '../common/GroupedList';
 import { ResultStatistics } from '../common/ResultFigures';
 import { PaneHeader } from '../common/SplitPanes';
+import { StudentAvatar } from '../common/StudentAvatar';
 import { useSheet } from '../hooks/useSheet';
+import { useTeachLayout } from '../hooks/useTeachLayout';
 import { AssignmentMenu } from './AssignmentMenu';
 import { AssignmentRow } from './AssignmentRow';
 import { AssignmentSheets } from './AssignmentSheets';
@@ -20,6 +22,7 @@ import { AssignmentSheets } from './AssignmentSheets';
 /** Who has passed one lesson. With `isPane` it stands beside the list and has its own title. */
 export function LessonGroupDetails({ dashboard: { todayId, catalog }, group, isPane = false }) {
   const navigation = useNavigation();
+  const { isNarrow } = useTeachLayout();
   const menu = useSheet();
   const [visibleSheet, setVisibleSheet] = useState(null);
   const SummaryCard = isPane ? Card : FeaturedCard;
@@ -38,7 +41,7 @@ export function LessonGroupDetails({ dashboard: { todayId, catalog }, group, isP
           <Button
             label="Due date"
             accessibilityLabel="Change the due date"
-            icon="calendar-outline"
+            icon={isNarrow ? undefined : 'calendar-outline'}
             variant="raised"
             isCompact
             style={styles.action}
@@ -49,7 +52,7 @@ export function LessonGroupDetails({ dashboard: { todayId, catalog }, group, isP
           <Button
             label="Assign"
             accessibilityLabel="Assign to more students"
-            icon="add"
+            icon={isNarrow ? undefined : 'add'}
             variant="raised"
             isCompact
             style={styles.action}
@@ -78,6 +81,7 @@ export function LessonGroupDetails({ dashboard: { todayId, catalog }, group, isP
         renderItem={(assignment) => (
           <AssignmentRow
             assignment={assignment}
+            leading={<StudentAvatar student={assignment.student} />}
             title={assignment.student.displayName}
             todayId={todayId}
             onPress={() => menu.openSheet(assignment)}

@@ -16,9 +16,9 @@ function flattenSections(sections) {
   return sections
     .filter(({ items }) => items.length > 0)
     .flatMap((section) => [
-      { key: `section/${section.id}`, section },
+      { key: section.id, section },
       ...section.items.map((item, index) => ({
-        key: item.id,
+        key: `${section.id}/${item.id}`,
         item,
         isFirst: index === 0,
         isLast: index === section.items.length - 1,

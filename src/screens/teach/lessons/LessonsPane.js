@@ -49,7 +49,7 @@ export function LessonsPane({ dashboard: { catalog, lessonGroupsById } }) {
         icon="add"
         iconColor="violet"
         title="New lesson"
-        subtitle="Your own pages, diagrams and questions"
+        subtitle="Write pages and questions"
         onPress={() => navigation.navigate('LessonBuilder', { lessonId: createId() })}
       />
       {draftCount > 0 && (

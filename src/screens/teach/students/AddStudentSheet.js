@@ -47,7 +47,7 @@ export function AddStudentSheet({ dashboard, onInvite, isVisible, onClose }) {
   return (
     <BottomSheet
       title="Add a student"
-      subtitle="Each student gets a code of their own"
+      subtitle="Each one gets their own code"
       isVisible={isVisible}
       onClose={onClose}
       onClosed={handleClosed}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { FeaturedCard } from '../../../components/ui/Card';
+import { ListRow } from '../../../components/ui/ListRow';
 import { Column, FLEXIBLE, Row } from '../../../components/ui/Stack';
 import { spacingScale } from '../../../constants/tokens';
 import { useAppearance } from '../../../contexts/AppearanceContext';
@@ -19,6 +20,17 @@ export function DashboardCard({ dashboard: { results, passCounts } }) {
   const { colors } = useAppearance();
   const maxCount = Math.max(1, ...passCounts);
   const totalCount = passCounts.reduce((sum, count) => sum + count, 0);
+  if (results.assignmentCount === 0) {
+    return (
+      <FeaturedCard>
+        <ListRow
+          icon="stats-chart"
+          title="Results will appear here"
+          subtitle="As soon as a student has joined and has a lesson to do"
+        />
+      </FeaturedCard>
+    );
+  }
   return (
     <FeaturedCard>
       <ResultStatistics results={results} />

@@ -4,20 +4,27 @@ import { AppText } from '../../../components/ui/AppText';
 import { Badge } from '../../../components/ui/Badge';
 import { Card } from '../../../components/ui/Card';
 import { Column } from '../../../components/ui/Stack';
-import { fontFamilies, radii, spacingScale } from '../../../constants/tokens';
+import { fontFamilies, radii } from '../../../constants/tokens';
 import { useStyles } from '../../../hooks/useStyles';
 import { formatCount } from '../../../lib/format';
+import { useTeachLayout } from '../hooks/useTeachLayout';
 
-const QR_CODE_SIZE = 184;
+const QR_CODE_SIZE = 192;
+const NARROW_QR_CODE_SIZE = 152;
 // A scanner needs a light margin of four modules.
 const QUIET_ZONE_SIZE = 24;
 
 export function InviteCodeCard({ url, formattedCode, remainingDayCount }) {
   const styles = useStyles(createStyles);
+  const { isNarrow } = useTeachLayout();
   return (
     <Card isSelected style={styles.card}>
       <View accessible role="img" aria-label="QR code of the invite link" style={styles.qrCode}>
-        <QRCode value={url} size={QR_CODE_SIZE} quietZone={QUIET_ZONE_SIZE} />
+        <QRCode
+          value={url}
+          size={isNarrow ? NARROW_QR_CODE_SIZE : QR_CODE_SIZE}
+          quietZone={QUIET_ZONE_SIZE}
+        />
       </View>
       <Column align="center" gap="xs">
         <AppText variant="overline" color="textSecondary" align="center">
@@ -47,7 +54,6 @@ const createStyles = ({ colors }) => ({
   card: {
     alignItems: 'center',
     borderColor: colors.featuredOutline,
-    paddingVertical: spacingScale.xl,
   },
   qrCode: { borderRadius: radii.card, overflow: 'hidden' },
   code: { fontFamily: fontFamilies.mono, letterSpacing: 3 },
