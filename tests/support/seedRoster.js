@@ -6,6 +6,8 @@ import { createRange } from '../../src/lib/numbers';
 import { createPremiumLogin } from './accountFixtures';
 import { createAssignment, createPass, createStudent } from './teachingFixtures';
 
+const BATCH_SIZE = 500;
+
 /** Returns the current time of day, `dayCount` days from today. */
 export const getShiftedTimeMs = (dayCount) => addDays(Date.now(), dayCount).getTime();
 
@@ -37,27 +39,27 @@ export const generateStudents = (studentCount, lessonCount) =>
 export async function seedTeacher(students) {
   const login = await createPremiumLogin();
   const firestore = getAdminFirestore();
-  const writer = firestore.bulkWriter({ throttling: false });
   const joinedAt = getShiftedTimeMs(-21);
-  const writeDocument = (collection, { id, ...fields }) =>
-    writer.set(firestore.doc(`${collection}/${id}`), {
-      ...fields,
-      teacherId: login.uid,
-      createdAt: new Date(joinedAt),
-    });
+  const writes = [];
+  const addWrite = (collection, { id, ...fields }) =>
+    writes.push([
+      firestore.doc(`${collection}/${id}`),
+      { ...fields, teacherId: login.uid, createdAt: new Date(joinedAt) },
+    ]);
 
   for (const { displayName, assignments = [], ...fields } of students) {
     const id = randomUUID();
     const userId = fields.status === undefined ? `user-${id}` : null;
-    writeDocument('students', createStudent(displayName, { id, userId, joinedAt, ...fields }));
+    addWrite('students', createStudent(displayName, { id, userId, joinedAt, ...fields }));
     assignments.forEach((result, index) =>
-      writeDocument(
-        'assignments',
-        createAssignment(id, index, { studentUserId: userId, ...result }),
-      ),
+      addWrite('assignments', createAssignment(id, index, { studentUserId: userId, ...result })),
     );
   }
-  await writer.close();
+  while (writes.length > 0) {
+    const batch = firestore.batch();
+    for (const [reference, fields] of writes.splice(0, BATCH_SIZE)) batch.set(reference, fields);
+    await batch.commit();
+  }
   return login;
 }
 
