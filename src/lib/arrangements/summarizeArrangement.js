@@ -66,6 +66,4 @@ export function formatAge(timestampMs, nowMs) {
 }
 
 export const formatCopyCount = (copyCount) =>
-  copyCount === 0
-    ? 'No copies yet'
-    : `${formatNumber(copyCount)} ${copyCount === 1 ? 'copy' : 'copies'}`;
+  `${formatNumber(copyCount)} ${copyCount === 1 ? 'copy' : 'copies'}`;

@@ -7,7 +7,6 @@ import { ScreenFooter } from '../../../components/ui/Screen';
 import { Column } from '../../../components/ui/Stack';
 import { defaultChartFontSizes, radii, sizes, spacingScale } from '../../../constants/tokens';
 import { useAppearance } from '../../../contexts/AppearanceContext';
-import { useChordFormatter } from '../../../hooks/useChordFormatter';
 import { useStyles } from '../../../hooks/useStyles';
 import { formatCount, joinDetails } from '../../../lib/format';
 import { SplitView, useIsSplit } from '../members/SplitView';
@@ -15,10 +14,10 @@ import { ChordShapes } from './ChordShapes';
 
 const TABLET_FONT_SIZE = 22;
 
+// The user's chord notation is not applied: it can hide the chords that a share would upload.
 function Chart({ chart, fields }) {
   const styles = useStyles(createStyles);
   const { isTablet } = useAppearance();
-  const formatChord = useChordFormatter(fields, chart);
   return (
     <>
       <AppText variant="caption" color="textSecondary" align="center" style={styles.summary}>
@@ -33,7 +32,6 @@ function Chart({ chart, fields }) {
       <ChartView
         chart={chart}
         fontSize={isTablet ? TABLET_FONT_SIZE : defaultChartFontSizes.phone}
-        formatChord={formatChord}
       />
     </>
   );

@@ -17,7 +17,8 @@ export function OwnerRow({ arrangement: { owner, createdAt } }) {
   const navigation = useNavigation();
   const { clock } = useServices();
   const isOwn = useUid() === owner.id;
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_PREFIX;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_PREFIX;
   const ageText = formatAge(createdAt, clock.getTimestampMs());
   return (
     <Row gap="sm">
