@@ -62,6 +62,17 @@ const MOTION_RESTRICTION = {
     'CallExpression[callee.property.name=/^scrollTo/] Property[key.name="animated"][value.value=true]',
   message: 'Set `animated` to `!useReducedMotion()`.',
 };
+// These exist in Node and Chromium, so no test would fail.
+const HERMES_RESTRICTIONS = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  ...['Segmenter', 'PluralRules', 'ListFormat', 'RelativeTimeFormat'].map((property) => ({
+    object: 'Intl',
+    property,
+  })),
+].map((restriction) => ({ ...restriction, message: 'Hermes lacks this.' }));
 const LABEL_RESTRICTION = {
   selector:
     'JSXOpeningElement[name.name=/^(Touchable|IconButton|AppSlider|SegmentedControl|ChoiceGrid)$/]:not(:has(JSXAttribute[name.name="accessibilityLabel"]))',
@@ -96,6 +107,7 @@ module.exports = defineConfig([
     rules: {
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
       'no-restricted-globals': ['error', 'window', 'document', 'Buffer', 'localStorage'],
+      'no-restricted-properties': ['error', ...HERMES_RESTRICTIONS],
       'no-restricted-syntax': [
         'error',
         ...TOKEN_RESTRICTIONS,

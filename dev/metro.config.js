@@ -6,6 +6,5 @@ const config = getDefaultConfig(__dirname);
 
 config.watchFolders = [path.join(__dirname, '..')];
 config.resolver.unstable_conditionNames = rootConfig.resolver.unstable_conditionNames;
-config.resolver.resolveRequest = rootConfig.resolver.resolveRequest;
 
 module.exports = config;
