@@ -39,7 +39,7 @@ const CALLABLE_HANDLERS = {
 };
 
 // A trigger is `{ collection, handleWrite({ id, before, after }, services) }`; `before` and `after`
-// are the document's data, or undefined. Events repeat and arrive in any order.
+// are the document's data, or undefined (never both). Events repeat and arrive in any order.
 const TRIGGERS = {
   ...teachingHandlers.triggers,
   ...memberHandlers.triggers,
@@ -66,11 +66,11 @@ export function createFunctions({ loadServices, secrets = [] }) {
   const createTrigger = ({ collection, handleWrite }) =>
     onDocumentWritten(
       { ...options, document: `${collection}/{id}`, retry: true },
-      ({ params, data }) =>
-        handleWrite(
-          { id: params.id, before: data.before.data(), after: data.after.data() },
-          getServices(),
-        ),
+      async ({ params, data }) => {
+        const [before, after] = [data.before.data(), data.after.data()];
+        // The emulator also sends an event for a missing document that a transaction only read.
+        if (before || after) await handleWrite({ id: params.id, before, after }, getServices());
+      },
     );
 
   return {

@@ -24,6 +24,15 @@ it('exports the development callables and the schedule', () => {
   );
 });
 
+it('ignores a write event without a document before or after it', async () => {
+  const missingSnapshot = { data: () => undefined };
+  const event = {
+    params: { id: 'missing' },
+    data: { before: missingSnapshot, after: missingSnapshot },
+  };
+  await expect(productionFunctions.syncAssignment.run(event)).resolves.toBeUndefined();
+});
+
 it('refuses a proof of the fake store', async () => {
   expect(await checkWithoutStores(createFakeProof())).toEqual({
     status: 'invalid',
