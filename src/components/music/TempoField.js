@@ -14,7 +14,7 @@ export function TempoField({ control }) {
       name="bpm"
       label="Tempo (BPM)"
       inputMode="decimal"
-      placeholder={`Plays at ${DEFAULT_BPM} until set`}
+      placeholder={`Plays at ${DEFAULT_BPM}`}
       trailing={
         <Button label="Tap tempo" icon="hand-left" variant="plain" isCompact onPress={handleTap} />
       }

@@ -14,7 +14,7 @@ export function Badge({ label, icon, color = 'textSecondary', style }) {
       style={[styles.badge, { backgroundColor: colors[color] + alphaSuffixes.tint }, style]}
     >
       {icon && <Icon name={icon} color={color} size="xs" />}
-      <AppText variant="captionStrong" color={color}>
+      <AppText variant="captionStrong" color={color} style={styles.label}>
         {label}
       </AppText>
     </Row>
@@ -27,4 +27,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacingScale.xs,
     borderRadius: radii.full,
   },
+  label: { flexShrink: 1 },
 });

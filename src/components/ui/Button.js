@@ -29,7 +29,7 @@ export function Button({
       style={[styles.button, isCompact && styles.compact, surfaceColors, style]}
       {...touchableProps}
     >
-      {isBusy && <ActivityIndicator color={colors[contentColor]} />}
+      {isBusy && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
       {icon && !isBusy && <Icon name={icon} color={contentColor} size={isCompact ? 'sm' : 'md'} />}
       <AppText
         variant={isCompact ? 'captionStrong' : 'button'}
@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacingScale.md,
     borderRadius: radii.field,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, paddingVertical: spacingScale.xs },
 });

@@ -6,7 +6,7 @@ import { Row } from './Stack';
 /** The small capital label above a group, with an optional `value` at the right. */
 export function SectionLabel({ label, value, valueColor = 'text' }) {
   return (
-    <Row justify="space-between" gap="md" style={styles.row}>
+    <Row justify="space-between" style={styles.row}>
       <AppText role="heading" variant="overline" color="textMuted">
         {label}
       </AppText>
@@ -19,4 +19,6 @@ export function SectionLabel({ label, value, valueColor = 'text' }) {
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingTop: spacingScale.sm } });
+const styles = StyleSheet.create({
+  row: { flexWrap: 'wrap', columnGap: spacingScale.md, paddingTop: spacingScale.sm },
+});

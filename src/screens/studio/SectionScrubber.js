@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../components/ui/AppText';
 import { Row } from '../../components/ui/Stack';
-import { alphaSuffixes, radii, sizes } from '../../constants/tokens';
+import { alphaSuffixes, maxFontScales, radii, sizes } from '../../constants/tokens';
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { useStyles } from '../../hooks/useStyles';
 import { formatDuration } from '../../lib/format';
@@ -99,16 +99,31 @@ export function SectionScrubber({ studio: { chart, player, loop, speed } }) {
           <View style={[styles.thumb, { left: formatShare(barIndex + 0.5, barCount) }]} />
         </View>
         <Row gap="sm" justify="space-between">
-          <AppText variant="micro" numberOfLines={1} isTabular style={styles.position}>
+          <AppText
+            variant="micro"
+            maxFontSizeMultiplier={maxFontScales.compact}
+            numberOfLines={1}
+            isTabular
+            style={styles.position}
+          >
             {positionText}
             {sectionLabel && (
-              <AppText variant="micro" color="textSecondary">
+              <AppText
+                variant="micro"
+                maxFontSizeMultiplier={maxFontScales.compact}
+                color="textSecondary"
+              >
                 {' '}
                 · {sectionLabel}
               </AppText>
             )}
           </AppText>
-          <AppText variant="micro" color="textSecondary" isTabular>
+          <AppText
+            variant="micro"
+            maxFontSizeMultiplier={maxFontScales.compact}
+            color="textSecondary"
+            isTabular
+          >
             {chart.isTimingEstimated ? 'Estimated timing' : timeText}
           </AppText>
         </Row>

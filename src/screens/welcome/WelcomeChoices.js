@@ -5,20 +5,12 @@ import { CardList } from '../../components/ui/Card';
 import { ListRow } from '../../components/ui/ListRow';
 import { Column } from '../../components/ui/Stack';
 import { COURSE_LESSONS } from '../../constants/curriculum';
-import { SAMPLE_SONGS } from '../../constants/sampleSongs';
 import { sizes } from '../../constants/tokens';
-import { useStoreActions } from '../../contexts/StoresContext';
-import { useBusyAction } from '../../hooks/useBusyAction';
-import { importCharts } from '../../lib/chart/importCharts';
+import { useFirstSong } from '../../hooks/useFirstSong';
 
 export function WelcomeChoices() {
   const navigation = useNavigation();
-  const { addSongs } = useStoreActions('songs');
-  const [sampleDraft] = importCharts(SAMPLE_SONGS[0]);
-  const [playSample] = useBusyAction(async () => {
-    const [song] = await addSongs([sampleDraft]);
-    navigation.navigate('Studio', { songId: song.id });
-  });
+  const firstSong = useFirstSong();
 
   function startFirstLesson() {
     navigation.popTo('Tabs', { screen: 'Learn' });
@@ -30,10 +22,10 @@ export function WelcomeChoices() {
       <Button label="Start lesson 1" icon="school" onPress={startFirstLesson} />
       <CardList>
         <ListRow
-          leading={<SongCover title={sampleDraft.title} size={sizes.iconCircle} />}
+          leading={<SongCover title={firstSong.title} size={sizes.iconCircle} />}
           title="Play a first song"
-          subtitle={sampleDraft.title}
-          onPress={playSample}
+          subtitle={firstSong.title}
+          onPress={firstSong.playSong}
         />
         <ListRow
           icon="download-outline"

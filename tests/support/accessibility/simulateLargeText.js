@@ -6,6 +6,8 @@ function scaleRenderedText(systemFontScale) {
   const TEXT_SELECTOR = '[dir="auto"], [dir="auto"] span, input, textarea';
   const scaledElements = new WeakSet();
   const sheet = new CSSStyleSheet();
+  // Text in a row shrinks by default in a browser, but not in Yoga, where it overflows.
+  sheet.insertRule(':where([dir="auto"]) { flex-shrink: 0; max-width: 100% }');
   const definedSizes = new Set();
   document.adoptedStyleSheets = [sheet];
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { spacingScale } from '../../../constants/tokens';
+import { maxFontScales, spacingScale } from '../../../constants/tokens';
 import { getPositionName, STRING_NUMBERS } from '../../../lib/learning/fretboard';
 import { AppText } from '../../ui/AppText';
 import { Touchable } from '../../ui/Touchable';
@@ -39,7 +39,7 @@ export function FretColumn({
           <AppText
             variant="bodyStrong"
             color={string === highlightedString ? 'accentText' : 'textMuted'}
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={maxFontScales.compact}
           >
             {hidesStringNames ? '○' : getPositionName(position)}
           </AppText>
@@ -56,7 +56,7 @@ export function FretColumn({
         variant="micro"
         color="textMuted"
         align="center"
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={maxFontScales.compact}
         style={styles.number}
       >
         {fret === 0 ? 'OPEN' : fret}

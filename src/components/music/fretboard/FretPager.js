@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { radii, sizes, spacingScale } from '../../../constants/tokens';
+import { maxFontScales, radii, sizes, spacingScale } from '../../../constants/tokens';
 import { useStyles } from '../../../hooks/useStyles';
 import { AppText } from '../../ui/AppText';
 import { Row } from '../../ui/Stack';
@@ -29,7 +29,7 @@ export function FretPager({ pages, currentLowFret, onSelectPage }) {
               variant="captionStrong"
               color={isCurrent ? 'text' : 'accentText'}
               align="center"
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={maxFontScales.compact}
             >
               {label}
             </AppText>

@@ -5,7 +5,7 @@ import { AppText } from '../../../components/ui/AppText';
 import { FeaturedCard } from '../../../components/ui/Card';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Column } from '../../../components/ui/Stack';
-import { sizes, spacingScale } from '../../../constants/tokens';
+import { maxFontScales, sizes, spacingScale } from '../../../constants/tokens';
 import { useAppStore } from '../../../contexts/StoresContext';
 import { formatPercent } from '../../../lib/format';
 import { findLatestPractice } from '../../../lib/library/songs';
@@ -29,10 +29,15 @@ export function KeepPractisingCard() {
     <FeaturedCard style={styles.card}>
       {showsCover && <SongCover title={title} size={COVER_SIZE} />}
       <Column isFlexible>
-        <AppText variant="overline" color="accentText" numberOfLines={1}>
+        <AppText
+          variant="overline"
+          color="accentText"
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScales.compact}
+        >
           Keep practising
         </AppText>
-        <AppText variant="heading" numberOfLines={1}>
+        <AppText variant="heading" numberOfLines={1} maxFontSizeMultiplier={maxFontScales.compact}>
           {title}
         </AppText>
         <AppText variant="caption" color="textSecondary">

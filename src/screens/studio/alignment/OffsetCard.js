@@ -61,7 +61,7 @@ export function OffsetCard({ alignment }) {
         <AppText variant="overline" color="textMuted" align="center">
           Bar 1 starts at
         </AppText>
-        <AppText variant="hero" align="center" isTabular maxFontSizeMultiplier={1.2}>
+        <AppText variant="hero" align="center" isTabular>
           {offsetText}
           <AppText variant="heading" color="textSecondary">
             {' '}
