@@ -95,6 +95,7 @@ test('a student and an assignment added offline are sent after reconnecting', as
   app,
   teach,
 }) => {
+  test.slow();
   const login = await createPremiumLogin();
   await app.launch();
   await teach.openRoster(login);

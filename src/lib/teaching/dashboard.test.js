@@ -109,6 +109,15 @@ it('offers a lesson only to current students who do not have it', () => {
   expect(listIds(splitRecipients(dashboard, assignment.lessonId).available)).toEqual(['Sam']);
 });
 
+it('lists the student for whom the form was opened first', () => {
+  const dashboard = createDashboard(['Ava', 'Ben', 'Omar'].map((name) => createStudent(name)));
+  expect(listIds(splitRecipients(dashboard, 'lesson', 'Omar').available)).toEqual([
+    'Omar',
+    'Ava',
+    'Ben',
+  ]);
+});
+
 it('ignores a completion time that no Date can hold', () => {
   expect(createAssignment('Leo', 0, createPass(90, 1e300)).completedAt).toBeNull();
 });

@@ -89,6 +89,6 @@ export function RosterScreen() {
 }
 
 const createStyles = ({ gutter }) => ({
-  segments: { marginHorizontal: gutter, marginBottom: spacingScale.md },
+  segments: { marginHorizontal: gutter, marginBottom: spacingScale.sm },
   headerSegments: { width: HEADER_SEGMENTS_WIDTH, marginRight: spacingScale.md },
 });

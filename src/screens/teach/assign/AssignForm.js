@@ -33,7 +33,7 @@ export function AssignForm({ dashboard, entry, initialStudentId }) {
   );
   const calendar = useSheet();
 
-  const recipients = splitRecipients(dashboard, entry.id);
+  const recipients = splitRecipients(dashboard, entry.id, initialStudentId);
   const chosenSummaries = recipients.available.filter(({ id }) => selectedIds.has(id));
   const problem = entry.source === 'own' ? findSharingProblem(entry.lesson) : null;
   const recipientText =

@@ -79,7 +79,11 @@ const createStyles = ({ gutter }) => ({
     maxWidth: sizes.contentWidth + 2 * gutter,
     alignSelf: 'center',
   },
-  content: { paddingHorizontal: gutter, paddingBottom: spacingScale.lg },
+  content: {
+    paddingHorizontal: gutter,
+    paddingTop: spacingScale.xs,
+    paddingBottom: spacingScale.lg,
+  },
   heading: { paddingVertical: spacingScale.sm },
   footer: { paddingTop: spacingScale.md },
 });
