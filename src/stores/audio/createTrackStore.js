@@ -32,9 +32,10 @@ export function createTrackStore({ database, mediaStore, audioDecoder, createId,
     }
 
     async function findMissingTracks() {
-      const storedIds = new Set(await mediaStore.listIds());
       const trackIds = Array.from(getState().tracksById.keys());
-      setState({ missingTrackIds: new Set(trackIds.filter((id) => !storedIds.has(id))) });
+      // mediaStore.listIds would also count the directory of an interrupted write.
+      const files = await Promise.all(trackIds.map((id) => mediaStore.get(id)));
+      setState({ missingTrackIds: new Set(trackIds.filter((_, index) => !files[index])) });
     }
 
     // A deleted song can be restored and a damaged one repaired, so both keep their track.

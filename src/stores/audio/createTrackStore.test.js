@@ -117,6 +117,14 @@ describe('when the file is gone', () => {
     );
   });
 
+  it('is reported although an interrupted write left its id', async () => {
+    const { services, mediaStore, trackId } = await loadSongWithTrack();
+    mediaStore.filesById.set(trackId, null);
+    expect((await loadStores(services)).tracks.getState().missingTrackIds).toEqual(
+      new Set([trackId]),
+    );
+  });
+
   it('keeps the alignment when the file is picked again', async () => {
     const { attachTrack, getTrackUri, mediaStore, getSong, trackId } = await loadSongWithTrack();
     await mediaStore.delete(trackId);
