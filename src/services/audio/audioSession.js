@@ -1,6 +1,7 @@
 import { setAudioModeAsync } from 'expo-audio';
 import { AppState, Platform } from 'react-native';
 import { AudioManager } from 'react-native-audio-api';
+import { PLAYBACK_SESSION } from './iosSessionOptions';
 
 const OUTPUT_POLL_INTERVAL_MS = 300;
 
@@ -9,11 +10,7 @@ export async function configureAudioSession() {
   // On Android, "doNotMix" would take the audio focus from observeInterruptions, which then pauses.
   const interruptionMode = Platform.OS === 'android' ? 'mixWithOthers' : 'doNotMix';
   await setAudioModeAsync({ playsInSilentMode: true, interruptionMode });
-  AudioManager.setAudioSessionOptions({
-    iosCategory: 'playback',
-    iosMode: 'default',
-    iosOptions: [],
-  });
+  AudioManager.setAudioSessionOptions(PLAYBACK_SESSION);
 }
 
 // Neither library reports a route change on Android, so the list of outputs is polled.

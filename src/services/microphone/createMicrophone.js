@@ -1,20 +1,13 @@
 import { Linking } from 'react-native';
 import { AudioManager, AudioRecorder } from 'react-native-audio-api';
 import { MICROPHONE_SAMPLE_RATE, PITCH_HOP_LENGTH } from '../../constants/microphone';
+import { PLAYBACK_SESSION, RECORDING_SESSION } from '../audio/iosSessionOptions';
 
 const BUFFER_OPTIONS = {
   sampleRate: MICROPHONE_SAMPLE_RATE,
   bufferLength: PITCH_HOP_LENGTH,
   channelCount: 1,
 };
-// Without defaultToSpeaker, iOS routes reference tones to the earpiece while it records.
-const RECORDING_SESSION = {
-  iosCategory: 'playAndRecord',
-  iosMode: 'default',
-  iosOptions: ['defaultToSpeaker', 'allowBluetoothA2DP'],
-  iosAllowHaptics: true,
-};
-const PLAYBACK_SESSION = { iosCategory: 'playback', iosMode: 'default', iosOptions: [] };
 
 async function hasPermission(canPrompt) {
   if ((await AudioManager.checkRecordingPermissions()) === 'Granted') return true;
