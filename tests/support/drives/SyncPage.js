@@ -31,7 +31,7 @@ export class SyncPage {
   /** Continues in the library of a new installation on the same plan, whose drive holds `files`. */
   async connectNewDevice(files) {
     await this.app.page.evaluate(() => {
-      const isAppData = (key) => key.startsWith('strumcue/') && !key.includes('/entitlement/');
+      const isAppData = (key) => /^strumcue\/(?!entitlement\/|formatVersion)/.test(key);
       for (const key of Object.keys(localStorage).filter(isAppData)) localStorage.removeItem(key);
     });
     await this.app.restart();
