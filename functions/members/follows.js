@@ -19,8 +19,6 @@ async function prepareRecount(transaction, followeeId, services) {
 }
 
 export async function countFollowers({ before, after }, services) {
-  // The emulator also reports a transaction that only read a missing document.
-  if (!before && !after) return;
   const { followeeId } = after ?? before;
   await services.firestore.runTransaction(async (transaction) => {
     const storeCount = await prepareRecount(transaction, followeeId, services);
