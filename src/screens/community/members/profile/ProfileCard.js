@@ -7,13 +7,16 @@ import { formatNumber } from '../../../../lib/format';
 import { MemberIdentity } from '../MemberIdentity';
 import { useRelations } from '../useRelations';
 
+// Three labels share the width of a phone.
+const MAX_LABEL_SCALE = 1.3;
+
 function Statistic({ label, value, color, testID }) {
   return (
     <Column accessible isFlexible align="center">
       <AppText testID={testID} variant="title" color={color} isTabular>
         {formatNumber(value)}
       </AppText>
-      <AppText variant="caption" color="textSecondary">
+      <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
         {label}
       </AppText>
     </Column>
