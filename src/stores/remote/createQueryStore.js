@@ -1,24 +1,30 @@
 import { createStore } from 'zustand/vanilla';
 import { createDocumentParser, getQueryKey } from '../../lib/remote/queries';
-import { createRetryScheduler } from '../account/createRetryScheduler';
 import { createLiveQuery } from './createLiveQuery';
 import { createQueryCache, getCacheDirectory } from './createQueryCache';
 
 /** Reads the server's documents for the signed-in account. See src/lib/remote/queries.js. */
 export function createQueryStore({ requestServer, getPendingWrites, ...dependencies }) {
-  const { database, serverLoader } = dependencies;
+  const { database, serverLoader, network, appState } = dependencies;
   return createStore((setState, getState) => {
     const liveQueriesByKey = new Map();
-    const reconnectScheduler = createRetryScheduler(dependencies, restartConnection);
+    const unsubscribeFunctions = [];
 
     const hasQueryWithStatus = (status) =>
       Array.from(liveQueriesByKey.values()).some((liveQuery) => liveQuery.hasStatus(status));
 
     function restartConnection() {
-      if (!hasQueryWithStatus('offline')) return;
-      serverLoader.getServer().restartConnection().catch(console.warn);
-      // A restart that finds no connection raises no snapshot.
-      reconnectScheduler.scheduleOnReconnect();
+      if (hasQueryWithStatus('offline'))
+        serverLoader.getServer().restartConnection().catch(console.warn);
+    }
+
+    // The subscriptions outlast a restart that finds no connection, which raises no snapshot.
+    function observeReconnections() {
+      if (unsubscribeFunctions.length > 0) return;
+      unsubscribeFunctions.push(
+        network.observeConnection((isConnected) => isConnected && restartConnection()),
+        appState.observeForeground(restartConnection),
+      );
     }
 
     function getLiveQuery(query) {
@@ -31,7 +37,7 @@ export function createQueryStore({ requestServer, getPendingWrites, ...dependenc
         cache: cacheName ? createQueryCache({ database, uid: getState().uid, cacheName }) : null,
         getPendingWrites,
         onResult(result) {
-          if (result.status === 'offline') reconnectScheduler.scheduleOnReconnect();
+          if (result.status === 'offline') observeReconnections();
           setState({ resultsByKey: new Map(getState().resultsByKey).set(key, result) });
         },
       });
@@ -85,7 +91,7 @@ export function createQueryStore({ requestServer, getPendingWrites, ...dependenc
         const previousUid = getState().uid;
         const closings = Array.from(liveQueriesByKey.values(), (liveQuery) => liveQuery.close());
         liveQueriesByKey.clear();
-        reconnectScheduler.reset();
+        for (const unsubscribe of unsubscribeFunctions.splice(0)) unsubscribe();
         setState({ uid, resultsByKey: new Map() });
         await Promise.all(closings);
         if (previousUid !== null) await database.removeCollection(getCacheDirectory(previousUid));
