@@ -30,9 +30,12 @@ async function receiveOwnLesson(student, teacher, fields) {
 }
 
 test.describe('joining', () => {
-  test('a launch link survives a restart and a new account', async ({ app, page, student }) => {
+  test('a link at the first launch survives a restart and a new account', async ({
+    app,
+    page,
+    student,
+  }) => {
     const teacher = await createInvitingTeacher();
-    await app.launch();
     await page.goto(`/join/${teacher.code}`);
     await app.getControl('You have an invite', 'heading').waitFor();
     await app.restart();

@@ -12,7 +12,7 @@ export const formatInviteCode = (code) =>
   `${code.slice(0, CODE_LENGTH / 2)} ${code.slice(CODE_LENGTH / 2)}`.trim();
 
 /** Returns `text` in capitals without separators. If it contains an invite URL, only that URL's code. */
-export function normalizeInviteCode(text) {
+function normalizeInviteCode(text) {
   const code = EMBEDDED_PATH_PATTERN.exec(text)?.[1] ?? text;
   return code.replace(SEPARATOR_PATTERN, '').toUpperCase();
 }
