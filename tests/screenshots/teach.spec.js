@@ -167,3 +167,20 @@ defineScreenshots('roster without a connection', async ({ app, launch, capture }
   await app.getText('Connect to the internet').waitFor({ timeout: 30000 });
   await capture('teach-offline-empty');
 });
+
+defineScreenshots('refused student', async ({ app, launch, capture }) => {
+  const teach = await openRoster({ app, launch }, [{ displayName: 'Zara' }]);
+  await app.page.route('**/addStudent', (route) =>
+    route.fulfill({
+      status: 403,
+      headers: { 'Access-Control-Allow-Origin': '*' },
+      json: { error: { status: 'PERMISSION_DENIED', message: 'addStudent was refused' } },
+    }),
+  );
+  await app.pressControl('Add student');
+  await app.fillField('Student’s name', 'Ben');
+  await app.pressInSheet('Create invite');
+  await app.getText('Not saved').waitFor();
+  await teach.getStudent('Ben').waitFor({ state: 'hidden' });
+  await capture('teach-refused');
+});
