@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { KeyBadge } from '../../../components/music/KeyBadge';
 import { SongCover } from '../../../components/music/SongCover';
 import { AppText } from '../../../components/ui/AppText';
@@ -11,6 +11,8 @@ import { joinDetails } from '../../../lib/format';
 import { getSoundingKey } from '../../../lib/music/songKeys';
 import { DUPLICATE_TEXTS } from './duplicateTexts';
 
+const MIN_WIDTH_FOR_COVER = 360;
+
 /** One song of the review list. The checkbox selects it, and the rest of the row opens its preview. */
 export const ReviewRow = memo(function ReviewRow({
   item,
@@ -20,6 +22,8 @@ export const ReviewRow = memo(function ReviewRow({
   onOpen,
 }) {
   const { id, draft, error, sourceName } = item;
+  const { width, fontScale } = useWindowDimensions();
+  const hasCover = width / fontScale >= MIN_WIDTH_FOR_COVER;
   const title = draft?.title ?? sourceName;
   const warning = error?.message ?? DUPLICATE_TEXTS[duplicateKind]?.label;
   const details = warning ?? joinDetails(draft.artist, sourceName);
@@ -45,7 +49,7 @@ export const ReviewRow = memo(function ReviewRow({
         onPress={() => onOpen(id)}
         style={styles.song}
       >
-        <SongCover title={title} size={sizes.touchTarget} />
+        {hasCover && <SongCover title={title} size={sizes.touchTarget} />}
         <Column isFlexible>
           <AppText
             variant="bodyStrong"
