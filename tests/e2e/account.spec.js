@@ -157,6 +157,7 @@ test('signed-out progress reaches a new installation, and no song is uploaded', 
   expect(requestBodies.join()).not.toContain('Unreleased');
 
   await account.reinstallApp();
+  await app.pressControl('Skip');
   await account.signIn(login);
   await app.getText('Up to date').waitFor();
   await app.restart();

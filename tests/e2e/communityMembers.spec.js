@@ -1,3 +1,4 @@
+import { getAdminFirestore } from '../../dev/backend/adminFirestore';
 import { createPremiumLogin, createProgress } from '../support/accountFixtures';
 import { test as appTest, expect } from '../support/AppPage';
 import {
@@ -92,6 +93,28 @@ test('a block ends the follows in both directions', async ({ members }) => {
   await expect
     .poll(() => Promise.all([readFollow(login, ava), readFollow(ava, login)]), TRIGGER_WAIT)
     .toEqual([undefined, undefined]);
+});
+
+test('an unblocked player can be followed', async ({ app, members }) => {
+  const login = await createMemberLogin({ displayName: 'Nina' });
+  const [ava] = await storeProfiles([{ displayName: 'Ava' }]);
+  await openCommunity(members, login);
+  await members.openMember(ava);
+  await members.blockOpenMember();
+  await app.pressControl('Unblock');
+  await app.pressControl('Follow Ava');
+  await expect(app.getAll('follower-count')).toHaveText('1', TRIGGER_WAIT);
+});
+
+test('a report of a profile reaches the server', async ({ app, members }) => {
+  const [ava] = await storeProfiles([{ displayName: 'Ava' }]);
+  const reports = getAdminFirestore().collection('reports').where('targetId', '==', ava.uid);
+  await openCommunity(members, await createPremiumLogin());
+  await members.openMember(ava);
+  await app.pressControl('More');
+  await app.pressInSheet('Report');
+  await app.pressInSheet('Spam or advertising');
+  await expect.poll(async () => (await reports.get()).size, TRIGGER_WAIT).toBe(1);
 });
 
 test('a user whose plan lapsed removes a follow from Settings', async ({ app, members }) => {
