@@ -17,7 +17,7 @@ export const EXPORT_FILE = readPickedFile('export.zip');
 export const TRACK_FILE = readPickedFile('track.wav');
 export const TRACK_ID = 'id-5';
 // The day of the last write, so that the deleted song has not expired.
-export const NOW_MS = Date.UTC(2027, 0, 9, 13);
+const NOW_MS = Date.UTC(2027, 0, 9, 13);
 
 export const sortById = (records) => Array.from(records).sort((a, b) => a.id.localeCompare(b.id));
 

@@ -67,6 +67,7 @@ export function createSyncDevice({ name, drives, tier = 'premium', getTimestampM
           ]),
         ),
         mediaStore: {
+          get: async (id) => (device.audioIds.has(id) ? { uri: id } : null),
           listIds: async () => [...device.audioIds],
           delete: async (id) => device.audioIds.delete(id),
         },
