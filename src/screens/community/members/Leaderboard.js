@@ -2,6 +2,7 @@ import { ScrollView } from 'react-native';
 import { ConnectionNotice } from '../../../components/remote/ConnectionNotice';
 import { RemoteContent } from '../../../components/remote/RemoteContent';
 import { ScreenBody, ScreenFooter } from '../../../components/ui/Screen';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { useRemoteQuery, useUid } from '../../../hooks/useRemoteQuery';
 import { listLeaderboardEntries } from '../../../lib/members/leaderboard';
 import { getLeaderboardQuery } from '../../../lib/members/queries';
@@ -17,6 +18,7 @@ import { useRelations } from './useRelations';
 export function Leaderboard() {
   const uid = useUid();
   const isSplit = useIsSplit();
+  const isShortWindow = useIsShortWindow();
   const topResult = useRemoteQuery(getLeaderboardQuery);
   const { profile, result: profileResult } = useOwnProfile();
   const { blockedIds, results: relationResults } = useRelations();
@@ -36,8 +38,9 @@ export function Leaderboard() {
         <SplitView
           panel={
             <>
+              {isShortWindow && ownRank}
               {podium}
-              {ownRank}
+              {!isShortWindow && ownRank}
               <PointRules />
             </>
           }
