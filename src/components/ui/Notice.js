@@ -30,7 +30,7 @@ export function Notice({ tone = 'info', icon = TONES[tone].icon, message, action
       <AppText variant="caption" style={[FLEXIBLE, styles.message, !action && styles.lastItem]}>
         {message}
       </AppText>
-      {action && <Button variant="plain" isCompact {...action} />}
+      {action && <Button variant="plain" isCompact style={styles.action} {...action} />}
     </Row>
   );
 }
@@ -38,5 +38,6 @@ export function Notice({ tone = 'info', icon = TONES[tone].icon, message, action
 const styles = StyleSheet.create({
   notice: { minHeight: sizes.touchTarget, paddingLeft: spacingScale.md, borderRadius: radii.field },
   message: { paddingVertical: spacingScale.sm },
+  action: { maxWidth: '40%' },
   lastItem: { paddingRight: spacingScale.md },
 });
