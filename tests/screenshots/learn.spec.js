@@ -7,7 +7,6 @@ import {
   createOwnLessonRecord,
   createTestLesson,
 } from '../support/lessonFixtures';
-import { createSampleSongs } from '../support/songFixtures';
 
 const PRACTICE_DAYS = [
   '2026-12-29',
@@ -63,19 +62,6 @@ defineScreenshots('map, progress and reference', async (scenario) => {
   await app.pressControl('Back');
   await learn.getLessonRow(4, 'locked').click();
   await capture('learn-locked');
-  await app.restart();
-  await learn.openMap();
-  await app.pressControl(/^Daily review/);
-  await capture('learn-review');
-});
-
-defineScreenshots('song quiz', async ({ app, launch, capture }) => {
-  await new LearnPage(app).setDay();
-  await launch({ songs: createSampleSongs() });
-  await app.pressControl('Amazing Grace');
-  await app.pressControl('Song options');
-  await app.pressInSheet('Quiz me on this song');
-  await capture('learn-song-quiz');
 });
 
 defineScreenshots('lesson and results', async (scenario) => {
