@@ -1,15 +1,14 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { ScreenBody, ScreenFooter } from '../../components/ui/Screen';
 import { Column } from '../../components/ui/Stack';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 
 const MAX_COLUMN_WIDTH = 440;
-// In a shorter window the artwork would push the content behind the keyboard or the footer.
-const MIN_HEIGHT_FOR_ARTWORK = 700;
 
 /** A headline above a narrow, scrolling column. An optional `footer` stays at the bottom. */
 export function StepLayout({ artwork, title, message, footer, children }) {
-  const hasArtwork = useWindowDimensions().height >= MIN_HEIGHT_FOR_ARTWORK;
+  const hasArtwork = !useIsShortWindow();
   return (
     <>
       <ScreenBody>

@@ -1,11 +1,12 @@
 import { useMemo, useState } from 'react';
-import { FlatList, ScrollView, useWindowDimensions } from 'react-native';
+import { FlatList, ScrollView } from 'react-native';
 import { Screen } from '../../components/ui/Screen';
-import { Column, Row } from '../../components/ui/Stack';
+import { SplitPanes } from '../../components/ui/SplitPanes';
 import { TabHeader } from '../../components/ui/TabHeader';
 import { COURSE_UNITS } from '../../constants/curriculum';
 import { spacingScale } from '../../constants/tokens';
 import { useStyles } from '../../hooks/useStyles';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { listMapItems } from '../../lib/learning/progress/lessonProgress';
 import { useCourseEntries } from './hooks/useLessons';
 import { LessonRow } from './map/LessonRow';
@@ -13,7 +14,6 @@ import { LockedLessonSheet } from './map/LockedLessonSheet';
 import { MapOverview } from './map/MapOverview';
 import { UnitHeading } from './map/UnitHeading';
 
-const MIN_WIDTH_FOR_TWO_COLUMNS = 700;
 // Fills the first screen of a phone. The list renders the other rows in later batches.
 const INITIAL_ROW_COUNT = 9;
 
@@ -21,7 +21,7 @@ const getItemKey = (item) => item.key;
 
 export function LearnMapScreen({ navigation }) {
   const styles = useStyles(createStyles);
-  const hasTwoColumns = useWindowDimensions().width >= MIN_WIDTH_FOR_TWO_COLUMNS;
+  const { isSplit } = useWindowLayout();
   const entries = useCourseEntries();
   const items = useMemo(() => listMapItems(COURSE_UNITS, entries), [entries]);
   const currentEntry = entries.find(({ state }) => state === 'open');
@@ -45,27 +45,23 @@ export function LearnMapScreen({ navigation }) {
   const overview = (
     <MapOverview entries={entries} currentEntry={currentEntry} onOpenLesson={openLesson} />
   );
+  const map = (
+    <FlatList
+      data={items}
+      keyExtractor={getItemKey}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      renderItem={renderItem}
+      ListHeaderComponent={isSplit ? null : overview}
+      contentContainerStyle={styles.content}
+    />
+  );
 
   return (
     <Screen hasBottomBar>
       <TabHeader title="Learn" />
-      <Row isFlexible align="stretch">
-        {hasTwoColumns && (
-          <Column isFlexible>
-            <ScrollView contentContainerStyle={styles.content}>{overview}</ScrollView>
-          </Column>
-        )}
-        <Column isFlexible>
-          <FlatList
-            data={items}
-            keyExtractor={getItemKey}
-            initialNumToRender={INITIAL_ROW_COUNT}
-            renderItem={renderItem}
-            ListHeaderComponent={hasTwoColumns ? null : overview}
-            contentContainerStyle={styles.content}
-          />
-        </Column>
-      </Row>
+      <SplitPanes secondPane={isSplit && map}>
+        {isSplit ? <ScrollView contentContainerStyle={styles.content}>{overview}</ScrollView> : map}
+      </SplitPanes>
       {sheet.entry && currentEntry && (
         <LockedLessonSheet
           {...sheet}

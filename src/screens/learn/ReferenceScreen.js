@@ -13,7 +13,7 @@ import {
   REFERENCE_SCALE_TYPES,
 } from '../../lib/learning/reference';
 import { SplitBody } from './common/SplitBody';
-import { useIsSplit } from './hooks/useIsSplit';
+import { useIsBodySplit } from './hooks/useIsBodySplit';
 import { ReferenceDetails } from './reference/ReferenceDetails';
 import { ReferencePickers } from './reference/ReferencePickers';
 
@@ -37,7 +37,7 @@ const KINDS = [
 const getLabel = (options, value) => options.find((option) => option.value === value).label;
 
 export function ReferenceScreen() {
-  const isSplit = useIsSplit();
+  const isSplit = useIsBodySplit();
   const [kindValue, setKindValue] = useState(KINDS[0].value);
   const [root, setRoot] = useState(REFERENCE_ROOTS[0].value);
   const [typeByKind, setTypeByKind] = useState({});

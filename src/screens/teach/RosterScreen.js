@@ -6,12 +6,12 @@ import { TabHeader } from '../../components/ui/TabHeader';
 import { spacingScale } from '../../constants/tokens';
 import { useAppStore } from '../../contexts/StoresContext';
 import { useStyles } from '../../hooks/useStyles';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { hasFeature } from '../../lib/plans/entitlements';
 import { AssignmentsPane } from './assignments/AssignmentsPane';
 import { DashboardGate } from './common/DashboardGate';
 import { useDashboard } from './hooks/useDashboard';
 import { useSheet } from './hooks/useSheet';
-import { useTeachLayout } from './hooks/useTeachLayout';
 import { LessonsPane } from './lessons/LessonsPane';
 import { AddStudentSheet } from './students/AddStudentSheet';
 import { InviteSheet } from './students/InviteSheet';
@@ -26,7 +26,7 @@ const HEADER_SEGMENTS_WIDTH = 360;
 
 export function RosterScreen() {
   const styles = useStyles(createStyles);
-  const { isSplit } = useTeachLayout();
+  const { isSplit } = useWindowLayout();
   const { results, dashboard } = useDashboard();
   const canTeach =
     useAppStore('plan', ({ tier }) => hasFeature(tier, 'teach')) && dashboard !== null;

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { IconCircle } from '../../../components/ui/IconCircle';
 import { Screen, ScreenBody } from '../../../components/ui/Screen';
@@ -6,13 +6,13 @@ import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { Column } from '../../../components/ui/Stack';
 import { spacingScale } from '../../../constants/tokens';
 import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 
 const MAX_COLUMN_WIDTH = 420;
 
 /** The frame of an account step: a headline above a narrow, scrolling form, or beside it in landscape. */
 export function AccountPage({ icon, iconColor, title, message, headerAction, children }) {
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const { isLandscape } = useWindowLayout();
   const hasIcon = !useIsShortWindow() || isLandscape;
   const columnStyle = isLandscape ? styles.sideColumn : styles.stackedColumn;
   return (

@@ -3,13 +3,14 @@ import { ChartView } from '../../../components/music/chart/ChartView';
 import { KeySummary } from '../../../components/music/KeySummary';
 import { AppText } from '../../../components/ui/AppText';
 import { ErrorView } from '../../../components/ui/EmptyView';
-import { ScreenFooter } from '../../../components/ui/Screen';
+import { ScreenBody, ScreenFooter } from '../../../components/ui/Screen';
+import { SplitPanes } from '../../../components/ui/SplitPanes';
 import { Column } from '../../../components/ui/Stack';
-import { defaultChartFontSizes, radii, sizes, spacingScale } from '../../../constants/tokens';
+import { defaultChartFontSizes, sizes, spacingScale } from '../../../constants/tokens';
 import { useAppearance } from '../../../contexts/AppearanceContext';
 import { useStyles } from '../../../hooks/useStyles';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { formatCount, joinDetails } from '../../../lib/format';
-import { SplitView, useIsSplit } from '../members/SplitView';
 import { ChordShapes } from './ChordShapes';
 
 const TABLET_FONT_SIZE = 22;
@@ -43,7 +44,7 @@ function Chart({ chart, fields }) {
  */
 export function ChartPreview({ chart, fields, error, errorTitle, details, actions }) {
   const styles = useStyles(createStyles);
-  const isSplit = useIsSplit();
+  const { isSplit } = useWindowLayout();
   const content = error ? (
     <ScrollView contentContainerStyle={styles.error}>
       <ErrorView title={errorTitle} message={error.message} />
@@ -54,19 +55,13 @@ export function ChartPreview({ chart, fields, error, errorTitle, details, action
 
   if (isSplit) {
     return (
-      <SplitView
-        panel={
-          <>
-            {details}
-            {actions}
-            {chart && <ChordShapes chart={chart} />}
-          </>
-        }
-      >
-        <Column isFlexible style={styles.frame}>
-          {content}
-        </Column>
-      </SplitView>
+      <SplitPanes isSecondPaneWide secondPane={content}>
+        <ScreenBody>
+          {details}
+          {actions}
+          {chart && <ChordShapes chart={chart} />}
+        </ScreenBody>
+      </SplitPanes>
     );
   }
   return (
@@ -90,13 +85,5 @@ const createStyles = ({ colors, gutter }) => ({
     borderTopWidth: sizes.outline,
     borderBottomWidth: sizes.outline,
     borderColor: colors.outline,
-  },
-  frame: {
-    marginTop: spacingScale.xs,
-    marginBottom: spacingScale.lg,
-    borderWidth: sizes.outline,
-    borderRadius: radii.card,
-    borderColor: colors.outline,
-    overflow: 'hidden',
   },
 });

@@ -27,7 +27,7 @@ function NextPageButton({ status, load }) {
 
 /**
  * Cards in as many columns as fit, under `header`. They appear once all `results` (useRemoteQuery) have
- * loaded. `nextPage` is `{ status, load }`, or null at the end. `hasGutters` is false inside a panel.
+ * loaded. `nextPage` is `{ status, load }`, or null at the end.
  */
 export function ArrangementList({
   entries,
@@ -37,7 +37,6 @@ export function ArrangementList({
   header,
   emptyView,
   showsOwner = true,
-  hasGutters = true,
 }) {
   const styles = useStyles(createStyles);
   const { colors } = useAppearance();
@@ -75,7 +74,7 @@ export function ArrangementList({
   );
 
   return (
-    <Column isFlexible onLayout={handleLayout} style={!hasGutters && styles.flush}>
+    <Column isFlexible onLayout={handleLayout}>
       {width > 0 && (
         <FlashList
           key={columnCount}
@@ -100,7 +99,7 @@ export function ArrangementList({
           maintainVisibleContentPosition={NO_POSITION_TRACKING}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={hasGutters ? styles.gutters : undefined}
+          contentContainerStyle={styles.gutters}
         />
       )}
     </Column>
@@ -109,7 +108,6 @@ export function ArrangementList({
 
 const createStyles = ({ gutter }) => ({
   gutters: { paddingHorizontal: gutter - CELL_PADDING },
-  flush: { marginHorizontal: -CELL_PADDING },
   header: { paddingHorizontal: CELL_PADDING },
   notice: { marginBottom: spacingScale.md },
   cell: { paddingHorizontal: CELL_PADDING, paddingBottom: spacingScale.md },

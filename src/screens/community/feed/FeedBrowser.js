@@ -4,8 +4,8 @@ import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { Column, Row } from '../../../components/ui/Stack';
 import { spacingScale } from '../../../constants/tokens';
 import { useStyles } from '../../../hooks/useStyles';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { Leaderboard } from '../members/Leaderboard';
-import { useIsSplit } from '../members/SplitView';
 import { FollowingFeed } from './FollowingFeed';
 import { LatestFeed } from './LatestFeed';
 import { SearchResults } from './SearchResults';
@@ -21,7 +21,7 @@ const SEGMENTS = [
 /** The three segments. A search covers the whole community and replaces either feed. */
 export function FeedBrowser() {
   const styles = useStyles(createStyles);
-  const isSplit = useIsSplit();
+  const { isSplit } = useWindowLayout();
   const [segment, setSegment] = useState('latest');
   const [typedText, setTypedText] = useState('');
   const searchText = useDebouncedValue(typedText.trim(), SEARCH_DELAY_MS);

@@ -1,23 +1,23 @@
-import { ScrollView } from 'react-native';
 import { ConnectionNotice } from '../../../components/remote/ConnectionNotice';
 import { RemoteContent } from '../../../components/remote/RemoteContent';
 import { ScreenBody, ScreenFooter } from '../../../components/ui/Screen';
+import { SplitPanes } from '../../../components/ui/SplitPanes';
 import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { useRemoteQuery, useUid } from '../../../hooks/useRemoteQuery';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { listLeaderboardEntries } from '../../../lib/members/leaderboard';
 import { getLeaderboardQuery } from '../../../lib/members/queries';
 import { OwnRankCard } from './leaderboard/OwnRankCard';
 import { Podium } from './leaderboard/Podium';
 import { PointRules } from './leaderboard/PointRules';
 import { RankList } from './leaderboard/RankList';
-import { SplitView, useIsSplit } from './SplitView';
 import { useOwnProfile } from './useOwnProfile';
 import { useRelations } from './useRelations';
 
 /** The top 50 and the user's own rank. It fills its parent, scrolls itself and shows its own notices. */
 export function Leaderboard() {
   const uid = useUid();
-  const isSplit = useIsSplit();
+  const { isSplit } = useWindowLayout();
   const isShortWindow = useIsShortWindow();
   const topResult = useRemoteQuery(getLeaderboardQuery);
   const { profile, result: profileResult } = useOwnProfile();
@@ -35,20 +35,20 @@ export function Leaderboard() {
     );
     if (isSplit) {
       return (
-        <SplitView
-          panel={
-            <>
-              {isShortWindow && ownRank}
-              {podium}
-              {!isShortWindow && ownRank}
-              <PointRules />
-            </>
+        <SplitPanes
+          secondPane={
+            <ScreenBody>
+              <RankList entries={entries} />
+            </ScreenBody>
           }
         >
-          <ScrollView>
-            <RankList entries={entries} />
-          </ScrollView>
-        </SplitView>
+          <ScreenBody>
+            {isShortWindow && ownRank}
+            {podium}
+            {!isShortWindow && ownRank}
+            <PointRules />
+          </ScreenBody>
+        </SplitPanes>
       );
     }
     return (

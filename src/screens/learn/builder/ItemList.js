@@ -4,7 +4,7 @@ import { Button } from '../../../components/ui/Button';
 import { Notice } from '../../../components/ui/Notice';
 import { Column } from '../../../components/ui/Stack';
 import { SplitBody } from '../common/SplitBody';
-import { useIsSplit } from '../hooks/useIsSplit';
+import { useIsBodySplit } from '../hooks/useIsBodySplit';
 import { ItemCard } from './ItemCard';
 
 /**
@@ -27,7 +27,7 @@ export function ItemList({
   const { getValues } = useFormContext();
   const items = useWatch({ name });
   const { errors } = useFormState({ name });
-  const isSplit = useIsSplit();
+  const isSplit = useIsBodySplit();
   const [removed, setRemoved] = useState(null);
   const scrollRef = useRef(null);
   const scrolledKeyRef = useRef(null);

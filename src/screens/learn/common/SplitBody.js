@@ -1,8 +1,9 @@
 import { ScrollView } from 'react-native';
-import { Column, FLEXIBLE, Row } from '../../../components/ui/Stack';
+import { SplitPanes } from '../../../components/ui/SplitPanes';
+import { Column, FLEXIBLE } from '../../../components/ui/Stack';
 import { sizes, spacingScale } from '../../../constants/tokens';
 import { useStyles } from '../../../hooks/useStyles';
-import { useIsSplit } from '../hooks/useIsSplit';
+import { useIsBodySplit } from '../hooks/useIsBodySplit';
 
 // Keeps the footer near the content on a tablet in portrait.
 const MAX_STACK_HEIGHT = 840;
@@ -14,7 +15,7 @@ const MAX_STACK_HEIGHT = 840;
  */
 export function SplitBody({ lead, footer, isTopAligned = false, children, ...scrollProps }) {
   const styles = useStyles(createStyles);
-  const isSplit = useIsSplit();
+  const isSplit = useIsBodySplit();
   const alignment = !isTopAligned && styles.centered;
   if (!isSplit || !children) {
     return (
@@ -35,30 +36,30 @@ export function SplitBody({ lead, footer, isTopAligned = false, children, ...scr
     );
   }
   return (
-    <Row isFlexible align="stretch">
-      <Column style={styles.leadColumn}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={FLEXIBLE}
-          contentContainerStyle={[styles.content, alignment]}
-        >
-          {lead}
-        </ScrollView>
-        {footer}
-      </Column>
-      <Column style={styles.mainColumn}>
+    <SplitPanes
+      isSecondPaneWide
+      secondPane={
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, styles.readable, alignment]}
         >
           {children}
         </ScrollView>
-      </Column>
-    </Row>
+      }
+    >
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={FLEXIBLE}
+        contentContainerStyle={[styles.content, alignment]}
+      >
+        {lead}
+      </ScrollView>
+      {footer}
+    </SplitPanes>
   );
 }
 
-const createStyles = ({ colors, gutter }) => ({
+const createStyles = ({ gutter }) => ({
   content: {
     gap: spacingScale.lg,
     paddingHorizontal: gutter,
@@ -68,6 +69,4 @@ const createStyles = ({ colors, gutter }) => ({
   readable: { width: '100%', maxWidth: sizes.contentWidth + 2 * gutter, alignSelf: 'center' },
   centered: { flexGrow: 1, justifyContent: 'center' },
   limited: { maxHeight: MAX_STACK_HEIGHT },
-  leadColumn: { flex: 2 },
-  mainColumn: { flex: 3, borderLeftWidth: sizes.outline, borderColor: colors.outline },
 });

@@ -3,11 +3,11 @@ import { AppText } from '../../../components/ui/AppText';
 import { FeaturedCard } from '../../../components/ui/Card';
 import { IconCircle } from '../../../components/ui/IconCircle';
 import { Column, Row } from '../../../components/ui/Stack';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { IconCard } from '../common/IconCard';
 import { RichText } from '../common/RichText';
 import { SplitBody } from '../common/SplitBody';
 import { Figure } from '../figures/Figure';
-import { useIsShort } from '../hooks/useIsShort';
 import { useLessonAudio } from '../hooks/useLessonAudio';
 
 function ClosingTask({ text, passScore }) {
@@ -45,7 +45,7 @@ function ClosingTask({ text, passScore }) {
 /** One of listLessonPages. */
 export function LessonPage({ page, overline, passScore, footer }) {
   const player = useLessonAudio();
-  const isShort = useIsShort();
+  const isShort = useIsShortWindow();
   const lead = (
     <Column gap="sm">
       <Column gap="xs">

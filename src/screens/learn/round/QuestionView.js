@@ -5,11 +5,11 @@ import { Button } from '../../../components/ui/Button';
 import { ScreenFooter } from '../../../components/ui/Screen';
 import { Column } from '../../../components/ui/Stack';
 import { useHaptics } from '../../../hooks/useHaptics';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { joinDetails } from '../../../lib/format';
 import { EmphasizedText, removeEmphasis } from '../common/RichText';
 import { SplitBody } from '../common/SplitBody';
 import { Figure } from '../figures/Figure';
-import { useIsShort } from '../hooks/useIsShort';
 import { useLessonAudio } from '../hooks/useLessonAudio';
 import { FeedbackPanel } from './FeedbackPanel';
 import { ChoiceInput, MultiSelectInput } from './inputs/ChoiceInput';
@@ -41,7 +41,7 @@ export function QuestionView({ question, outcome, status, nextLabel, onAnswer, o
   const scrollRef = useRef(null);
   // A second tap can arrive before the render that locks the input.
   const isAnsweredRef = useRef(false);
-  const isShort = useIsShort();
+  const isShort = useIsShortWindow();
   const promptVariant =
     isShort || removeEmphasis(prompt).length > MAX_LARGE_PROMPT_LENGTH ? 'title' : 'largeTitle';
   const isFigureInInput = input.kind === 'fretboard' && figure?.kind === 'fretboard';

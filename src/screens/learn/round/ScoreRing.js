@@ -5,7 +5,7 @@ import { AppText } from '../../../components/ui/AppText';
 import { ProgressRing } from '../../../components/ui/ProgressRing';
 import { spacingScale } from '../../../constants/tokens';
 import { useAppearance } from '../../../contexts/AppearanceContext';
-import { useIsShort } from '../hooks/useIsShort';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 
 const REGULAR_RING = { diameter: 188, thickness: 12, scoreVariant: 'hero' };
 const SHORT_RING = { diameter: 128, thickness: 8, scoreVariant: 'display' };
@@ -24,7 +24,7 @@ const PICKS = [
 
 export function ScoreRing({ score, label, isSuccess }) {
   const { colors } = useAppearance();
-  const { diameter, thickness, scoreVariant } = useIsShort() ? SHORT_RING : REGULAR_RING;
+  const { diameter, thickness, scoreVariant } = useIsShortWindow() ? SHORT_RING : REGULAR_RING;
   const color = isSuccess ? 'success' : 'warning';
   return (
     <View style={styles.frame}>

@@ -6,8 +6,10 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { Notice } from '../../../components/ui/Notice';
 import { ScreenBody, ScreenFooter } from '../../../components/ui/Screen';
 import { SectionLabel } from '../../../components/ui/SectionLabel';
+import { SplitPanes } from '../../../components/ui/SplitPanes';
 import { useStoreActions } from '../../../contexts/StoresContext';
 import { useBusyAction } from '../../../hooks/useBusyAction';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { formatCount } from '../../../lib/format';
 import { getDefaultDueDate } from '../../../lib/teaching/calendar';
 import { describeDueDate } from '../../../lib/teaching/dueDates';
@@ -15,9 +17,7 @@ import { getInitialSelection, splitRecipients } from '../../../lib/teaching/reci
 import { findSharingProblem } from '../../../lib/teaching/sharedLessons';
 import { DueDateChoices, DueDateSheet } from '../common/DueDateSheet';
 import { LessonMark } from '../common/LessonMark';
-import { SplitPanes } from '../common/SplitPanes';
 import { useSheet } from '../hooks/useSheet';
-import { useTeachLayout } from '../hooks/useTeachLayout';
 import { RecipientList } from './RecipientList';
 
 /** Chooses the due date and the students for the catalog `entry`. */
@@ -25,7 +25,7 @@ export function AssignForm({ dashboard, entry, initialStudentId }) {
   const navigation = useNavigation();
   const { assignLesson } = useStoreActions('teaching');
   const { showToast } = useStoreActions('toasts');
-  const { isSplit } = useTeachLayout();
+  const { isSplit } = useWindowLayout();
   const { todayId } = dashboard;
   const [dueDate, setDueDate] = useState(getDefaultDueDate(todayId));
   const [selectedIds, setSelectedIds] = useState(() =>

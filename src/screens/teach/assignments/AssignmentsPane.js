@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { EmptyView } from '../../../components/ui/EmptyView';
 import { ScreenBody } from '../../../components/ui/Screen';
+import { SplitPanes } from '../../../components/ui/SplitPanes';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { formatNumber, joinDetails } from '../../../lib/format';
 import {
   describeGroupDueDates,
@@ -12,13 +14,11 @@ import { GroupedList } from '../common/GroupedList';
 import { LessonMark } from '../common/LessonMark';
 import { RecordRow } from '../common/RecordRow';
 import { CompletionRing } from '../common/ResultFigures';
-import { SplitPanes } from '../common/SplitPanes';
-import { useTeachLayout } from '../hooks/useTeachLayout';
 import { LessonGroupDetails } from './LessonGroupDetails';
 
 export function AssignmentsPane({ dashboard, onAddStudent }) {
   const navigation = useNavigation();
-  const { isSplit } = useTeachLayout();
+  const { isSplit } = useWindowLayout();
   const { lessonGroups, lessonGroupsById, todayId } = dashboard;
   const [selectedId, setSelectedId] = useState(lessonGroups[0]?.id);
 

@@ -5,16 +5,16 @@ import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { Card, FeaturedCard } from '../../../components/ui/Card';
 import { Row } from '../../../components/ui/Stack';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { listAssignmentSections } from '../../../lib/teaching/dashboard';
 import { describeGroupDueDates } from '../../../lib/teaching/describeAssignments';
 import { isAssignable } from '../../../lib/teaching/lessonCatalog';
 import { listUnfinished } from '../../../lib/teaching/results';
 import { GroupedList } from '../common/GroupedList';
+import { PaneHeader } from '../common/PaneHeader';
 import { ResultStatistics } from '../common/ResultFigures';
-import { PaneHeader } from '../common/SplitPanes';
 import { StudentAvatar } from '../common/StudentAvatar';
 import { useSheet } from '../hooks/useSheet';
-import { useTeachLayout } from '../hooks/useTeachLayout';
 import { AssignmentMenu } from './AssignmentMenu';
 import { AssignmentRow } from './AssignmentRow';
 import { AssignmentSheets } from './AssignmentSheets';
@@ -22,7 +22,7 @@ import { AssignmentSheets } from './AssignmentSheets';
 /** Who has passed one lesson. With `isPane` it stands beside the list and has its own title. */
 export function LessonGroupDetails({ dashboard: { todayId, catalog }, group, isPane = false }) {
   const navigation = useNavigation();
-  const { isNarrow } = useTeachLayout();
+  const { isNarrow } = useWindowLayout();
   const menu = useSheet();
   const [visibleSheet, setVisibleSheet] = useState(null);
   const SummaryCard = isPane ? Card : FeaturedCard;

@@ -7,8 +7,8 @@ import { Column, FLEXIBLE, Row } from '../../../components/ui/Stack';
 import { Touchable } from '../../../components/ui/Touchable';
 import { radii, sizes, spacingScale } from '../../../constants/tokens';
 import { useStyles } from '../../../hooks/useStyles';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { getMonthStartId, listMonthWeeks } from '../../../lib/teaching/calendar';
-import { useTeachLayout } from '../hooks/useTeachLayout';
 
 const WEEKDAY_LABELS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
@@ -40,7 +40,7 @@ function DayCell({ dayId, todayId, isSelected, onPress }) {
 /** Chooses a day from `todayId` on. It opens on the month of `value` if that is such a day. */
 export function CalendarPicker({ value, todayId, onChange }) {
   const styles = useStyles(createStyles);
-  const { isNarrow } = useTeachLayout();
+  const { isNarrow } = useWindowLayout();
   const [monthStartId, setMonthStartId] = useState(
     getMonthStartId(value > todayId ? value : todayId),
   );

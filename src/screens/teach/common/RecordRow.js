@@ -4,7 +4,7 @@ import { Column, Row } from '../../../components/ui/Stack';
 import { Touchable } from '../../../components/ui/Touchable';
 import { radii, sizes, spacingScale } from '../../../constants/tokens';
 import { useStyles } from '../../../hooks/useStyles';
-import { useTeachLayout } from '../hooks/useTeachLayout';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 
 /**
  * The content of a GroupedList row. `trailing` is part of the row's control, and `action` is a second
@@ -25,7 +25,7 @@ export function RecordRow({
   ...touchableProps
 }) {
   const styles = useStyles(createStyles);
-  const { isNarrow } = useTeachLayout();
+  const { isNarrow } = useWindowLayout();
   const content = (
     <>
       {!isNarrow && leading}

@@ -5,23 +5,23 @@ import { CardList } from '../../../components/ui/Card';
 import { EmptyView } from '../../../components/ui/EmptyView';
 import { ListRow } from '../../../components/ui/ListRow';
 import { SearchField } from '../../../components/ui/SearchField';
+import { SplitPanes } from '../../../components/ui/SplitPanes';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useAppStore } from '../../../contexts/StoresContext';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { formatCount } from '../../../lib/format';
 import { describeLessonUse } from '../../../lib/teaching/describeAssignments';
 import { createOwnSection, listCourseSections } from '../../../lib/teaching/lessonSections';
 import { GroupedList } from '../common/GroupedList';
 import { NoMatchView } from '../common/NoMatchView';
-import { SplitPanes } from '../common/SplitPanes';
 import { useSheet } from '../hooks/useSheet';
-import { useTeachLayout } from '../hooks/useTeachLayout';
 import { LessonMenu } from './LessonMenu';
 import { LessonRow } from './LessonRow';
 
 export function LessonsPane({ dashboard: { catalog, lessonGroupsById } }) {
   const navigation = useNavigation();
   const { createId } = useServices();
-  const { isSplit } = useTeachLayout();
+  const { isSplit } = useWindowLayout();
   const draftCount = useAppStore('lessonDrafts', ({ draftsById }) => draftsById.size);
   const [query, setQuery] = useState('');
   const menu = useSheet();

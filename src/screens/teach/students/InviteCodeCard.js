@@ -6,8 +6,8 @@ import { Card } from '../../../components/ui/Card';
 import { Column } from '../../../components/ui/Stack';
 import { fontFamilies, radii } from '../../../constants/tokens';
 import { useStyles } from '../../../hooks/useStyles';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { formatCount } from '../../../lib/format';
-import { useTeachLayout } from '../hooks/useTeachLayout';
 
 const QR_CODE_SIZE = 192;
 const NARROW_QR_CODE_SIZE = 152;
@@ -16,7 +16,7 @@ const QUIET_ZONE_SIZE = 24;
 
 export function InviteCodeCard({ url, formattedCode, remainingDayCount }) {
   const styles = useStyles(createStyles);
-  const { isNarrow } = useTeachLayout();
+  const { isNarrow } = useWindowLayout();
   return (
     <Card isSelected style={styles.card}>
       <View accessible role="img" aria-label="QR code of the invite link" style={styles.qrCode}>

@@ -7,16 +7,16 @@ import { EmptyView } from '../../../components/ui/EmptyView';
 import { ScreenBody } from '../../../components/ui/Screen';
 import { SearchField } from '../../../components/ui/SearchField';
 import { SectionLabel } from '../../../components/ui/SectionLabel';
+import { SplitPanes } from '../../../components/ui/SplitPanes';
 import { Column, Row } from '../../../components/ui/Stack';
 import { spacingScale } from '../../../constants/tokens';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { formatCount } from '../../../lib/format';
 import { MIN_SEARCHABLE_STUDENT_COUNT, searchStudents } from '../../../lib/teaching/search';
 import { AssignFooter } from '../common/AssignFooter';
 import { GroupedList } from '../common/GroupedList';
 import { NoMatchView } from '../common/NoMatchView';
 import { FIGURE_COLUMN_WIDTH } from '../common/ResultFigures';
-import { SplitPanes } from '../common/SplitPanes';
-import { useTeachLayout } from '../hooks/useTeachLayout';
 import { DashboardCard } from './DashboardCard';
 import { StudentDetails } from './StudentDetails';
 import { StudentRow } from './StudentRow';
@@ -46,7 +46,7 @@ function RosterHeading() {
 
 export function StudentsPane({ dashboard, onAddStudent, onShowInvite }) {
   const navigation = useNavigation();
-  const { isSplit } = useTeachLayout();
+  const { isSplit } = useWindowLayout();
   const [query, setQuery] = useState('');
   const [showsFormer, setShowsFormer] = useState(false);
   const [selectedId, setSelectedId] = useState(dashboard.currentSummaries[0]?.id);

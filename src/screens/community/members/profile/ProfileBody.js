@@ -1,16 +1,18 @@
 import { StyleSheet } from 'react-native';
+import { ScreenBody } from '../../../../components/ui/Screen';
 import { SectionLabel } from '../../../../components/ui/SectionLabel';
+import { SplitPanes } from '../../../../components/ui/SplitPanes';
 import { Column } from '../../../../components/ui/Stack';
 import { spacingScale } from '../../../../constants/tokens';
+import { useWindowLayout } from '../../../../hooks/useWindowLayout';
 import { MemberArrangements } from '../../MemberArrangements';
 import { FollowButton } from '../FollowButton';
-import { SplitView, useIsSplit } from '../SplitView';
 import { OwnProfileActions } from './OwnProfileActions';
 import { ProfileCard } from './ProfileCard';
 
 /** The profile above its arrangements, or beside them in a wide window. */
 export function ProfileBody({ profile, isOwn, results }) {
-  const isSplit = useIsSplit();
+  const { isSplit } = useWindowLayout();
   const summary = (
     <>
       <ProfileCard profile={profile} isOwn={isOwn} />
@@ -23,15 +25,13 @@ export function ProfileBody({ profile, isOwn, results }) {
       <SectionLabel label="Arrangements" />
     </Column>
   );
-  const list = (
-    <MemberArrangements
-      ownerId={profile.id}
-      results={results}
-      header={header}
-      hasGutters={!isSplit}
-    />
+  const list = <MemberArrangements ownerId={profile.id} results={results} header={header} />;
+  if (!isSplit) return list;
+  return (
+    <SplitPanes secondPane={list}>
+      <ScreenBody>{summary}</ScreenBody>
+    </SplitPanes>
   );
-  return isSplit ? <SplitView panel={summary}>{list}</SplitView> : list;
 }
 
 const styles = StyleSheet.create({ header: { paddingBottom: spacingScale.md } });
