@@ -1,4 +1,5 @@
 import { durationsMs } from '../../src/constants/tokens';
+import { createRange } from '../../src/lib/numbers';
 import { test as appTest, expect } from '../support/AppPage';
 import { createGigSong, WIDE_CHORDS_CHART } from '../support/gigFixtures';
 import { GigPage } from '../support/GigPage';
@@ -107,6 +108,30 @@ test.describe('setlists', () => {
     await app.fillField('Tempo (BPM)', '104');
     await app.pressInSheet('Save tempo');
     await expect(app.getText('Ready. Every tempo is set.')).toBeVisible();
+  });
+
+  test('saving a tempo continues with the next song that lacks one', async ({ app, gig }) => {
+    await gig.openEditor({
+      songs: ['Opener', 'Closer'].map((title) => createGigSong(title, { bpm: null })),
+    });
+    await app.pressControl('Set tempo: Opener');
+    await app.fillField('Tempo (BPM)', '104');
+    await app.pressControl('Save and go to the next song');
+    await app.getControl('Closer', 'heading').waitFor();
+    await app.fillField('Tempo (BPM)', '72');
+    await app.pressInSheet('Save tempo');
+    await expect(app.getText('Ready. Every tempo is set.')).toBeVisible();
+  });
+
+  test('the Stage tab mounts only the visible cards of 200 setlists', async ({ app, page }) => {
+    const setlists = createRange(1, 200).map((number) =>
+      createTestSetlist({ name: `Set ${number}` }),
+    );
+    await app.launch({ tier: 'premium', records: { setlists } });
+    await app.pressControl('Stage', 'tab');
+    const cards = page.getByRole('button', { name: /^Set \d+$/ });
+    await cards.first().waitFor();
+    expect(await cards.count()).toBeLessThan(30);
   });
 
   test('deleting a song names its setlist, and restoring it restores the entry', async ({
@@ -221,6 +246,12 @@ test.describe('gig mode', () => {
     await gig.expectCurrentBar('Lanterns');
   });
 
+  test('the chart has 60% of the height of a 320-point phone', async ({ app, gig, page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await gig.startGig({ entries: [{ songId: 'Opener', notes: 'Start soft' }, 'Ballad'] });
+    expect((await app.getAll('chart').boundingBox()).height / 568).toBeGreaterThanOrEqual(0.6);
+  });
+
   test('rotating keeps the position', async ({ app, gig, page }) => {
     await gig.startGig();
     await app.pressControl('Jump to Chorus');
@@ -270,7 +301,7 @@ test.describe('gig mode', () => {
     await expect(app.getControl('Edit Friday')).toBeVisible();
   });
 
-  test('the largest font keeps every chord in place on a 320-point phone', async ({
+  test('the largest font keeps every chord over its syllable on a 320-point phone', async ({
     app,
     gig,
     page,

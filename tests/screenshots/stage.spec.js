@@ -5,6 +5,7 @@ import { createSampleSongs } from '../support/songFixtures';
 
 const SAMPLES = createSampleSongs();
 const SAMPLE_IDS = SAMPLES.map(({ id }) => id);
+const LONG_TITLE = 'The Night They Closed the Old Harbour Road for Good';
 const BAND_DATA = {
   tier: 'pro',
   songs: [
@@ -73,6 +74,9 @@ defineScreenshots('setlists', async ({ app, launch, capture }) => {
   await app.pressControl('Back');
   await app.pressControl('Open mic');
   await capture('setlist-problems');
+  await app.pressControl('Set tempo: Lanterns');
+  await capture('setlist-tempo');
+  await app.pressInSheet('Close');
   await app.pressControl('Start gig');
   await capture('gig-track-missing');
   await app.pressControl('Next song');
@@ -120,7 +124,10 @@ defineScreenshots('gig', async ({ app, launch, capture }) => {
 });
 
 defineScreenshots('end of a gig', async ({ app, launch, capture }) => {
-  const songs = [createGigSong('Opener', { chordPro: WIDE_CHORDS_CHART }), createGigSong('Closer')];
+  const songs = [
+    createGigSong(LONG_TITLE, { chordPro: WIDE_CHORDS_CHART }),
+    createGigSong(`${LONG_TITLE} (reprise)`, { capo: 3 }),
+  ];
   await launch(
     createGigData({ songs, settings: { stageFontSize: 64, startsSongsAutomatically: true } }),
   );

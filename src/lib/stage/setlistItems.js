@@ -1,6 +1,6 @@
 import { buildChart } from '../chart/buildChart';
 import { captureUserError } from '../errors';
-import { formatCount, joinDetails } from '../format';
+import { formatCount, formatDuration, joinDetails } from '../format';
 import { transposeKey } from '../music/keys';
 import { formatAccidentals } from '../music/notes';
 import { getShapeShift } from '../music/songKeys';
@@ -31,6 +31,9 @@ function getChartSummary(song) {
   return summariesBySong.get(song);
 }
 
+export const getEntryTitle = ({ songId }, songsById) =>
+  songsById.get(songId)?.title ?? ERASED_SONG_TITLE;
+
 /**
  * Joins `entry` with its song. `status` is "playable", "empty", "oversized", "deleted" (restorable)
  * or "erased". `song` has the entry's key and capo, and is null unless its chart can be built.
@@ -40,7 +43,7 @@ export function resolveEntry(entry, songsById) {
   const item = {
     id: entry.id,
     entry,
-    title: storedSong?.title ?? ERASED_SONG_TITLE,
+    title: getEntryTitle(entry, songsById),
     song: null,
     durationMs: 0,
   };
@@ -63,8 +66,7 @@ export function resolveEntry(entry, songsById) {
 export const getTotalDurationMs = (items) =>
   items.reduce((totalMs, item) => totalMs + item.durationMs, 0);
 
-/** What to say of an item whose `status` is not "playable". */
-export const STATUS_LABELS = {
+const STATUS_LABELS = {
   empty: 'Empty chart',
   oversized: 'Chart too long',
   deleted: 'Deleted',
@@ -83,6 +85,12 @@ export function formatItemKey(
     hasCapo && `Capo ${song.capo}`,
     hasCapo && hasChords && includesShapes && `${formatAccidentals(shapeKey)} shapes`,
   );
+}
+
+/** Returns "3:20 · Capo 2", or why the item cannot be played. */
+export function formatItemLength({ status, song, durationMs }) {
+  if (status !== 'playable') return STATUS_LABELS[status];
+  return joinDetails(formatDuration(durationMs), song.capo > 0 && `Capo ${song.capo}`);
 }
 
 /** Returns "9 songs · 29 min". */

@@ -6,22 +6,16 @@ import { StageSettings } from '../../components/music/StageSettings';
 import { BottomSheet } from '../../components/ui/BottomSheet';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { Screen } from '../../components/ui/Screen';
-import { Column } from '../../components/ui/Stack';
 import { StageAppearanceProvider } from '../../contexts/AppearanceContext';
 import { useStoreActions } from '../../contexts/StoresContext';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { usePauseSync } from '../../hooks/usePauseSync';
-import { GigBanner } from './gig/GigBanner';
-import { GigChart } from './gig/GigChart';
-import { GigDock } from './gig/GigDock';
-import { GigHeader } from './gig/GigHeader';
+import { GigContent } from './gig/GigContent';
+import { GigProvider } from './gig/GigContext';
 import { GigPedals } from './gig/GigPedals';
 import { GigSongsSheet } from './gig/GigSongsSheet';
-import { GigSummary } from './gig/GigSummary';
-
 import { SilencedToasts } from './gig/SilencedToasts';
-import { useGig } from './gig/useGig';
 import { useRememberSetlist } from './useRememberSetlist';
 
 /** `route.params` is `{ setlistId, startIndex }`, `{ songId }` or `{ resumedGig }`. */
@@ -34,14 +28,15 @@ export function GigScreen({ route, navigation }) {
       <StatusBar hidden />
       <NavigationBar hidden />
       <SilencedToasts>
-        <Gig params={route.params} navigation={navigation} />
+        <GigProvider params={route.params}>
+          <Gig navigation={navigation} />
+        </GigProvider>
       </SilencedToasts>
     </StageAppearanceProvider>
   );
 }
 
-function Gig({ params, navigation }) {
-  const gig = useGig(params);
+function Gig({ navigation }) {
   const { clearGig } = useStoreActions('gig');
   const { leaveScreen, confirmProps } = useLeaveGuard(true);
 
@@ -59,20 +54,9 @@ function Gig({ params, navigation }) {
 
   return (
     <Screen>
-      {gig.item ? (
-        <>
-          <GigHeader gig={gig} onExit={() => navigation.goBack()} onOpenSheet={setSheetName} />
-          <Column isFlexible>
-            <GigChart gig={gig} />
-            <GigBanner gig={gig} />
-          </Column>
-          <GigDock gig={gig} onOpenSheet={setSheetName} />
-        </>
-      ) : (
-        <GigSummary gig={gig} onFindSong={() => setSheetName('songs')} onFinish={finishGig} />
-      )}
-      <GigPedals gig={gig} isCovered={sheetName !== null || confirmProps.isVisible} />
-      <GigSongsSheet gig={gig} {...getSheetProps('songs')} />
+      <GigContent onOpenSheet={setSheetName} onFinish={finishGig} />
+      <GigPedals isCovered={sheetName !== null || confirmProps.isVisible} />
+      <GigSongsSheet {...getSheetProps('songs')} />
       <BottomSheet title="Stage display" doneLabel="Done" {...getSheetProps('settings')}>
         <StageSettings />
       </BottomSheet>

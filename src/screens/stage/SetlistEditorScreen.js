@@ -5,14 +5,16 @@ import { IconButton } from '../../components/ui/IconButton';
 import { ReorderableList } from '../../components/ui/ReorderableList';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { SplitPanes } from '../../components/ui/SplitPanes';
 import { sizes, spacingScale } from '../../constants/tokens';
 import { useAppStore, useStoreActions } from '../../contexts/StoresContext';
 import { useRunAction } from '../../hooks/useRunAction';
 import { useStyles } from '../../hooks/useStyles';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { formatCount, formatDuration } from '../../lib/format';
 import { EntryRow } from './editor/EntryRow';
 import { EntrySheet } from './editor/EntrySheet';
-import { ReadinessDock } from './editor/ReadinessDock';
+import { ReadinessDock, ReadinessPane } from './editor/Readiness';
 import { SetlistMenu } from './editor/SetlistMenu';
 import { useRememberSetlist } from './useRememberSetlist';
 import { useSetlistItems } from './useSetlistItems';
@@ -23,7 +25,9 @@ export function SetlistEditorScreen({ route, navigation }) {
   const { setlistId } = route.params;
   const styles = useStyles(createStyles);
   const setlist = useAppStore('setlists', ({ setlistsById }) => setlistsById.get(setlistId));
-  const { items, durationMs, problems, trackCount } = useSetlistItems(setlist);
+  const summary = useSetlistItems(setlist);
+  const { items, durationMs } = summary;
+  const { isSplit } = useWindowLayout();
   const { moveEntry } = useStoreActions('setlists');
   const runAction = useRunAction();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
@@ -50,35 +54,32 @@ export function SetlistEditorScreen({ route, navigation }) {
           onPress={() => setIsMenuVisible(true)}
         />
       </ScreenHeader>
-      <ReorderableList
-        items={items}
-        getItemLabel={getItemTitle}
-        renderItem={(rowProps) => <EntryRow {...rowProps} onOpen={openEntry} />}
-        onMove={(fromIndex, toIndex) =>
-          runAction(() => moveEntry(setlistId, items[fromIndex].id, toIndex))
-        }
-        ItemSeparatorComponent={Divider}
-        ListEmptyComponent={
-          <EmptyView
-            icon="list"
-            title="No songs in this setlist"
-            message="Add songs from your library, then drag them into order."
-            action={{
-              label: 'Choose songs',
-              icon: 'add',
-              variant: 'filled',
-              onPress: openSongPicker,
-            }}
-          />
-        }
-        contentContainerStyle={styles.list}
-      />
-      <ReadinessDock
-        setlistId={setlistId}
-        hasSongs={items.length > 0}
-        problems={problems}
-        trackCount={trackCount}
-      />
+      <SplitPanes secondPane={isSplit && <ReadinessPane setlistId={setlistId} {...summary} />}>
+        <ReorderableList
+          items={items}
+          getItemLabel={getItemTitle}
+          renderItem={(rowProps) => <EntryRow {...rowProps} onOpen={openEntry} />}
+          onMove={(fromIndex, toIndex) =>
+            runAction(() => moveEntry(setlistId, items[fromIndex].id, toIndex))
+          }
+          ItemSeparatorComponent={Divider}
+          ListEmptyComponent={
+            <EmptyView
+              icon="list"
+              title="No songs in this setlist"
+              message="Add songs from your library, then drag them into order."
+              action={{
+                label: 'Choose songs',
+                icon: 'add',
+                variant: 'filled',
+                onPress: openSongPicker,
+              }}
+            />
+          }
+          contentContainerStyle={styles.list}
+        />
+      </SplitPanes>
+      {!isSplit && <ReadinessDock setlistId={setlistId} {...summary} />}
       {openedIndex >= 0 && (
         <EntrySheet
           setlistId={setlistId}

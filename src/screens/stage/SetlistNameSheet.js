@@ -1,20 +1,15 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { BottomSheet } from '../../components/ui/BottomSheet';
 import { Button } from '../../components/ui/Button';
 import { FormTextField } from '../../components/ui/FormTextField';
 import { useBusyAction } from '../../hooks/useBusyAction';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { setlistNameSchema } from '../../lib/stage/setlistSchema';
 
 const formSchema = z.object({ name: setlistNameSchema });
 
 function NameForm({ initialName, submitLabel, onSubmit, onDone }) {
-  const form = useForm({
-    defaultValues: { name: initialName },
-    resolver: zodResolver(formSchema),
-    shouldFocusError: false,
-  });
+  const form = useSchemaForm(formSchema, { name: initialName });
   const [submitName, isBusy] = useBusyAction(onSubmit);
   const handleSubmit = form.handleSubmit(async ({ name }) => {
     if (await submitName(name)) onDone();

@@ -6,14 +6,17 @@ import { EmptyView } from '../../components/ui/EmptyView';
 import { Screen, ScreenFooter } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SearchField } from '../../components/ui/SearchField';
+import { SplitPanes } from '../../components/ui/SplitPanes';
 import { Column } from '../../components/ui/Stack';
 import { sizes, spacingScale } from '../../constants/tokens';
 import { useAppStore, useStoreActions } from '../../contexts/StoresContext';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { useSongSearch } from '../../hooks/useSongSearch';
 import { useStyles } from '../../hooks/useStyles';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { formatCount } from '../../lib/format';
 import { SelectableSongRow } from './editor/SelectableSongRow';
+import { SelectedSongs } from './editor/SelectedSongs';
 
 // FlashList would otherwise keep the old first row in view when the results change.
 const NO_POSITION_TRACKING = { disabled: true };
@@ -22,6 +25,7 @@ const NO_POSITION_TRACKING = { disabled: true };
 export function SetlistSongsScreen({ route, navigation }) {
   const { setlistId } = route.params;
   const styles = useStyles(createStyles);
+  const { isSplit } = useWindowLayout();
   const setlist = useAppStore('setlists', ({ setlistsById }) => setlistsById.get(setlistId));
   const hasLibrarySongs = useAppStore('songs', (state) => state.songs.length > 0);
   const { appendSongs } = useStoreActions('setlists');
@@ -46,11 +50,32 @@ export function SetlistSongsScreen({ route, navigation }) {
     />
   );
 
+  const footer = (
+    <ScreenFooter>
+      <Button
+        label={
+          selectedIds.length > 0
+            ? `Add ${formatCount(selectedIds.length, 'song')}`
+            : 'Tap songs in playing order'
+        }
+        isDisabled={selectedIds.length === 0}
+        isBusy={isBusy}
+        onPress={addSelectedSongs}
+      />
+    </ScreenFooter>
+  );
+  const selectionPane = (
+    <>
+      <SelectedSongs songIds={selectedIds} onRemove={toggleSong} />
+      {footer}
+    </>
+  );
+
   return (
     <Screen>
       <ScreenHeader title="Add songs" subtitle={setlist.name} isModal />
       {hasLibrarySongs ? (
-        <>
+        <SplitPanes secondPane={isSplit && selectionPane}>
           <Column isFlexible gap="sm" style={styles.column}>
             <SearchField label="Search your library" value={query} onChangeText={setQuery} />
             <FlashList
@@ -70,19 +95,8 @@ export function SetlistSongsScreen({ route, navigation }) {
               keyboardShouldPersistTaps="handled"
             />
           </Column>
-          <ScreenFooter>
-            <Button
-              label={
-                selectedIds.length > 0
-                  ? `Add ${formatCount(selectedIds.length, 'song')}`
-                  : 'Tap songs in playing order'
-              }
-              isDisabled={selectedIds.length === 0}
-              isBusy={isBusy}
-              onPress={addSelectedSongs}
-            />
-          </ScreenFooter>
-        </>
+          {!isSplit && footer}
+        </SplitPanes>
       ) : (
         <EmptyView
           icon="musical-notes-outline"

@@ -1,45 +1,23 @@
-import { useMemo, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useStore } from 'zustand';
-import { spacingScale, textStyles } from '../../../constants/tokens';
-import { useAppearance } from '../../../contexts/AppearanceContext';
-import { createChartLayout } from '../../../lib/chart/layout/createChartLayout';
+import { spacingScale } from '../../../constants/tokens';
 import { createRange } from '../../../lib/numbers';
 import { findBarIndexAtY, getBarTravel, isInBar } from '../../../lib/stage/prompterPosition';
 import { ChartLine } from './ChartLine';
-import { createStagePalette } from './chartPalette';
 import { CurrentBar } from './CurrentBar';
 import { CurrentLineBand } from './CurrentLineBand';
 import { DRAG_REPORT_DISTANCE, usePrompterGesture } from './usePrompterGesture';
+import { usePrompterLayout } from './usePrompterLayout';
 import { usePrompterScroll } from './usePrompterScroll';
 
-// The left margin holds the line marker and the highlight's inset; the right one only the inset.
-const MARGIN_EM = { phone: 0.72, tablet: 1.1, right: 0.36 };
-const LABEL_SCALE = 0.36;
 // Lines this far outside the viewport are rendered too.
 const RENDER_MARGINS = { following: spacingScale.xxl, held: 2 * DRAG_REPORT_DISTANCE };
 
-function useLineProps(fontSize) {
-  const appearance = useAppearance();
-  return useMemo(() => {
-    const marginWidth = Math.round(fontSize * MARGIN_EM[appearance.isTablet ? 'tablet' : 'phone']);
-    const labelStyle = {
-      marginLeft: marginWidth - spacingScale.lg,
-      fontSize: Math.max(Math.round(fontSize * LABEL_SCALE), textStyles.caption.fontSize),
-      lineHeight: textStyles.title.lineHeight,
-    };
-    return { palette: createStagePalette(appearance), marginWidth, labelStyle, isBold: true };
-  }, [appearance, fontSize]);
-}
-
-/**
- * The chart of gig mode: ChartView's layout and lines, moved continuously in step with `player`.
- * A tap or a drag calls `onSeek(barIndex)` unless `isLocked`. `size` and `anchorY` are those of a
- * ChartViewport. It needs a StageAppearanceProvider.
- */
-export function Teleprompter({
+const ScrollingChart = memo(function ScrollingChart({
+  isScrolling,
   chart,
   player,
   speed,
@@ -50,14 +28,12 @@ export function Teleprompter({
   size,
   anchorY,
 }) {
-  const lineProps = useLineProps(fontSize);
-  const width = size.width - lineProps.marginWidth - fontSize * MARGIN_EM.right;
-  const layout = useMemo(
-    () => createChartLayout(chart, { width, fontSize, isBold: true, formatChord }),
-    [chart, width, fontSize, formatChord],
-  );
+  const { layout, lineProps } = usePrompterLayout(chart, {
+    viewportWidth: size.width,
+    fontSize,
+    formatChord,
+  });
   const barIndex = useStore(player, (state) => state.barIndex);
-  const isScrolling = useStore(player, isInBar);
   // null, or `{ y }` where the user holds the chart. With `barIndex`, it was left there on tablature.
   const [hold, setHold] = useState(null);
   if (hold?.barIndex !== undefined && (hold.barIndex !== barIndex || isScrolling)) setHold(null);
@@ -134,6 +110,17 @@ export function Teleprompter({
       </View>
     </GestureDetector>
   );
+});
+
+/**
+ * The chart of gig mode: ChartView's layout and lines, moved continuously in step with `player`.
+ * A tap or a drag calls `onSeek(barIndex)` unless `isLocked`. `size` and `anchorY` are those of a
+ * ChartViewport. It needs a StageAppearanceProvider.
+ */
+export function Teleprompter(props) {
+  // Starting and stopping can mount lines. Deferring that lets the play button respond first.
+  const isScrolling = useDeferredValue(useStore(props.player, isInBar));
+  return <ScrollingChart {...props} isScrolling={isScrolling} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,21 +1,24 @@
+import { useWindowDimensions } from 'react-native';
 import { KeyBadge } from '../../../components/music/KeyBadge';
 import { SongCover } from '../../../components/music/SongCover';
 import { AppText } from '../../../components/ui/AppText';
 import { Icon } from '../../../components/ui/Icon';
 import { Column, Row } from '../../../components/ui/Stack';
 import { Touchable } from '../../../components/ui/Touchable';
-import { radii, sizes, spacingScale } from '../../../constants/tokens';
+import { maxFontScales, radii, sizes, spacingScale } from '../../../constants/tokens';
 import { useStyles } from '../../../hooks/useStyles';
-import { formatDuration, joinDetails } from '../../../lib/format';
-import { formatItemKey, STATUS_LABELS } from '../../../lib/stage/setlistItems';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
+import { joinDetails } from '../../../lib/format';
+import { formatItemKey, formatItemLength } from '../../../lib/stage/setlistItems';
 
 export function EntryRow({ item, index, isDragging, handle, onOpen }) {
   const styles = useStyles(createStyles);
   const { title, song, entry, status } = item;
+  const { isNarrow } = useWindowLayout();
+  const { fontScale } = useWindowDimensions();
+  // The cover gives its room to the title.
+  const hasCover = !isNarrow && fontScale <= maxFontScales.compact;
   const isPlayable = status === 'playable';
-  const details = isPlayable
-    ? joinDetails(formatDuration(item.durationMs), song.capo > 0 && `Capo ${song.capo}`)
-    : STATUS_LABELS[status];
   return (
     <Row style={[styles.row, isDragging && styles.dragging]}>
       <Touchable
@@ -33,7 +36,7 @@ export function EntryRow({ item, index, isDragging, handle, onOpen }) {
         >
           {index + 1}
         </AppText>
-        <SongCover title={title} size={sizes.iconCircle} />
+        {hasCover && <SongCover title={title} size={sizes.iconCircle} />}
         <Column isFlexible style={styles.text}>
           <AppText
             testID="entry-title"
@@ -48,7 +51,7 @@ export function EntryRow({ item, index, isDragging, handle, onOpen }) {
             color={isPlayable ? 'textSecondary' : 'warning'}
             numberOfLines={1}
           >
-            {details}
+            {formatItemLength(item)}
             {entry.notes ? (
               <>
                 {' · '}

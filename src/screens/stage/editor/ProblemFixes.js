@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { Button } from '../../../components/ui/Button';
+import { CardList } from '../../../components/ui/Card';
+import { ListRow } from '../../../components/ui/ListRow';
 import { spacingScale } from '../../../constants/tokens';
 import { useStoreActions } from '../../../contexts/StoresContext';
 import { useAttachTrack } from '../../../hooks/useAttachTrack';
@@ -10,16 +12,24 @@ import { useStyles } from '../../../hooks/useStyles';
 import { SongTempoSheet } from './SongTempoSheet';
 
 const MAX_FIX_WIDTH = 320;
+// A setlist can have hundreds of problems. The rest appear as these are fixed.
+const MAX_FIX_COUNT = 30;
 
-/** One button for each of `problems` (see getReadiness), which fixes it or opens its fix. */
-export function ProblemFixes({ setlistId, problems }) {
+/** One control for each of `problems` (see getReadiness), which fixes it or opens its fix. */
+export function ProblemFixes({ setlistId, problems, isVertical = false }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const runAction = useRunAction();
   const { restoreSong } = useStoreActions('songs');
   const { removeEntry } = useStoreActions('setlists');
   const [attachTrack, isAttaching] = useAttachTrack();
-  const [tempoSheet, setTempoSheet] = useState({ song: null, isVisible: false });
+  const [tempoSheet, setTempoSheet] = useState({ song: null, nextSong: null, isVisible: false });
+
+  function openTempoSheet(song) {
+    const songs = problems.filter(({ kind }) => kind === 'tempo').map(({ item }) => item.song);
+    const nextSong = songs[songs.findIndex(({ id }) => id === song.id) + 1];
+    setTempoSheet({ song, nextSong, isVisible: true });
+  }
 
   function getFix({ kind, item }) {
     const { songId } = item.entry;
@@ -27,7 +37,7 @@ export function ProblemFixes({ setlistId, problems }) {
       return {
         verb: 'Set tempo',
         icon: 'speedometer-outline',
-        onPress: () => setTempoSheet({ song: item.song, isVisible: true }),
+        onPress: () => openTempoSheet(item.song),
       };
     if (kind === 'track')
       return {
@@ -56,33 +66,52 @@ export function ProblemFixes({ setlistId, problems }) {
   }
 
   function renderFix(problem) {
-    const { verb, ...buttonProps } = getFix(problem);
-    return (
+    const { verb, icon, isBusy, onPress } = getFix(problem);
+    const { id, title } = problem.item;
+    const key = `${problem.kind}-${id}`;
+    const label = `${verb}: ${title}`;
+    return isVertical ? (
+      <ListRow
+        key={key}
+        accessibilityLabel={label}
+        icon={icon}
+        iconColor="warning"
+        title={title}
+        subtitle={verb}
+        isDisabled={isBusy}
+        onPress={onPress}
+      />
+    ) : (
       <Button
-        key={`${problem.kind}-${problem.item.id}`}
-        label={`${verb}: ${problem.item.title}`}
+        key={key}
+        label={label}
+        icon={icon}
         variant="raised"
         isCompact
+        isBusy={isBusy}
+        onPress={onPress}
         style={styles.fix}
-        {...buttonProps}
       />
     );
   }
 
+  const fixes = problems.slice(0, MAX_FIX_COUNT).map(renderFix);
   return (
     <>
-      {problems.length > 0 && (
+      {fixes.length > 0 && isVertical && <CardList>{fixes}</CardList>}
+      {fixes.length > 0 && !isVertical && (
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
           style={styles.strip}
           contentContainerStyle={styles.fixes}
         >
-          {problems.map(renderFix)}
+          {fixes}
         </ScrollView>
       )}
       <SongTempoSheet
         {...tempoSheet}
+        onNext={openTempoSheet}
         onClose={() => setTempoSheet({ ...tempoSheet, isVisible: false })}
       />
     </>

@@ -1,21 +1,16 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { TempoField } from '../../../components/music/TempoField';
 import { BottomSheet } from '../../../components/ui/BottomSheet';
 import { Button } from '../../../components/ui/Button';
 import { useStoreActions } from '../../../contexts/StoresContext';
 import { useBusyAction } from '../../../hooks/useBusyAction';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { songDetailsSchema } from '../../../lib/library/songForm';
 
 const tempoSchema = songDetailsSchema.pick({ bpm: true });
 
-function MissingTempoForm({ songId, onDone }) {
+function MissingTempoForm({ songId, submitLabel, onDone }) {
   const { updateSong } = useStoreActions('songs');
-  const { control, handleSubmit } = useForm({
-    defaultValues: { bpm: '' },
-    resolver: zodResolver(tempoSchema),
-    shouldFocusError: false,
-  });
+  const { control, handleSubmit } = useSchemaForm(tempoSchema, { bpm: '' });
   const [saveTempo, isBusy] = useBusyAction(async ({ bpm }) => {
     await updateSong(songId, { bpm });
     onDone();
@@ -23,12 +18,13 @@ function MissingTempoForm({ songId, onDone }) {
   return (
     <>
       <TempoField control={control} />
-      <Button label="Save tempo" isBusy={isBusy} onPress={handleSubmit(saveTempo)} />
+      <Button label={submitLabel} isBusy={isBusy} onPress={handleSubmit(saveTempo)} />
     </>
   );
 }
 
-export function SongTempoSheet({ song, isVisible, onClose }) {
+/** Asks for the tempo of `song`. With a `nextSong` that lacks one too, saving calls `onNext(nextSong)`. */
+export function SongTempoSheet({ song, nextSong, isVisible, onNext, onClose }) {
   return (
     <BottomSheet
       title={song?.title}
@@ -36,7 +32,12 @@ export function SongTempoSheet({ song, isVisible, onClose }) {
       isVisible={isVisible}
       onClose={onClose}
     >
-      <MissingTempoForm songId={song?.id} onDone={onClose} />
+      <MissingTempoForm
+        key={song?.id}
+        songId={song?.id}
+        submitLabel={nextSong ? 'Save and go to the next song' : 'Save tempo'}
+        onDone={nextSong ? () => onNext(nextSong) : onClose}
+      />
     </BottomSheet>
   );
 }

@@ -6,6 +6,7 @@ import { radii, spacingScale } from '../../../constants/tokens';
 import { useAppearance } from '../../../contexts/AppearanceContext';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useStyles } from '../../../hooks/useStyles';
+import { useGig } from './GigContext';
 
 function getPromptText({ prompt, isRequest, nextItem }) {
   if (prompt === 'unlock') return 'Hold the lock to unlock';
@@ -15,7 +16,8 @@ function getPromptText({ prompt, isRequest, nextItem }) {
 }
 
 /** The count-in, or what to do next. It floats over the chart and takes no touch. */
-export function GigBanner({ gig }) {
+export function GigBanner() {
+  const gig = useGig();
   const styles = useStyles(createStyles);
   const { isTablet } = useAppearance();
   const countInBeat = useStore(gig.player, (state) => state.countInBeat);

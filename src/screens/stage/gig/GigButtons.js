@@ -1,16 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useStore } from 'zustand';
 import { Icon } from '../../../components/ui/Icon';
 import { Touchable } from '../../../components/ui/Touchable';
 import { radii, spacingScale } from '../../../constants/tokens';
 import { useAppearance } from '../../../contexts/AppearanceContext';
 import { useHaptics } from '../../../hooks/useHaptics';
-import { useStyles } from '../../../hooks/useStyles';
-import { GigIconButton } from './GigIconButton';
 import { useStableCallback } from '../../../hooks/useStableCallback';
+import { useStyles } from '../../../hooks/useStyles';
+import { useGig } from './GigContext';
+import { GigIconButton } from './GigIconButton';
 
 const UNLOCK_ACTIONS = [{ name: 'longpress', label: 'Unlock' }];
 
-export function PlayButton({ gig: { player, chart, isLocked, togglePlayback }, diameter }) {
+const PlaybackToggle = memo(function PlaybackToggle({ player, diameter, isDisabled, onPress }) {
   const styles = useStyles(createStyles);
   const { isTablet } = useAppearance();
   const isPlaying = useStore(player, (state) => state.isPlaying);
@@ -18,8 +21,8 @@ export function PlayButton({ gig: { player, chart, isLocked, togglePlayback }, d
     <Touchable
       accessibilityLabel={isPlaying ? 'Pause' : 'Play'}
       haptic="impact"
-      isDisabled={isLocked || chart.bars.length === 0}
-      onPress={togglePlayback}
+      isDisabled={isDisabled}
+      onPress={onPress}
       style={[styles.play, { width: diameter, height: diameter }]}
     >
       <Icon
@@ -30,9 +33,38 @@ export function PlayButton({ gig: { player, chart, isLocked, togglePlayback }, d
       />
     </Touchable>
   );
+});
+
+export function PlayButton({ diameter }) {
+  const { player, chart, isLocked, togglePlayback } = useGig();
+  const handlePress = useStableCallback(togglePlayback);
+  return (
+    <PlaybackToggle
+      player={player}
+      diameter={diameter}
+      isDisabled={isLocked || chart.bars.length === 0}
+      onPress={handlePress}
+    />
+  );
 }
 
-export function SkipButton({ gig, direction, diameter }) {
+export function ExitButton({ diameter }) {
+  const navigation = useNavigation();
+  const { isLocked } = useGig();
+  return (
+    <GigIconButton
+      icon="close"
+      variant="raised"
+      diameter={diameter}
+      accessibilityLabel="Leave gig mode"
+      isDisabled={isLocked}
+      onPress={() => navigation.goBack()}
+    />
+  );
+}
+
+export function SkipButton({ direction, diameter }) {
+  const gig = useGig();
   const isNext = direction === 'next';
   return (
     <GigIconButton
@@ -46,7 +78,8 @@ export function SkipButton({ gig, direction, diameter }) {
   );
 }
 
-export function TrackButton({ gig: { hasTrack, isTrackOn, isLocked, toggleTrack }, diameter }) {
+export function TrackButton({ diameter }) {
+  const { hasTrack, isTrackOn, isLocked, toggleTrack } = useGig();
   return (
     <GigIconButton
       icon={isTrackOn ? 'headset' : 'headset-outline'}
@@ -62,7 +95,8 @@ export function TrackButton({ gig: { hasTrack, isTrackOn, isLocked, toggleTrack 
 }
 
 // Unlocking takes a long press, so that the touch which the lock guards against cannot lift it.
-export function LockButton({ gig: { isLocked, setIsLocked, showPrompt }, diameter }) {
+export function LockButton({ diameter }) {
+  const { isLocked, setIsLocked, showPrompt } = useGig();
   const playHaptic = useHaptics();
   function unlockScreen() {
     playHaptic('success');

@@ -1,6 +1,7 @@
 import { ChartViewport } from '../../../components/music/chart/ChartViewport';
 import { EmptyView } from '../../../components/ui/EmptyView';
 import { ScreenBody } from '../../../components/ui/Screen';
+import { useGig } from './GigContext';
 import { SongPrompters } from './SongPrompters';
 
 const UNPLAYABLE_STATES = {
@@ -26,11 +27,12 @@ const UNPLAYABLE_STATES = {
   },
 };
 
-export function GigChart({ gig }) {
-  if (gig.item.status === 'playable')
-    return (
-      <ChartViewport renderContent={(viewport) => <SongPrompters gig={gig} {...viewport} />} />
-    );
+const renderPrompters = (viewport) => <SongPrompters {...viewport} />;
+const PLAYABLE_CHART = <ChartViewport renderContent={renderPrompters} />;
+
+export function GigChart() {
+  const gig = useGig();
+  if (gig.item.status === 'playable') return PLAYABLE_CHART;
   const action = {
     label: 'Continue the set',
     icon: 'play-skip-forward',

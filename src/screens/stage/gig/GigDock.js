@@ -4,6 +4,7 @@ import { useStyles } from '../../../hooks/useStyles';
 import { LockButton, PlayButton, SkipButton, TrackButton } from './GigButtons';
 import { NextSong } from './NextSong';
 import { QuickActions } from './QuickActions';
+import { TempoNudge } from './TempoNudge';
 import { useGigLayout } from './useGigLayout';
 
 const DIAMETERS = {
@@ -12,45 +13,33 @@ const DIAMETERS = {
   tablet: { play: 96, skip: 76, side: 64 },
 };
 
-/** Everything below the chart. A phone in landscape has room for one row only. */
-export function GigDock({ gig, onOpenSheet }) {
+/** Everything below the chart: one row on a phone in landscape, two on a tablet, else three. */
+export function GigDock({ onOpenSheet }) {
   const styles = useStyles(createStyles);
-  const { isWide, isShort, isTablet } = useGigLayout();
+  const { isShort, isTablet, isUprightPhone } = useGigLayout();
   const phoneDiameters = isShort ? DIAMETERS.short : DIAMETERS.phone;
   const diameters = isTablet ? DIAMETERS.tablet : phoneDiameters;
-  const quickActions = <QuickActions gig={gig} onOpenSheet={onOpenSheet} />;
-  const nextSong = <NextSong nextItem={gig.nextItem} isRequest={gig.isRequest} />;
-  const trackButton = <TrackButton gig={gig} diameter={diameters.side} />;
-  const lockButton = <LockButton gig={gig} diameter={diameters.side} />;
+  const quickActions = <QuickActions onOpenSheet={onOpenSheet} />;
+  const trackButton = <TrackButton diameter={diameters.side} />;
+  const lockButton = <LockButton diameter={diameters.side} />;
   const transport = (
     <Row
       gap={isTablet ? 'xl' : 'sm'}
       justify="space-evenly"
-      style={!isWide && !isTablet && styles.growing}
+      style={isUprightPhone && styles.growing}
     >
-      <SkipButton gig={gig} direction="previous" diameter={diameters.skip} />
-      <PlayButton gig={gig} diameter={diameters.play} />
-      <SkipButton gig={gig} direction="next" diameter={diameters.skip} />
+      <SkipButton direction="previous" diameter={diameters.skip} />
+      <PlayButton diameter={diameters.play} />
+      <SkipButton direction="next" diameter={diameters.skip} />
     </Row>
   );
 
-  if (isWide && isShort) {
+  if (isTablet) {
     return (
-      <Row gap="sm" style={styles.dock}>
-        {nextSong}
-        <Column style={styles.inlineActions}>{quickActions}</Column>
-        {trackButton}
-        {transport}
-        {lockButton}
-      </Row>
-    );
-  }
-  if (isWide) {
-    return (
-      <Column gap="xs" style={styles.dock}>
+      <Column style={[styles.dock, styles.padded]}>
         {quickActions}
         <Row gap="xl">
-          {nextSong}
+          <NextSong />
           {transport}
           <Row isFlexible gap="lg" justify="flex-end">
             {trackButton}
@@ -60,27 +49,44 @@ export function GigDock({ gig, onOpenSheet }) {
       </Column>
     );
   }
+  if (isUprightPhone) {
+    return (
+      <Column gap={isShort ? undefined : 'xs'} style={[styles.dock, !isShort && styles.padded]}>
+        {quickActions}
+        <Row gap="sm">
+          <NextSong />
+          <TempoNudge />
+        </Row>
+        <Row justify="space-between" style={styles.transportRow}>
+          {trackButton}
+          {transport}
+          {lockButton}
+        </Row>
+      </Column>
+    );
+  }
   return (
-    <Column gap={isShort ? 'xs' : 'sm'} style={styles.dock}>
-      {quickActions}
-      {nextSong}
-      <Row justify="space-between">
-        {trackButton}
-        {transport}
-        {lockButton}
-      </Row>
-    </Column>
+    <Row gap="sm" style={[styles.dock, styles.padded]}>
+      <NextSong />
+      <Column style={styles.inlineActions}>{quickActions}</Column>
+      {trackButton}
+      {transport}
+      {lockButton}
+    </Row>
   );
 }
 
 const createStyles = ({ colors, gutter, isTablet }) => ({
   dock: {
     paddingHorizontal: gutter,
-    paddingTop: spacingScale.xs,
-    paddingBottom: isTablet ? spacingScale.md : spacingScale.sm,
     borderTopWidth: sizes.outline,
     borderColor: colors.surfaceElevated,
   },
+  padded: {
+    paddingTop: spacingScale.xs,
+    paddingBottom: isTablet ? spacingScale.sm : spacingScale.xs,
+  },
+  transportRow: { paddingVertical: spacingScale.xs / 2 },
   growing: { flexGrow: 1 },
   inlineActions: { flex: 2 },
 });

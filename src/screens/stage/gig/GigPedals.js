@@ -4,12 +4,14 @@ import { useServices } from '../../../contexts/ServicesContext';
 import { useAppStore } from '../../../contexts/StoresContext';
 import { getPedalCommand } from '../../../lib/stage/chartJumps';
 import { isBounce } from '../../../lib/stage/pedals';
+import { useGig } from './GigContext';
 
 // A sheet's modal holds the keyboard focus until its exit animation has finished.
 const SHEET_DISMISSAL_MS = 2 * durationsMs.exit;
 
 /** Runs the action of each pedal press, also while the screen is locked, unless `isCovered` by a sheet. */
-export function GigPedals({ gig, isCovered }) {
+export function GigPedals({ isCovered }) {
+  const gig = useGig();
   const { clock, pedals } = useServices();
   const bindings = useAppStore('settings', (settings) => settings.pedalBindings);
   const lastPressRef = useRef(null);

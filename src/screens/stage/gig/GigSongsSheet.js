@@ -11,11 +11,13 @@ import { formatCount, joinDetails } from '../../../lib/format';
 import { formatAccidentals } from '../../../lib/music/notes';
 import { getSoundingKey } from '../../../lib/music/songKeys';
 import { formatItemKey } from '../../../lib/stage/setlistItems';
+import { useGig } from './GigContext';
 
 const MAX_RESULT_COUNT = 30;
 const CURRENT_MARK = <Icon name="musical-notes" color="accentText" />;
 
-function SetRows({ gig, onClose }) {
+function SetRows({ onClose }) {
+  const gig = useGig();
   return gig.items.map((item, index) => {
     const isCurrent = item.id === gig.item?.id;
     function handlePress() {
@@ -64,7 +66,8 @@ function RequestRows({ songs, onChoose }) {
   );
 }
 
-function SongChoices({ gig, onClose }) {
+function SongChoices({ onClose }) {
+  const gig = useGig();
   const [query, setQuery] = useState('');
   const songs = useSongSearch(query, 'title');
   const showsSet = query.trim() === '' && gig.items.length > 1;
@@ -78,7 +81,7 @@ function SongChoices({ gig, onClose }) {
       <Column>
         <SectionLabel label={showsSet ? gig.name : 'Your library'} />
         {showsSet ? (
-          <SetRows gig={gig} onClose={onClose} />
+          <SetRows onClose={onClose} />
         ) : (
           <RequestRows songs={songs} onChoose={handleChooseRequest} />
         )}
@@ -88,7 +91,7 @@ function SongChoices({ gig, onClose }) {
 }
 
 /** Jumps within the set, or opens a library song as a request. The setlist is not changed. */
-export function GigSongsSheet({ gig, isVisible, onClose }) {
+export function GigSongsSheet({ isVisible, onClose }) {
   return (
     <BottomSheet
       title="Find a song"
@@ -96,7 +99,7 @@ export function GigSongsSheet({ gig, isVisible, onClose }) {
       isVisible={isVisible}
       onClose={onClose}
     >
-      <SongChoices gig={gig} onClose={onClose} />
+      <SongChoices onClose={onClose} />
     </BottomSheet>
   );
 }

@@ -1,51 +1,40 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../../components/ui/AppText';
 import { Badge } from '../../../components/ui/Badge';
 import { Button } from '../../../components/ui/Button';
-import { Card, CardList } from '../../../components/ui/Card';
+import { CardList } from '../../../components/ui/Card';
 import { EmptyView } from '../../../components/ui/EmptyView';
 import { ListRow } from '../../../components/ui/ListRow';
 import { ScreenBody, ScreenFooter } from '../../../components/ui/Screen';
+import { SplitPanes } from '../../../components/ui/SplitPanes';
 import { Column, FLEXIBLE, Row } from '../../../components/ui/Stack';
 import { useServices } from '../../../contexts/ServicesContext';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { formatDuration } from '../../../lib/format';
+import { Statistic } from '../Statistic';
+import { useGig } from './GigContext';
 import { GigBanner } from './GigBanner';
 
 const REQUEST_BADGE = <Badge label="Request" color="accentText" />;
 
-function Statistic({ value, label }) {
+function PlayedSongs() {
+  const { playedSongs } = useGig().state;
   return (
-    <Card accessible style={FLEXIBLE}>
-      <Column align="center">
-        <AppText
-          variant="display"
-          color="accentText"
-          isTabular
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.2}
-        >
-          {value}
-        </AppText>
-        <AppText variant="caption" color="textSecondary" align="center">
-          {label}
-        </AppText>
-      </Column>
-    </Card>
+    <CardList>
+      {playedSongs.map(({ id, title, isRequest }, index) => (
+        <ListRow key={id} title={`${index + 1}. ${title}`} trailing={isRequest && REQUEST_BADGE} />
+      ))}
+    </CardList>
   );
 }
 
-function PlayedSet({
-  gig: {
-    name,
-    durationMs,
-    state: { playedSongs, startedAt },
-  },
-}) {
+function SetFigures() {
+  const { name, durationMs, state } = useGig();
+  const { playedSongs, startedAt } = state;
   const { clock } = useServices();
   const [elapsedMs] = useState(() => Math.max(clock.getTimestampMs() - startedAt, 0));
   return (
-    <Column gap="md" style={styles.playedSet}>
+    <Column gap="md" style={styles.centered}>
       <Column>
         <EmptyView
           icon="sparkles"
@@ -63,26 +52,24 @@ function PlayedSet({
           label={`of ${formatDuration(durationMs)} planned`}
         />
       </Row>
-      {playedSongs.length > 0 && (
-        <CardList>
-          {playedSongs.map(({ id, title, isRequest }, index) => (
-            <ListRow
-              key={id}
-              title={`${index + 1}. ${title}`}
-              trailing={isRequest && REQUEST_BADGE}
-            />
-          ))}
-        </CardList>
-      )}
     </Column>
   );
 }
 
 /** Shown after the last song, and for a setlist that has none. */
-export function GigSummary({ gig, onFindSong, onFinish }) {
-  const isEmpty = gig.items.length === 0 && gig.state.playedSongs.length === 0;
+export function GigSummary({ onFindSong, onFinish }) {
+  const gig = useGig();
+  const { isSplit } = useWindowLayout();
+  const hasPlayedSongs = gig.state.playedSongs.length > 0;
+  const isEmpty = gig.items.length === 0 && !hasPlayedSongs;
+  const songList = hasPlayedSongs && <PlayedSongs />;
+  const songPane = isSplit && hasPlayedSongs && (
+    <ScreenBody>
+      <Column style={styles.centered}>{songList}</Column>
+    </ScreenBody>
+  );
   return (
-    <>
+    <SplitPanes secondPane={songPane}>
       <Column isFlexible>
         <ScreenBody>
           {isEmpty ? (
@@ -92,10 +79,11 @@ export function GigSummary({ gig, onFindSong, onFinish }) {
               message="You can still play any song from your library."
             />
           ) : (
-            <PlayedSet gig={gig} />
+            <SetFigures />
           )}
+          {!isSplit && songList}
         </ScreenBody>
-        <GigBanner gig={gig} />
+        <GigBanner />
       </Column>
       <ScreenFooter>
         <Row gap="sm" align="stretch">
@@ -118,8 +106,8 @@ export function GigSummary({ gig, onFindSong, onFinish }) {
         </Row>
         <Button label="Finish" onPress={onFinish} />
       </ScreenFooter>
-    </>
+    </SplitPanes>
   );
 }
 
-const styles = StyleSheet.create({ playedSet: { flexGrow: 1, justifyContent: 'center' } });
+const styles = StyleSheet.create({ centered: { flexGrow: 1, justifyContent: 'center' } });

@@ -1,55 +1,54 @@
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { Column, FLEXIBLE, Row } from '../../../components/ui/Stack';
-import { radii, spacingScale } from '../../../constants/tokens';
-import { useStyles } from '../../../hooks/useStyles';
+import { maxFontScales } from '../../../constants/tokens';
 import { formatItemKey } from '../../../lib/stage/setlistItems';
+import { useGig } from './GigContext';
 import { useGigLayout } from './useGigLayout';
 
-const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
+const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: maxFontScales.compact };
 
-/** The song that follows, with the key and capo to prepare: a strip, or a column in a wide dock. */
-export function NextSong({ nextItem, isRequest }) {
-  const styles = useStyles(createStyles);
-  const { isWide, isShort, isTablet } = useGigLayout();
-  const Layout = isWide ? Column : Row;
-  return (
-    <Layout
-      accessible
-      testID="next-song"
-      style={isWide ? FLEXIBLE : [styles.strip, isShort && styles.shortStrip]}
+/** The song that follows, with the key and capo to prepare. A phone has room for two lines. */
+export function NextSong() {
+  const { nextItem, isRequest } = useGig();
+  const { isTablet, isLandscape, isNarrow } = useGigLayout();
+  const isLarge = isTablet && isLandscape;
+  const label = (
+    <AppText variant="overline" color="textSecondary" {...LINE_PROPS} style={styles.label}>
+      {isRequest && nextItem ? 'Back to' : 'Next'}
+    </AppText>
+  );
+  const titleVariant = isLarge ? 'largeTitle' : 'title';
+  const title = (
+    <AppText variant={isTablet ? titleVariant : 'bodyStrong'} {...LINE_PROPS}>
+      {nextItem?.title ?? 'End of the set'}
+    </AppText>
+  );
+  const phoneKeyVariant = isNarrow ? 'captionStrong' : 'button';
+  const key = nextItem && (
+    <AppText
+      variant={isTablet ? 'title' : phoneKeyVariant}
+      color="accentText"
+      {...LINE_PROPS}
+      style={!isTablet && FLEXIBLE}
     >
-      <AppText variant="overline" color="textSecondary" {...LINE_PROPS} style={styles.fixed}>
-        {isRequest && nextItem ? 'Back to' : 'Next'}
-      </AppText>
-      <AppText
-        variant={isTablet ? 'largeTitle' : 'bodyStrong'}
-        style={!isWide && FLEXIBLE}
-        {...LINE_PROPS}
-      >
-        {nextItem?.title ?? 'End of the set'}
-      </AppText>
-      {nextItem && (
-        <AppText
-          variant={isTablet ? 'title' : 'button'}
-          color="accentText"
-          {...LINE_PROPS}
-          style={styles.fixed}
-        >
-          {formatItemKey(nextItem, { includesShapes: isTablet })}
-        </AppText>
+      {formatItemKey(nextItem, { includesShapes: isLarge })}
+    </AppText>
+  );
+  return (
+    <Column accessible isFlexible testID="next-song">
+      {isTablet ? (
+        label
+      ) : (
+        <Row gap="sm">
+          {label}
+          {key}
+        </Row>
       )}
-    </Layout>
+      {title}
+      {isTablet && key}
+    </Column>
   );
 }
 
-const createStyles = ({ colors, isTablet }) => ({
-  strip: {
-    gap: isTablet ? spacingScale.lg : spacingScale.sm,
-    paddingHorizontal: isTablet ? spacingScale.lg : spacingScale.md,
-    paddingVertical: spacingScale.sm,
-    borderRadius: radii.button,
-    backgroundColor: colors.surface,
-  },
-  shortStrip: { paddingVertical: spacingScale.xs },
-  fixed: { flexShrink: 0 },
-});
+const styles = StyleSheet.create({ label: { flexShrink: 0 } });

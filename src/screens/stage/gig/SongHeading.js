@@ -1,16 +1,17 @@
 import { useStore } from 'zustand';
 import { AppText } from '../../../components/ui/AppText';
 import { Column } from '../../../components/ui/Stack';
+import { maxFontScales } from '../../../constants/tokens';
 import { useAppearance } from '../../../contexts/AppearanceContext';
 import { joinDetails } from '../../../lib/format';
 import { formatItemKey } from '../../../lib/stage/setlistItems';
+import { useGig } from './GigContext';
 
 const TRACK_PROBLEMS = {
   missing: 'Track not found',
   unreadable: 'Track cannot be played',
   tooLongToShift: 'Track too long to change key',
 };
-const MAX_FONT_SCALE = 1.2;
 
 function getTrackProblem({ trackStatus, hasOutputFailed }) {
   if (hasOutputFailed && trackStatus === 'ready') return 'No sound. Turn the track off to play on';
@@ -23,14 +24,15 @@ function DetailText(textProps) {
     <AppText
       variant={isTablet ? 'heading' : 'captionStrong'}
       color="textSecondary"
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScales.compact}
       {...textProps}
     />
   );
 }
 
 /** What is wrong with the track, and the entry's notes, after `prefix`. It is empty if there is neither. */
-export function SongRemarks({ gig: { player, item }, prefix }) {
+export function SongRemarks({ prefix }) {
+  const { player, item } = useGig();
   const trackProblem = useStore(player, getTrackProblem);
   const { notes } = item.entry;
   if (!trackProblem && !notes) return null;
@@ -49,9 +51,9 @@ export function SongRemarks({ gig: { player, item }, prefix }) {
 }
 
 /** The title, key and time signature, followed by the remarks if `includesRemarks`. */
-export function SongHeading({ gig, includesRemarks }) {
+export function SongHeading({ includesRemarks }) {
   const { isTablet } = useAppearance();
-  const { item } = gig;
+  const { item } = useGig();
   return (
     <Column isFlexible>
       <AppText
@@ -59,13 +61,13 @@ export function SongHeading({ gig, includesRemarks }) {
         testID="gig-title"
         variant={isTablet ? 'largeTitle' : 'heading'}
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScales.compact}
       >
         {item.title}
       </AppText>
       <DetailText>
         {joinDetails(formatItemKey(item), item.song?.timeSig)}
-        {includesRemarks && <SongRemarks gig={gig} prefix=" · " />}
+        {includesRemarks && <SongRemarks prefix=" · " />}
       </DetailText>
     </Column>
   );

@@ -1,11 +1,14 @@
-import { memo, useDeferredValue } from 'react';
+import { memo, startTransition, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import { Teleprompter } from '../../../components/music/chart/Teleprompter';
-import { useChart } from '../../../hooks/useChart';
 import { useChordFormatter } from '../../../hooks/useChordFormatter';
 import { useStableCallback } from '../../../hooks/useStableCallback';
 import { useStageFontSize } from '../../../hooks/useStageFontSize';
+import { useGig } from './GigContext';
+
+// Long enough for the frame of a song change to be drawn before the next chart is built.
+const PREPARATION_DELAY_MS = 50;
 
 // A hidden chart rests at its first bar.
 const RESTING_PLAYER = createStore(() => ({
@@ -14,9 +17,21 @@ const RESTING_PLAYER = createStore(() => ({
   getPositionMs: () => 0,
 }));
 
-const SongPrompter = memo(function SongPrompter({ song, ...prompterProps }) {
+// Returns `nextItem` once PREPARATION_DELAY_MS has passed, and the previous one until then.
+function usePreparedItem(nextItem) {
+  const [preparedItem, setPreparedItem] = useState(null);
+  useEffect(() => {
+    const timerId = setTimeout(
+      () => startTransition(() => setPreparedItem(nextItem)),
+      PREPARATION_DELAY_MS,
+    );
+    return () => clearTimeout(timerId);
+  }, [nextItem]);
+  return preparedItem;
+}
+
+const SongPrompter = memo(function SongPrompter({ song, chart, ...prompterProps }) {
   const [fontSize] = useStageFontSize();
-  const chart = useChart(song);
   const formatChord = useChordFormatter(song, chart);
   return (
     <Teleprompter chart={chart} fontSize={fontSize} formatChord={formatChord} {...prompterProps} />
@@ -27,10 +42,10 @@ const SongPrompter = memo(function SongPrompter({ song, ...prompterProps }) {
  * Shows the chart of the current song. The next song's chart is mounted, hidden, after that frame,
  * so a song change only has to reveal it. `size` and `anchorY` are those of a ChartViewport.
  */
-export function SongPrompters({ gig, size, anchorY }) {
-  const { item, nextItem } = gig;
-  const handleSeek = useStableCallback(gig.continueFromBar);
-  const preparedItem = useDeferredValue(nextItem, null);
+export function SongPrompters({ size, anchorY }) {
+  const { item, nextItem, getChart, player, tempo, isLocked, continueFromBar } = useGig();
+  const handleSeek = useStableCallback(continueFromBar);
+  const preparedItem = usePreparedItem(nextItem);
   const hasPreparedItem = preparedItem?.status === 'playable' && preparedItem.id !== item.id;
 
   return (hasPreparedItem ? [item, preparedItem] : [item]).map(({ id, song }) => {
@@ -45,9 +60,10 @@ export function SongPrompters({ gig, size, anchorY }) {
       >
         <SongPrompter
           song={song}
-          player={isCurrent ? gig.player : RESTING_PLAYER}
-          speed={isCurrent ? gig.tempo.speed : 1}
-          isLocked={gig.isLocked}
+          chart={getChart(song)}
+          player={isCurrent ? player : RESTING_PLAYER}
+          speed={isCurrent ? tempo.speed : 1}
+          isLocked={isLocked}
           onSeek={handleSeek}
           size={size}
           anchorY={anchorY}

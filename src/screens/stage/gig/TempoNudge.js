@@ -2,6 +2,7 @@ import { AppText } from '../../../components/ui/AppText';
 import { Column, Row } from '../../../components/ui/Stack';
 import { sizes } from '../../../constants/tokens';
 import { useAppearance } from '../../../contexts/AppearanceContext';
+import { useGig } from './GigContext';
 import { BeatDots } from './BeatDots';
 import { GigIconButton } from './GigIconButton';
 
@@ -11,10 +12,12 @@ const DOT_SIZES = {
 };
 
 /** Shows the beat and changes the tempo of this performance. The song's own tempo stays as it is. */
-export function TempoNudge({ gig: { player, chart, tempo, isLocked, nudgeTempo } }) {
+export function TempoNudge() {
+  const { player, chart, tempo, isLocked, nudgeTempo } = useGig();
   const { isTablet } = useAppearance();
   const { stepCount, minStepCount, maxStepCount } = tempo;
   const diameter = isTablet ? sizes.button : sizes.touchTarget;
+  if (chart.bars.length === 0) return null;
   return (
     <Row>
       <GigIconButton

@@ -1,11 +1,11 @@
-import { useWindowDimensions } from 'react-native';
 import { useAppearance } from '../../../contexts/AppearanceContext';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 
-const MIN_REGULAR_HEIGHT = 640;
-
-/** Returns `{ isWide, isShort, isTablet }`. A short window gives the chart room by shrinking the controls. */
+/** `isShort` gives the chart room by shrinking the controls. `isUprightPhone` has the least width. */
 export function useGigLayout() {
-  const { width, height } = useWindowDimensions();
+  const { isLandscape, isNarrow } = useWindowLayout();
   const { isTablet } = useAppearance();
-  return { isWide: width > height, isShort: !isTablet && height < MIN_REGULAR_HEIGHT, isTablet };
+  const isShort = useIsShortWindow() && !isTablet;
+  return { isLandscape, isNarrow, isShort, isTablet, isUprightPhone: !isLandscape && !isTablet };
 }

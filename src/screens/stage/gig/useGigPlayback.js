@@ -1,8 +1,6 @@
 import { startTransition, useEffect, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { useAppStore } from '../../../contexts/StoresContext';
-import { useChart } from '../../../hooks/useChart';
 import { usePlayer } from '../../../hooks/usePlayer';
-import { BLANK_DRAFT } from '../../../lib/library/songs';
 import { getNudgedTempo } from '../../../lib/stage/tempoNudge';
 
 // `isTrackOn` null follows the setting.
@@ -12,7 +10,7 @@ const INITIAL_ADJUSTMENTS = { tempoStepCount: 0, isTrackOn: null, hasEnded: fals
  * Plays `song`, which is absent for a deleted song and after the set, on one player for the whole
  * gig. A new `cue` resets the position, the tempo nudge and the track switch.
  */
-export function useGigPlayback(song, cue) {
+export function useGigPlayback(song, chart, cue) {
   const playsTracks = useAppStore('settings', (settings) => settings.playsStageTracks);
   const hasCountIn = useAppStore('settings', (settings) => settings.hasStageCountIn);
   const startsAutomatically = useAppStore(
@@ -23,7 +21,6 @@ export function useGigPlayback(song, cue) {
   const adjustments = saved.cue === cue ? saved : INITIAL_ADJUSTMENTS;
   const updateAdjustments = (changes) => setSaved({ ...adjustments, ...changes, cue });
 
-  const chart = useChart(song ?? BLANK_DRAFT);
   const tempo = getNudgedTempo(song?.bpm, adjustments.tempoStepCount);
   const hasTrack = Boolean(song?.backingTrackId);
   const isTrackOn = hasTrack && (adjustments.isTrackOn ?? playsTracks);
@@ -60,7 +57,6 @@ export function useGigPlayback(song, cue) {
   );
 
   return {
-    chart,
     player,
     tempo,
     hasTrack,

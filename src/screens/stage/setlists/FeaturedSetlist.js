@@ -1,58 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
-import { useWindowDimensions, View } from 'react-native';
-import { SongCover } from '../../../components/music/SongCover';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { Badge } from '../../../components/ui/Badge';
 import { Button } from '../../../components/ui/Button';
 import { FeaturedCard } from '../../../components/ui/Card';
 import { Column, FLEXIBLE, Row } from '../../../components/ui/Stack';
-import { radii, sizes, spacingScale } from '../../../constants/tokens';
-import { useAppearance } from '../../../contexts/AppearanceContext';
-import { useStyles } from '../../../hooks/useStyles';
+import { spacingScale } from '../../../constants/tokens';
 import { formatCount, joinDetails } from '../../../lib/format';
 import { formatProblems } from '../../../lib/stage/readiness';
 import { formatSetSize } from '../../../lib/stage/setlistItems';
-import { useSetlistItems } from '../useSetlistItems';
-
-const COVER_SIZE = 47;
-
-function CoverStrip({ items }) {
-  const styles = useStyles(createStyles);
-  const { gutter } = useAppearance();
-  const cardWidth = Math.min(useWindowDimensions().width - 2 * gutter, sizes.contentWidth);
-  const innerWidth = cardWidth - 2 * (spacingScale.lg + sizes.outline);
-  const slotCount = Math.floor((innerWidth + spacingScale.sm) / (COVER_SIZE + spacingScale.sm));
-  const shownItems = items.length > slotCount ? items.slice(0, slotCount - 1) : items;
-  return (
-    <Row aria-hidden gap="sm">
-      {shownItems.map(({ id, title }) => (
-        <SongCover key={id} title={title} size={COVER_SIZE} />
-      ))}
-      {shownItems.length < items.length && (
-        <View style={styles.overflow}>
-          <AppText variant="captionStrong" allowFontScaling={false}>
-            +{items.length - shownItems.length}
-          </AppText>
-        </View>
-      )}
-    </Row>
-  );
-}
+import { CoverStrip } from './CoverStrip';
+import { useSetlistSummary } from './useSetlistSummary';
 
 export function FeaturedSetlist({ setlist, isLastOpened }) {
-  const styles = useStyles(createStyles);
   const navigation = useNavigation();
-  const { items, durationMs, problems, trackCount } = useSetlistItems(setlist);
+  const { titles, isPending, durationMs, problems, trackCount } = useSetlistSummary(setlist);
   const params = { setlistId: setlist.id };
-  const hasSongs = items.length > 0;
+  const hasSongs = titles.length > 0;
   return (
     <FeaturedCard>
       <Column gap="xs">
-        <Row justify="space-between">
+        <Row justify="space-between" style={styles.status}>
           <AppText variant="overline" color="accentText">
             {isLastOpened ? 'Last opened' : 'Newest'}
           </AppText>
-          {hasSongs && problems.length === 0 && (
+          {hasSongs && !isPending && problems.length === 0 && (
             <Badge label="Ready" icon="checkmark-circle" color="success" />
           )}
           {problems.length > 0 && (
@@ -64,7 +36,7 @@ export function FeaturedSetlist({ setlist, isLastOpened }) {
         </AppText>
         <AppText color="textSecondary">
           {joinDetails(
-            formatSetSize(items.length, durationMs),
+            formatSetSize(titles.length, durationMs),
             trackCount > 0 && formatCount(trackCount, 'backing track'),
           )}
         </AppText>
@@ -74,7 +46,7 @@ export function FeaturedSetlist({ setlist, isLastOpened }) {
           </AppText>
         )}
       </Column>
-      {hasSongs && <CoverStrip items={items} />}
+      {hasSongs && <CoverStrip titles={titles} />}
       <Row gap="sm" style={styles.actions}>
         {hasSongs ? (
           <Button
@@ -102,14 +74,8 @@ export function FeaturedSetlist({ setlist, isLastOpened }) {
   );
 }
 
-const createStyles = ({ colors }) => ({
-  overflow: {
-    width: COVER_SIZE,
-    height: COVER_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.field,
-    backgroundColor: colors.outline,
-  },
+const styles = StyleSheet.create({
+  // Reserves the height of the badge, which appears after the first frame.
+  status: { minHeight: spacingScale.xl + spacingScale.xs },
   actions: { marginTop: spacingScale.xs },
 });

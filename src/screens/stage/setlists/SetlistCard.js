@@ -10,18 +10,18 @@ import { useStyles } from '../../../hooks/useStyles';
 import { joinDetails } from '../../../lib/format';
 import { formatProblems } from '../../../lib/stage/readiness';
 import { formatSetSize } from '../../../lib/stage/setlistItems';
-import { useSetlistItems } from '../useSetlistItems';
+import { useSetlistSummary } from './useSetlistSummary';
 
 const MOSAIC_TILE_COUNT = 4;
 
-function CoverMosaic({ items }) {
+function CoverMosaic({ titles }) {
   const styles = useStyles(createStyles);
-  const isGrid = items.length >= MOSAIC_TILE_COUNT;
+  const isGrid = titles.length >= MOSAIC_TILE_COUNT;
   return (
     <View style={styles.mosaic}>
-      {items.length === 0 && <Icon name="list" color="textSecondary" size="lg" />}
-      {items.slice(0, isGrid ? MOSAIC_TILE_COUNT : 1).map(({ id, title }) => (
-        <SongCover key={id} title={title} size={isGrid ? sizes.row / 2 : sizes.row} />
+      {titles.length === 0 && <Icon name="list" color="textSecondary" size="lg" />}
+      {titles.slice(0, isGrid ? MOSAIC_TILE_COUNT : 1).map((title, index) => (
+        <SongCover key={index} title={title} size={isGrid ? sizes.row / 2 : sizes.row} />
       ))}
     </View>
   );
@@ -30,8 +30,8 @@ function CoverMosaic({ items }) {
 export function SetlistCard({ setlist }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
-  const { items, durationMs, problems } = useSetlistItems(setlist);
-  const size = formatSetSize(items.length, durationMs);
+  const { titles, durationMs, problems } = useSetlistSummary(setlist);
+  const size = formatSetSize(titles.length, durationMs);
   const problemText = problems.length > 1 ? `${problems.length} to fix` : formatProblems(problems);
   return (
     <Card
@@ -40,7 +40,7 @@ export function SetlistCard({ setlist }) {
       onPress={() => navigation.navigate('SetlistEditor', { setlistId: setlist.id })}
       style={styles.card}
     >
-      <CoverMosaic items={items} />
+      <CoverMosaic titles={titles} />
       <Column isFlexible>
         <AppText variant="heading" numberOfLines={1}>
           {setlist.name}
@@ -63,7 +63,12 @@ export function SetlistCard({ setlist }) {
 }
 
 const createStyles = ({ colors }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', padding: spacingScale.md },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacingScale.md,
+    marginBottom: spacingScale.md,
+  },
   mosaic: {
     width: sizes.row,
     height: sizes.row,

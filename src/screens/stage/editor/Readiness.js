@@ -4,11 +4,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { Icon } from '../../../components/ui/Icon';
-import { ScreenFooter } from '../../../components/ui/Screen';
+import { ScreenBody, ScreenFooter } from '../../../components/ui/Screen';
 import { FLEXIBLE, Row } from '../../../components/ui/Stack';
 import { radii, sizes, spacingScale } from '../../../constants/tokens';
 import { useStyles } from '../../../hooks/useStyles';
+import { formatDuration } from '../../../lib/format';
 import { formatPassedChecks, formatProblems } from '../../../lib/stage/readiness';
+import { Statistic } from '../Statistic';
 import { ProblemFixes } from './ProblemFixes';
 
 function ReadinessLine({ problems, trackCount }) {
@@ -28,28 +30,59 @@ function ReadinessLine({ problems, trackCount }) {
   );
 }
 
-/** Says whether the setlist is ready, and starts the gig. No problem prevents starting it. */
-export function ReadinessDock({ setlistId, hasSongs, problems, trackCount }) {
-  const styles = useStyles(createStyles);
+// No problem prevents starting a gig.
+function StartButton({ setlistId, hasSongs }) {
   const navigation = useNavigation();
+  return (
+    <Button
+      label="Start gig"
+      icon="play"
+      variant={hasSongs ? 'filled' : 'raised'}
+      onPress={() => navigation.navigate('Gig', { setlistId })}
+    />
+  );
+}
+
+/** The side pane of a wide editor: the set's figures, a row for each problem, and "Start gig". */
+export function ReadinessPane({ setlistId, items, durationMs, problems, trackCount }) {
+  const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const hasSongs = items.length > 0;
+  return (
+    <View style={[styles.pane, { paddingBottom: insets.bottom }]}>
+      <ScreenBody>
+        <Row gap="md" align="stretch">
+          <Statistic value={items.length} label={items.length === 1 ? 'song' : 'songs'} />
+          <Statistic value={formatDuration(durationMs)} label="of music" />
+        </Row>
+        {hasSongs && <ReadinessLine problems={problems} trackCount={trackCount} />}
+        <ProblemFixes setlistId={setlistId} problems={problems} isVertical />
+      </ScreenBody>
+      <ScreenFooter>
+        <StartButton setlistId={setlistId} hasSongs={hasSongs} />
+      </ScreenFooter>
+    </View>
+  );
+}
+
+/** The dock of a narrow editor: whether the setlist is ready, its fixes, and "Start gig". */
+export function ReadinessDock({ setlistId, items, problems, trackCount }) {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const hasSongs = items.length > 0;
   return (
     <View style={[styles.dock, { paddingBottom: insets.bottom }]}>
       <ScreenFooter>
         {hasSongs && <ReadinessLine problems={problems} trackCount={trackCount} />}
         <ProblemFixes setlistId={setlistId} problems={problems} />
-        <Button
-          label="Start gig"
-          icon="play"
-          variant={hasSongs ? 'filled' : 'raised'}
-          onPress={() => navigation.navigate('Gig', { setlistId })}
-        />
+        <StartButton setlistId={setlistId} hasSongs={hasSongs} />
       </ScreenFooter>
     </View>
   );
 }
 
 const createStyles = ({ colors }) => ({
+  pane: { flex: 1 },
   dock: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

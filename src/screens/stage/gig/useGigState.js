@@ -1,6 +1,8 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useAppStore, useStoreActions } from '../../../contexts/StoresContext';
+import { BLANK_DRAFT } from '../../../lib/library/songs';
+import { createChartCache } from '../../../lib/stage/createChartCache';
 import {
   addPlayedSong,
   createCue,
@@ -18,7 +20,7 @@ import { useGigPrompt } from './useGigPrompt';
 const MIN_PLAYED_MS = 30000;
 
 /** Returns the state and commands of gig mode. `item` is the song on screen, if the set is not over. */
-export function useGig(params) {
+export function useGigState(params) {
   const { clock } = useServices();
   const { saveGig } = useStoreActions('gig');
   const setlistsById = useAppStore('setlists', (state) => state.setlistsById);
@@ -37,11 +39,16 @@ export function useGig(params) {
     () => entries.map((entry) => resolveEntry(entry, songsById)),
     [entries, songsById],
   );
-  const item = useMemo(() => {
-    const entry = getCueEntry(cue, entries);
-    return entry && resolveEntry(entry, songsById);
-  }, [cue, entries, songsById]);
-  const playback = useGigPlayback(item?.song, cue);
+  const item = useMemo(
+    () =>
+      cue.requestSongId === null
+        ? items[cue.index]
+        : resolveEntry(getCueEntry(cue, entries), songsById),
+    [cue, entries, items, songsById],
+  );
+  const [getChart] = useState(createChartCache);
+  const chart = getChart(item?.song ?? BLANK_DRAFT);
+  const playback = useGigPlayback(item?.song, chart, cue);
   const { prompt, showPrompt } = useGigPrompt();
 
   const shownAtMsRef = useRef(0);
@@ -70,6 +77,8 @@ export function useGig(params) {
     state,
     items,
     item,
+    chart,
+    getChart,
     name: setlistsById.get(setlistId)?.name,
     durationMs: getTotalDurationMs(items),
     isRequest: cue.requestSongId !== null,
