@@ -1,8 +1,9 @@
 import { useAppStore } from '../contexts/StoresContext';
 
 /**
- * Returns `{ track, isMissing }` for the track that is paired with `song`. `track` is its record,
- * which a song from another device lacks. `isMissing` is true if a paired track cannot be played.
+ * Returns `{ track, isMissing, hasTrack }` for the track that is paired with `song`. `track` is its
+ * record, which a song from another device lacks. `isMissing` is true if a paired track cannot be
+ * played, and `hasTrack` if it can.
  */
 export function useSongTrack(song) {
   const trackId = song?.backingTrackId ?? null;
@@ -10,5 +11,6 @@ export function useSongTrack(song) {
   const isFileMissing = useAppStore('tracks', ({ missingTrackIds }) =>
     missingTrackIds.has(trackId),
   );
-  return { track, isMissing: trackId !== null && (!track || isFileMissing) };
+  const hasTrack = track !== undefined && !isFileMissing;
+  return { track, hasTrack, isMissing: trackId !== null && !hasTrack };
 }

@@ -60,6 +60,33 @@ test('saves the detected tempo and the key of the recording', async ({ app }) =>
     .toMatchObject([{ bpm: 192, trackKeyOffset: 1 }]);
 });
 
+test('shows the part of the track at a typed offset', async ({ app }) => {
+  await openAlignment(app);
+  await app.pressControl(/^Bar 1 starts at/);
+  await app.fillField('Milliseconds into the track', '12600');
+  await app.pressInSheet('Move bar 1');
+  await expect(app.getControl('Track position', 'slider')).toHaveAttribute(
+    'aria-valuetext',
+    '0:11',
+  );
+});
+
+test('returns to just before bar 1', async ({ app }) => {
+  await openAlignment(app);
+  const position = app.getControl('Track position', 'slider');
+  await position.click();
+  await expect(position).not.toHaveAttribute('aria-valuetext', '0:00');
+  await app.pressControl('Back to just before bar 1');
+  await expect(position).toHaveAttribute('aria-valuetext', '0:00');
+});
+
+test('skips the intro of a track', async ({ app }) => {
+  await openStudioWithTrack(app, createBarSong(16, { trackOffsetMs: 18000 }), BEATS);
+  await app.pressControl('Play');
+  await app.pressControl('Skip to bar 1');
+  await expect(app.getText('Track intro')).toBeHidden();
+});
+
 test('asks before it discards an alignment', async ({ app }) => {
   await openAlignment(app);
   await app.pressControl('10 ms later');

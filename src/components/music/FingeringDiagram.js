@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import Svg, { Circle, G, Path, Rect, Text as SvgText } from 'react-native-svg';
+import Svg, { Path, Text as SvgText } from 'react-native-svg';
 import { fontFamilies } from '../../constants/tokens';
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { createRange } from '../../lib/numbers';
@@ -16,6 +16,37 @@ const FINGER_LABEL_SIZE = 9;
 const FRET_LABEL_SIZE = 13;
 const MIN_WIDTH_FOR_FINGERS = 80;
 
+// Returns `{ fret, firstString, lastString }` for each barre and each single finger.
+function listStops({ frets, barres }) {
+  return [
+    ...barres.map((fret) => ({
+      fret,
+      firstString: frets.indexOf(fret),
+      lastString: frets.lastIndexOf(fret),
+    })),
+    ...frets.flatMap((fret, stringIndex) =>
+      fret > 0 && !barres.includes(fret)
+        ? [{ fret, firstString: stringIndex, lastString: stringIndex }]
+        : [],
+    ),
+  ];
+}
+
+function getStopPath({ left, right, y }) {
+  const arc = `a${DOT_RADIUS} ${DOT_RADIUS} 0 0 1 0`;
+  return `M${left} ${y - DOT_RADIUS}H${right}${arc} ${2 * DOT_RADIUS}H${left}${arc} ${-2 * DOT_RADIUS}z`;
+}
+
+// A ring above an open string, a cross above a muted one, and nothing above a fretted one.
+function getMarkerPath(fret, x) {
+  if (fret > 0) return '';
+  const size = 2 * MARKER_RADIUS;
+  const arc = `a${MARKER_RADIUS} ${MARKER_RADIUS} 0 0 1`;
+  return fret === 0
+    ? `M${x - MARKER_RADIUS} ${MARKER_Y}${arc} ${size} 0${arc} ${-size} 0`
+    : `M${x - MARKER_RADIUS} ${MARKER_Y - MARKER_RADIUS}l${size} ${size}m0 ${-size}l${-size} ${size}`;
+}
+
 /** A chord box with the low E on the left, or on the right if `isMirrored`. See getFingerings. */
 export const FingeringDiagram = memo(function FingeringDiagram({
   fingering,
@@ -24,7 +55,7 @@ export const FingeringDiagram = memo(function FingeringDiagram({
   isMirrored = false,
 }) {
   const { colors } = useAppearance();
-  const { frets, fingers, baseFret, barres } = fingering;
+  const { frets, fingers, baseFret } = fingering;
   const fretCount = Math.max(MIN_FRET_COUNT, ...frets);
   const getX = (stringIndex) =>
     GRID.left +
@@ -35,48 +66,14 @@ export const FingeringDiagram = memo(function FingeringDiagram({
     ...frets.map((_, stringIndex) => `M${getX(stringIndex)} ${GRID.top}v${GRID.height}`),
     ...createRange(0, fretCount).map((fret) => `M${GRID.left} ${getY(fret)}h${GRID.width}`),
   ].join('');
-
-  function renderStop(fret, firstString, lastString) {
+  const stops = listStops(fingering).map(({ fret, firstString, lastString }) => {
     const [left, right] = [getX(firstString), getX(lastString)].sort((a, b) => a - b);
-    const y = getY(fret - 0.5);
-    return (
-      <G key={`${fret}-${firstString}`}>
-        <Rect
-          x={left - DOT_RADIUS}
-          y={y - DOT_RADIUS}
-          width={right - left + 2 * DOT_RADIUS}
-          height={2 * DOT_RADIUS}
-          rx={DOT_RADIUS}
-          fill={dotColor}
-        />
-        {width >= MIN_WIDTH_FOR_FINGERS && fingers[firstString] > 0 && (
-          <SvgText
-            x={(left + right) / 2}
-            y={y + FINGER_LABEL_SIZE / 3}
-            fill={colors.background}
-            fontFamily={fontFamilies.extraBold}
-            fontSize={FINGER_LABEL_SIZE}
-            textAnchor="middle"
-          >
-            {fingers[firstString]}
-          </SvgText>
-        )}
-      </G>
-    );
-  }
+    return { left, right, y: getY(fret - 0.5), finger: fingers[firstString] };
+  });
+  const labelledStops =
+    width >= MIN_WIDTH_FOR_FINGERS ? stops.filter(({ finger }) => finger > 0) : [];
 
-  function renderUnfrettedString(fret, stringIndex) {
-    const x = getX(stringIndex);
-    if (fret === 0) return <Circle key={stringIndex} cx={x} cy={MARKER_Y} r={MARKER_RADIUS} />;
-    const size = 2 * MARKER_RADIUS;
-    return (
-      <Path
-        key={stringIndex}
-        d={`M${x - MARKER_RADIUS} ${MARKER_Y - MARKER_RADIUS}l${size} ${size}m0 ${-size}l${-size} ${size}`}
-      />
-    );
-  }
-
+  // Each SVG element is a native view, so shapes of one style share a Path.
   return (
     <Svg
       aria-hidden
@@ -102,15 +99,26 @@ export const FingeringDiagram = memo(function FingeringDiagram({
           {baseFret}
         </SvgText>
       )}
-      <G fill="none" stroke={colors.textSecondary} strokeWidth={1.4}>
-        {frets.map((fret, stringIndex) =>
-          fret > 0 ? null : renderUnfrettedString(fret, stringIndex),
-        )}
-      </G>
-      {barres.map((fret) => renderStop(fret, frets.indexOf(fret), frets.lastIndexOf(fret)))}
-      {frets.map((fret, stringIndex) =>
-        fret > 0 && !barres.includes(fret) ? renderStop(fret, stringIndex, stringIndex) : null,
-      )}
+      <Path
+        d={frets.map((fret, stringIndex) => getMarkerPath(fret, getX(stringIndex))).join('')}
+        fill="none"
+        stroke={colors.textSecondary}
+        strokeWidth={1.4}
+      />
+      <Path d={stops.map(getStopPath).join('')} fill={dotColor} />
+      {labelledStops.map(({ left, right, y, finger }) => (
+        <SvgText
+          key={`${left}-${y}`}
+          x={(left + right) / 2}
+          y={y + FINGER_LABEL_SIZE / 3}
+          fill={colors.background}
+          fontFamily={fontFamilies.extraBold}
+          fontSize={FINGER_LABEL_SIZE}
+          textAnchor="middle"
+        >
+          {finger}
+        </SvgText>
+      ))}
     </Svg>
   );
 });

@@ -1,7 +1,7 @@
+import { MS_PER_MINUTE } from '../../constants/audio';
 import { MAX_BPM, MIN_BPM } from '../../constants/music';
 import { memoize } from '../memoize';
 
-const MS_PER_MINUTE = 60000;
 const TIME_SIGNATURE_PATTERN = /^([1-9]|1\d|2[0-4]) ?\/ ?(1|2|4|8|16)$/;
 const COMPOUND_TIME_SIGNATURES = ['6/8', '9/8', '12/8'];
 const BPM_PATTERN = /^[^\d-]{0,16}(\d{2,3}(?:[.,]\d+)?)(?![\d:])/;

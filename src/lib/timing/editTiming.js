@@ -3,68 +3,81 @@ import { buildChart } from '../chart/buildChart';
 import { writeBarDirectives } from './barDirectives';
 import { listTimingSlots } from './timedSections';
 
-// A directive adds no chart line, so a line index is valid before and after each of these edits.
-function writeLines(song, chart, barCountEntries) {
+// A "revision" is `{ song, chart }`, where `chart` is the chart of `song`. A directive adds no chart
+// line, so a line index is valid in every revision.
+function writeLines(revision, barCountEntries) {
+  if (barCountEntries.length === 0) return revision;
   const barCountsBySourceIndex = new Map(
-    barCountEntries.map(([lineIndex, barCount]) => [chart.lines[lineIndex].sourceIndex, barCount]),
+    barCountEntries.map(([lineIndex, barCount]) => [
+      revision.chart.lines[lineIndex].sourceIndex,
+      barCount,
+    ]),
   );
-  return { ...song, chordPro: writeBarDirectives(song, barCountsBySourceIndex) };
+  const song = {
+    ...revision.song,
+    chordPro: writeBarDirectives(revision.song, barCountsBySourceIndex),
+  };
+  return { song, chart: buildChart(song) };
+}
+
+function clearLines(revision, lineIndexes) {
+  const entries = lineIndexes
+    .filter((lineIndex) => revision.chart.lines[lineIndex].timingSource === 'saved')
+    .map((lineIndex) => [lineIndex, null]);
+  return writeLines(revision, entries);
 }
 
 function keepFirstByKey(entries, getKey) {
   const seenKeys = new Set();
-  return entries.filter(
-    ([lineIndex]) => !seenKeys.has(getKey(lineIndex)) && seenKeys.add(getKey(lineIndex)),
-  );
+  return entries.filter(([lineIndex]) => {
+    const key = getKey(lineIndex);
+    const isFirst = !seenKeys.has(key);
+    seenKeys.add(key);
+    return isFirst;
+  });
 }
 
 // Writes a directive for each entry whose line would otherwise be estimated or have another count.
-function writeMissingCounts(song, entries) {
-  const chart = buildChart(song);
+function writeMissingCounts(revision, entries) {
   const missingEntries = entries.filter(([lineIndex, barCount]) => {
-    const line = chart.lines[lineIndex];
+    const line = revision.chart.lines[lineIndex];
     return line.timingSource === 'estimated' || line.barCount !== barCount;
   });
-  return writeLines(song, chart, missingEntries);
+  return writeLines(revision, missingEntries);
 }
 
 /** Returns the text of `song` without saved timing for the chart lines `lineIndexes`. */
 export function resetBarCounts(song, lineIndexes) {
-  const entries = lineIndexes.map((lineIndex) => [lineIndex, null]);
-  return writeLines(song, buildChart(song), entries).chordPro;
+  return clearLines({ song, chart: buildChart(song) }, lineIndexes).song.chordPro;
 }
 
 /**
  * Returns the text of `song` with the bar counts of `barCountEntries`, each `[lineIndex, barCount]`.
  * A line that already gets its count from its bar lines or an earlier section has no directive, so
- * it keeps following them. Throws a UserFacingError if the result exceeds a chart limit.
+ * it keeps following them. Throws a UserFacingError if the result exceeds a chart limit. Pass the
+ * `chart` of `song` if it is built already.
  */
-export function setBarCounts(song, barCountEntries) {
+export function setBarCounts(song, barCountEntries, chart = buildChart(song)) {
   for (const [, barCount] of barCountEntries) {
     if (!Number.isInteger(barCount) || barCount < 0 || barCount > MAX_BARS_PER_LINE)
       throw new RangeError(
         `barCount (${barCount}) must be an integer from 0 to ${MAX_BARS_PER_LINE}`,
       );
   }
-  const chart = buildChart(song);
   const slots = listTimingSlots(chart);
   const sortedEntries = [...barCountEntries].sort(([a], [b]) => a - b);
   const entries = keepFirstByKey(sortedEntries, (lineIndex) => chart.lines[lineIndex].sourceIndex);
-  const clearedSong = writeLines(
-    song,
-    chart,
-    entries.map(([lineIndex]) => [lineIndex, null]),
+  const cleared = clearLines(
+    { song, chart },
+    entries.map(([lineIndex]) => lineIndex),
   );
   // The first line of each slot is written first, so that the others can inherit from it.
   const firstEntries = keepFirstByKey(entries, (lineIndex) => slots[lineIndex]);
-  const timedSong = writeMissingCounts(writeMissingCounts(clearedSong, firstEntries), entries);
-  buildChart(timedSong);
-  return timedSong.chordPro;
+  return writeMissingCounts(writeMissingCounts(cleared, firstEntries), entries).song.chordPro;
 }
 
 /** Like setBarCounts, and also times the matching lines of earlier sections that are estimated. */
-export function setBarCountsInMatchingSections(song, barCountEntries) {
-  const chart = buildChart(song);
+export function setBarCountsInMatchingSections(song, barCountEntries, chart = buildChart(song)) {
   const slots = listTimingSlots(chart);
   const firstEntries = keepFirstByKey(barCountEntries, (lineIndex) => slots[lineIndex]);
   const countsBySlot = new Map(
@@ -81,5 +94,5 @@ export function setBarCountsInMatchingSections(song, barCountEntries) {
   const otherEntries = matchingEntries.filter(
     ([lineIndex]) => !givenSourceIndexes.has(chart.lines[lineIndex].sourceIndex),
   );
-  return setBarCounts(song, [...barCountEntries, ...otherEntries]);
+  return setBarCounts(song, [...barCountEntries, ...otherEntries], chart);
 }

@@ -74,12 +74,15 @@ export function skipSteps(tappedChart, steps, taps, skipIndex) {
   return [...taps, ...skippedTaps];
 }
 
-/** Returns the text of `song` with the timing of `taps`, carried to the matching sections. */
-export function applyLineTaps(song, steps, taps) {
+/**
+ * Returns the text of `song` with the timing of `taps`, carried to the matching sections. `chart` is
+ * optional, as in setBarCounts.
+ */
+export function applyLineTaps(song, steps, taps, chart) {
   const entries = taps.flatMap(({ barCount, isSkipped }, index) =>
     isSkipped ? [] : [[steps[index].lineIndex, barCount]],
   );
-  return setBarCountsInMatchingSections(song, entries);
+  return setBarCountsInMatchingSections(song, entries, chart);
 }
 
 /** Returns whether the current step is in a later section of a type that already has a tap. */

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { startTransition, useState } from 'react';
 import { ScrollView } from 'react-native';
+import { ClickButton } from '../../components/music/ClickButton';
 import { FeaturedCard } from '../../components/ui/Card';
 import { Column, Row } from '../../components/ui/Stack';
 import { sizes, spacingScale } from '../../constants/tokens';
+import { useSetting } from '../../hooks/useSetting';
 import { useStyles } from '../../hooks/useStyles';
-import { ClickButton } from './ClickButton';
 import { KeyControls } from './controls/KeyControls';
 import { LoopSteppers } from './controls/LoopSteppers';
 import { SectionLoops } from './controls/SectionLoops';
@@ -17,14 +19,19 @@ import { LoopButton, MuteButton, PlayButton, RestartButton, SoundButton } from '
 const PANEL_WIDTH = 384;
 const PLAY_BUTTON_DIAMETER = 68;
 
-/** Every control at once, beside the chart on a wide tablet. */
+/** Every control at once, beside the chart on a wide tablet. The transport does not scroll. */
 export function ControlPanel({ studio, onOpenSheet }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
+  const [hasClick, saveHasClick] = useSetting('studioPlaysClick');
   const { song, chart, loop, saveLoop } = studio;
+  // KeyControls ranks the fingerings of every capo position, so it mounts after the chart, which
+  // renders on the same layout pass.
+  const [showsKeyControls, setShowsKeyControls] = useState(false);
+  const handleLayout = () => startTransition(() => setShowsKeyControls(true));
   return (
-    <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
-      <FeaturedCard>
+    <Column onLayout={handleLayout} style={styles.panel}>
+      <FeaturedCard style={styles.transport}>
         <Row gap="xs">
           <Column isFlexible>
             <SectionScrubber studio={studio} />
@@ -35,30 +42,37 @@ export function ControlPanel({ studio, onOpenSheet }) {
           <RestartButton studio={studio} />
           <LoopButton studio={studio} onPress={() => onOpenSheet('loop')} />
           <PlayButton studio={studio} diameter={PLAY_BUTTON_DIAMETER} />
-          <ClickButton />
+          <ClickButton isOn={hasClick} onChange={saveHasClick} />
           <SoundButton studio={studio} onPress={() => onOpenSheet('sound')} />
         </Row>
       </FeaturedCard>
-      <TrackRow
-        song={song}
-        onAlign={() => navigation.navigate('TrackAlignment', { songId: song.id })}
-      />
-      <SpeedControl studio={studio} />
-      <LoopSteppers studio={studio} />
-      <SectionLoops chart={chart} loop={loop} onChange={saveLoop} />
-      <TrainerControls studio={studio} />
-      <KeyControls studio={studio} />
-    </ScrollView>
+      <ScrollView contentContainerStyle={styles.content}>
+        <TrackRow
+          song={song}
+          onAlign={() => navigation.navigate('TrackAlignment', { songId: song.id })}
+        />
+        <SpeedControl studio={studio} />
+        <LoopSteppers studio={studio} />
+        <SectionLoops chart={chart} loop={loop} onChange={saveLoop} />
+        <TrainerControls studio={studio} />
+        {showsKeyControls && <KeyControls studio={studio} />}
+      </ScrollView>
+    </Column>
   );
 }
 
 const createStyles = ({ colors, gutter }) => ({
   panel: {
     width: PANEL_WIDTH,
-    flexGrow: 0,
     borderLeftWidth: sizes.outline,
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacingScale.md, padding: gutter },
+  transport: {
+    marginHorizontal: gutter,
+    marginTop: spacingScale.md,
+    marginBottom: spacingScale.sm,
+    gap: spacingScale.xs,
+  },
+  content: { gap: spacingScale.md, paddingHorizontal: gutter, paddingBottom: gutter },
 });

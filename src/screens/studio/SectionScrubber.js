@@ -1,26 +1,27 @@
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../components/ui/AppText';
 import { Row } from '../../components/ui/Stack';
-import { alphaSuffixes, maxFontScales, radii, sizes } from '../../constants/tokens';
-import { useAppearance } from '../../contexts/AppearanceContext';
-import { useStyles } from '../../hooks/useStyles';
+import { maxFontScales, sizes, spacingScale } from '../../constants/tokens';
 import { formatDuration } from '../../lib/format';
 import { clampNumber, findFloorIndex } from '../../lib/numbers';
+import { createAdjustableProps } from './createAdjustableProps';
+import { SectionBar } from './SectionBar';
 
-const SECTION_COLORS = ['accentText', 'violet', 'accentSecondaryText', 'rose'];
-const MAX_SEGMENT_COUNT = 24;
-const TRACK_HEIGHT = 6;
-const THUMB_DIAMETER = 14;
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-
-const formatShare = (count, total) => `${(count / total) * 100}%`;
+function Caption(textProps) {
+  return (
+    <AppText
+      variant="micro"
+      maxFontSizeMultiplier={maxFontScales.compact}
+      isTabular
+      {...textProps}
+    />
+  );
+}
 
 /** The song as a row of its sections, with the current bar. Tap or drag to go to a bar. */
 export function SectionScrubber({ studio: { chart, player, loop, speed } }) {
-  const styles = useStyles(createStyles);
-  const { colors } = useAppearance();
   const [width, setWidth] = useState(0);
   const barCount = chart.bars.length;
   // A seek restarts the sound, so a drag only previews its bar until the release.
@@ -43,7 +44,6 @@ export function SectionScrubber({ studio: { chart, player, loop, speed } }) {
 
   const sectionIndex = findFloorIndex(sections, barIndex, (section) => section.firstBarIndex);
   const sectionLabel = isInIntro ? 'Track intro' : sections[sectionIndex].label;
-  const segments = sections.length <= MAX_SEGMENT_COUNT ? sections : [{ barCount }];
   const positionText = `Bar ${barIndex + 1} of ${barCount}`;
   const timeText = [chart.bars[barIndex].startMs, chart.durationMs]
     .map((ms) => formatDuration(ms / speed))
@@ -51,15 +51,11 @@ export function SectionScrubber({ studio: { chart, player, loop, speed } }) {
 
   return (
     <View
-      accessible
-      // iOS maps only this name to its adjustable trait, and ignores role="slider".
-      accessibilityRole="adjustable"
-      aria-label="Position"
-      aria-valuetext={positionText}
-      accessibilityActions={ADJUST_ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) =>
-        seekToBar(barIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
-      }
+      {...createAdjustableProps({
+        label: 'Position',
+        valueText: positionText,
+        onAdjust: (direction) => seekToBar(barIndex + direction),
+      })}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}
       onResponderGrant={previewTouch}
@@ -69,90 +65,25 @@ export function SectionScrubber({ studio: { chart, player, loop, speed } }) {
       style={styles.scrubber}
     >
       <View style={styles.content}>
-        <View style={styles.track}>
-          {segments.map((segment, index) => (
-            <View key={index} style={{ flex: segment.barCount }}>
-              <View
-                style={[
-                  styles.segment,
-                  {
-                    backgroundColor:
-                      colors[SECTION_COLORS[index % SECTION_COLORS.length]] + alphaSuffixes.border,
-                  },
-                ]}
-              />
-            </View>
-          ))}
-          <View style={[styles.fill, { width: formatShare(barIndex, barCount) }]} />
-          {loop && (
-            <View
-              style={[
-                styles.fill,
-                styles.loop,
-                {
-                  left: formatShare(loop.startBar - 1, barCount),
-                  width: formatShare(loop.endBar - loop.startBar + 1, barCount),
-                },
-              ]}
-            />
-          )}
-          <View style={[styles.thumb, { left: formatShare(barIndex + 0.5, barCount) }]} />
-        </View>
+        <SectionBar sections={sections} barCount={barCount} barIndex={barIndex} loop={loop} />
         <Row gap="sm" justify="space-between">
-          <AppText
-            variant="micro"
-            maxFontSizeMultiplier={maxFontScales.compact}
-            numberOfLines={1}
-            isTabular
-            style={styles.position}
-          >
+          <Caption numberOfLines={1} style={styles.position}>
             {positionText}
-            {sectionLabel && (
-              <AppText
-                variant="micro"
-                maxFontSizeMultiplier={maxFontScales.compact}
-                color="textSecondary"
-              >
-                {' '}
-                · {sectionLabel}
-              </AppText>
-            )}
-          </AppText>
-          <AppText
-            variant="micro"
-            maxFontSizeMultiplier={maxFontScales.compact}
-            color="textSecondary"
-            isTabular
-          >
+            {sectionLabel && <Caption color="textSecondary"> · {sectionLabel}</Caption>}
+          </Caption>
+          <Caption color="textSecondary" style={styles.time}>
             {chart.isTimingEstimated ? 'Estimated timing' : timeText}
-          </AppText>
+          </Caption>
         </Row>
       </View>
     </View>
   );
 }
 
-const createStyles = ({ colors }) => ({
+const styles = StyleSheet.create({
   scrubber: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   // locationX is relative to the touched view, so the children must not receive touches.
-  content: { gap: TRACK_HEIGHT + 2, pointerEvents: 'none' },
-  track: { flexDirection: 'row', alignItems: 'center' },
-  segment: { height: TRACK_HEIGHT, marginRight: 3, borderRadius: radii.full },
-  fill: {
-    position: 'absolute',
-    left: 0,
-    height: TRACK_HEIGHT,
-    borderRadius: radii.full,
-    backgroundColor: colors.accent,
-  },
-  loop: { backgroundColor: colors.accentSecondaryText },
-  thumb: {
-    position: 'absolute',
-    width: THUMB_DIAMETER,
-    height: THUMB_DIAMETER,
-    marginLeft: -THUMB_DIAMETER / 2,
-    borderRadius: radii.full,
-    backgroundColor: colors.text,
-  },
+  content: { gap: spacingScale.sm, pointerEvents: 'none' },
   position: { flexShrink: 1 },
+  time: { flexShrink: 0 },
 });

@@ -7,6 +7,9 @@ import { DEFAULT_BPM } from '../../constants/music';
 import { spacingScale } from '../../constants/tokens';
 import { useAttachTrack } from '../../hooks/useAttachTrack';
 
+// A notice for a shorter intro would disappear before it is read.
+const MIN_SKIPPABLE_INTRO_MS = 4000;
+
 function getLoopSelectionNotice({ loopSelection, cancelLoopSelection }) {
   if (!loopSelection) return null;
   const { firstBarIndex } = loopSelection;
@@ -41,6 +44,20 @@ function useSoundNotice({ song, player, isPlaying }) {
   }[trackStatus];
 }
 
+function useIntroNotice({ song, player }) {
+  const isInIntro = useStore(player, (state) => state.isInIntro);
+  if (!isInIntro || song.trackOffsetMs < MIN_SKIPPABLE_INTRO_MS) return null;
+  return {
+    icon: 'headset',
+    message: 'The track’s intro is playing.',
+    action: {
+      label: 'Skip',
+      accessibilityLabel: 'Skip to bar 1',
+      onPress: () => player.getState().seekToBar(0),
+    },
+  };
+}
+
 function getTimingNotice({ song, chart, isPlaying, isFirstVisit }, { onOpenSheet, navigation }) {
   if (isPlaying || chart.bars.length === 0) return null;
   if (song.bpm === null) {
@@ -61,13 +78,15 @@ function getTimingNotice({ song, chart, isPlaying, isFirstVisit }, { onOpenSheet
   };
 }
 
-/** The one message above the transport: the loop selection, a sound problem or a timing prompt. */
+/** The one message above the transport: the first of these notices that applies. */
 export function StudioNotice({ studio, onOpenSheet }) {
   const navigation = useNavigation();
   const soundNotice = useSoundNotice(studio);
+  const introNotice = useIntroNotice(studio);
   const noticeProps =
     getLoopSelectionNotice(studio) ??
     soundNotice ??
+    introNotice ??
     getTimingNotice(studio, { onOpenSheet, navigation });
   return noticeProps && <Notice {...noticeProps} style={styles.notice} />;
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { ChartView } from '../../components/music/chart/ChartView';
 import { EmptyView } from '../../components/ui/EmptyView';
@@ -81,13 +81,10 @@ function Studio({ song }) {
 
   const hasPanel = isTablet && width >= MIN_WIDTH_FOR_PANEL;
   const openSheet = (name, symbol) => setSheet({ name, symbol });
+  const openChordSheet = useCallback((symbol) => setSheet({ name: 'chord', symbol }), []);
   const openEditor = () => navigation.navigate('SongEditor', { songId: song.id });
   const strip = showsFingerings && height >= MIN_HEIGHT_FOR_STRIP && (
-    <FingeringStrip
-      chart={studio.chart}
-      player={studio.player}
-      onPressChord={(symbol) => openSheet('chord', symbol)}
-    />
+    <FingeringStrip chart={studio.chart} player={studio.player} onPressChord={openChordSheet} />
   );
 
   return (

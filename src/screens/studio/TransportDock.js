@@ -4,6 +4,7 @@ import { Column, Row } from '../../components/ui/Stack';
 import { ValueTile } from '../../components/ui/ValueTile';
 import { radii, sizes, spacingScale } from '../../constants/tokens';
 import { useStyles } from '../../hooks/useStyles';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { formatPercent } from '../../lib/format';
 import { formatAccidentals } from '../../lib/music/notes';
 import { SectionScrubber } from './SectionScrubber';
@@ -16,13 +17,13 @@ const TRAINER_TILE_PROPS = {
 };
 
 const MIN_WIDTH_FOR_ONE_ROW = 640;
-const MAX_NARROW_WIDTH = 350;
-const CONTROLS_WIDTH = 360;
+const CONTROLS_WIDTH = 380;
 
 /** The controls beneath the chart. A wide window puts the scrubber beside them. */
 export function TransportDock({ studio, onOpenSheet }) {
   const styles = useStyles(createStyles);
   const { width } = useWindowDimensions();
+  const { isNarrow } = useWindowLayout();
   const bottomInset = useSafeAreaInsets().bottom;
   const isOneRow = width >= MIN_WIDTH_FOR_ONE_ROW;
   return (
@@ -40,19 +41,18 @@ export function TransportDock({ studio, onOpenSheet }) {
         </Column>
         <MuteButton studio={studio} />
       </Row>
-      <Row gap={width <= MAX_NARROW_WIDTH ? 'xs' : 'sm'} style={isOneRow && styles.controls}>
-        <PlayButton
-          studio={studio}
-          diameter={width <= MAX_NARROW_WIDTH ? sizes.touchTarget : sizes.row}
-        />
+      <Row gap={isNarrow ? 'xs' : 'sm'} style={isOneRow && styles.controls}>
+        <PlayButton studio={studio} diameter={isNarrow ? sizes.touchTarget : sizes.row} />
         <LoopButton studio={studio} onPress={() => onOpenSheet('loop')} />
         <SoundButton studio={studio} onPress={() => onOpenSheet('sound')} />
-        <ValueTile
-          label="Speed"
-          value={formatPercent(studio.speed)}
-          {...(studio.trainer.isOn && TRAINER_TILE_PROPS)}
-          onPress={() => onOpenSheet('speed')}
-        />
+        <Row style={styles.speedTile}>
+          <ValueTile
+            label="Speed"
+            value={formatPercent(studio.speed)}
+            {...(studio.trainer.isOn && TRAINER_TILE_PROPS)}
+            onPress={() => onOpenSheet('speed')}
+          />
+        </Row>
         <ValueTile
           label="Key"
           value={formatAccidentals(studio.chart.soundingKey)}
@@ -76,5 +76,7 @@ const createStyles = ({ colors }) => ({
     backgroundColor: colors.surface,
   },
   oneRow: { flexDirection: 'row-reverse', alignItems: 'center', gap: spacingScale.xl },
+  // "100%" and the trainer's arrow are wider than a key or a capo fret.
+  speedTile: { flex: 1.4 },
   controls: { width: CONTROLS_WIDTH },
 });

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useAppStore, useStoreActions } from '../../contexts/StoresContext';
 import { useChart } from '../../hooks/useChart';
@@ -9,13 +9,8 @@ import { useSetting } from '../../hooks/useSetting';
 import { UserFacingError } from '../../lib/errors';
 import { DEFAULT_PRACTICE } from '../../lib/library/songSchema';
 import { changeTranspose } from '../../lib/music/songKeys';
-import {
-  createLoopBetween,
-  findLoopError,
-  getSectionLoop,
-  isSameLoop,
-} from '../../lib/playback/loops';
-import { findCellBarIndex } from '../../lib/playback/position';
+import { findLoopError } from '../../lib/playback/loops';
+import { useChartPresses } from './useChartPresses';
 import { useSpeedTrainer } from './useSpeedTrainer';
 import { useStudioSound } from './useStudioSound';
 
@@ -54,72 +49,40 @@ export function useStudio(song) {
   const player = usePlayer({ song, chart, speed, loop, sound, trainer: trainer.option });
   const recordPractice = useRecordPractice();
   const isPlaying = useStore(player, (state) => state.isPlaying);
-  // null, or `{ firstBarIndex }` while the user taps the two ends of a loop.
-  const [loopSelection, setLoopSelection] = useState(null);
 
-  const saveLoop = useCallback(
-    (nextLoop) =>
-      runAction(() => {
-        const message = nextLoop && findLoopError(nextLoop, chart.bars.length);
-        if (message) throw new UserFacingError('invalid-loop', message);
-        return updatePractice(song.id, { loop: nextLoop });
-      }),
-    [chart.bars.length, runAction, song.id, updatePractice],
-  );
-
-  const handlePressCell = useCallback(
-    async (lineIndex, cellIndex) => {
-      const barIndex = findCellBarIndex(chart, lineIndex, cellIndex, player.getState().barIndex);
-      if (loopSelection?.firstBarIndex === undefined) {
-        player.getState().seekToBar(barIndex);
-        if (loopSelection) setLoopSelection({ firstBarIndex: barIndex });
-      } else if (await saveLoop(createLoopBetween(loopSelection.firstBarIndex, barIndex))) {
-        setLoopSelection(null);
-      }
-    },
-    [chart, loopSelection, player, saveLoop],
-  );
-
-  const handlePressSection = useCallback(
-    (sectionIndex) => {
-      const sectionLoop = getSectionLoop(chart.sections[sectionIndex]);
-      return saveLoop(isSameLoop(sectionLoop, loop) ? null : sectionLoop);
-    },
-    [chart, loop, saveLoop],
-  );
+  const saveLoop = (nextLoop) =>
+    runAction(() => {
+      const message = nextLoop && findLoopError(nextLoop, chart.bars.length);
+      if (message) throw new UserFacingError('invalid-loop', message);
+      return updatePractice(song.id, { loop: nextLoop });
+    });
+  const chartPresses = useChartPresses({ chart, player, loop, saveLoop });
 
   return {
+    ...chartPresses,
     song,
     chart,
     player,
     isPlaying,
     isFirstVisit: practice === DEFAULT_PRACTICE,
     loop,
-    loopSelection,
     speed,
     accompaniment,
     trainer,
     keepsShapes,
-    handlePressCell,
-    handlePressSection,
     saveKeepsShapes,
     saveLoop,
     saveSong,
     saveSpeed: (nextSpeed) => savePractice({ speed: nextSpeed }),
     shiftKey: (semitones) =>
       saveSong((current) => changeTranspose(current, current.transpose + semitones, keepsShapes)),
-    cancelLoopSelection: () => setLoopSelection(null),
-
-    startLoopSelection() {
-      player.getState().pausePlayback();
-      setLoopSelection({});
-    },
 
     togglePlayback() {
       if (isPlaying) {
         player.getState().pausePlayback();
       } else {
         player.getState().startPlayback();
+        // Updates the record's time, which selects the library's "Keep practising" song.
         savePractice({});
         recordPractice();
       }

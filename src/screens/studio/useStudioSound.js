@@ -6,8 +6,7 @@ import { useSongTrack } from '../../hooks/useSongTrack';
  * which is the song's track or, without one, the guitar.
  */
 export function useStudioSound(song) {
-  const { track, isMissing } = useSongTrack(song);
-  const isTrack = Boolean(track) && !isMissing;
+  const { hasTrack: isTrack, isMissing } = useSongTrack(song);
   const [isOn, saveIsOn] = useSetting(isTrack ? 'studioPlaysTrack' : 'studioPlaysGuitar');
   const [hasClick] = useSetting('studioPlaysClick');
   const [countsIn] = useSetting('studioCountsIn');

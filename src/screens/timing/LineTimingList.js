@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Column, Row } from '../../components/ui/Stack';
+import { VirtualList } from '../../components/ui/VirtualList';
 import { sizes, spacingScale } from '../../constants/tokens';
 import { useStyles } from '../../hooks/useStyles';
 import { formatCount, joinDetails } from '../../lib/format';
@@ -76,7 +76,7 @@ export function LineTimingList({ chart, sections, header, onPressSection, onChan
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}

@@ -1,9 +1,12 @@
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Column, Row } from '../../components/ui/Stack';
+import { useAppearance } from '../../contexts/AppearanceContext';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { getLineTitle } from '../../lib/timing/timedSections';
 import { CurrentLineCard } from './CurrentLineCard';
 import { TapNotices } from './TapNotices';
 import { TapPad } from './TapPad';
+import { UpcomingLines } from './UpcomingLines';
 
 // Below this height the pad's artwork would push the pad off the screen.
 const MIN_HEIGHT_FOR_ARTWORK = 740;
@@ -28,18 +31,21 @@ function getPadProps({ chart, steps, taps, isPlaying, playLine, tapLine }) {
   };
 }
 
-/** The current line and the pad: stacked, or side by side on a phone in landscape. */
+/** The current line and the pad: stacked, or side by side in landscape. */
 export function TapControls({ tapping }) {
-  const { width, height } = useWindowDimensions();
-  const isCompact = height < MIN_HEIGHT_FOR_ARTWORK;
+  const { isTablet } = useAppearance();
+  const { isLandscape } = useWindowLayout();
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height < MIN_HEIGHT_FOR_ARTWORK * fontScale;
   const status = (
     <>
       <CurrentLineCard tapping={tapping} />
       <TapNotices tapping={tapping} />
+      {isTablet && <UpcomingLines tapping={tapping} />}
     </>
   );
   const pad = <TapPad {...getPadProps(tapping)} isCompact={isCompact} />;
-  if (!isCompact || width <= height)
+  if (!isLandscape)
     return (
       <>
         {status}
@@ -47,7 +53,7 @@ export function TapControls({ tapping }) {
       </>
     );
   return (
-    <Row gap="md" align="stretch">
+    <Row gap="md" align="stretch" style={styles.columns}>
       <Column isFlexible gap="sm">
         {status}
       </Column>
@@ -55,3 +61,5 @@ export function TapControls({ tapping }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ columns: { flexGrow: 1 } });

@@ -1,3 +1,4 @@
+import { ClickButton } from '../../components/music/ClickButton';
 import { Button } from '../../components/ui/Button';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { EmptyView } from '../../components/ui/EmptyView';
@@ -27,16 +28,9 @@ export function TapLinesScreen({ navigation }) {
   return (
     <Screen>
       <ScreenHeader title="Tap the lines" subtitle={song.title} isModal>
-        <IconButton
-          accessibilityLabel="Click"
-          icon={hasClick ? 'volume-high' : 'volume-mute'}
-          variant={hasClick ? 'active' : 'quiet'}
-          role="switch"
-          aria-checked={hasClick}
-          onPress={() => tapping.setHasClick(!hasClick)}
-        />
+        <ClickButton isOn={hasClick} onChange={tapping.setHasClick} />
       </ScreenHeader>
-      <ScreenBody>
+      <ScreenBody isWide>
         <SegmentedProgress
           accessibilityLabel="Lines tapped"
           value={taps.length}

@@ -1,14 +1,10 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/ui/Button';
-import { CardList } from '../../components/ui/Card';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
-import { ListRow } from '../../components/ui/ListRow';
-import { Notice } from '../../components/ui/Notice';
-import { Screen, ScreenFooter } from '../../components/ui/Screen';
+import { Screen, ScreenBody, ScreenFooter } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { SectionLabel } from '../../components/ui/SectionLabel';
-import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { SplitPanes } from '../../components/ui/SplitPanes';
 import { Row } from '../../components/ui/Stack';
 import { useStoreActions } from '../../contexts/StoresContext';
 import { useBusyAction } from '../../hooks/useBusyAction';
@@ -16,18 +12,13 @@ import { useChart } from '../../hooks/useChart';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { usePauseSync } from '../../hooks/usePauseSync';
 import { useRunAction } from '../../hooks/useRunAction';
-import { formatCount, formatDuration, joinDetails } from '../../lib/format';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { resetBarCounts, setBarCounts } from '../../lib/timing/editTiming';
 import { listTimedSections } from '../../lib/timing/timedSections';
 import { BarCountSheet } from './BarCountSheet';
 import { LineTimingList } from './LineTimingList';
-import { TempoCard } from './TempoCard';
+import { SongTimingControls } from './SongTimingControls';
 import { useTimingDraft } from './useTimingDraft';
-
-const TIME_SIGNATURES = ['2/4', '3/4', '4/4', '6/8', '12/8'];
-
-const listTimeSignatureOptions = (savedTimeSig) =>
-  [...new Set([...TIME_SIGNATURES, savedTimeSig])].map((value) => ({ value, label: value }));
 
 /** Edits the tempo, time signature and bars per line of the song `route.params.songId`. */
 export function TimingScreen({ navigation }) {
@@ -35,6 +26,7 @@ export function TimingScreen({ navigation }) {
   const { song, changes, draft } = useTimingDraft();
   const chart = useChart(draft);
   const sections = useMemo(() => listTimedSections(chart), [chart]);
+  const { isSplit } = useWindowLayout();
   const runAction = useRunAction();
   const { updateSong } = useStoreActions('songs');
   const hasChanges = Object.keys(changes).some((field) => changes[field] !== song[field]);
@@ -45,15 +37,11 @@ export function TimingScreen({ navigation }) {
   const changeDraft = (fields) => navigation.setParams({ changes: { ...changes, ...fields } });
   const openSheet = (scope) => setSheet({ isVisible: true, scope });
   const closeSheet = () => setSheet({ ...sheet, isVisible: false });
-  const changeBars = (lineIndexes, barCount) =>
-    runAction(() =>
-      changeDraft({
-        chordPro: setBarCounts(
-          draft,
-          lineIndexes.map((lineIndex) => [lineIndex, barCount]),
-        ),
-      }),
-    );
+
+  function changeBars(lineIndexes, barCount) {
+    const entries = lineIndexes.map((lineIndex) => [lineIndex, barCount]);
+    runAction(() => changeDraft({ chordPro: setBarCounts(draft, entries, chart) }));
+  }
 
   function handleChoose(barCount) {
     closeSheet();
@@ -62,7 +50,7 @@ export function TimingScreen({ navigation }) {
 
   function handleReset() {
     closeSheet();
-    changeDraft({ chordPro: resetBarCounts(draft, sheet.scope.lineIndexes) });
+    runAction(() => changeDraft({ chordPro: resetBarCounts(draft, sheet.scope.lineIndexes) }));
   }
 
   const [handleSave, isSaving] = useBusyAction(async () => {
@@ -71,46 +59,23 @@ export function TimingScreen({ navigation }) {
     leaveScreen(() => navigation.goBack());
   });
 
-  const header = (
-    <>
-      <TempoCard bpm={draft.bpm} onChange={(bpm) => changeDraft({ bpm })} />
-      <SegmentedControl
-        accessibilityLabel="Time signature"
-        options={listTimeSignatureOptions(song.timeSig)}
-        value={draft.timeSig}
-        onChange={(timeSig) => changeDraft({ timeSig })}
-      />
-      <SectionLabel
-        label="Bars per line"
-        value={joinDetails(formatCount(chart.bars.length, 'bar'), formatDuration(chart.durationMs))}
-        valueColor="textSecondary"
-      />
-      {sections.length === 0 ? (
-        <Notice message="This song has no lines to time yet. Add lyrics or chords in the editor." />
-      ) : (
-        <CardList>
-          <ListRow
-            title="Whole song"
-            subtitle="The same bars for every line"
-            onPress={() =>
-              openSheet({
-                name: 'Whole song',
-                lineIndexes: sections.flatMap(({ lineIndexes }) => lineIndexes),
-              })
-            }
-          />
-        </CardList>
-      )}
-    </>
+  const songControls = (
+    <SongTimingControls
+      song={song}
+      draft={draft}
+      chart={chart}
+      sections={sections}
+      onChangeDraft={changeDraft}
+      onOpenScope={openSheet}
+    />
   );
-
-  return (
-    <Screen>
-      <ScreenHeader title="Timing" subtitle={song.title} />
+  const hasTwoPanes = isSplit && sections.length > 0;
+  const linesPane = (
+    <>
       <LineTimingList
         chart={chart}
         sections={sections}
-        header={header}
+        header={!hasTwoPanes && songControls}
         onPressSection={openSheet}
         onChangeLine={(lineIndex, barCount) => changeBars([lineIndex], barCount)}
       />
@@ -132,6 +97,19 @@ export function TimingScreen({ navigation }) {
           />
         </Row>
       </ScreenFooter>
+    </>
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader title="Timing" subtitle={song.title} />
+      {hasTwoPanes ? (
+        <SplitPanes secondPane={linesPane}>
+          <ScreenBody>{songControls}</ScreenBody>
+        </SplitPanes>
+      ) : (
+        linesPane
+      )}
       {sheet.scope && (
         <BarCountSheet
           chart={chart}

@@ -25,8 +25,8 @@ export function useLineTaps(song) {
   const [{ taps, chordPro }, setResult] = useState({ taps: [], chordPro: song.chordPro });
   const chart = useChart({ ...song, chordPro });
   const gridChart = useMemo(() => buildGridChart(song), [song]);
-  const { track, isMissing } = useSongTrack(song);
-  const [hasClick, setHasClick] = useState(!track || isMissing);
+  const { hasTrack } = useSongTrack(song);
+  const [hasClick, setHasClick] = useState(!hasTrack);
   const sound = { hasTrack: true, hasClick, countIn: 'audible' };
   const player = usePlayer({ song, chart: gridChart, speed: 1, sound });
   const { isPlaying, barIndex, countInBeat, isInIntro, trackStatus, hasOutputFailed } =
@@ -35,7 +35,9 @@ export function useLineTaps(song) {
   useKeepAwake(isPlaying);
 
   const saveTaps = (nextTaps) =>
-    runAction(() => setResult({ taps: nextTaps, chordPro: applyLineTaps(song, steps, nextTaps) }));
+    runAction(() =>
+      setResult({ taps: nextTaps, chordPro: applyLineTaps(song, steps, nextTaps, originalChart) }),
+    );
   // Plays from the start of the step that follows `completedTaps`, after a count-in.
   function playStep(completedTaps) {
     pausePlayback();

@@ -1,57 +1,50 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActionSheet } from '../../components/ui/ActionSheet';
 import { CardList } from '../../components/ui/Card';
 import { IconButton } from '../../components/ui/IconButton';
 import { ListRow } from '../../components/ui/ListRow';
 import { Screen, ScreenBody } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { FLEXIBLE } from '../../components/ui/Stack';
 import { SwitchRow } from '../../components/ui/SwitchRow';
-import { sizes, spacingScale } from '../../constants/tokens';
+import { spacingScale } from '../../constants/tokens';
 import { TUNINGS } from '../../constants/tunings';
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { useSetting } from '../../hooks/useSetting';
 import { joinDetails } from '../../lib/format';
-import { clampNumber } from '../../lib/numbers';
 import { formatNoteLetter } from '../../lib/tuner/readings';
 import { Headstock } from './Headstock';
 import { MicrophoneProblem } from './MicrophoneProblem';
 import { TunerReadout } from './TunerReadout';
 import { useTuner } from './useTuner';
+import { useTunerLayout } from './useTunerLayout';
 
-// At scale 1 the gauge and the headstock are this wide, and the screen needs this height.
-const BASE_WIDTH = 340;
-const BASE_HEIGHT = 820;
-// At MIN_SCALE the string buttons just keep their touch target.
-const MIN_SCALE = 0.74;
-const MAX_SCALE = 1.4;
-
-function useTunerLayout() {
-  const { width, height } = useWindowDimensions();
-  const { gutter } = useAppearance();
-  const isSideBySide = width > height && height < BASE_HEIGHT * MIN_SCALE;
-  const contentWidth = Math.min(width - 2 * gutter, sizes.contentWidth);
-  const scale = Math.min(contentWidth / BASE_WIDTH, height / BASE_HEIGHT);
-  return { isSideBySide, scale: clampNumber(scale, MIN_SCALE, MAX_SCALE) };
-}
+const TUNING_OPTIONS = Object.entries(TUNINGS).map(([id, { name }]) => ({
+  value: id,
+  label: name,
+}));
 
 export function TunerScreen() {
   const [tuningId, saveTuningId] = useSetting('tuningId');
   const { name, notes } = TUNINGS[tuningId];
   const tuner = useTuner(notes);
-  const { isSideBySide, scale } = useTunerLayout();
+  const { isTablet } = useAppearance();
+  const { isSideBySide, isCompact, scale, gaugeWidth } = useTunerLayout();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { status, reading, chosenIndex } = tuner;
   const hasProblem = status === 'refused' || status === 'unavailable';
+
+  async function chooseTuning(id) {
+    if (id !== tuningId && (await saveTuningId(id))) tuner.resetProgress();
+  }
 
   const tuningActions = Object.entries(TUNINGS).map(([id, tuning]) => ({
     label: tuning.name,
     subtitle: tuning.notes.map(formatNoteLetter).join('  '),
     isSelected: id === tuningId,
-    async onPress() {
-      if (id !== tuningId && (await saveTuningId(id))) tuner.resetProgress();
-    },
+    onPress: () => chooseTuning(id),
   }));
 
   return (
@@ -63,22 +56,32 @@ export function TunerScreen() {
           onPress={() => setIsSheetVisible(true)}
         />
       </ScreenHeader>
-      <ScreenBody>
+      <ScreenBody isWide>
+        {isTablet && (
+          <SegmentedControl
+            accessibilityLabel="Tuning"
+            options={TUNING_OPTIONS}
+            value={tuningId}
+            onChange={chooseTuning}
+          />
+        )}
         <View style={[styles.instruments, isSideBySide && styles.sideBySide]}>
           <View style={isSideBySide && FLEXIBLE}>
             {hasProblem ? (
               <MicrophoneProblem status={status} onRetry={tuner.retryListening} />
             ) : (
-              <TunerReadout tuner={tuner} notes={notes} width={BASE_WIDTH * scale} />
+              <TunerReadout tuner={tuner} notes={notes} width={gaugeWidth} />
             )}
           </View>
-          <Headstock
-            notes={notes}
-            activeIndex={chosenIndex ?? reading?.stringIndex}
-            tunedIndexes={tuner.tunedIndexes}
-            scale={scale}
-            onPressString={tuner.chooseString}
-          />
+          <View style={isSideBySide && FLEXIBLE}>
+            <Headstock
+              notes={notes}
+              activeIndex={chosenIndex ?? reading?.stringIndex}
+              tunedIndexes={tuner.tunedIndexes}
+              scale={scale}
+              onPressString={tuner.chooseString}
+            />
+          </View>
         </View>
         <CardList>
           {hasProblem ? (
@@ -90,7 +93,7 @@ export function TunerScreen() {
             />
           ) : (
             <SwitchRow
-              icon={scale > MIN_SCALE ? 'mic' : undefined}
+              icon={isCompact ? undefined : 'mic'}
               title="Find the string for me"
               subtitle={
                 chosenIndex === null

@@ -46,7 +46,6 @@ function ChartContent({
   player,
   loop,
   fontSize,
-
   showsBarNumbers = true,
   formatChord = keepSymbol,
   onPressCell,

@@ -3,10 +3,12 @@ const MAX_MOUNTED_LINES_PER_UPDATE = 2;
 /**
  * Returns the inclusive range `{ first, last }` of line indexes to render. It always covers
  * `visible`, and moves from `current` towards `preferred` by at most two lines, so that playback
- * spreads the cost of mounting lines over many bars.
+ * spreads the cost of mounting lines over many bars. Without a `current` range it is `visible`,
+ * which keeps the first frame short.
  */
 export function advanceRenderRange(current, visible, preferred) {
-  const coversVisible = current && current.first <= visible.first && current.last >= visible.last;
+  if (!current) return visible;
+  const coversVisible = current.first <= visible.first && current.last >= visible.last;
   if (!coversVisible) return preferred;
   const last = Math.min(preferred.last, current.last + MAX_MOUNTED_LINES_PER_UPDATE);
   const remainingCount = MAX_MOUNTED_LINES_PER_UPDATE - Math.max(last - current.last, 0);

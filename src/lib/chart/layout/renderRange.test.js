@@ -2,6 +2,12 @@ import { advanceRenderRange } from './renderRange';
 
 const createRange = (first, last) => ({ first, last });
 
+it('starts with only the visible lines', () => {
+  expect(advanceRenderRange(null, createRange(0, 10), createRange(0, 20))).toEqual(
+    createRange(0, 10),
+  );
+});
+
 it('adds at most two lines while the visible lines are rendered', () => {
   expect(advanceRenderRange(createRange(0, 30), createRange(12, 22), createRange(4, 35))).toEqual(
     createRange(4, 32),

@@ -1,80 +1,70 @@
 import { useNavigation } from '@react-navigation/native';
-import { useStore } from 'zustand';
-import { AppText } from '../../../components/ui/AppText';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { CardList } from '../../../components/ui/Card';
 import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
-import { IconButton } from '../../../components/ui/IconButton';
-import { ListRow } from '../../../components/ui/ListRow';
 import { Notice } from '../../../components/ui/Notice';
 import { ScreenBody, ScreenFooter } from '../../../components/ui/Screen';
-import { FLEXIBLE, Row } from '../../../components/ui/Stack';
-import { Stepper } from '../../../components/ui/Stepper';
+import { Column } from '../../../components/ui/Stack';
 import { SwitchRow } from '../../../components/ui/SwitchRow';
 import { MAX_ANALYZED_TRACK_MINUTES } from '../../../constants/audio';
-import { MAX_TRANSPOSE } from '../../../constants/music';
-import { sizes } from '../../../constants/tokens';
+import { useAppearance } from '../../../contexts/AppearanceContext';
 import { useStoreActions } from '../../../contexts/StoresContext';
 import { useBusyAction } from '../../../hooks/useBusyAction';
-import { useKeepAwake } from '../../../hooks/useKeepAwake';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { getErrorMessage } from '../../../lib/errors';
-import { formatSignedNumber } from '../../../lib/format';
-import { formatAccidentals } from '../../../lib/music/notes';
+import { ListeningControls } from './ListeningControls';
 import { OffsetCard } from './OffsetCard';
+import { RecordingKeyRow } from './RecordingKeyRow';
 import { TempoRow } from './TempoRow';
 import { useAlignment } from './useAlignment';
+import { usePlayhead } from './usePlayhead';
 import { WaveformCard } from './WaveformCard';
 
-function ListeningControls({ alignment: { player, isReady, markFirstBar } }) {
-  const isPlaying = useStore(player, (state) => state.isPlaying);
-  const { startPlayback, pausePlayback } = player.getState();
-  useKeepAwake(isPlaying);
+function AnalysisNotice({ alignment: { error, peaks } }) {
+  if (error) return <Notice tone="error" message={getErrorMessage(error)} />;
+  if (peaks !== null) return null;
   return (
-    <Row gap="sm">
-      <IconButton
-        icon={isPlaying ? 'pause' : 'play'}
-        variant="raised"
-        diameter={sizes.button}
-        accessibilityLabel={isPlaying ? 'Pause' : 'Play'}
-        isDisabled={!isReady}
-        onPress={() => (isPlaying ? pausePlayback() : startPlayback())}
-      />
-      <Button
-        label="Bar 1 is here"
-        icon="flag"
-        variant="tinted"
-        isDisabled={!isReady}
-        onPress={markFirstBar}
-        style={FLEXIBLE}
-      />
-    </Row>
+    <Notice
+      message={`A track over ${MAX_ANALYZED_TRACK_MINUTES} minutes has no waveform. Line it up by ear.`}
+    />
   );
 }
 
-function RecordingKeyRow({ alignment: { draft, recordingKey, changeDraft } }) {
-  const offset = draft.trackKeyOffset;
-  const stepper = (
-    <Stepper
-      label="the recording’s key"
-      value={offset}
-      minimum={-MAX_TRANSPOSE}
-      maximum={MAX_TRANSPOSE}
-      onChange={(trackKeyOffset) => changeDraft({ trackKeyOffset })}
-    >
-      <AppText
-        variant="heading"
-        align="center"
-        aria-live="polite"
-        style={{ minWidth: sizes.iconCircle }}
-      >
-        {formatAccidentals(recordingKey)}
-      </AppText>
-    </Stepper>
+// A landscape window has two columns, and a tablet gives the waveform the width of both.
+function AlignmentControls({ alignment }) {
+  const playhead = usePlayhead(alignment);
+  const { isTablet } = useAppearance();
+  const { isSplit, isLandscape } = useWindowLayout();
+  const hasColumns = isSplit && isLandscape;
+  const waveform = <WaveformCard alignment={alignment} playhead={playhead} />;
+  const offsetCard = <OffsetCard alignment={alignment} />;
+  return (
+    <ScreenBody isWide={isSplit}>
+      <AnalysisNotice alignment={alignment} />
+      {isTablet && waveform}
+      <Column gap="md" style={hasColumns && styles.columns}>
+        <Column gap="md" isFlexible={hasColumns}>
+          {!isTablet && waveform}
+          <ListeningControls alignment={alignment} playhead={playhead} />
+          {isTablet && offsetCard}
+        </Column>
+        <Column gap="md" isFlexible={hasColumns}>
+          {!isTablet && offsetCard}
+          <CardList>
+            <TempoRow alignment={alignment} />
+            <SwitchRow
+              title="Play a click to check"
+              isOn={alignment.hasClick}
+              onChange={alignment.setHasClick}
+            />
+            <RecordingKeyRow alignment={alignment} />
+          </CardList>
+        </Column>
+      </Column>
+    </ScreenBody>
   );
-  const subtitle =
-    offset === 0 ? 'Same as the chart' : `${formatSignedNumber(offset)} from the chart`;
-  return <ListRow title="Recording’s key" subtitle={subtitle} trailing={stepper} />;
 }
 
 export function AlignmentEditor({ song, track }) {
@@ -89,26 +79,7 @@ export function AlignmentEditor({ song, track }) {
 
   return (
     <>
-      <ScreenBody>
-        {alignment.error && <Notice tone="error" message={getErrorMessage(alignment.error)} />}
-        {alignment.peaks === null && !alignment.error && (
-          <Notice
-            message={`A track over ${MAX_ANALYZED_TRACK_MINUTES} minutes has no waveform. Line it up by ear.`}
-          />
-        )}
-        <WaveformCard alignment={alignment} />
-        <ListeningControls alignment={alignment} />
-        <OffsetCard alignment={alignment} />
-        <CardList>
-          <TempoRow alignment={alignment} />
-          <SwitchRow
-            title="Play a click to check"
-            isOn={alignment.hasClick}
-            onChange={alignment.setHasClick}
-          />
-          <RecordingKeyRow alignment={alignment} />
-        </CardList>
-      </ScreenBody>
+      <AlignmentControls alignment={alignment} />
       <ScreenFooter>
         <Button label="Save alignment" isBusy={isSaving} onPress={saveAlignment} />
       </ScreenFooter>
@@ -122,3 +93,5 @@ export function AlignmentEditor({ song, track }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ columns: { flexDirection: 'row' } });

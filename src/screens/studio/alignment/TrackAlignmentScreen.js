@@ -25,9 +25,8 @@ const MISSING_TRACK_PROPS = {
 export function TrackAlignmentScreen({ route }) {
   const { songId } = route.params;
   const song = useAppStore('songs', ({ songsById }) => songsById.get(songId));
-  const { track, isMissing } = useSongTrack(song);
+  const { track, hasTrack, isMissing } = useSongTrack(song);
   const [attachTrack, isAttaching] = useAttachTrack();
-  const hasTrack = Boolean(track) && !isMissing;
   const pickTrack = () => attachTrack(songId);
 
   return (

@@ -4,13 +4,15 @@ import { useStore } from 'zustand';
 import { clampNumber } from '../../../lib/numbers';
 
 export const WINDOW_MS = 8000;
+// How much of the window precedes the time that it shows.
 const LEAD_MS = 1600;
+const PREROLL_MS = 1200;
 // Leaves room for the marker's label when bar 1 is at the very start.
 const MIN_WINDOW_START_MS = -1000;
 
 /**
  * Follows the player in track time. Returns `playheadMs`, a shared value that moves without a
- * render, and the start of the visible window, which turns a page when the playhead leaves it.
+ * render, and the start of the visible window, which jumps when the playhead leaves it.
  */
 export function usePlayhead({ player, track, isReady, draft: { trackOffsetMs } }) {
   const isPlaying = useStore(player, (state) => state.isPlaying);
@@ -26,6 +28,7 @@ export function usePlayhead({ player, track, isReady, draft: { trackOffsetMs } }
   );
   const playheadMs = useSharedValue(0);
   const showTime = (trackMs) => setWindowStartMs(clampWindowStart(trackMs - LEAD_MS));
+  const isInWindow = (trackMs) => trackMs >= windowStartMs && trackMs <= windowStartMs + WINDOW_MS;
 
   function seekToTrackMs(requestedMs) {
     const trackMs = clampNumber(requestedMs, 0, track.durationMs);
@@ -33,17 +36,23 @@ export function usePlayhead({ player, track, isReady, draft: { trackOffsetMs } }
     playheadMs.set(trackMs);
   }
 
-  // Returns to just before bar 1 at the start and at the end of the track.
-  const rewindToFirstBar = useEffectEvent(() => {
-    seekToTrackMs(trackOffsetMs - LEAD_MS);
+  function rewindToFirstBar() {
+    seekToTrackMs(trackOffsetMs - PREROLL_MS);
     showTime(trackOffsetMs);
+  }
+  const handleTrackBoundary = useEffectEvent(rewindToFirstBar);
+  useEffect(() => handleTrackBoundary(), [endCount, isReady]);
+
+  // A typed or nudged offset can leave the window. During playback the window follows the playhead.
+  const followFirstBar = useEffectEvent(() => {
+    if (!isPlaying && !isInWindow(trackOffsetMs)) rewindToFirstBar();
   });
-  useEffect(() => rewindToFirstBar(), [endCount, isReady]);
+  useEffect(() => followFirstBar(), [trackOffsetMs]);
 
   const followPlayer = useEffectEvent(() => {
     const trackMs = player.getState().getPositionMs() + trackOffsetMs;
     playheadMs.set(trackMs);
-    if (trackMs < windowStartMs || trackMs > windowStartMs + WINDOW_MS) showTime(trackMs);
+    if (!isInWindow(trackMs)) showTime(trackMs);
   });
   useEffect(() => {
     if (!isPlaying) return undefined;
@@ -58,6 +67,7 @@ export function usePlayhead({ player, track, isReady, draft: { trackOffsetMs } }
     playheadMs,
     windowStartMs,
     seekToTrackMs,
+    rewindToFirstBar,
     /** Moves both the window and the playhead. */
     goToTrackMs(trackMs) {
       seekToTrackMs(trackMs);

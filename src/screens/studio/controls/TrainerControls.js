@@ -35,7 +35,7 @@ function PercentRow({ title, label, values, value, onChange }) {
 function describeTrainer({ trainer, loop, speed }) {
   if (!trainer.isOn) return 'A little faster each time round the loop';
   if (speed >= trainer.targetSpeed) return `You reached ${formatPercent(speed)}`;
-  return `${formatLoop(loop)}, from ${formatPercent(speed)}`;
+  return `${formatLoop(loop)}, now at ${formatPercent(speed)}`;
 }
 
 export function TrainerControls({ studio }) {

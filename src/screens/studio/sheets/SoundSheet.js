@@ -20,8 +20,7 @@ export function SoundSheet({ song, onClose, ...sheetProps }) {
   const navigation = useNavigation();
   const runAction = useRunAction();
   const { removeTrack } = useStoreActions('tracks');
-  const { track, isMissing } = useSongTrack(song);
-  const hasTrack = Boolean(track) && !isMissing;
+  const { hasTrack, isMissing } = useSongTrack(song);
   const opensAlignmentRef = useRef(false);
   // An attachment that finishes after the sheet was closed must not affect its next opening.
   useEffect(() => {
