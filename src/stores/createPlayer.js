@@ -14,17 +14,17 @@ import { hasSynthesizedSound } from './audio/startRun';
 export function createPlayer(services, initialOptions) {
   let options = { ...DEFAULT_PLAYER_OPTIONS, ...initialOptions };
   // The position while no sequencer runs. null is the top: the loop's start or the track's intro.
-  let restingMs = null;
+  let pausedPositionMs = null;
   let sequencer = null;
   // The start that awaits the track or the output. A later command replaces it.
   let pendingStart = null;
   let stopObserving = null;
   let isActive = false;
 
-  const getCurrentMs = () => (sequencer ? sequencer.getPositionMs() : restingMs);
+  const getCurrentMs = () => (sequencer ? sequencer.getPositionMs() : pausedPositionMs);
   const getPositionMs = () =>
     getCurrentMs() ?? getLoopRange(options.bars, options.loop)?.startMs ?? 0;
-  const getRestingState = () => ({
+  const getPausedState = () => ({
     barIndex: findBarIndex(options.bars, getPositionMs()),
     countInBeat: null,
     isInIntro: false,
@@ -41,20 +41,20 @@ export function createPlayer(services, initialOptions) {
       sequencer?.stopSequence();
       sequencer = null;
       pendingStart = null;
-      restingMs = positionMs;
+      pausedPositionMs = positionMs;
     }
 
     function stopAt(positionMs, changes) {
       stopSound(positionMs);
       stopObserving?.();
       stopObserving = null;
-      publishState({ ...getRestingState(), isPlaying: false, ...changes });
+      publishState({ ...getPausedState(), isPlaying: false, ...changes });
     }
     const pausePlayback = () => stopAt(getCurrentMs());
 
     function startSequencer({ hasCountIn }, loadedTrack) {
       pendingStart = null;
-      const start = { positionMs: restingMs, hasCountIn, loadedTrack };
+      const start = { positionMs: pausedPositionMs, hasCountIn, loadedTrack };
       sequencer = createRunSequencer(services, options, start, {
         onState: (state) => publishState({ ...state, isPlaying: true, hasOutputFailed: false }),
         onEnd: () => stopAt(null, { endCount: getState().endCount + 1 }),
@@ -73,7 +73,7 @@ export function createPlayer(services, initialOptions) {
         if (pendingStart === start) startSequencer(start, loadedTrack);
       } catch (error) {
         console.warn('The audio output failed to start', error);
-        stopAt(restingMs, { hasOutputFailed: true });
+        stopAt(pausedPositionMs, { hasOutputFailed: true });
       }
     }
 
@@ -92,14 +92,14 @@ export function createPlayer(services, initialOptions) {
       pendingStart = start;
       stopObserving ??= services.audioSession.observeInterruptions(pausePlayback);
       startWhenReady(start, trackPromise);
-      publishState({ ...getRestingState(), isPlaying: true, hasOutputFailed: false });
+      publishState({ ...getPausedState(), isPlaying: true, hasOutputFailed: false });
     }
 
     const moveTo = (positionMs, hasCountIn = false) =>
       getState().isPlaying ? startAt(positionMs, hasCountIn) : stopAt(positionMs);
 
     return {
-      ...getRestingState(),
+      ...getPausedState(),
       isPlaying: false,
       endCount: 0,
       trackStatus: 'none',

@@ -139,6 +139,12 @@ test('a missing file shows "Track not found" while the chart runs, and can be pi
   await expect(app.getText('Track not found')).toBeHidden();
 });
 
+test('refuses to loop a section of one bar', async ({ app }) => {
+  await openStudio(app, createBarSong(0, { chordPro: 'Intro:\n| [G] |\n\nVerse:\n| [D] | [G] |' }));
+  await app.pressControl('Repeat Intro');
+  await expect(app.getText('This section is too short to loop.')).toBeVisible();
+});
+
 test('loops a section with one tap', async ({ app }) => {
   const chordPro = 'Verse:\n| [G] | [C] |\n\nChorus:\n| [D] | [G] | [C] |';
   await openStudio(app, createBarSong(0, { chordPro }));

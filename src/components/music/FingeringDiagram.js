@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import Svg, { Path, Text as SvgText } from 'react-native-svg';
+import Svg, { Path, Rect, Text as SvgText } from 'react-native-svg';
 import { fontFamilies } from '../../constants/tokens';
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { createRange } from '../../lib/numbers';
@@ -30,11 +30,6 @@ function listStops({ frets, barres }) {
         : [],
     ),
   ];
-}
-
-function getStopPath({ left, right, y }) {
-  const arc = `a${DOT_RADIUS} ${DOT_RADIUS} 0 0 1 0`;
-  return `M${left} ${y - DOT_RADIUS}H${right}${arc} ${2 * DOT_RADIUS}H${left}${arc} ${-2 * DOT_RADIUS}z`;
 }
 
 // A ring above an open string, a cross above a muted one, and nothing above a fretted one.
@@ -73,7 +68,7 @@ export const FingeringDiagram = memo(function FingeringDiagram({
   const labelledStops =
     width >= MIN_WIDTH_FOR_FINGERS ? stops.filter(({ finger }) => finger > 0) : [];
 
-  // Each SVG element is a native view, so shapes of one style share a Path.
+  // Each SVG element is a native view, so the grid and the markers are one Path each.
   return (
     <Svg
       aria-hidden
@@ -105,7 +100,17 @@ export const FingeringDiagram = memo(function FingeringDiagram({
         stroke={colors.textSecondary}
         strokeWidth={1.4}
       />
-      <Path d={stops.map(getStopPath).join('')} fill={dotColor} />
+      {stops.map(({ left, right, y }) => (
+        <Rect
+          key={`${left}-${y}`}
+          x={left - DOT_RADIUS}
+          y={y - DOT_RADIUS}
+          width={right - left + 2 * DOT_RADIUS}
+          height={2 * DOT_RADIUS}
+          rx={DOT_RADIUS}
+          fill={dotColor}
+        />
+      ))}
       {labelledStops.map(({ left, right, y, finger }) => (
         <SvgText
           key={`${left}-${y}`}

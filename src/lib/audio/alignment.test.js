@@ -25,7 +25,8 @@ describe('snapToOnset', () => {
   const peaks = new Float32Array(300).fill(0.8, 100);
 
   it('moves a late tap to the attack', () => expect(snapToOnset(peaks, 1060)).toBe(1000));
-  it('leaves a tap that is far from any attack', () => expect(snapToOnset(peaks, 1503)).toBe(1503));
+  it('returns timeMs unchanged if no attack is near', () =>
+    expect(snapToOnset(peaks, 1503)).toBe(1503));
 });
 
 it.each([

@@ -16,7 +16,7 @@ it('finishes short work without a timer', async () => {
   expect(await runInSlices(countSteps(3, 1, jest.fn()))).toBe(3);
 });
 
-it('waits for the event loop once a slice is used up', async () => {
+it('waits for the event loop once a slice has elapsed', async () => {
   const onStep = jest.fn();
   const promise = runInSlices(countSteps(5, 4, onStep));
   expect(onStep).toHaveBeenCalledTimes(2);

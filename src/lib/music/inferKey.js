@@ -1,5 +1,6 @@
 import { DEFAULT_KEY, MAJOR_KEYS, MINOR_KEYS } from '../../constants/music';
 import { parseChord } from './chordSymbols';
+import { countSymbols } from './countSymbols';
 import { getKeyInfo } from './keys';
 import { getPitchClass, wrapSemitones } from './notes';
 
@@ -27,9 +28,7 @@ function isTonicChord(chord, { pitchClass, isMinor }) {
 /** Returns a function that scores how well a key fits `symbols`, which are in played order. */
 export function createKeyScorer(symbols) {
   if (symbols.length === 0) return () => 0;
-  const countsBySymbol = new Map();
-  for (const symbol of symbols) countsBySymbol.set(symbol, (countsBySymbol.get(symbol) ?? 0) + 1);
-  const chordShares = Array.from(countsBySymbol, ([symbol, count]) => {
+  const chordShares = Array.from(countSymbols(symbols), ([symbol, count]) => {
     const { root, quality } = parseChord(symbol);
     return { pitchClass: getPitchClass(root), quality, share: count / symbols.length };
   });

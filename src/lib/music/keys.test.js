@@ -26,7 +26,7 @@ it.each([
 });
 
 describe('changeTranspose', () => {
-  it('leaves the capo alone by default', () => {
+  it('does not change the capo by default', () => {
     expect(changeTranspose({ transpose: 0, capo: 2 }, 3, false)).toEqual({ transpose: 3, capo: 2 });
   });
 
@@ -37,7 +37,7 @@ describe('changeTranspose', () => {
     });
   });
 
-  it('stops the key and the capo at the limit of the key shift', () => {
+  it('clamps the key and the capo at the limit of the key shift', () => {
     expect(changeTranspose({ transpose: 6, capo: 6 }, 7, true)).toEqual({ transpose: 6, capo: 6 });
   });
 });

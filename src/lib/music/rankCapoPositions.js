@@ -1,5 +1,6 @@
 import { listChordSymbols } from '../chart/chartChords';
 import { createRange } from '../numbers';
+import { countSymbols } from './countSymbols';
 import { getFingeringDifficulty } from './fingeringMetrics';
 import { getFingerings } from './fingerings';
 import { transposeKey } from './keys';
@@ -15,10 +16,7 @@ const MAX_SCORED_CHORD_COUNT = 24;
 // Returns `{ symbol, weight }` in order of appearance. A chord that occurs once must still be
 // learned, so the weight grows only with the square root of its count.
 function weighChords(chart) {
-  const countsBySymbol = new Map();
-  for (const symbol of listChordSymbols(chart))
-    countsBySymbol.set(symbol, (countsBySymbol.get(symbol) ?? 0) + 1);
-  const chords = Array.from(countsBySymbol, ([symbol, count]) => ({
+  const chords = Array.from(countSymbols(listChordSymbols(chart)), ([symbol, count]) => ({
     symbol,
     weight: Math.sqrt(count),
   }));

@@ -18,10 +18,10 @@ it('averages the tap intervals', () => {
   expect(tapAt(0, 480, 1020, 1500)).toBe(120);
 });
 
-it('starts again after a pause', () => {
+it('discards the earlier taps after a pause', () => {
   expect(tapAt(0, 300, 9000, 10000)).toBe(60);
 });
 
-it('has no tempo after one tap', () => {
+it('returns null for one tap', () => {
   expect(tapAt(0)).toBeNull();
 });

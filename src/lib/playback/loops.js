@@ -1,6 +1,10 @@
+export const MIN_LOOP_BAR_COUNT = 2;
+const SUGGESTED_BAR_COUNT = 4;
+
 /** Returns why `loop` cannot be played in a chart of `barCount` bars, for the user, or null. */
 export function findLoopError({ startBar, endBar }, barCount) {
-  if (barCount < 2) return 'A loop needs a song with at least 2 bars.';
+  if (barCount < MIN_LOOP_BAR_COUNT)
+    return `A loop needs a song with at least ${MIN_LOOP_BAR_COUNT} bars.`;
   const missingBar = [startBar, endBar].find(
     (bar) => !Number.isInteger(bar) || bar < 1 || bar > barCount,
   );
@@ -17,8 +21,6 @@ export function createLoopBetween(firstBarIndex, secondBarIndex) {
   };
 }
 
-const SUGGESTED_BAR_COUNT = 4;
-
 /** Returns a loop of up to four bars from the line that contains `barIndex`. */
 export function suggestLoop(chart, barIndex) {
   const barCount = chart.bars.length;
@@ -32,7 +34,7 @@ export const formatLoop = ({ startBar, endBar }) => `Bars ${startBar}–${endBar
 /** Returns `{ label, loop }` for each section that is long enough to loop and is not the whole song. */
 export function listSectionLoops({ sections, bars }) {
   return sections
-    .filter(({ barCount }) => barCount >= 2 && barCount < bars.length)
+    .filter(({ barCount }) => barCount >= MIN_LOOP_BAR_COUNT && barCount < bars.length)
     .map((section) => {
       const loop = getSectionLoop(section);
       return { label: section.label ?? formatLoop(loop), loop };

@@ -55,7 +55,7 @@ export function planRun(
   };
 }
 
-/** Returns the chart position of `plan` at `elapsedMs`. It rests at the start until the run begins. */
+/** Returns the chart position of `plan` at `elapsedMs`. Before the run begins it is `startMs`. */
 export const getRunPositionMs = (plan, elapsedMs) => getPositionMs(plan, Math.max(elapsedMs, 0));
 
 /**

@@ -44,19 +44,19 @@ describe('setBarCounts', () => {
     expect(setCounts(chordPro, [[1, 3]])).toContain('{sot}\n{x_bars: 9}\n{eot}');
   });
 
-  it('carries a line to the same line of later sections of its type', () => {
+  it('propagates a bar count to the same line of later sections of its type', () => {
     expect(listBarCounts(setCounts(UNTIMED_CHART, [[VERSE_1[0], 5]]))).toEqual([
       5, 4, 2, 2, 5, 4, 2, 2,
     ]);
   });
 
-  it('leaves earlier sections alone', () => {
+  it('does not change earlier sections', () => {
     expect(listBarCounts(setCounts(UNTIMED_CHART, [[VERSE_2[0], 5]]))).toEqual([
       2, 4, 2, 2, 5, 4, 2, 2,
     ]);
   });
 
-  it('keeps later sections following after the whole song was set', () => {
+  it('keeps later sections inheriting after every line was set', () => {
     const uniformText = setCounts(
       UNTIMED_CHART,
       [...VERSE_1, ...CHORUS, ...VERSE_2].map((lineIndex) => [lineIndex, 4]),

@@ -36,7 +36,7 @@ const listTapCounts = (taps) => taps.map(({ barCount }) => barCount);
 const listLineCounts = (chart) => listTapCounts(chart.lines.filter(({ type }) => type === 'lyric'));
 
 describe('appendLineTap', () => {
-  it('gives the right counts for taps within 0.4 bars of each bar line', () => {
+  it('returns the expected bar counts for taps within 0.4 bars of each bar line', () => {
     const { tapAt } = createSession();
     const errorArbitrary = fc.double({ min: -0.4, max: 0.4, noNaN: true });
     fc.assert(
@@ -87,7 +87,7 @@ describe('applyLineTaps', () => {
     ]);
   });
 
-  it('carries a tapped verse back to one that was skipped', () => {
+  it('propagates the timing of a tapped verse to an earlier skipped verse', () => {
     const { chart, steps, tapAt, buildTappedChart } = createSession();
     const taps = tapAt([7, 8, 11, 16], skipSteps(chart, steps, [], 2));
     expect(listLineCounts(buildTappedChart(taps))).toEqual([3, 5, 1, 1, 3, 5, 1, 1]);
@@ -97,12 +97,12 @@ describe('applyLineTaps', () => {
 describe('skipping', () => {
   const chordPro = 'Verse 1:\n[C]One\n\nVerse 2:\n[C]Two\n\nChorus:\n[F]Three';
 
-  it('targets the first type of section without a tap', () => {
+  it('returns the first step of a section type without a tap', () => {
     const { chart, steps, tapAt } = createSession({ chordPro });
     expect(findSkipIndex(chart, steps, tapAt([5]))).toBe(2);
   });
 
-  it('has no target once every type was reached', () => {
+  it('returns null once every section type has a tap', () => {
     const { chart, steps, tapAt } = createSession({ chordPro });
     expect(findSkipIndex(chart, steps, tapAt([5, 10]))).toBeNull();
   });

@@ -1,5 +1,5 @@
 import { IconButton } from '../../components/ui/IconButton';
-import { formatLoop } from '../../lib/playback/loops';
+import { formatLoop, MIN_LOOP_BAR_COUNT } from '../../lib/playback/loops';
 
 export function PlayButton({ studio: { chart, isPlaying, togglePlayback }, diameter }) {
   return (
@@ -32,7 +32,7 @@ export function LoopButton({ studio: { chart, loop }, onPress }) {
       icon="repeat"
       variant={loop ? 'active' : 'raised'}
       accessibilityLabel={loop ? `Loop: ${formatLoop(loop)}` : 'Loop'}
-      isDisabled={chart.bars.length < 2}
+      isDisabled={chart.bars.length < MIN_LOOP_BAR_COUNT}
       onPress={onPress}
     />
   );

@@ -1,6 +1,12 @@
 import { useState } from 'react';
+import { useStoreActions } from '../../contexts/StoresContext';
 import { useStableCallback } from '../../hooks/useStableCallback';
-import { createLoopBetween, getSectionLoop, isSameLoop } from '../../lib/playback/loops';
+import {
+  createLoopBetween,
+  getSectionLoop,
+  isSameLoop,
+  MIN_LOOP_BAR_COUNT,
+} from '../../lib/playback/loops';
 import { findCellBarIndex } from '../../lib/playback/position';
 
 /**
@@ -8,6 +14,7 @@ import { findCellBarIndex } from '../../lib/playback/position';
  * after `startLoopSelection`. The handlers keep their identity, so a new loop renders no line.
  */
 export function useChartPresses({ chart, player, loop, saveLoop }) {
+  const { showToast } = useStoreActions('toasts');
   // null, or `{ firstBarIndex }` while the user taps the two ends of a loop.
   const [loopSelection, setLoopSelection] = useState(null);
 
@@ -22,8 +29,13 @@ export function useChartPresses({ chart, player, loop, saveLoop }) {
   });
 
   const handlePressSection = useStableCallback((sectionIndex) => {
-    const sectionLoop = getSectionLoop(chart.sections[sectionIndex]);
-    return saveLoop(isSameLoop(sectionLoop, loop) ? null : sectionLoop);
+    const section = chart.sections[sectionIndex];
+    if (section.barCount < MIN_LOOP_BAR_COUNT) {
+      showToast({ message: 'This section is too short to loop.' });
+      return;
+    }
+    const sectionLoop = getSectionLoop(section);
+    saveLoop(isSameLoop(sectionLoop, loop) ? null : sectionLoop);
   });
 
   return {

@@ -16,7 +16,7 @@ const TREBLE_SIDE = [3, 4, 5];
 function StringButton({ notes, stringIndex, isActive, isTuned, onPress, style }) {
   const styles = useStyles(createStyles);
   const letter = formatNoteLetter(notes[stringIndex]);
-  const restingColor = isTuned ? 'success' : 'text';
+  const inactiveColor = isTuned ? 'success' : 'text';
   return (
     <Touchable
       accessibilityLabel={`String ${notes.length - stringIndex}, ${letter}${isTuned ? ', in tune' : ''}`}
@@ -32,7 +32,7 @@ function StringButton({ notes, stringIndex, isActive, isTuned, onPress, style })
     >
       <AppText
         variant="heading"
-        color={isActive ? 'background' : restingColor}
+        color={isActive ? 'background' : inactiveColor}
         allowFontScaling={false}
       >
         {letter}

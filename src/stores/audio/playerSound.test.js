@@ -31,14 +31,14 @@ describe('with a track', () => {
     expect([sources[0].rate, getPositionMs()]).toEqual([90 / 128, 9000]);
   });
 
-  it('holds the chart back by the lag of the track', async () => {
+  it('delays the chart by the lag of the track', async () => {
     const { sources, getPositionMs } = await startPlayer({ track: TEST_TRACK });
     sources[0].lagMs = 300;
     await advanceTime(sources[0].startTimeMs + 1000);
     expect(getPositionMs()).toBe(700);
   });
 
-  it('holds the chart back by outputDelayMs', async () => {
+  it('delays the chart by outputDelayMs', async () => {
     const { sources, getPositionMs } = await startPlayer({ track: TEST_TRACK, outputDelayMs: 200 });
     await advanceTime(sources[0].startTimeMs + 1000);
     expect(getPositionMs()).toBe(800);

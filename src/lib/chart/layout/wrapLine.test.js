@@ -51,7 +51,7 @@ it('does not wrap at a bar line inside a word', () => {
   ]);
 });
 
-it('marks a word that a wide chord pulls apart with a hyphen', () => {
+it('adds a hyphen to a syllable that is narrower than its chord', () => {
   expect(wrapText(['[Cmaj7]a[G]way'])[0].cells[0].chunks[0].hasHyphen).toBe(true);
 });
 

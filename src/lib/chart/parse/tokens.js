@@ -5,7 +5,7 @@ const CHORD_LINE_RATIO = 0.7;
 
 export const BAR_LINE_SOURCE = ':?\\|{1,2}(?::|\\.(?![^\\s|])|\\d>?(?=\\s))?';
 const TOKEN_PATTERN = new RegExp(`${BAR_LINE_SOURCE}|(?:[^\\s|:]|:(?!\\|))+`, 'g');
-const BAR_LINE_PATTERN = new RegExp(`^:?\\|`);
+const BAR_LINE_PATTERN = /^:?\|/;
 const RHYTHM_PATTERN = /^[-/\\.%~,:*>()–—…]+$/;
 // An "x" with exactly five digits is a fingering, such as x32010.
 const REPEAT_NUMBER_SOURCE = '(?:\\d{1,4}|\\d{6,12})';

@@ -14,7 +14,7 @@ import { useBusyAction } from '../../../hooks/useBusyAction';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { getErrorMessage } from '../../../lib/errors';
-import { ListeningControls } from './ListeningControls';
+import { AlignmentTransport } from './AlignmentTransport';
 import { OffsetCard } from './OffsetCard';
 import { RecordingKeyRow } from './RecordingKeyRow';
 import { TempoRow } from './TempoRow';
@@ -47,7 +47,7 @@ function AlignmentControls({ alignment }) {
       <Column gap="md" style={hasColumns && styles.columns}>
         <Column gap="md" isFlexible={hasColumns}>
           {!isTablet && waveform}
-          <ListeningControls alignment={alignment} playhead={playhead} />
+          <AlignmentTransport alignment={alignment} playhead={playhead} />
           {isTablet && offsetCard}
         </Column>
         <Column gap="md" isFlexible={hasColumns}>

@@ -16,7 +16,9 @@ export function useTrackAnalysis(trackId) {
       setAnalysis({ peaks });
       if (!isCancelled) setAnalysis({ peaks, detectedBpm: await detectTrackTempo(trackId) });
     }
-    runAnalysis().catch((error) => setAnalysis({ peaks: null, detectedBpm: null, error }));
+    runAnalysis().catch((error) =>
+      setAnalysis(({ peaks = null }) => ({ peaks, detectedBpm: null, error })),
+    );
     return () => {
       isCancelled = true;
     };

@@ -3,7 +3,7 @@ import { Button } from '../../../components/ui/Button';
 import { SectionLabel } from '../../../components/ui/SectionLabel';
 import { Row } from '../../../components/ui/Stack';
 import { Stepper } from '../../../components/ui/Stepper';
-import { formatLoop } from '../../../lib/playback/loops';
+import { formatLoop, MIN_LOOP_BAR_COUNT } from '../../../lib/playback/loops';
 
 /** Adjusts the loop one bar at a time, or offers to create one. */
 export function LoopSteppers({ studio: { chart, loop, saveLoop, startLoopSelection } }) {
@@ -40,7 +40,7 @@ export function LoopSteppers({ studio: { chart, loop, saveLoop, startLoopSelecti
           icon="hand-left-outline"
           variant="raised"
           isCompact
-          isDisabled={chart.bars.length < 2}
+          isDisabled={chart.bars.length < MIN_LOOP_BAR_COUNT}
           onPress={startLoopSelection}
         />
       )}

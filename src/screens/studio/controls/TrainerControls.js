@@ -6,7 +6,7 @@ import { SwitchRow } from '../../../components/ui/SwitchRow';
 import { MAX_SPEED, MIN_SPEED, SPEED_STEP } from '../../../constants/music';
 import { formatPercent } from '../../../lib/format';
 import { createRange, findFloorIndex } from '../../../lib/numbers';
-import { formatLoop, suggestLoop } from '../../../lib/playback/loops';
+import { formatLoop, MIN_LOOP_BAR_COUNT, suggestLoop } from '../../../lib/playback/loops';
 
 const STEPS = [0.01, 0.02, 0.05, 0.1];
 const TARGET_SPEEDS = createRange(
@@ -50,7 +50,7 @@ export function TrainerControls({ studio }) {
         title="Speed trainer"
         subtitle={describeTrainer(studio)}
         isOn={trainer.isOn}
-        isDisabled={chart.bars.length < 2}
+        isDisabled={chart.bars.length < MIN_LOOP_BAR_COUNT}
         onChange={handleChange}
       />
       {trainer.isOn && (

@@ -7,7 +7,7 @@ import { sizes } from '../../../constants/tokens';
 import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { useKeepAwake } from '../../../hooks/useKeepAwake';
 
-export function ListeningControls({ alignment: { player, isReady, markFirstBar }, playhead }) {
+export function AlignmentTransport({ alignment: { player, isReady, markFirstBar }, playhead }) {
   const isPlaying = useStore(player, (state) => state.isPlaying);
   const { startPlayback, pausePlayback } = player.getState();
   const isShort = useIsShortWindow();
