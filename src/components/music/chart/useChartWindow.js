@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { durationsMs } from '../../../constants/tokens';
 import { advanceRenderRange } from '../../../lib/chart/layout/renderRange';
 import { useAnimatedScroll } from './useAnimatedScroll';
 
@@ -18,6 +19,11 @@ export function useChartWindow({ chart, layout, player, viewportHeight, anchorY,
     }),
     [layout, topInset, viewportHeight],
   );
+  const getPreferredRange = useCallback(
+    (offset) =>
+      getLineRange(offset, REQUIRED_MARGIN + viewportHeight * PREFERRED_MARGIN_IN_VIEWPORTS),
+    [getLineRange, viewportHeight],
+  );
   const [range, setRange] = useState(null);
   const [target, setTarget] = useState(null);
   // Read by the scroll handler, which must not schedule a render for a range that still suffices.
@@ -31,14 +37,10 @@ export function useChartWindow({ chart, layout, player, viewportHeight, anchorY,
       offsetRef.current = offset;
       if (isScrollEvent && current?.first <= required.first && current.last >= required.last)
         return;
-      const preferred = getLineRange(
-        offset,
-        REQUIRED_MARGIN + viewportHeight * PREFERRED_MARGIN_IN_VIEWPORTS,
-      );
-      rangeRef.current = advanceRenderRange(current, required, preferred);
+      rangeRef.current = advanceRenderRange(current, required, getPreferredRange(offset));
       setRange(rangeRef.current);
     },
-    [getLineRange, viewportHeight],
+    [getLineRange, getPreferredRange],
   );
   const handleScrollOffset = useCallback((offset) => updateRange(offset, true), [updateRange]);
   const { scrollRef, handleScroll, scrollToOffset } = useAnimatedScroll(handleScrollOffset);
@@ -56,6 +58,15 @@ export function useChartWindow({ chart, layout, player, viewportHeight, anchorY,
     followCurrentBar(false);
     return player?.subscribe(() => followCurrentBar(true));
   }, [anchorY, chart, layout, player, topInset, updateRange]);
+
+  // A new layout renders only its visible lines. The margin follows once a transition has ended.
+  useEffect(() => {
+    const timerId = setTimeout(() => {
+      rangeRef.current = getPreferredRange(offsetRef.current);
+      setRange(rangeRef.current);
+    }, durationsMs.enter);
+    return () => clearTimeout(timerId);
+  }, [getPreferredRange]);
 
   // Scrolling waits for the commit, because the content's height grows with the layout.
   useEffect(() => {

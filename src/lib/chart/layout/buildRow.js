@@ -43,7 +43,7 @@ function addChunk(cell, { label, isChord, labelWidth, isWordStart }, previous) {
     !isWordStart &&
     previous.labelWidth >= previous.textWidth + CHART_METRICS.hyphenWidth
   )
-    previous.hasHyphen = /\p{L}$/u.test(previous.text);
+    previous.hasHyphen = previous.text === '' || /\p{L}$/u.test(previous.text);
   const chunk = {
     label,
     isChord,

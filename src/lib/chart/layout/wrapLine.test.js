@@ -55,6 +55,11 @@ it('adds a hyphen to a syllable that is narrower than its chord', () => {
   expect(wrapText(['[Cmaj7]a[G]way'])[0].cells[0].chunks[0].hasHyphen).toBe(true);
 });
 
+it('adds a hyphen under a chord without a syllable inside a word', () => {
+  const chunks = wrapText(['[G]Glo[C][D]ria'])[0].cells.flatMap((cell) => cell.chunks);
+  expect(chunks.find(({ label }) => label === 'C').hasHyphen).toBe(true);
+});
+
 it('splits text without spaces to fit the row', () => {
   const widths = wrapText([`[G]${'歌'.repeat(30)}`], 8).map(({ cells }) =>
     cells.reduce((sum, cell) => sum + cell.width, 0),
