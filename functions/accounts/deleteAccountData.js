@@ -1,5 +1,6 @@
 import { deleteArrangementData } from '../arrangements/deleteArrangementData.js';
 import { deleteMemberData } from '../members/deleteMemberData.js';
+import { deleteQueryResults } from '../shared/bulkWrites.js';
 import { deleteTeachingData } from '../teaching/deleteTeachingData.js';
 import { writeDeletionMarker } from './deletionMarker.js';
 
@@ -27,14 +28,8 @@ export async function deleteAccountData(user, services) {
   await deleteTeachingData(user.uid, services);
   await deleteArrangementData(user.uid, services);
   await deleteMemberData(user.uid, services);
-
-  const snapshots = await Promise.all(
-    listQueries(user, firestore).map((query) => query.select().get()),
-  );
-  const batch = firestore.batch();
-  snapshots.flatMap(({ docs }) => docs).forEach(({ ref }) => batch.delete(ref));
-  batch.delete(firestore.collection('entitlements').doc(user.uid));
-  await batch.commit();
+  await deleteQueryResults(...listQueries(user, firestore));
+  await firestore.collection('entitlements').doc(user.uid).delete();
 
   try {
     await auth.deleteUser(user.uid);

@@ -1,5 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import { runInChunks } from '../members/runInChunks.js';
+import { deleteQueryResults, listReferences } from '../shared/bulkWrites.js';
+import { runInChunks } from '../shared/runInChunks.js';
 import {
   getArrangements,
   getCopyRecords,
@@ -7,11 +8,6 @@ import {
   getReports,
   isCopyCounted,
 } from './references.js';
-
-async function listReferences(query) {
-  const { docs } = await query.select().get();
-  return docs.map(({ ref }) => ref);
-}
 
 function removeCopy(copyReference, services) {
   return services.firestore.runTransaction(async (transaction) => {
@@ -32,16 +28,14 @@ function removeCopy(copyReference, services) {
  */
 export async function deleteArrangementData(userId, services) {
   // The arrangements go first: without them, nobody can add a copy record or a feed item.
-  for (const query of [
+  await deleteQueryResults(
     getArrangements(services).where('ownerId', '==', userId),
     getCopyRecords(services).where('ownerId', '==', userId),
     getFeedItems(services).where('ownerId', '==', userId),
     getFeedItems(services).where('followerId', '==', userId),
     getReports(services).where('ownerId', '==', userId),
     getReports(services).where('reporterId', '==', userId),
-  ]) {
-    await runInChunks(await listReferences(query), (reference) => reference.delete());
-  }
+  );
   await runInChunks(
     await listReferences(getCopyRecords(services).where('copierId', '==', userId)),
     (reference) => removeCopy(reference, services),

@@ -1,12 +1,8 @@
+import { deleteQueryResults, listReferences } from '../shared/bulkWrites.js';
+import { runInChunks } from '../shared/runInChunks.js';
 import { removeFollow } from './follows.js';
 import { getLedger, revokeAward } from './points.js';
 import { getHandleReference, getProfileReference } from './profiles.js';
-import { runInChunks } from './runInChunks.js';
-
-async function listReferences(query) {
-  const { docs } = await query.select().get();
-  return docs.map(({ ref }) => ref);
-}
 
 function deleteProfile(userId, services) {
   return services.firestore.runTransaction(async (transaction) => {
@@ -36,12 +32,10 @@ export async function deleteMemberData(userId, services) {
   for (const reference of await listReferences(ledger.where('copierId', '==', userId)))
     await revokeAward(reference, services);
 
-  for (const query of [
+  await deleteQueryResults(
     follows.where('followeeId', '==', userId),
     blocks.where('userId', '==', userId),
     blocks.where('blockedId', '==', userId),
     ledger.where('userId', '==', userId),
-  ]) {
-    await runInChunks(await listReferences(query), (reference) => reference.delete());
-  }
+  );
 }

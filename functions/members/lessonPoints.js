@@ -1,6 +1,6 @@
 import { BUILT_IN_PASS_SCORE, isBuiltInLesson } from '../shared/builtInLessons.js';
+import { runInChunks } from '../shared/runInChunks.js';
 import { addLessonAward } from './points.js';
-import { runInChunks } from './runInChunks.js';
 
 /** Returns the pass score of a lesson that earns `userId` points, or null for any other lesson. */
 async function readPassScore(transaction, { userId, lessonId }, { firestore }) {

@@ -1,7 +1,6 @@
+import { deleteQueryResults } from '../shared/bulkWrites.js';
 import { revokeStudent } from './removal.js';
-import { drainQuery, listTeacherQueries } from './teacherDocuments.js';
-
-const deleteResults = (query) => drainQuery(query, (batch, reference) => batch.delete(reference));
+import { listTeacherQueries } from './teacherDocuments.js';
 
 /** Each teacher, past or present, keeps only the roster entry that they wrote, with status "removed". */
 async function deleteStudentData(userId, services) {
@@ -13,7 +12,9 @@ async function deleteStudentData(userId, services) {
   for (const invite of invites) {
     const studentId = invite.get('studentId');
     await revokeStudent({ studentId, userId, role: 'student' }, services);
-    await deleteResults(firestore.collection('assignments').where('studentId', '==', studentId));
+    await deleteQueryResults(
+      firestore.collection('assignments').where('studentId', '==', studentId),
+    );
     // The invite is deleted last, so that a repeat after a failure finds the student again.
     await invite.ref.delete();
   }
@@ -21,5 +22,5 @@ async function deleteStudentData(userId, services) {
 
 export async function deleteTeachingData(userId, services) {
   await deleteStudentData(userId, services);
-  for (const { query } of listTeacherQueries(userId, services)) await deleteResults(query);
+  for (const { query } of listTeacherQueries(userId, services)) await deleteQueryResults(query);
 }

@@ -1,3 +1,5 @@
+import { drainQuery } from '../shared/bulkWrites.js';
+
 // Students come first: without them, no assignment can be created and no code accepted.
 const TEACHER_FIELDS_BY_COLLECTION = {
   students: 'teacherId',
@@ -5,17 +7,6 @@ const TEACHER_FIELDS_BY_COLLECTION = {
   assignments: 'teacherId',
   lessons: 'authorId',
 };
-const BATCH_SIZE = 400;
-
-/** Calls `addWrite(batch, reference)` for each result of `query`. The write must remove it from that result. */
-export async function drainQuery(query, addWrite) {
-  const { docs } = await query.select().limit(BATCH_SIZE).get();
-  if (docs.length === 0) return;
-  const batch = query.firestore.batch();
-  docs.forEach(({ ref }) => addWrite(batch, ref));
-  await batch.commit();
-  await drainQuery(query, addWrite);
-}
 
 /** Returns `{ query, teacherField }` for each collection that holds documents of `teacherId`. */
 export const listTeacherQueries = (teacherId, { firestore }) =>

@@ -1,28 +1,22 @@
 import { INITIAL_FEED_STATE, sortNewestFirst } from '../../lib/arrangements/feeds';
 import { feedEntrySchema } from '../../lib/arrangements/schemas';
 import { createDocumentParser } from '../../lib/remote/queries';
+import { createCacheQueue } from '../remote/createCacheQueue';
 import { readFeedPage } from './readFeedPage';
 
 const OFFLINE_ERROR_CODES = ['unreachable', 'timeout'];
 
 /** Loads the pages of `query` and calls `onChange` with each state. `cache` stores the first page, or is null. */
 export function createFeedLoader({ query, cache, readQuery, onChange }) {
+  const cacheQueue = createCacheQueue(cache);
   let state = INITIAL_FEED_STATE;
   let lastDocument = null;
   let latestRequestId = 0;
-  let cacheQueue = Promise.resolve();
   let isClosed = false;
 
   function publishState(changes) {
     state = { ...state, ...changes };
     if (!isClosed) onChange(state);
-  }
-
-  function enqueueCacheTask(runTask) {
-    if (!cache) return;
-    cacheQueue = cacheQueue
-      .then(() => !isClosed && runTask())
-      .catch((error) => console.warn(`The cache of a feed of ${query.collection} failed`, error));
   }
 
   function handlePage(page, isFirstPage) {
@@ -37,7 +31,7 @@ export function createFeedLoader({ query, cache, readQuery, onChange }) {
       pageCount: isFirstPage ? 1 : state.pageCount + 1,
       hasMore: lastDocument !== null,
     });
-    if (isFirstPage) enqueueCacheTask(() => cache.saveDocuments(page.entries));
+    if (isFirstPage) cacheQueue.enqueueTask(() => cache.saveDocuments(page.entries));
   }
 
   function handleError(error) {
@@ -48,7 +42,7 @@ export function createFeedLoader({ query, cache, readQuery, onChange }) {
     if (error.code !== 'not-allowed') return;
     // The stored copy must not outlive the permission to read it.
     publishState({ entries: null, pageCount: 0, hasMore: false });
-    enqueueCacheTask(() => cache.saveDocuments(null));
+    cacheQueue.enqueueTask(() => cache.saveDocuments(null));
   }
 
   async function loadPage(startAfter) {
@@ -63,7 +57,7 @@ export function createFeedLoader({ query, cache, readQuery, onChange }) {
     }
   }
 
-  enqueueCacheTask(async () => {
+  cacheQueue.enqueueTask(async () => {
     const documents = await cache.loadDocuments();
     if (documents && state.entries === null && state.error?.code !== 'not-allowed')
       publishState({ entries: sortNewestFirst(createDocumentParser(feedEntrySchema)(documents)) });
@@ -88,6 +82,7 @@ export function createFeedLoader({ query, cache, readQuery, onChange }) {
 
     close() {
       isClosed = true;
+      cacheQueue.close();
     },
   };
 }

@@ -3,6 +3,7 @@ import { translateAccountError } from '../../lib/account/accountErrors';
 import { createDocumentParser, sortDocuments } from '../../lib/remote/queries';
 import { applyWrites } from '../../lib/remote/writes';
 import { createRetryScheduler } from '../account/createRetryScheduler';
+import { createCacheQueue } from './createCacheQueue';
 
 /**
  * Keeps the result of `query` current while it has observers, and calls `onResult` with each
@@ -11,12 +12,12 @@ import { createRetryScheduler } from '../account/createRetryScheduler';
 export function createLiveQuery({ query, cache, getPendingWrites, onResult, ...dependencies }) {
   const retryScheduler = createRetryScheduler(dependencies, subscribeToServer);
   const parseDocuments = createDocumentParser(query.schema);
+  const cacheQueue = createCacheQueue(cache);
   let state = { serverDocuments: null, status: 'loading', error: null };
   let pendingWrites = [];
   let snapshotAtMs = -Infinity;
   let observerCount = 0;
   let unsubscribeFromServer = null;
-  let cacheQueue = Promise.resolve();
   let isClosed = false;
 
   const listPendingWrites = () =>
@@ -36,16 +37,9 @@ export function createLiveQuery({ query, cache, getPendingWrites, onResult, ...d
     onResult({ documents, status, error });
   }
 
-  function enqueueCacheTask(runTask) {
-    if (!cache) return;
-    cacheQueue = cacheQueue
-      .then(() => !isClosed && runTask())
-      .catch((error) => console.warn(`The cache of query ${query.cacheName} failed`, error));
-  }
-
   function replaceDocuments(serverDocuments, changes) {
     publishResult({ ...changes, serverDocuments });
-    enqueueCacheTask(() => cache.saveDocuments(state.serverDocuments));
+    cacheQueue.enqueueTask(() => cache.saveDocuments(state.serverDocuments));
   }
 
   function unsubscribe() {
@@ -80,7 +74,7 @@ export function createLiveQuery({ query, cache, getPendingWrites, onResult, ...d
     unsubscribe();
   }
 
-  enqueueCacheTask(async () => {
+  cacheQueue.enqueueTask(async () => {
     const serverDocuments = await cache.loadDocuments();
     if (state.serverDocuments === null && state.error === null) publishResult({ serverDocuments });
   });
@@ -122,7 +116,7 @@ export function createLiveQuery({ query, cache, getPendingWrites, onResult, ...d
     close() {
       isClosed = true;
       stopListening();
-      return cacheQueue;
+      return cacheQueue.close();
     },
   };
 }

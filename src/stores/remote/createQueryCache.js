@@ -20,6 +20,8 @@ export function createQueryCache({ database, uid, cacheName }) {
   });
 
   return {
+    name: cacheName,
+
     /** Resolves to the stored documents, or to null if no result is stored. */
     async loadDocuments() {
       await collection.loadRecords();
