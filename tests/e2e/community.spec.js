@@ -1,6 +1,5 @@
 import { PAGE_SIZE } from '../../src/lib/arrangements/queries';
 import { createPremiumLogin } from '../support/accountFixtures';
-import { AccountPage } from '../support/AccountPage';
 import { expect, test as appTest } from '../support/AppPage';
 import {
   createUniqueWord,
@@ -8,6 +7,7 @@ import {
   storeArrangement,
   storeBlock,
 } from '../support/arrangementFixtures';
+import { restartOffline, restoreConnection } from '../support/backendFaults';
 import { CommunityPage } from '../support/CommunityPage';
 import {
   createMemberLogin,
@@ -167,14 +167,14 @@ test('the stored feed opens offline, and a copy counts after reconnecting', asyn
   await community.selectSegment('Following');
   await expect(community.getTitles()).toHaveText([title], SERVER_TIMEOUT);
 
-  await community.restartOffline();
+  await restartOffline(app);
   await community.openTab();
   await community.selectSegment('Following');
   await app.pressControl(`Copy to library: ${title}`);
   await expect(app.getText('1 change will be sent')).toBeVisible(SERVER_TIMEOUT);
   expect(await app.readRecords('songs')).toMatchObject([{ title }]);
 
-  await community.reconnect();
+  await restoreConnection(app);
   await expect(community.getCard(title)).toContainText('1 copy', SERVER_TIMEOUT);
   await expect(app.getText('You’re offline')).toBeHidden();
 });
@@ -201,13 +201,14 @@ test('blocking a player hides their arrangements', async ({ app, community }) =>
   await expect(app.getText('Nothing matches')).toBeVisible();
 });
 
-test('an arrangement can be unshared from Settings after the plan has lapsed', async ({ app }) => {
+test('an arrangement can be unshared from Settings after the plan has lapsed', async ({
+  app,
+  community,
+}) => {
   const member = await createLapsedMemberLogin({ displayName: 'Maya' });
   await storeArrangement(member, { title: 'Old ballad' });
-  const account = new AccountPage(app);
   await app.launch();
-  await account.openSignIn();
-  await account.submitCredentials(member);
+  await community.account.signInFromSettings(member);
   await app.pressControl('Your profile and shares');
   await app.pressControl('Unshare Old ballad');
   await app.pressInSheet('Unshare');

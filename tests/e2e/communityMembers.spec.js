@@ -1,6 +1,7 @@
 import { getAdminFirestore } from '../../dev/backend/adminFirestore';
 import { createPremiumLogin, createProgress } from '../support/accountFixtures';
 import { test as appTest, expect } from '../support/AppPage';
+import { restartOffline, restoreConnection } from '../support/backendFaults';
 import {
   createHandle,
   createLapsedMemberLogin,
@@ -13,7 +14,7 @@ import { MembersPage } from '../support/MembersPage';
 
 const FIRST_LESSON_ID = '5c0e7a10-0000-4000-8000-000000000001';
 // The emulator runs the triggers of all tests one at a time.
-const TRIGGER_WAIT = { timeout: 30000 };
+const SERVER_TIMEOUT = { timeout: 30000 };
 
 const test = appTest.extend({
   members: ({ app }, provideFixture) => provideFixture(new MembersPage(app)),
@@ -35,7 +36,7 @@ test('a claimed handle has the points of a lesson that was passed while signed o
   await members.selectSegment('Leaderboard');
   await app.pressControl('Join the leaderboard');
   await members.submitHandle({ displayName: 'Nina', handle: createHandle() });
-  await expect(members.getOwnRank()).toHaveAccessibleName(/, 10 points,/, TRIGGER_WAIT);
+  await expect(members.getOwnRank()).toHaveAccessibleName(/, 10 points,/, SERVER_TIMEOUT);
 });
 
 test('a follow without a profile completes after a free handle is chosen', async ({
@@ -49,7 +50,7 @@ test('a follow without a profile completes after a free handle is chosen', async
   await members.submitHandle({ displayName: 'Nina', handle: ava.handle });
   await expect(app.getText('That handle is taken')).toBeVisible();
   await members.submitHandle({ displayName: 'Nina', handle: createHandle() });
-  await expect(app.getAll('follower-count')).toHaveText('1', TRIGGER_WAIT);
+  await expect(app.getAll('follower-count')).toHaveText('1', SERVER_TIMEOUT);
 });
 
 test('an edited profile and a changed handle reach the server', async ({ app, members }) => {
@@ -73,14 +74,14 @@ test('a follow made offline is sent after reconnecting', async ({ app, members }
   await members.selectSegment('Leaderboard');
   await app.pressControl(/, Theo, 1,615 points$/);
   await app.getControl('Theo', 'heading').waitFor();
-  await members.restartOffline();
+  await restartOffline(app);
   await members.openTab();
   await members.selectSegment('Leaderboard');
   await app.pressControl(/, Theo, 1,615 points$/);
   await app.pressControl('Follow Theo');
-  await expect(app.getText('1 change will be sent')).toBeVisible(TRIGGER_WAIT);
-  await members.reconnect();
-  await expect.poll(() => readFollow(login, { uid: 'sampleTheo' }), TRIGGER_WAIT).toBeDefined();
+  await expect(app.getText('1 change will be sent')).toBeVisible(SERVER_TIMEOUT);
+  await restoreConnection(app);
+  await expect.poll(() => readFollow(login, { uid: 'sampleTheo' }), SERVER_TIMEOUT).toBeDefined();
 });
 
 test('a block ends the follows in both directions', async ({ members }) => {
@@ -91,7 +92,7 @@ test('a block ends the follows in both directions', async ({ members }) => {
   await members.openMember(ava);
   await members.blockOpenMember();
   await expect
-    .poll(() => Promise.all([readFollow(login, ava), readFollow(ava, login)]), TRIGGER_WAIT)
+    .poll(() => Promise.all([readFollow(login, ava), readFollow(ava, login)]), SERVER_TIMEOUT)
     .toEqual([undefined, undefined]);
 });
 
@@ -103,7 +104,21 @@ test('an unblocked player can be followed', async ({ app, members }) => {
   await members.blockOpenMember();
   await app.pressControl('Unblock');
   await app.pressControl('Follow Ava');
-  await expect(app.getAll('follower-count')).toHaveText('1', TRIGGER_WAIT);
+  await expect(app.getAll('follower-count')).toHaveText('1', SERVER_TIMEOUT);
+});
+
+test('Undo restores a follow that was removed from the list', async ({ app, members }) => {
+  const login = await createMemberLogin({ displayName: 'Nina' });
+  const [ava] = await storeProfiles([{ displayName: 'Ava' }]);
+  await storeFollow(login, ava);
+  await openCommunity(members, login);
+  await app.pressControl('Your profile');
+  await app.pressControl('Following 1');
+  await app.pressControl('Unfollow Ava');
+  await app.pressControl('Undo');
+  await expect(app.getControl('Unfollow Ava')).toBeVisible();
+  await expect.poll(() => app.readRecords('outbox'), SERVER_TIMEOUT).toEqual([]);
+  expect(await readFollow(login, ava)).toBeDefined();
 });
 
 test('a report of a profile reaches the server', async ({ app, members }) => {
@@ -114,7 +129,7 @@ test('a report of a profile reaches the server', async ({ app, members }) => {
   await app.pressControl('More');
   await app.pressInSheet('Report');
   await app.pressInSheet('Spam or advertising');
-  await expect.poll(async () => (await reports.get()).size, TRIGGER_WAIT).toBe(1);
+  await expect.poll(async () => (await reports.get()).size, SERVER_TIMEOUT).toBe(1);
 });
 
 test('a user whose plan lapsed removes a follow from Settings', async ({ app, members }) => {
@@ -122,7 +137,7 @@ test('a user whose plan lapsed removes a follow from Settings', async ({ app, me
   const [ava] = await storeProfiles([{ displayName: 'Ava' }]);
   await storeFollow(login, ava);
   await app.launch();
-  await members.signInFromSettings(login);
+  await members.account.signInFromSettings(login);
   await app.pressControl('Players you follow');
   await app.pressControl('Unfollow a player');
   await expect.poll(() => readFollow(login, ava)).toBeUndefined();

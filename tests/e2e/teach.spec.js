@@ -3,6 +3,7 @@ import { getAdminFirestore } from '../../dev/backend/adminFirestore';
 import { COURSE_LESSONS } from '../../src/constants/curriculum';
 import { createLogin, createPremiumLogin } from '../support/accountFixtures';
 import { test as appTest, expect } from '../support/AppPage';
+import { setOffline } from '../support/backendFaults';
 import { createOwnLessonRecord, createTestLesson } from '../support/lessonFixtures';
 import {
   createInviteFields,
@@ -16,7 +17,7 @@ import { TeachPage } from '../support/TeachPage';
 
 const [FIRST_LESSON] = COURSE_LESSONS;
 // The emulator runs every test's triggers in one queue.
-const TRIGGER_WAIT = { timeout: 30000 };
+const SERVER_TIMEOUT = { timeout: 30000 };
 
 const test = appTest.extend({
   teach: ({ app }, provideFixture) => provideFixture(new TeachPage(app)),
@@ -53,9 +54,9 @@ test.describe('with a student on a second device', () => {
     await teach.chooseLesson(FIRST_LESSON.title);
     await teach.submitAssignment();
     await expect(teach.getStudent('Ben')).toContainText('0%');
-    await student.getAssignment(FIRST_LESSON.title).waitFor(TRIGGER_WAIT);
+    await student.getAssignment(FIRST_LESSON.title).waitFor(SERVER_TIMEOUT);
     await student.takeAssignment(FIRST_LESSON);
-    await expect(app.getControl('Completed 100%', 'group')).toBeVisible(TRIGGER_WAIT);
+    await expect(app.getControl('Completed 100%', 'group')).toBeVisible(SERVER_TIMEOUT);
     await expect(
       app.getControl(/^Ben, Practised today, 100% done, average score 100%$/),
     ).toBeVisible();
@@ -71,12 +72,12 @@ test.describe('with a student on a second device', () => {
     await teach.selectSegment('Lessons');
     await app.pressControl('Assign Power chords');
     await teach.submitAssignment();
-    await expect(student.getAssignment('Power chords')).toBeVisible(TRIGGER_WAIT);
+    await expect(student.getAssignment('Power chords')).toBeVisible(SERVER_TIMEOUT);
     await teach.pressRow('lesson-row', 'Power chords');
     await app.pressInSheet('Edit');
     await app.fillField('Lesson title', 'Rock chords');
     await app.pressControl('Save lesson');
-    await expect(student.getAssignment('Rock chords')).toBeVisible(TRIGGER_WAIT);
+    await expect(student.getAssignment('Rock chords')).toBeVisible(SERVER_TIMEOUT);
   });
 
   test('a removed student loses the assignment', async ({ app, teach, student }) => {
@@ -84,9 +85,9 @@ test.describe('with a student on a second device', () => {
     await inviteAndJoin({ teach, student });
     await teach.chooseLesson(FIRST_LESSON.title);
     await teach.submitAssignment();
-    await student.getAssignment(FIRST_LESSON.title).waitFor(TRIGGER_WAIT);
+    await student.getAssignment(FIRST_LESSON.title).waitFor(SERVER_TIMEOUT);
     await teach.removeStudent('Ben');
-    await expect(student.getAssignment(FIRST_LESSON.title)).toBeHidden(TRIGGER_WAIT);
+    await expect(student.getAssignment(FIRST_LESSON.title)).toBeHidden(SERVER_TIMEOUT);
     await expect(app.getControl('Show 1 former student')).toBeVisible();
   });
 });
@@ -99,15 +100,15 @@ test('a student and an assignment added offline are sent after reconnecting', as
   const login = await createPremiumLogin();
   await app.launch();
   await teach.openRoster(login);
-  await teach.setOffline(true);
+  await setOffline(app, true);
   await teach.addStudent('Ben', 'Maya');
   await app.pressInSheet('Close');
   await teach.chooseLesson(FIRST_LESSON.title);
   await teach.submitAssignment();
-  await expect(app.getText('2 changes will be sent')).toBeVisible(TRIGGER_WAIT);
-  await teach.setOffline(false);
-  await expect(teach.getStudent('Ben')).toContainText('14 days left', TRIGGER_WAIT);
-  await expect.poll(() => readAssignments(login), TRIGGER_WAIT).toHaveLength(1);
+  await expect(app.getText('2 changes will be sent')).toBeVisible(SERVER_TIMEOUT);
+  await setOffline(app, false);
+  await expect(teach.getStudent('Ben')).toContainText('14 days left', SERVER_TIMEOUT);
+  await expect.poll(() => readAssignments(login), SERVER_TIMEOUT).toHaveLength(1);
 });
 
 test('an expired invite gets a new code', async ({ app, teach }) => {
@@ -115,7 +116,7 @@ test('an expired invite gets a new code', async ({ app, teach }) => {
   await teach.openRoster(await seedTeacher([{ displayName: 'Iris', ...createInviteFields(-1) }]));
   await app.pressControl('Renew for Iris');
   await app.pressControl('Make a new code');
-  await expect(app.getText('Expires in 14 days')).toBeVisible(TRIGGER_WAIT);
+  await expect(app.getText('Expires in 14 days')).toBeVisible(SERVER_TIMEOUT);
 });
 
 test('a new due date applies to the unfinished assignments only', async ({ app, teach }) => {
@@ -170,7 +171,7 @@ test('a teacher whose plan lapsed exports the records from Settings', async ({
   const login = await seedTeacher([{ displayName: '=Leo', assignments: [createPass(90)] }]);
   await expirePremium(login);
   await app.launch();
-  await teach.signIn(login);
+  await teach.account.signInFromSettings(login);
   const downloadPromise = page.waitForEvent('download');
   await app.pressControl('Export teaching records');
   const text = await readFile(await (await downloadPromise).path(), 'utf8');

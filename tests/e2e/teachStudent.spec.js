@@ -1,7 +1,9 @@
 import { callFunction, signInWithPassword } from '../../dev/backend/backendClient';
 import { COURSE_LESSONS } from '../../src/constants/curriculum';
+import { formatInviteMessage } from '../../src/lib/teaching/invites';
 import { createCredentials, createLogin, createPremiumLogin } from '../support/accountFixtures';
 import { test as appTest, expect } from '../support/AppPage';
+import { restartOffline } from '../support/backendFaults';
 import { GigPage } from '../support/GigPage';
 import { createTestLesson } from '../support/lessonFixtures';
 import { createInvitingTeacher } from '../support/studentFixtures';
@@ -56,6 +58,25 @@ test.describe('joining', () => {
     await app.pressControl('Leave gig mode');
     await app.pressInSheet('Leave');
     await expect(app.getText('K7M2 QX9P')).toBeVisible();
+  });
+
+  test('Paste finds the code in the teacher’s whole message', async ({
+    app,
+    context,
+    page,
+    student,
+  }) => {
+    const message = formatInviteMessage({
+      teacherName: 'Maya',
+      url: 'https://strumcue.test/join/K7M2QX9P',
+      formattedCode: 'K7M2 QX9P',
+    });
+    await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+    await app.launch();
+    await student.openJoin();
+    await page.evaluate((text) => navigator.clipboard.writeText(text), message);
+    await app.pressControl('Paste');
+    await expect(app.getText(/^K7M2 QX9P$/)).toBeVisible();
   });
 
   test('each unusable code has its own message', async ({ app, context, student }) => {
@@ -120,22 +141,13 @@ test.describe('assignments', () => {
       .toMatchObject({ status: 'completed', bestScore: 100 });
   });
 
-  test('a teacher’s lesson opens after a restart without the server', async ({
-    app,
-    page,
-    baseURL,
-    student,
-  }) => {
+  test('a teacher’s lesson opens after a restart without the server', async ({ app, student }) => {
     const { teacher, login } = await joinNewTeacher(student);
     const lesson = await receiveOwnLesson(student, teacher);
     await expect
       .poll(() => app.readRecords(`queryCache/${login.uid}/receivedLessons`))
       .toContainEqual(expect.objectContaining({ id: lesson.id }));
-    await page.route(
-      (url) => url.origin !== baseURL,
-      (route) => route.abort(),
-    );
-    await app.restart();
+    await restartOffline(app);
     await student.learn.openMap();
     await student.getAssignment(lesson.title).click();
     await expect(app.getControl(lesson.pages[0].title, 'heading')).toBeVisible();

@@ -2,6 +2,7 @@ import { TEST_LOGINS } from '../../dev/backend/testLogins';
 import { createPremiumLogin } from '../support/accountFixtures';
 import { expect } from '../support/AppPage';
 import { createUniqueWord, storeArrangement } from '../support/arrangementFixtures';
+import { restartOffline } from '../support/backendFaults';
 import { CommunityPage } from '../support/CommunityPage';
 import { defineScreenshots } from '../support/defineScreenshots';
 import { createMemberLogin, storeProfiles } from '../support/memberFixtures';
@@ -15,7 +16,6 @@ defineScreenshots('community feed', async ({ app, launch, capture }) => {
   await community.openTab();
   await capture('community-signed-out');
   await community.signIn(SEEDED_LOGIN);
-  await app.pressControl('Dismiss');
   await community.getTitles().first().waitFor();
   await capture('community-latest');
   await community.searchFor('a');
@@ -30,7 +30,7 @@ defineScreenshots('community feed', async ({ app, launch, capture }) => {
   await capture('community-arrangement');
   await app.pressControl('Report this arrangement');
   await capture('community-report');
-  await community.restartOffline();
+  await restartOffline(app);
   await community.openTab();
   await community.selectSegment('Following');
   await app.pressControl('Copy to library: Red River Valley');
@@ -48,7 +48,6 @@ defineScreenshots('community sharing', async ({ app, launch, capture }) => {
     songs: [...createSampleSongs(), createTestSong({ title: 'Poem', chordPro: 'Only words' })],
   });
   await community.signIn(await createMemberLogin({ displayName: 'Noor' }));
-  await app.pressControl('Dismiss');
   await community.selectSegment('Following');
   await app.getText('Follow a few players').waitFor();
   await capture('community-following-empty');
@@ -87,7 +86,6 @@ defineScreenshots('community problems', async ({ app, launch, capture }) => {
   });
   await launch({ tier: 'premium' });
   await community.signIn(await createPremiumLogin());
-  await app.pressControl('Dismiss');
   await app.pressControl('Share an arrangement');
   await app.getText('First, your handle').waitFor();
   await capture('community-needs-handle');

@@ -3,7 +3,7 @@ import { createLogin } from '../support/accountFixtures';
 import { test } from '../support/AppPage';
 import { defineScreenshots } from '../support/defineScreenshots';
 import { createTestLesson } from '../support/lessonFixtures';
-import { createInvitingTeacher } from '../support/studentFixtures';
+import { createInvitingTeacher, exhaustInviteGuesses } from '../support/studentFixtures';
 import { StudentPage } from '../support/StudentPage';
 
 test.describe.configure({ timeout: 180000 });
@@ -26,6 +26,10 @@ defineScreenshots('joining a teacher', async ({ app, launch, capture }) => {
   await app.pressControl('Maya Okafor');
   await capture('join-teachers-empty');
   await app.pressControl('Join another teacher');
+  await exhaustInviteGuesses(login);
+  await student.submitCode('ZZZZZZZZ');
+  await app.getText('Too many tries').waitFor();
+  await capture('join-code-rate-limited');
   await app.page.context().setOffline(true);
   await student.submitCode(teacher.code);
   await app.getText('could not reach the server').waitFor();

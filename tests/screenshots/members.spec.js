@@ -1,9 +1,12 @@
 import { createPremiumLogin } from '../support/accountFixtures';
+import { restartOffline } from '../support/backendFaults';
 import { defineScreenshots } from '../support/defineScreenshots';
+import { dismissToast } from '../support/dismissToast';
 import {
   createHandle,
   createLapsedMemberLogin,
   createMemberLogin,
+  deleteProfiles,
   storeFollow,
   storeProfiles,
 } from '../support/memberFixtures';
@@ -16,7 +19,6 @@ async function openCommunity({ app, launch }, login) {
   const members = new MembersPage(app);
   await launch({ tier: 'premium' });
   await members.signIn(login);
-  await app.getText('You are signed in').waitFor({ state: 'hidden' });
   return members;
 }
 
@@ -89,9 +91,23 @@ defineScreenshots('leaderboard and profiles', async (scenario) => {
   await app.pressControl('Following 3');
   await app.getControl('Unfollow Iris').waitFor();
   await capture('members-following');
+  await app.pressControl('Unfollow Iris');
+  await app.getControl('Undo').waitFor();
+  await capture('members-unfollowed');
+  await dismissToast(app);
   await app.pressControl(`${LONG_NAME}, @${longNamed.handle}`);
   await app.getText('Nothing shared yet').waitFor();
   await capture('members-profile-long-name');
+  await deleteProfiles([longNamed]);
+  await app.getText('This player has left').waitFor();
+  await capture('members-profile-left');
+  await app.pressControl('Go back');
+  await app.pressControl('Back');
+  await app.pressControl('Back');
+  await app.pressControl('Settings');
+  await app.pressControl('Blocked players');
+  await app.getControl('Unblock Ava').waitFor();
+  await capture('members-blocked');
 });
 
 defineScreenshots('leaderboard offline', async (scenario) => {
@@ -105,7 +121,7 @@ defineScreenshots('leaderboard offline', async (scenario) => {
     { id: login.uid, handle: login.handle, displayName: 'Nina', points: 20 },
     { id: 'uncached', handle: 'max', displayName: LONG_NAME, points: 20 },
   ]);
-  await members.restartOffline();
+  await restartOffline(app);
   await members.openTab();
   await members.selectSegment('Leaderboard');
   await app.getText('You’re offline').waitFor();
@@ -119,8 +135,7 @@ defineScreenshots('community after the plan lapsed', async ({ app, launch, captu
   const login = await createLapsedMemberLogin({ displayName: 'Nina' });
   for (const followee of SAMPLE_FOLLOWEES) await storeFollow(login, followee);
   await launch();
-  await new MembersPage(app).signInFromSettings(login);
-  await app.getText('You are signed in').waitFor({ state: 'hidden' });
+  await new MembersPage(app).account.signInFromSettings(login);
   await app.getControl('Blocked players').scrollIntoViewIfNeeded();
   await capture('members-settings');
   await app.pressControl('Blocked players');

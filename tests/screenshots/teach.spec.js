@@ -1,6 +1,8 @@
 import { COURSE_LESSONS } from '../../src/constants/curriculum';
 import { createPremiumLogin } from '../support/accountFixtures';
+import { refuseNextCall, setOffline } from '../support/backendFaults';
 import { defineScreenshots } from '../support/defineScreenshots';
+import { dismissToast } from '../support/dismissToast';
 import { createOwnLessonRecord, createTestLesson } from '../support/lessonFixtures';
 import {
   createInviteFields,
@@ -63,17 +65,12 @@ const listStudents = () => [
   { displayName: 'Zara' },
 ];
 
-// The toast may time out first.
-const dismissToast = (app) =>
-  app.getControl('Dismiss').evaluateAll((buttons) => buttons.forEach((button) => button.click()));
-
 /** Starts the app on the roster of a new teacher with `students`. */
 async function openRoster({ app, launch }, students) {
   const teach = new TeachPage(app);
   const login = await seedTeacher(students);
   await launch({ records: { ownLessons: OWN_LESSONS } });
   await teach.openRoster(login);
-  await dismissToast(app);
   return teach;
 }
 
@@ -88,7 +85,7 @@ defineScreenshots('first student', async ({ app, launch, capture }) => {
   await app.pressControl('Teach', 'tab');
   await capture('teach-signed-out');
   await app.pressControl('Sign in');
-  await teach.account.submitCredentials(await createPremiumLogin());
+  await teach.account.completeSignIn(await createPremiumLogin());
   await app.getControl('Add a student').waitFor();
   await capture('teach-empty');
   await teach.selectSegment('Assignments');
@@ -102,7 +99,7 @@ defineScreenshots('first student', async ({ app, launch, capture }) => {
   await teach.readInviteCode();
   await capture('teach-invite');
   await app.pressInSheet('Close');
-  await teach.setOffline(true);
+  await setOffline(app, true);
   await teach.addStudent('Noor');
   await app.getText('The code is on its way').waitFor();
   await capture('teach-invite-offline');
@@ -160,9 +157,9 @@ defineScreenshots('assigning', async ({ app, launch, capture }) => {
 defineScreenshots('roster without a connection', async ({ app, launch, capture }) => {
   const teach = new TeachPage(app);
   await launch({ tier: 'premium' });
-  await teach.signIn(await createPremiumLogin());
+  await teach.account.signInFromSettings(await createPremiumLogin());
   await app.pressControl('Back');
-  await teach.setOffline(true);
+  await setOffline(app, true);
   await app.pressControl('Teach', 'tab');
   await app.getText('Connect to the internet').waitFor({ timeout: 30000 });
   await capture('teach-offline-empty');
@@ -170,13 +167,10 @@ defineScreenshots('roster without a connection', async ({ app, launch, capture }
 
 defineScreenshots('refused student', async ({ app, launch, capture }) => {
   const teach = await openRoster({ app, launch }, [{ displayName: 'Zara' }]);
-  await app.page.route('**/addStudent', (route) =>
-    route.fulfill({
-      status: 403,
-      headers: { 'Access-Control-Allow-Origin': '*' },
-      json: { error: { status: 'PERMISSION_DENIED', message: 'addStudent was refused' } },
-    }),
-  );
+  await refuseNextCall(app, 'addStudent', {
+    status: 403,
+    error: { status: 'PERMISSION_DENIED', message: 'addStudent was refused' },
+  });
   await app.pressControl('Add student');
   await app.fillField('Student’s name', 'Ben');
   await app.pressInSheet('Create invite');

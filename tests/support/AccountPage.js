@@ -1,5 +1,7 @@
 import { readSignInCode } from '../../dev/backend/backendClient';
 import { test as appTest } from './AppPage';
+import { refuseNextCall } from './backendFaults';
+import { dismissToast } from './dismissToast';
 
 /** Drives the account screens. The backend must be running. */
 export class AccountPage {
@@ -32,10 +34,29 @@ export class AccountPage {
     await this.app.pressControl('Sign in');
   }
 
-  /** Goes from the Library to the Account screen of `login`. */
-  async signIn(login) {
-    await this.openSignIn();
+  /** Signs in on the open Sign in screen, and returns once that screen and its toast have gone. */
+  async completeSignIn(login) {
     await this.submitCredentials(login);
+    await this.app.getControl('Sign in', 'heading').waitFor({ state: 'hidden' });
+    await dismissToast(this.app);
+  }
+
+  /** Goes from any tab of a signed-out app, on any plan, to the Settings of `login`. */
+  async signInFromSettings(login) {
+    await this.openSignIn();
+    await this.completeSignIn(login);
+  }
+
+  /** Goes from any tab of a signed-out Premium app to the tab `tabName` of `login`. */
+  async signInFromTab(tabName, login) {
+    await this.app.pressControl(tabName, 'tab');
+    await this.app.pressControl('Sign in');
+    await this.completeSignIn(login);
+  }
+
+  /** Goes from any tab of a signed-out app to the Account screen of `login`. */
+  async signIn(login) {
+    await this.signInFromSettings(login);
     await this.getAccountRow(login.email).click();
   }
 
@@ -69,16 +90,7 @@ export class AccountPage {
       message: 'auth_time is too old',
       details: { reason: 'recent-sign-in-required' },
     };
-    return this.page.route(
-      `**/${functionName}`,
-      (route) =>
-        route.fulfill({
-          status: 400,
-          headers: { 'Access-Control-Allow-Origin': '*' },
-          json: { error },
-        }),
-      { times: 1 },
-    );
+    return refuseNextCall(this.app, functionName, { status: 400, error });
   }
 
   /** Restarts the app without its stored data and its Firebase session. */

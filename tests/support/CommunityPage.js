@@ -1,13 +1,11 @@
-import { BACKEND_PORTS } from '../../dev/backend/settings';
 import { AccountPage } from './AccountPage';
-
-const isBackendUrl = ({ port }) => Object.values(BACKEND_PORTS).includes(Number(port));
 
 /** Drives the Community tab. The backend must be running. */
 export class CommunityPage {
   constructor(app) {
     this.app = app;
     this.page = app.page;
+    this.account = new AccountPage(app);
   }
 
   openTab() {
@@ -16,9 +14,7 @@ export class CommunityPage {
 
   /** Goes from any tab of a signed-out Premium app to the feed of `login`. */
   async signIn(login) {
-    await this.openTab();
-    await this.app.pressControl('Sign in');
-    await new AccountPage(this.app).submitCredentials(login);
+    await this.account.signInFromTab('Community', login);
     await this.app.getControl('Latest', 'radio').waitFor();
   }
 
@@ -43,17 +39,5 @@ export class CommunityPage {
     await this.app.pressControl('Share an arrangement');
     await this.app.getControl('Search your library', 'textbox').waitFor();
     await this.app.pressControl(title);
-  }
-
-  /** Restarts the app without a connection to the backend. The preview's own files still load. */
-  async restartOffline() {
-    await this.page.route(isBackendUrl, (route) => route.abort());
-    await this.app.restart();
-  }
-
-  async reconnect() {
-    await this.page.unroute(isBackendUrl);
-    await this.app.setControls({ network: 'offline' });
-    await this.app.setControls({ network: 'online' });
   }
 }

@@ -1,4 +1,3 @@
-import { AccountPage } from './AccountPage';
 import { CommunityPage } from './CommunityPage';
 
 /** Drives the profiles and the leaderboard of the Community tab. */
@@ -20,14 +19,6 @@ export class MembersPage extends CommunityPage {
     await this.app.pressControl('More');
     await this.app.pressInSheet('Block');
     await this.app.pressInSheet('Block player');
-  }
-
-  /** Goes from any tab of a signed-out app, on any plan, to the Settings of `login`. */
-  async signInFromSettings(login) {
-    const account = new AccountPage(this.app);
-    await account.openSignIn();
-    await account.submitCredentials(login);
-    await this.app.getControl('Your account').waitFor();
   }
 
   getOwnRank() {

@@ -34,7 +34,7 @@ export class StudentPage {
   /** Signs in from the Join screen, which then shows the invite. */
   async signIn(login) {
     await this.app.pressControl('Sign in to continue');
-    await this.account.submitCredentials(login);
+    await this.account.completeSignIn(login);
   }
 
   /** Accepts the invite on screen, which opens the Learn map. */

@@ -8,16 +8,9 @@ export class TeachPage {
     this.account = new AccountPage(app);
   }
 
-  /** Goes from any tab of a signed-out app to Settings, signed in as `login`. */
-  async signIn(login) {
-    await this.account.openSignIn();
-    await this.account.submitCredentials(login);
-    await this.account.getAccountRow(login.email).waitFor();
-  }
-
   /** Goes from any tab of a signed-out app to the roster of `login`. */
   async openRoster(login) {
-    await this.signIn(login);
+    await this.account.signInFromSettings(login);
     await this.app.pressControl('Back');
     await this.app.pressControl('Teach', 'tab');
     await this.app.getControl('Add student').waitFor();
@@ -69,10 +62,5 @@ export class TeachPage {
     await this.app.pressControl(`Options for ${name}`);
     await this.app.pressInSheet('Remove');
     await this.app.pressInSheet('Remove student');
-  }
-
-  async setOffline(isOffline) {
-    await this.page.context().setOffline(isOffline);
-    await this.app.setControls({ network: isOffline ? 'offline' : 'online' });
   }
 }

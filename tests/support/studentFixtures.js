@@ -5,6 +5,10 @@ import { callFunction, signInWithPassword } from '../../dev/backend/backendClien
 import { getDayId, shiftDayId } from '../../src/lib/learning/progress/practiceDays';
 import { createLessonFields, getSharedLessonId } from '../../src/lib/teaching/sharedLessons';
 import { createPremiumLogin } from './accountFixtures';
+import { expect } from './AppPage';
+
+// The maxCount of inviteGuessesPerUser in functions/shared/rateLimits.js.
+const MAX_GUESS_COUNT = 10;
 
 /** Creates a teacher with one invited student, and returns what that teacher can do on the server. */
 export async function createInvitingTeacher(teacherName = 'Maya Okafor') {
@@ -49,4 +53,11 @@ export async function createInvitingTeacher(teacherName = 'Maya Okafor') {
     readStudent: async () => (await studentReference.get()).data(),
     readAssignment: async (lessonId) => (await getAssignmentReference(lessonId).get()).data(),
   };
+}
+
+/** Sends as many unknown codes for `login` as the server allows in an hour. */
+export async function exhaustInviteGuesses(login) {
+  const idToken = await signInWithPassword(login);
+  for (let count = 0; count < MAX_GUESS_COUNT; count += 1)
+    await expect(callFunction('previewInvite', { code: 'ZZZZZZZZ' }, idToken)).rejects.toThrow();
 }
