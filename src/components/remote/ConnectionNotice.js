@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { useAppStore, useStoreActions } from '../../contexts/StoresContext';
 import { useRunAction } from '../../hooks/useRunAction';
+import { useSheet } from '../../hooks/useSheet';
 import { formatCount } from '../../lib/format';
 import { isPending } from '../../lib/remote/writes';
 import { ActionSheet } from '../ui/ActionSheet';
@@ -18,8 +18,7 @@ export function ConnectionNotice({ results = [], style }) {
   const entries = useAppStore('outbox', (outbox) => outbox.entries);
   const isOutboxOffline = useAppStore('outbox', (outbox) => outbox.isOffline);
   const runAction = useRunAction();
-  const [reviewedEntry, setReviewedEntry] = useState(null);
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { subject: reviewedEntry, openSheet, sheetProps } = useSheet();
 
   const refusedEntry = entries.find((entry) => !isPending(entry));
   const pendingCount = entries.filter(isPending).length;
@@ -33,11 +32,6 @@ export function ConnectionNotice({ results = [], style }) {
   function retryConnection() {
     sendEntries();
     staleResults.forEach((result) => result.retry());
-  }
-
-  function reviewEntry() {
-    setReviewedEntry(refusedEntry);
-    setIsSheetVisible(true);
   }
 
   return (
@@ -55,14 +49,13 @@ export function ConnectionNotice({ results = [], style }) {
         <Notice
           tone="error"
           message={`Not saved: ${refusedEntry.label}. ${refusedEntry.errorMessage}`}
-          action={{ label: 'Review', onPress: reviewEntry }}
+          action={{ label: 'Review', onPress: () => openSheet(refusedEntry) }}
           style={style}
         />
       )}
       {reviewedEntry && (
         <ActionSheet
-          isVisible={isSheetVisible}
-          onClose={() => setIsSheetVisible(false)}
+          {...sheetProps}
           title={reviewedEntry.label}
           actions={[
             {

@@ -58,8 +58,6 @@ export function applyLocalProgress(assignment, progress = EMPTY_PROGRESS) {
   };
 }
 
-export const isCompleted = ({ status }) => status === 'completed';
-
 /** Returns `assignments` with the earliest due date first, then in the order of their creation. */
 export const sortByDueDate = (assignments) =>
   [...assignments].sort(

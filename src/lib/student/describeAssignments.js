@@ -1,6 +1,6 @@
 import { joinDetails } from '../format';
 import { describeDueDate, isOverdue } from '../teaching/dueDates';
-import { isCompleted } from './assignments';
+import { isCompleted } from '../teaching/results';
 
 /** Returns the status of an `assignment` from applyLocalProgress in the student's words. */
 export function describeStatus({ status, bestScore, isResultPending }) {

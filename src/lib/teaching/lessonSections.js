@@ -2,28 +2,28 @@ import { COURSE_LESSONS, COURSE_UNITS } from '../../constants/curriculum';
 import { getLessonSummary } from './lessonCatalog';
 import { filterByText } from './search';
 
-function searchCatalog(catalog, sources, query, getUnitText = () => '') {
+function searchCatalog(catalog, sources, searchText, getUnitText = () => '') {
   const entries = Array.from(catalog.values()).filter(({ source }) => sources.includes(source));
   return filterByText(
     entries,
-    query,
+    searchText,
     (entry) => `${entry.title} ${getLessonSummary(entry)} ${getUnitText(entry)}`,
   );
 }
 
-/** Returns the list section of the teacher's assignable lessons that match `query`. */
-export const createOwnSection = (catalog, query = '') => ({
+/** Returns the list section of the teacher's assignable lessons that match `searchText`. */
+export const createOwnSection = (catalog, searchText = '') => ({
   id: 'own',
   label: 'Your lessons',
-  items: searchCatalog(catalog, ['own', 'remote'], query),
+  items: searchCatalog(catalog, ['own', 'remote'], searchText),
 });
 
-/** Returns a list section for each unit of the course, with the lessons that match `query`. */
-export function listCourseSections(catalog, query) {
+/** Returns a list section for each unit of the course, with the lessons that match `searchText`. */
+export function listCourseSections(catalog, searchText) {
   const entries = searchCatalog(
     catalog,
     ['course'],
-    query,
+    searchText,
     ({ lesson }) => COURSE_UNITS[lesson.unit - 1].subject,
   );
   return COURSE_UNITS.map(({ number, subject }) => ({

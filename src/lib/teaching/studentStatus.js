@@ -1,6 +1,7 @@
 import { differenceInCalendarDays, isSameDay } from 'date-fns';
 import { formatCount } from '../format';
 import { getInviteValidity } from './invites';
+import { listUnfinished } from './results';
 
 const STUCK_ATTEMPT_COUNT = 3;
 const INACTIVE_DAY_COUNT = 7;
@@ -39,7 +40,7 @@ function getInviteStatus(student, nowMs) {
 }
 
 function getJoinedStatus(student, assignments, nowMs) {
-  const openAssignments = assignments.filter(({ status }) => status !== 'completed');
+  const openAssignments = listUnfinished(assignments);
   const overdueCount = openAssignments.filter(({ isOverdue }) => isOverdue).length;
   if (overdueCount > 0)
     return createStatus('overdue', `${formatCount(overdueCount, 'lesson')} overdue`);

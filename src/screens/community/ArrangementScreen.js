@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { Button } from '../../components/ui/Button';
 import { EmptyView } from '../../components/ui/EmptyView';
+import { ScreenBody } from '../../components/ui/Screen';
 import { useRemoteQuery, useUid } from '../../hooks/useRemoteQuery';
 import { buildArrangementChart } from '../../lib/arrangements/arrangements';
 import { getArrangementQuery } from '../../lib/arrangements/queries';
@@ -44,16 +45,18 @@ function CurrentArrangement({ feedEntry }) {
 
   if (isBlocked || documents?.length === 0) {
     return (
-      <EmptyView
-        icon="eye-off-outline"
-        title={isBlocked ? 'You blocked this player' : 'No longer shared'}
-        message={
-          isBlocked
-            ? 'Their arrangements are hidden from you.'
-            : 'This arrangement has been taken out of the community.'
-        }
-        action={{ label: 'Go back', onPress: goBack }}
-      />
+      <ScreenBody>
+        <EmptyView
+          icon="eye-off-outline"
+          title={isBlocked ? 'You blocked this player' : 'No longer shared'}
+          message={
+            isBlocked
+              ? 'Their arrangements are hidden from you.'
+              : 'This arrangement has been taken out of the community.'
+          }
+          action={{ label: 'Go back', onPress: goBack }}
+        />
+      </ScreenBody>
     );
   }
   return (

@@ -7,11 +7,11 @@ import { Card } from '../../components/ui/Card';
 import { IconCircle } from '../../components/ui/IconCircle';
 import { Notice } from '../../components/ui/Notice';
 import { Column, Row } from '../../components/ui/Stack';
+import { StepLayout } from '../../components/ui/StepLayout';
 import { useAppStore, useStoreActions } from '../../contexts/StoresContext';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { getAccountName } from '../../lib/account/accountSchemas';
 import { getErrorMessage } from '../../lib/errors';
-import { StepLayout } from './StepLayout';
 
 const TERMS = [
   {

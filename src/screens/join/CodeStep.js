@@ -1,15 +1,14 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Button } from '../../components/ui/Button';
 import { FormTextField } from '../../components/ui/FormTextField';
 import { IconCircle } from '../../components/ui/IconCircle';
 import { Notice } from '../../components/ui/Notice';
+import { StepLayout } from '../../components/ui/StepLayout';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAppStore, useStoreActions } from '../../contexts/StoresContext';
 import { useRunAction } from '../../hooks/useRunAction';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { formatInviteCode, inviteCodeSchema } from '../../lib/student/inviteCodes';
-import { StepLayout } from './StepLayout';
 
 const formSchema = z.object({ code: inviteCodeSchema });
 
@@ -18,11 +17,7 @@ export function CodeStep() {
   const { submitCode } = useStoreActions('invite');
   const { code, isChecking, errorMessage } = useAppStore('invite', (invite) => invite);
   const runAction = useRunAction();
-  const form = useForm({
-    defaultValues: { code: formatInviteCode(code ?? '') },
-    resolver: zodResolver(formSchema),
-    shouldFocusError: false,
-  });
+  const form = useSchemaForm(formSchema, { code: formatInviteCode(code ?? '') });
   const handleSubmit = form.handleSubmit((values) => submitCode(values.code));
 
   async function pasteCode() {

@@ -5,10 +5,10 @@ import { Button } from '../../components/ui/Button';
 import { FeaturedCard } from '../../components/ui/Card';
 import { IconCircle } from '../../components/ui/IconCircle';
 import { Column } from '../../components/ui/Stack';
-import { fontFamilies } from '../../constants/tokens';
+import { StepLayout } from '../../components/ui/StepLayout';
+import { fontFamilies, maxFontScales } from '../../constants/tokens';
 import { useStoreActions } from '../../contexts/StoresContext';
 import { formatInviteCode } from '../../lib/student/inviteCodes';
-import { StepLayout } from './StepLayout';
 
 export function SignInStep({ code }) {
   const navigation = useNavigation();
@@ -31,7 +31,11 @@ export function SignInStep({ code }) {
           <AppText variant="overline" color="accentText">
             Invite code
           </AppText>
-          <AppText variant="display" maxFontSizeMultiplier={1.2} style={styles.code}>
+          <AppText
+            variant="display"
+            maxFontSizeMultiplier={maxFontScales.compact}
+            style={styles.code}
+          >
             {formatInviteCode(code)}
           </AppText>
         </Column>

@@ -1,10 +1,11 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { FlatList, ScrollView } from 'react-native';
 import { Screen } from '../../components/ui/Screen';
 import { SplitPanes } from '../../components/ui/SplitPanes';
 import { TabHeader } from '../../components/ui/TabHeader';
 import { COURSE_UNITS } from '../../constants/curriculum';
 import { spacingScale } from '../../constants/tokens';
+import { useSheet } from '../../hooks/useSheet';
 import { useStyles } from '../../hooks/useStyles';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { listMapItems } from '../../lib/learning/progress/lessonProgress';
@@ -25,11 +26,11 @@ export function LearnMapScreen({ navigation }) {
   const entries = useCourseEntries();
   const items = useMemo(() => listMapItems(COURSE_UNITS, entries), [entries]);
   const currentEntry = entries.find(({ state }) => state === 'open');
-  const [sheet, setSheet] = useState({ entry: null, isVisible: false });
+  const lockedSheet = useSheet();
 
   const openLesson = ({ lesson }) => navigation.navigate('Lesson', { lessonId: lesson.id });
   const handlePressEntry = (entry) =>
-    entry.state === 'locked' ? setSheet({ entry, isVisible: true }) : openLesson(entry);
+    entry.state === 'locked' ? lockedSheet.openSheet(entry) : openLesson(entry);
   const renderItem = ({ item }) =>
     item.type === 'unit' ? (
       <UnitHeading {...item.summary} unit={item.unit} />
@@ -62,11 +63,11 @@ export function LearnMapScreen({ navigation }) {
       <SplitPanes secondPane={isSplit && map}>
         {isSplit ? <ScrollView contentContainerStyle={styles.content}>{overview}</ScrollView> : map}
       </SplitPanes>
-      {sheet.entry && currentEntry && (
+      {lockedSheet.subject && currentEntry && (
         <LockedLessonSheet
-          {...sheet}
+          entry={lockedSheet.subject}
           currentEntry={currentEntry}
-          onClose={() => setSheet({ ...sheet, isVisible: false })}
+          {...lockedSheet.sheetProps}
         />
       )}
     </Screen>

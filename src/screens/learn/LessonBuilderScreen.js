@@ -4,12 +4,13 @@ import { Button } from '../../components/ui/Button';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { IconButton } from '../../components/ui/IconButton';
 import { Notice } from '../../components/ui/Notice';
-import { Screen, ScreenFooter } from '../../components/ui/Screen';
+import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { FLEXIBLE, Row } from '../../components/ui/Stack';
 import { useStoreActions } from '../../contexts/StoresContext';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useSheetGroup } from '../../hooks/useSheetGroup';
 import { validateLesson } from '../../lib/learning/lessonSchema';
 import { BuilderPanes } from './builder/BuilderPanes';
 import { MissingPartsSheet } from './builder/MissingPartsSheet';
@@ -24,8 +25,8 @@ export function LessonBuilderScreen({ route, navigation }) {
   const { leaveScreen, confirmProps } = useLeaveGuard(hasDraftFailed);
   const [selection, setSelection] = useState({ pane: 'details', index: 0 });
   const [issues, setIssues] = useState([]);
-  const [visibleSheet, setVisibleSheet] = useState(null);
-  const closeSheet = () => setVisibleSheet(null);
+  const { openSheet, getSheetProps } = useSheetGroup();
+  const issueSheetProps = getSheetProps('issues');
 
   async function closeWithoutDraft() {
     await removeDraft(lessonId);
@@ -40,18 +41,18 @@ export function LessonBuilderScreen({ route, navigation }) {
 
   function showIssues() {
     setIssues(validateLesson(form.getValues()));
-    setVisibleSheet('issues');
+    openSheet('issues');
   }
   function selectIssue({ path: [fieldName, index] }) {
     setSelection({
       pane: ['pages', 'exercises'].includes(fieldName) ? fieldName : 'details',
       index,
     });
-    closeSheet();
+    issueSheetProps.onClose();
   }
 
-  const footer = (
-    <ScreenFooter>
+  const actions = (
+    <>
       {hasDraftFailed && (
         <Notice
           tone="error"
@@ -72,7 +73,7 @@ export function LessonBuilderScreen({ route, navigation }) {
           style={FLEXIBLE}
         />
       </Row>
-    </ScreenFooter>
+    </>
   );
 
   return (
@@ -85,19 +86,14 @@ export function LessonBuilderScreen({ route, navigation }) {
           <IconButton
             icon="trash-outline"
             accessibilityLabel="Discard draft"
-            onPress={() => setVisibleSheet('discard')}
+            onPress={() => openSheet('discard')}
           />
         )}
       </ScreenHeader>
       <FormProvider {...form}>
-        <BuilderPanes selection={selection} onSelect={setSelection} footer={footer} />
+        <BuilderPanes selection={selection} onSelect={setSelection} actions={actions} />
       </FormProvider>
-      <MissingPartsSheet
-        issues={issues}
-        isVisible={visibleSheet === 'issues'}
-        onSelect={selectIssue}
-        onClose={closeSheet}
-      />
+      <MissingPartsSheet issues={issues} onSelect={selectIssue} {...issueSheetProps} />
       <ConfirmSheet
         title="Discard this draft?"
         message={
@@ -107,9 +103,8 @@ export function LessonBuilderScreen({ route, navigation }) {
         }
         confirmLabel="Discard"
         cancelLabel="Keep editing"
-        isVisible={visibleSheet === 'discard'}
         onConfirm={discardDraft}
-        onClose={closeSheet}
+        {...getSheetProps('discard')}
       />
       <ConfirmSheet
         title="Leave without your latest changes?"

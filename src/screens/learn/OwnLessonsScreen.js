@@ -1,29 +1,33 @@
-import { useState } from 'react';
 import { OwnLessonMenu } from '../../components/teaching/OwnLessonMenu';
 import { Button } from '../../components/ui/Button';
 import { EmptyView } from '../../components/ui/EmptyView';
 import { ReorderableList } from '../../components/ui/ReorderableList';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { SplitPanes } from '../../components/ui/SplitPanes';
 import { Column } from '../../components/ui/Stack';
 import { sizes, spacingScale } from '../../constants/tokens';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAppStore, useStoreActions } from '../../contexts/StoresContext';
 import { useRunAction } from '../../hooks/useRunAction';
+import { useSheet } from '../../hooks/useSheet';
 import { useStyles } from '../../hooks/useStyles';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { IconCard } from './common/IconCard';
 import { OwnLessonRow } from './own/OwnLessonRow';
 
 export function OwnLessonsScreen({ navigation }) {
   const styles = useStyles(createStyles);
+  const { isSplit } = useWindowLayout();
   const { createId } = useServices();
   const lessons = useAppStore('ownLessons', (state) => state.lessons);
   const recordsById = useAppStore('ownLessons', (state) => state.recordsById);
   const draftsById = useAppStore('lessonDrafts', (state) => state.draftsById);
   const { moveLesson } = useStoreActions('ownLessons');
   const runAction = useRunAction();
-  const [menu, setMenu] = useState({ lesson: null, isVisible: false });
+  const menu = useSheet();
   const drafts = Array.from(draftsById.values()).filter(({ id }) => !recordsById.get(id)?.deleted);
+  const hasLessons = lessons.length + drafts.length > 0;
   const openBuilder = (lessonId) => navigation.navigate('LessonBuilder', { lessonId });
 
   const draftCards = drafts.length > 0 && (
@@ -41,41 +45,45 @@ export function OwnLessonsScreen({ navigation }) {
     </Column>
   );
 
+  const list = (
+    <ReorderableList
+      items={lessons}
+      getItemLabel={(lesson) => lesson.title}
+      onMove={(fromIndex, toIndex) => runAction(() => moveLesson(fromIndex, toIndex))}
+      renderItem={({ item, handle, isDragging }) => (
+        <OwnLessonRow
+          lesson={item}
+          handle={handle}
+          isDragging={isDragging}
+          onShowMenu={() => menu.openSheet(item)}
+        />
+      )}
+      ListHeaderComponent={draftCards || null}
+      contentContainerStyle={styles.list}
+    />
+  );
+
   return (
     <Screen>
       <ScreenHeader title="My lessons" />
-      {lessons.length + drafts.length === 0 ? (
-        <ScreenBody>
-          <EmptyView
-            icon="create-outline"
-            color="violet"
-            title="Build your own lesson"
-            message="Write a few pages, draw on the fretboard and add questions. Drill what you keep forgetting, in your own words."
-          />
-        </ScreenBody>
-      ) : (
-        <ReorderableList
-          items={lessons}
-          getItemLabel={(lesson) => lesson.title}
-          onMove={(fromIndex, toIndex) => runAction(() => moveLesson(fromIndex, toIndex))}
-          renderItem={({ item, handle, isDragging }) => (
-            <OwnLessonRow
-              lesson={item}
-              handle={handle}
-              isDragging={isDragging}
-              onShowMenu={() => setMenu({ lesson: item, isVisible: true })}
+      <SplitPanes secondPane={isSplit && hasLessons && list} isSecondPaneWide>
+        {isSplit || !hasLessons ? (
+          <ScreenBody>
+            <EmptyView
+              icon="create-outline"
+              color="violet"
+              title="Build your own lesson"
+              message="Write a few pages, draw on the fretboard and add questions. Drill what you keep forgetting, in your own words."
             />
-          )}
-          ListHeaderComponent={draftCards || null}
-          contentContainerStyle={styles.list}
-        />
-      )}
-      <ScreenFooter>
-        <Button label="New lesson" icon="add" onPress={() => openBuilder(createId())} />
-      </ScreenFooter>
-      {menu.lesson && (
-        <OwnLessonMenu {...menu} onClose={() => setMenu({ ...menu, isVisible: false })} />
-      )}
+          </ScreenBody>
+        ) : (
+          list
+        )}
+        <ScreenFooter>
+          <Button label="New lesson" icon="add" onPress={() => openBuilder(createId())} />
+        </ScreenFooter>
+      </SplitPanes>
+      {menu.subject && <OwnLessonMenu lesson={menu.subject} {...menu.sheetProps} />}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { EmptyView } from '../../components/ui/EmptyView';
-import { Screen } from '../../components/ui/Screen';
+import { Screen, ScreenBody } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useAppStore, useStoreActions } from '../../contexts/StoresContext';
 import { useChart } from '../../hooks/useChart';
@@ -24,15 +24,17 @@ export function SongQuizScreen({ route, navigation }) {
     return (
       <Screen>
         <ScreenHeader title="Song quiz" subtitle={song.title} isModal />
-        <EmptyView
-          icon="help-circle-outline"
-          title="No chords to ask about"
-          message="Add some chords to this song, and the quiz will ask about its key and how they are built."
-          action={{
-            label: 'Edit the song',
-            onPress: () => navigation.replace('SongEditor', { songId: song.id }),
-          }}
-        />
+        <ScreenBody>
+          <EmptyView
+            icon="help-circle-outline"
+            title="No chords to ask about"
+            message="Add some chords to this song, and the quiz will ask about its key and how they are built."
+            action={{
+              label: 'Edit the song',
+              onPress: () => navigation.replace('SongEditor', { songId: song.id }),
+            }}
+          />
+        </ScreenBody>
       </Screen>
     );
   }

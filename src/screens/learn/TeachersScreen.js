@@ -9,10 +9,10 @@ import { Column } from '../../components/ui/Stack';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAppStore } from '../../contexts/StoresContext';
 import { useUid } from '../../hooks/useRemoteQuery';
+import { useTodayId } from '../../hooks/useTodayId';
 import { listEnrollmentAssignments } from '../../lib/student/assignments';
 import { SplitBody } from './common/SplitBody';
 import { useAssignments } from './hooks/useAssignments';
-import { useTodayId } from '../../hooks/useTodayId';
 import { AssignmentSections } from './teachers/AssignmentSections';
 import { TeacherSummary } from './teachers/TeacherSummary';
 import { useStudentResults } from './teachers/useStudentResults';
@@ -61,12 +61,14 @@ function SignedInBody() {
 
   if (enrollments.length === 0 || results.some(({ documents }) => documents === null)) {
     return (
-      <ScreenBody>
-        {notice}
-        <RemoteContent results={results} subject="your teachers">
-          {() => <JoinOffer />}
-        </RemoteContent>
-      </ScreenBody>
+      <RemoteContent results={results} subject="your teachers">
+        {() => (
+          <ScreenBody>
+            {notice}
+            <JoinOffer />
+          </ScreenBody>
+        )}
+      </RemoteContent>
     );
   }
   const lead = (

@@ -1,5 +1,5 @@
 import { EmptyView } from '../../components/ui/EmptyView';
-import { Screen } from '../../components/ui/Screen';
+import { Screen, ScreenBody } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { isAssignable } from '../../lib/teaching/lessonCatalog';
 import { AssignForm } from './assign/AssignForm';
@@ -19,11 +19,13 @@ export function AssignLessonScreen({ route }) {
           isAssignable(entry) ? (
             <AssignForm dashboard={dashboard} entry={entry} initialStudentId={studentId} />
           ) : (
-            <EmptyView
-              icon="trash-outline"
-              title="This lesson was deleted"
-              message="Go back and choose another one."
-            />
+            <ScreenBody>
+              <EmptyView
+                icon="trash-outline"
+                title="This lesson was deleted"
+                message="Go back and choose another one."
+              />
+            </ScreenBody>
           )
         }
       </DashboardGate>

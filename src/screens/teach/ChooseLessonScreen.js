@@ -19,7 +19,7 @@ import { LessonRow } from './lessons/LessonRow';
 export function ChooseLessonScreen({ route, navigation }) {
   const { studentId } = route.params;
   const { results, dashboard } = useDashboard();
-  const [query, setQuery] = useState('');
+  const [searchText, setSearchText] = useState('');
   const summary = dashboard?.summariesById.get(studentId);
 
   function describeLesson(lessonId) {
@@ -29,8 +29,11 @@ export function ChooseLessonScreen({ route, navigation }) {
   }
 
   function listSections(catalog) {
-    const sections = [createOwnSection(catalog, query), ...listCourseSections(catalog, query)];
-    if (query !== '') return sections;
+    const sections = [
+      createOwnSection(catalog, searchText),
+      ...listCourseSections(catalog, searchText),
+    ];
+    if (searchText !== '') return sections;
     const assignedLessonIds = summary
       ? summary.assignments.map(({ lessonId }) => lessonId)
       : dashboard.lessonGroups.map(({ id }) => id);
@@ -50,8 +53,10 @@ export function ChooseLessonScreen({ route, navigation }) {
         {({ catalog }) => (
           <GroupedList
             sections={listSections(catalog)}
-            header={<SearchField label="Search lessons" value={query} onChangeText={setQuery} />}
-            emptyView={<NoMatchView noun="lessons" onClear={() => setQuery('')} />}
+            header={
+              <SearchField label="Search lessons" value={searchText} onChangeText={setSearchText} />
+            }
+            emptyView={<NoMatchView noun="lessons" onClear={() => setSearchText('')} />}
             renderItem={(entry) => (
               <LessonRow
                 entry={entry}

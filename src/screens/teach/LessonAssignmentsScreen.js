@@ -1,5 +1,5 @@
 import { EmptyView } from '../../components/ui/EmptyView';
-import { Screen } from '../../components/ui/Screen';
+import { Screen, ScreenBody } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { describePassCount } from '../../lib/teaching/describeAssignments';
 import { getLessonTitle } from '../../lib/teaching/lessonCatalog';
@@ -22,13 +22,15 @@ export function LessonAssignmentsScreen({ route, navigation }) {
           group ? (
             <LessonGroupDetails dashboard={dashboard} group={group} />
           ) : (
-            <EmptyView
-              icon="calendar-outline"
-              color="violet"
-              title="Not assigned to anyone"
-              message="None of your students has this lesson now."
-              action={{ label: 'Back to assignments', onPress: () => navigation.goBack() }}
-            />
+            <ScreenBody>
+              <EmptyView
+                icon="calendar-outline"
+                color="violet"
+                title="Not assigned to anyone"
+                message="None of your students has this lesson now."
+                action={{ label: 'Back to assignments', onPress: () => navigation.goBack() }}
+              />
+            </ScreenBody>
           )
         }
       </DashboardGate>

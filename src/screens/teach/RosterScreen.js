@@ -4,14 +4,13 @@ import { Screen } from '../../components/ui/Screen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { TabHeader } from '../../components/ui/TabHeader';
 import { spacingScale } from '../../constants/tokens';
-import { useAppStore } from '../../contexts/StoresContext';
+import { useHasFeature } from '../../hooks/useHasFeature';
+import { useSheet } from '../../hooks/useSheet';
 import { useStyles } from '../../hooks/useStyles';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
-import { hasFeature } from '../../lib/plans/entitlements';
 import { AssignmentsPane } from './assignments/AssignmentsPane';
 import { DashboardGate } from './common/DashboardGate';
 import { useDashboard } from './hooks/useDashboard';
-import { useSheet } from './hooks/useSheet';
 import { LessonsPane } from './lessons/LessonsPane';
 import { AddStudentSheet } from './students/AddStudentSheet';
 import { InviteSheet } from './students/InviteSheet';
@@ -28,11 +27,10 @@ export function RosterScreen() {
   const styles = useStyles(createStyles);
   const { isSplit } = useWindowLayout();
   const { results, dashboard } = useDashboard();
-  const canTeach =
-    useAppStore('plan', ({ tier }) => hasFeature(tier, 'teach')) && dashboard !== null;
+  const canTeach = useHasFeature('teach') && dashboard !== null;
   const [segment, setSegment] = useState('students');
-  const addition = useSheet();
-  const invite = useSheet();
+  const addSheet = useSheet();
+  const inviteSheet = useSheet();
 
   const segments = canTeach && (
     <SegmentedControl
@@ -43,7 +41,7 @@ export function RosterScreen() {
       style={isSplit ? styles.headerSegments : styles.segments}
     />
   );
-  const openAddition = () => addition.openSheet();
+  const openAddSheet = () => addSheet.openSheet();
 
   return (
     <Screen hasBottomBar>
@@ -53,7 +51,7 @@ export function RosterScreen() {
           <IconButton
             icon="person-add-outline"
             accessibilityLabel="Add student"
-            onPress={openAddition}
+            onPress={openAddSheet}
           />
         )}
       </TabHeader>
@@ -64,22 +62,22 @@ export function RosterScreen() {
             {segment === 'students' && (
               <StudentsPane
                 dashboard={dashboard}
-                onAddStudent={openAddition}
-                onShowInvite={invite.openSheet}
+                onAddStudent={openAddSheet}
+                onShowInvite={inviteSheet.openSheet}
               />
             )}
             {segment === 'lessons' && <LessonsPane dashboard={dashboard} />}
             {segment === 'assignments' && (
-              <AssignmentsPane dashboard={dashboard} onAddStudent={openAddition} />
+              <AssignmentsPane dashboard={dashboard} onAddStudent={openAddSheet} />
             )}
             <AddStudentSheet
               dashboard={dashboard}
-              onInvite={invite.openSheet}
-              {...addition.sheetProps}
+              onInvite={inviteSheet.openSheet}
+              {...addSheet.sheetProps}
             />
             <InviteSheet
-              student={dashboard.summariesById.get(invite.subject)?.student}
-              {...invite.sheetProps}
+              student={dashboard.summariesById.get(inviteSheet.subject)?.student}
+              {...inviteSheet.sheetProps}
             />
           </>
         )}

@@ -1,5 +1,5 @@
 import { EmptyView } from '../../components/ui/EmptyView';
-import { Screen } from '../../components/ui/Screen';
+import { Screen, ScreenBody } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { DashboardGate } from './common/DashboardGate';
 import { useDashboard } from './hooks/useDashboard';
@@ -25,11 +25,13 @@ export function RosterStudentScreen({ route, navigation }) {
           summary ? (
             <StudentDetails dashboard={dashboard} summary={summary} />
           ) : (
-            <EmptyView
-              icon="person-outline"
-              title="This student is not on your roster"
-              message="Go back to see your students."
-            />
+            <ScreenBody>
+              <EmptyView
+                icon="person-outline"
+                title="This student is not on your roster"
+                message="Go back to see your students."
+              />
+            </ScreenBody>
           )
         }
       </DashboardGate>

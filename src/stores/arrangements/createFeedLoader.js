@@ -65,7 +65,7 @@ export function createFeedLoader({ query, cache, readQuery, onChange }) {
 
   return {
     /** Replaces the loaded pages by the first one. It supersedes a running request. */
-    refresh: () => loadPage(null),
+    loadFirstPage: () => loadPage(null),
 
     async loadNextPage() {
       if (state.hasMore && state.status !== 'loading') await loadPage(lastDocument);

@@ -45,7 +45,7 @@ function setUpLoader(storedEntries = null) {
 it('appends the next page and stores only the first', async () => {
   const { loader, readPage, cache, listIds } = setUpLoader();
   readPage.mockResolvedValueOnce(createPage('a')).mockResolvedValueOnce(createPage('b'));
-  await loader.refresh();
+  await loader.loadFirstPage();
   await loader.loadNextPage();
   expect(listIds()).toEqual(['a', 'b']);
   expect(cache.saveDocuments.mock.calls).toMatchObject([[[{ id: 'a' }]]]);
@@ -57,7 +57,7 @@ it('shows the valid stored entries while offline', async () => {
     { id: 'damaged' },
   ]);
   readPage.mockRejectedValue(createAccountError('unreachable'));
-  await loader.refresh();
+  await loader.loadFirstPage();
   await flushPromises();
   expect(getState()).toMatchObject({ status: 'offline', entries: [{ id: 'a' }] });
 });
@@ -67,7 +67,7 @@ it('drops the stored page once the server refuses it', async () => {
     createArrangement('a', { owner: OWNER }),
   ]);
   readPage.mockRejectedValue(createAccountError('not-allowed'));
-  await loader.refresh();
+  await loader.loadFirstPage();
   await flushPromises();
   expect(getState()).toMatchObject({ status: 'failed', entries: null });
   expect(cache.saveDocuments).toHaveBeenCalledWith(null);
@@ -78,7 +78,7 @@ it('ignores a page that arrives after a newer refresh', async () => {
   readPage
     .mockReturnValueOnce(flushPromises().then(() => createPage('old')))
     .mockResolvedValueOnce(createPage('new'));
-  await Promise.all([loader.refresh(), loader.refresh()]);
+  await Promise.all([loader.loadFirstPage(), loader.loadFirstPage()]);
   expect(listIds()).toEqual(['new']);
 });
 
@@ -88,14 +88,14 @@ it('omits an arrangement whose owner has no profile', async () => {
     documents: [createArrangement('a', { ownerId: 'departed' })],
     lastDocument: null,
   });
-  await loader.refresh();
+  await loader.loadFirstPage();
   expect(listIds()).toEqual([]);
 });
 
 it('stores nothing after it is closed', async () => {
   const { loader, readPage, cache } = setUpLoader();
   readPage.mockResolvedValue(createPage('a'));
-  const refreshing = loader.refresh();
+  const refreshing = loader.loadFirstPage();
   loader.close();
   await refreshing;
   await flushPromises();

@@ -48,7 +48,7 @@ export function createFeedStore({ database }, { queries, outbox }) {
     return {
       /** The state (see INITIAL_FEED_STATE) of each feed that has been opened, by its `name`. */
       statesByName: new Map(),
-      refreshFeed: (feed) => getLoader(feed).refresh(),
+      refreshFeed: (feed) => getLoader(feed).loadFirstPage(),
       loadNextPage: (feed) => getLoader(feed).loadNextPage(),
     };
   });

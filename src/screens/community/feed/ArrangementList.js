@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { ConnectionNotice } from '../../../components/remote/ConnectionNotice';
 import { RemoteContent } from '../../../components/remote/RemoteContent';
 import { Button } from '../../../components/ui/Button';
 import { Column } from '../../../components/ui/Stack';
+import { VirtualList } from '../../../components/ui/VirtualList';
 import { spacingScale } from '../../../constants/tokens';
 import { useAppearance } from '../../../contexts/AppearanceContext';
 import { useStyles } from '../../../hooks/useStyles';
@@ -76,7 +76,7 @@ export function ArrangementList({
   return (
     <Column isFlexible onLayout={handleLayout}>
       {width > 0 && (
-        <FlashList
+        <VirtualList
           key={columnCount}
           data={isLoaded ? entries : NO_ENTRIES}
           numColumns={columnCount}

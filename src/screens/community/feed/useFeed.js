@@ -22,9 +22,9 @@ export function useFeed(feed, { isIncluded = () => true, revision } = {}) {
   // A page is read once, so the live query beside it is what notices a restored connection.
   const isConnected = ownResult.status === 'ready';
 
-  const refresh = () => refreshFeed(feed);
-  const handleRevision = useEffectEvent(() => state.pageCount <= 1 && refresh());
-  const handleConnection = useEffectEvent(() => state.status === 'offline' && refresh());
+  const reloadFeed = () => refreshFeed(feed);
+  const handleRevision = useEffectEvent(() => state.pageCount <= 1 && reloadFeed());
+  const handleConnection = useEffectEvent(() => state.status === 'offline' && reloadFeed());
   useEffect(() => {
     handleRevision();
   }, [feed.name, revision]);
@@ -40,12 +40,12 @@ export function useFeed(feed, { isIncluded = () => true, revision } = {}) {
     documents: state.entries,
     status: state.status,
     error: state.error,
-    retry: refresh,
+    retry: reloadFeed,
   };
   return {
     entries: entries?.filter((entry) => !blockedIds.has(entry.ownerId) && isIncluded(entry)) ?? [],
     results: [feedResult, ...relationResults],
-    onRefresh: refresh,
+    onRefresh: reloadFeed,
     nextPage: state.hasMore ? { status: state.status, load: () => loadNextPage(feed) } : null,
   };
 }

@@ -19,6 +19,7 @@ export function BlockedMembersScreen() {
         subject="the players you blocked"
         emptyViewProps={EMPTY_VIEW_PROPS}
         removeLabel="Unblock"
+        removedLabel="Unblocked"
         onRemove={unblockMember}
         onRestore={blockMember}
       />

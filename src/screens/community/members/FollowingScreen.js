@@ -19,6 +19,7 @@ export function FollowingScreen() {
         subject="the players you follow"
         emptyViewProps={EMPTY_VIEW_PROPS}
         removeLabel="Unfollow"
+        removedLabel="Unfollowed"
         onRemove={unfollowMember}
         onRestore={followMember}
       />

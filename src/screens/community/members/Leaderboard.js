@@ -24,7 +24,7 @@ export function Leaderboard() {
   const { blockedIds, results: relationResults } = useRelations();
   const results = [topResult, profileResult, ...relationResults];
 
-  function renderBoard() {
+  function renderLeaderboard() {
     const entries = listLeaderboardEntries(topResult.documents, { uid, blockedIds });
     const ownRank = <OwnRankCard profile={profile} topResult={topResult} />;
     const podium = (
@@ -64,7 +64,7 @@ export function Leaderboard() {
 
   return (
     <RemoteContent results={results} subject="the leaderboard">
-      {renderBoard}
+      {renderLeaderboard}
     </RemoteContent>
   );
 }

@@ -23,7 +23,8 @@ export function ShareForm({ song }) {
   const { shareSong } = useStoreActions('arrangements');
   const { showToast } = useStoreActions('toasts');
   const { profile, result: profileResult } = useOwnProfile();
-  const currentShare = useFindShare()(song.id);
+  const findShare = useFindShare();
+  const currentShare = findShare(song.id);
   const [lyricsChoice, setLyricsChoice] = useState(null);
   const includesLyrics = lyricsChoice ?? currentShare?.hasLyrics ?? false;
   const { value: share, error } = useMemo(

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { SongCover } from '../../../components/music/SongCover';
 import { Badge } from '../../../components/ui/Badge';
@@ -8,6 +7,7 @@ import { EmptyView } from '../../../components/ui/EmptyView';
 import { ListRow } from '../../../components/ui/ListRow';
 import { SearchField } from '../../../components/ui/SearchField';
 import { Column } from '../../../components/ui/Stack';
+import { VirtualList } from '../../../components/ui/VirtualList';
 import { sizes } from '../../../constants/tokens';
 import { useAppStore } from '../../../contexts/StoresContext';
 import { useSongSearch } from '../../../hooks/useSongSearch';
@@ -54,7 +54,7 @@ export function SongPicker() {
   return (
     <Column isFlexible gap="sm" style={styles.column}>
       <SearchField label="Search your library" value={searchText} onChangeText={setSearchText} />
-      <FlashList
+      <VirtualList
         key={searchText}
         data={matchingSongs}
         keyExtractor={({ id }) => id}

@@ -15,7 +15,7 @@ import {
   MAX_FRET,
 } from '../../../lib/learning/fretboard';
 import { capitalizeText } from '../../../lib/learning/text';
-import { isSamePosition, listFrets, toBoardMarkers } from './figureMarkers';
+import { isSamePosition, listFrets, createBoardMarkers } from './figureMarkers';
 
 const SHORT_NECK_LAST_FRET = 5;
 const NOTE_LABEL_PATTERN = /^[A-G][♭♯]*$/;
@@ -23,7 +23,7 @@ const NOTE_LABEL_PATTERN = /^[A-G][♭♯]*$/;
 /** A fretboard on which every position sounds. Outside a question it also names the tapped note. */
 export function FretboardFigure({ figure, player, isInQuestion }) {
   const [position, setPosition] = useState(null);
-  const markers = toBoardMarkers(figure.markers);
+  const markers = createBoardMarkers(figure.markers);
   // A page offers the whole neck to explore, unless it is only about open strings.
   const maxMarkedFret = isInQuestion ? SHORT_NECK_LAST_FRET : 0;
   const fitsShortNeck = markers.every(({ fret }) => fret <= maxMarkedFret);

@@ -13,7 +13,7 @@ import { getMidiNote } from '../../../lib/learning/fretboard';
 import { describeFingering, getFingerings } from '../../../lib/music/fingerings';
 import { EmphasizedText } from '../common/RichText';
 import { Tile } from '../common/Tile';
-import { toBoardMarkers } from '../figures/figureMarkers';
+import { createBoardMarkers } from '../figures/figureMarkers';
 import { useLessonAudio } from '../hooks/useLessonAudio';
 
 const DIAGRAM_WIDTH = 92;
@@ -102,7 +102,7 @@ export function ReferenceDetails({
         ))}
       </Row>
       <Fretboard
-        markers={toBoardMarkers(markers).map((marker) => ({
+        markers={createBoardMarkers(markers).map((marker) => ({
           ...marker,
           label: marker[labelField],
         }))}

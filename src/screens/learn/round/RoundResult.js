@@ -7,6 +7,7 @@ import { Notice } from '../../../components/ui/Notice';
 import { ScreenFooter } from '../../../components/ui/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { Column } from '../../../components/ui/Stack';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { formatCount } from '../../../lib/format';
 import { getRoundResult } from '../../../lib/learning/progress/roundResult';
 import { IconCard } from '../common/IconCard';
@@ -14,6 +15,7 @@ import { EmphasizedText, RichText } from '../common/RichText';
 import { SplitBody } from '../common/SplitBody';
 import { StatCard } from '../common/StatCard';
 import { Figure } from '../figures/Figure';
+import { useIsBodySplit } from '../hooks/useIsBodySplit';
 import { useLessonAudio } from '../hooks/useLessonAudio';
 import { useStreak } from '../hooks/useStreak';
 import { ScoreRing } from './ScoreRing';
@@ -51,6 +53,9 @@ export function RoundResult({
   children,
 }) {
   const streak = useStreak();
+  const isSplit = useIsBodySplit();
+  // On a phone in landscape, only the ring fits above the actions.
+  const isLeadShort = useIsShortWindow() && isSplit;
   const [showsMissed, setShowsMissed] = useState(false);
   const { score, correctCount, questionCount } = getRoundResult(round.outcomes);
   const missedOutcomes = round.outcomes.filter(({ isCorrect }) => !isCorrect);
@@ -60,15 +65,20 @@ export function RoundResult({
     streak > 0 && { label: 'Day streak', value: streak, color: 'warning' },
   ];
 
-  const lead = (
+  const headline = (
     <Column gap="sm">
-      <ScoreRing score={score} label={ringLabel} isSuccess={isSuccess} />
       <AppText role="heading" variant="largeTitle" align="center">
         {title}
       </AppText>
       <AppText color="textSecondary" align="center">
         {message}
       </AppText>
+    </Column>
+  );
+  const lead = (
+    <Column gap="sm">
+      <ScoreRing score={score} label={ringLabel} isSuccess={isSuccess} />
+      {!isLeadShort && headline}
     </Column>
   );
   const footer = (
@@ -95,6 +105,7 @@ export function RoundResult({
       <ScreenHeader isModal />
       <SplitBody lead={lead} footer={footer}>
         <Column gap="md">
+          {isLeadShort && headline}
           <StatCard stats={stats} />
           {children}
           {missedOutcomes.length > 0 && (

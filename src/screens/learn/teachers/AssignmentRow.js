@@ -7,9 +7,9 @@ import { Column } from '../../../components/ui/Stack';
 import { Touchable } from '../../../components/ui/Touchable';
 import { spacingScale } from '../../../constants/tokens';
 import { joinDetails } from '../../../lib/format';
-import { isCompleted } from '../../../lib/student/assignments';
 import { describeDeadline, describeStatus } from '../../../lib/student/describeAssignments';
 import { isOverdue } from '../../../lib/teaching/dueDates';
+import { isCompleted } from '../../../lib/teaching/results';
 
 function getIconProps(assignment, today) {
   if (isCompleted(assignment)) return { name: 'checkmark', color: 'success' };

@@ -2,7 +2,7 @@ import { CardList } from '../../../components/ui/Card';
 import { EmptyView } from '../../../components/ui/EmptyView';
 import { SectionLabel } from '../../../components/ui/SectionLabel';
 import { Column } from '../../../components/ui/Stack';
-import { isCompleted } from '../../../lib/student/assignments';
+import { isCompleted } from '../../../lib/teaching/results';
 import { AssignmentRow } from './AssignmentRow';
 
 /** Every one of `assignments`, the unfinished ones first. `rowProps` go to each AssignmentRow. */

@@ -9,6 +9,7 @@ import { SectionLabel } from '../../../components/ui/SectionLabel';
 import { SplitPanes } from '../../../components/ui/SplitPanes';
 import { useStoreActions } from '../../../contexts/StoresContext';
 import { useBusyAction } from '../../../hooks/useBusyAction';
+import { useSheet } from '../../../hooks/useSheet';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { formatCount } from '../../../lib/format';
 import { getDefaultDueDate } from '../../../lib/teaching/calendar';
@@ -17,7 +18,6 @@ import { getInitialSelection, splitRecipients } from '../../../lib/teaching/reci
 import { findSharingProblem } from '../../../lib/teaching/sharedLessons';
 import { DueDateChoices, DueDateSheet } from '../common/DueDateSheet';
 import { LessonMark } from '../common/LessonMark';
-import { useSheet } from '../hooks/useSheet';
 import { RecipientList } from './RecipientList';
 
 /** Chooses the due date and the students for the catalog `entry`. */

@@ -22,8 +22,8 @@ export function RecipientList({
   onChange,
 }) {
   const navigation = useNavigation();
-  const [query, setQuery] = useState('');
-  const visibleSummaries = searchStudents(available, query);
+  const [searchText, setSearchText] = useState('');
+  const visibleSummaries = searchStudents(available, searchText);
   const visibleIds = visibleSummaries.map(({ id }) => id);
   const areAllSelected = visibleIds.every((id) => selectedIds.has(id));
   const studentCount = available.length + assigned.length;
@@ -88,13 +88,13 @@ export function RecipientList({
     <GroupedList
       sections={[
         { id: 'available', heading, items: visibleSummaries },
-        { id: 'assigned', label: 'Already assigned', items: searchStudents(assigned, query) },
+        { id: 'assigned', label: 'Already assigned', items: searchStudents(assigned, searchText) },
       ]}
       header={
         <>
           {header}
           {studentCount >= MIN_SEARCHABLE_STUDENT_COUNT && (
-            <SearchField label="Search students" value={query} onChangeText={setQuery} />
+            <SearchField label="Search students" value={searchText} onChangeText={setSearchText} />
           )}
         </>
       }
@@ -102,7 +102,7 @@ export function RecipientList({
         studentCount === 0 ? (
           noStudentsView
         ) : (
-          <NoMatchView noun="students" onClear={() => setQuery('')} />
+          <NoMatchView noun="students" onClear={() => setSearchText('')} />
         )
       }
       renderItem={renderStudent}

@@ -1,19 +1,19 @@
-import { useState } from 'react';
 import { ActionSheet } from '../../../components/ui/ActionSheet';
+import { useSheetGroup } from '../../../hooks/useSheetGroup';
 import { describeDueDate } from '../../../lib/teaching/dueDates';
 import { isCompleted } from '../../../lib/teaching/results';
 import { AssignmentSheets } from './AssignmentSheets';
 
 /** The actions of one assignment. It links to the student if `onOpenStudent` is given. */
 export function AssignmentMenu({ assignment, todayId, onOpenStudent, ...sheetProps }) {
-  const [visibleSheet, setVisibleSheet] = useState(null);
+  const { openSheet, getSheetProps } = useSheetGroup();
   const { student, lessonTitle, dueDate } = assignment;
   const actions = [
     !isCompleted(assignment) && {
       label: 'Change due date',
       subtitle: describeDueDate(dueDate, todayId),
       icon: 'calendar-outline',
-      onPress: () => setVisibleSheet('dueDate'),
+      onPress: () => openSheet('dueDate'),
     },
     onOpenStudent && {
       label: 'See all their lessons',
@@ -24,7 +24,7 @@ export function AssignmentMenu({ assignment, todayId, onOpenStudent, ...sheetPro
       label: 'Withdraw',
       icon: 'close-circle-outline',
       isDestructive: true,
-      onPress: () => setVisibleSheet('withdrawal'),
+      onPress: () => openSheet('withdrawal'),
     },
   ];
   return (
@@ -39,8 +39,7 @@ export function AssignmentMenu({ assignment, todayId, onOpenStudent, ...sheetPro
         lessonTitle={lessonTitle}
         assignments={[assignment]}
         todayId={todayId}
-        visibleSheet={visibleSheet}
-        onClose={() => setVisibleSheet(null)}
+        getSheetProps={getSheetProps}
       />
     </>
   );

@@ -6,10 +6,10 @@ import { describeDueDate } from '../../../lib/teaching/dueDates';
 import { DueDateSheet } from '../common/DueDateSheet';
 
 /**
- * The sheets that change the due date of `assignments` of one lesson, or withdraw them. `visibleSheet`
- * is "dueDate", "withdrawal" or null.
+ * The sheets that change the due date of `assignments` of one lesson, or withdraw them. Their names
+ * for `getSheetProps` (useSheetGroup) are "dueDate" and "withdrawal".
  */
-export function AssignmentSheets({ lessonTitle, assignments, todayId, visibleSheet, onClose }) {
+export function AssignmentSheets({ lessonTitle, assignments, todayId, getSheetProps }) {
   const { changeDueDate, withdrawAssignments } = useStoreActions('teaching');
   const { showToast } = useStoreActions('toasts');
   const runAction = useRunAction();
@@ -35,17 +35,15 @@ export function AssignmentSheets({ lessonTitle, assignments, todayId, visibleShe
         subtitle={`For ${recipients}`}
         value={dueDates.size === 1 ? assignments[0].dueDate : undefined}
         todayId={todayId}
-        isVisible={visibleSheet === 'dueDate'}
         onChange={(dueDate) => runAction(() => saveDueDate(dueDate))}
-        onClose={onClose}
+        {...getSheetProps('dueDate')}
       />
       <ConfirmSheet
         title={`Withdraw “${lessonTitle}”?`}
         message={`It is no longer assigned to ${recipients}, and their scores for it leave your records. You can assign it again.`}
         confirmLabel="Withdraw lesson"
-        isVisible={visibleSheet === 'withdrawal'}
         onConfirm={() => runAction(confirmWithdrawal)}
-        onClose={onClose}
+        {...getSheetProps('withdrawal')}
       />
     </>
   );

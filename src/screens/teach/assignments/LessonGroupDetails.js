@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { Card, FeaturedCard } from '../../../components/ui/Card';
 import { Row } from '../../../components/ui/Stack';
+import { useSheet } from '../../../hooks/useSheet';
+import { useSheetGroup } from '../../../hooks/useSheetGroup';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { listAssignmentSections } from '../../../lib/teaching/dashboard';
 import { describeGroupDueDates } from '../../../lib/teaching/describeAssignments';
@@ -14,7 +15,6 @@ import { GroupedList } from '../common/GroupedList';
 import { PaneHeader } from '../common/PaneHeader';
 import { ResultStatistics } from '../common/ResultFigures';
 import { StudentAvatar } from '../common/StudentAvatar';
-import { useSheet } from '../hooks/useSheet';
 import { AssignmentMenu } from './AssignmentMenu';
 import { AssignmentRow } from './AssignmentRow';
 import { AssignmentSheets } from './AssignmentSheets';
@@ -24,7 +24,7 @@ export function LessonGroupDetails({ dashboard: { todayId, catalog }, group, isP
   const navigation = useNavigation();
   const { isNarrow } = useWindowLayout();
   const menu = useSheet();
-  const [visibleSheet, setVisibleSheet] = useState(null);
+  const { openSheet, getSheetProps } = useSheetGroup();
   const SummaryCard = isPane ? Card : FeaturedCard;
 
   const header = (
@@ -45,7 +45,7 @@ export function LessonGroupDetails({ dashboard: { todayId, catalog }, group, isP
             variant="raised"
             isCompact
             style={styles.action}
-            onPress={() => setVisibleSheet('dueDate')}
+            onPress={() => openSheet('dueDate')}
           />
         )}
         {isAssignable(catalog.get(group.id)) && (
@@ -66,7 +66,7 @@ export function LessonGroupDetails({ dashboard: { todayId, catalog }, group, isP
             variant="destructive"
             isCompact
             style={styles.action}
-            onPress={() => setVisibleSheet('withdrawal')}
+            onPress={() => openSheet('withdrawal')}
           />
         )}
       </Row>
@@ -92,8 +92,7 @@ export function LessonGroupDetails({ dashboard: { todayId, catalog }, group, isP
         lessonTitle={group.title}
         assignments={listUnfinished(group.assignments)}
         todayId={todayId}
-        visibleSheet={visibleSheet}
-        onClose={() => setVisibleSheet(null)}
+        getSheetProps={getSheetProps}
       />
       {menu.subject && (
         <AssignmentMenu

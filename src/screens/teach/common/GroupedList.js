@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
 import { CardRow } from '../../../components/ui/CardRow';
 import { SectionLabel } from '../../../components/ui/SectionLabel';
 import { Column } from '../../../components/ui/Stack';
+import { VirtualList } from '../../../components/ui/VirtualList';
 import { sizes, spacingScale } from '../../../constants/tokens';
 import { useStyles } from '../../../hooks/useStyles';
 
@@ -49,7 +49,7 @@ export function GroupedList({ sections, renderItem, header, footer, emptyView })
 
   return (
     <View style={styles.column}>
-      <FlashList
+      <VirtualList
         data={flattenSections(sections)}
         keyExtractor={getRowKey}
         getItemType={getRowType}

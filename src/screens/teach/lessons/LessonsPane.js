@@ -8,13 +8,13 @@ import { SearchField } from '../../../components/ui/SearchField';
 import { SplitPanes } from '../../../components/ui/SplitPanes';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useAppStore } from '../../../contexts/StoresContext';
+import { useSheet } from '../../../hooks/useSheet';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { formatCount } from '../../../lib/format';
 import { describeLessonUse } from '../../../lib/teaching/describeAssignments';
 import { createOwnSection, listCourseSections } from '../../../lib/teaching/lessonSections';
 import { GroupedList } from '../common/GroupedList';
 import { NoMatchView } from '../common/NoMatchView';
-import { useSheet } from '../hooks/useSheet';
 import { LessonMenu } from './LessonMenu';
 import { LessonRow } from './LessonRow';
 
@@ -23,7 +23,7 @@ export function LessonsPane({ dashboard: { catalog, lessonGroupsById } }) {
   const { createId } = useServices();
   const { isSplit } = useWindowLayout();
   const draftCount = useAppStore('lessonDrafts', ({ draftsById }) => draftsById.size);
-  const [query, setQuery] = useState('');
+  const [searchText, setSearchText] = useState('');
   const menu = useSheet();
   const assignLesson = ({ id }) => navigation.navigate('AssignLesson', { lessonId: id });
 
@@ -66,12 +66,12 @@ export function LessonsPane({ dashboard: { catalog, lessonGroupsById } }) {
   const searchField = (
     <SearchField
       label={isSplit ? 'Search the course' : 'Search lessons'}
-      value={query}
-      onChangeText={setQuery}
+      value={searchText}
+      onChangeText={setSearchText}
     />
   );
-  const courseSections = listCourseSections(catalog, query);
-  const noMatchView = <NoMatchView noun="lessons" onClear={() => setQuery('')} />;
+  const courseSections = listCourseSections(catalog, searchText);
+  const noMatchView = <NoMatchView noun="lessons" onClear={() => setSearchText('')} />;
 
   return (
     <>
@@ -102,11 +102,11 @@ export function LessonsPane({ dashboard: { catalog, lessonGroupsById } }) {
         </SplitPanes>
       ) : (
         <GroupedList
-          sections={[createOwnSection(catalog, query), ...courseSections]}
+          sections={[createOwnSection(catalog, searchText), ...courseSections]}
           header={
             <>
               {searchField}
-              {query === '' && builderLinks}
+              {searchText === '' && builderLinks}
             </>
           }
           emptyView={noMatchView}

@@ -4,6 +4,7 @@ import { Button } from '../../../components/ui/Button';
 import { Card, FeaturedCard } from '../../../components/ui/Card';
 import { EmptyView } from '../../../components/ui/EmptyView';
 import { Notice } from '../../../components/ui/Notice';
+import { useSheet } from '../../../hooks/useSheet';
 import { joinDetails } from '../../../lib/format';
 import { listAssignmentSections } from '../../../lib/teaching/dashboard';
 import { describePassCount } from '../../../lib/teaching/describeAssignments';
@@ -15,7 +16,6 @@ import { GroupedList } from '../common/GroupedList';
 import { PaneHeader } from '../common/PaneHeader';
 import { ResultStatistics } from '../common/ResultFigures';
 import { StudentAvatar } from '../common/StudentAvatar';
-import { useSheet } from '../hooks/useSheet';
 import { InviteSheet } from './InviteSheet';
 import { StudentOptions } from './StudentOptions';
 

@@ -1,9 +1,9 @@
-import { useState } from 'react';
 import { ActionSheet } from '../../../components/ui/ActionSheet';
 import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
 import { IconButton } from '../../../components/ui/IconButton';
 import { useStoreActions } from '../../../contexts/StoresContext';
 import { useRunAction } from '../../../hooks/useRunAction';
+import { useSheetGroup } from '../../../hooks/useSheetGroup';
 import { RenameStudentSheet } from './RenameStudentSheet';
 
 const REMOVAL_MESSAGES = {
@@ -17,11 +17,7 @@ export function StudentOptions({ dashboard, student, onRemoved }) {
   const { removeStudent } = useStoreActions('teaching');
   const { showToast } = useStoreActions('toasts');
   const runAction = useRunAction();
-  const [visibleSheet, setVisibleSheet] = useState(null);
-  const getSheetProps = (name) => ({
-    isVisible: visibleSheet === name,
-    onClose: () => setVisibleSheet(null),
-  });
+  const { openSheet, getSheetProps } = useSheetGroup();
 
   async function confirmRemoval() {
     await removeStudent(student);
@@ -34,17 +30,17 @@ export function StudentOptions({ dashboard, student, onRemoved }) {
       <IconButton
         icon="ellipsis-horizontal"
         accessibilityLabel={`Options for ${student.displayName}`}
-        onPress={() => setVisibleSheet('menu')}
+        onPress={() => openSheet('menu')}
       />
       <ActionSheet
         title={student.displayName}
         actions={[
-          { label: 'Rename', icon: 'create-outline', onPress: () => setVisibleSheet('rename') },
+          { label: 'Rename', icon: 'create-outline', onPress: () => openSheet('rename') },
           {
             label: 'Remove',
             icon: 'person-remove-outline',
             isDestructive: true,
-            onPress: () => setVisibleSheet('remove'),
+            onPress: () => openSheet('remove'),
           },
         ]}
         {...getSheetProps('menu')}

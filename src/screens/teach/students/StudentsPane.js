@@ -1,53 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { EmptyView } from '../../../components/ui/EmptyView';
 import { ScreenBody } from '../../../components/ui/Screen';
 import { SearchField } from '../../../components/ui/SearchField';
-import { SectionLabel } from '../../../components/ui/SectionLabel';
 import { SplitPanes } from '../../../components/ui/SplitPanes';
-import { Column, Row } from '../../../components/ui/Stack';
-import { spacingScale } from '../../../constants/tokens';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { formatCount } from '../../../lib/format';
 import { MIN_SEARCHABLE_STUDENT_COUNT, searchStudents } from '../../../lib/teaching/search';
 import { AssignFooter } from '../common/AssignFooter';
 import { GroupedList } from '../common/GroupedList';
 import { NoMatchView } from '../common/NoMatchView';
-import { FIGURE_COLUMN_WIDTH } from '../common/ResultFigures';
 import { DashboardCard } from './DashboardCard';
+import { RosterHeading } from './RosterHeading';
 import { StudentDetails } from './StudentDetails';
 import { StudentRow } from './StudentRow';
-
-function RosterHeading() {
-  return (
-    <Row gap="md" align="flex-end" style={styles.heading}>
-      <Column isFlexible>
-        <SectionLabel label="Students" />
-      </Column>
-      {['Done', 'Score'].map((label) => (
-        <AppText
-          key={label}
-          aria-hidden
-          variant="overline"
-          color="textMuted"
-          align="center"
-          allowFontScaling={false}
-          style={styles.columnLabel}
-        >
-          {label}
-        </AppText>
-      ))}
-    </Row>
-  );
-}
 
 export function StudentsPane({ dashboard, onAddStudent, onShowInvite }) {
   const navigation = useNavigation();
   const { isSplit } = useWindowLayout();
-  const [query, setQuery] = useState('');
+  // On a phone in landscape the card would fill the pane, so it follows the students.
+  const isCardLast = useIsShortWindow() && isSplit;
+  const [searchText, setSearchText] = useState('');
   const [showsFormer, setShowsFormer] = useState(false);
   const [selectedId, setSelectedId] = useState(dashboard.currentSummaries[0]?.id);
   const { currentSummaries, formerSummaries, summariesById } = dashboard;
@@ -67,25 +42,31 @@ export function StudentsPane({ dashboard, onAddStudent, onShowInvite }) {
   );
   if (summariesById.size === 0) return <ScreenBody>{invitation}</ScreenBody>;
 
-  const isSearching = query.trim() !== '';
+  const isSearching = searchText.trim() !== '';
   const hasStudents = currentSummaries.length > 0;
   const selectedSummary = isSplit && (summariesById.get(selectedId) ?? currentSummaries[0]);
   const sections = [
-    { id: 'current', heading: <RosterHeading />, items: searchStudents(currentSummaries, query) },
+    {
+      id: 'current',
+      heading: <RosterHeading />,
+      items: searchStudents(currentSummaries, searchText),
+    },
     {
       id: 'former',
       label: 'Former students',
-      items: showsFormer || isSearching ? searchStudents(formerSummaries, query) : [],
+      items: showsFormer || isSearching ? searchStudents(formerSummaries, searchText) : [],
     },
   ];
   const openStudent = (studentId) =>
     isSplit ? setSelectedId(studentId) : navigation.navigate('RosterStudent', { studentId });
 
+  const card = hasStudents && !isSearching && <DashboardCard dashboard={dashboard} />;
   const header = (
     <>
-      {!isSearching && (hasStudents ? <DashboardCard dashboard={dashboard} /> : invitation)}
+      {!isSearching && !hasStudents && invitation}
+      {!isCardLast && card}
       {(summariesById.size >= MIN_SEARCHABLE_STUDENT_COUNT || isSearching) && (
-        <SearchField label="Search students" value={query} onChangeText={setQuery} />
+        <SearchField label="Search students" value={searchText} onChangeText={setSearchText} />
       )}
     </>
   );
@@ -118,9 +99,14 @@ export function StudentsPane({ dashboard, onAddStudent, onShowInvite }) {
       <GroupedList
         sections={sections}
         header={header}
-        footer={formerToggle || null}
+        footer={
+          <>
+            {formerToggle}
+            {isCardLast && card}
+          </>
+        }
         emptyView={
-          isSearching ? <NoMatchView noun="students" onClear={() => setQuery('')} /> : null
+          isSearching ? <NoMatchView noun="students" onClear={() => setSearchText('')} /> : null
         }
         renderItem={(summary) => (
           <StudentRow
@@ -135,8 +121,3 @@ export function StudentsPane({ dashboard, onAddStudent, onShowInvite }) {
     </SplitPanes>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { paddingRight: spacingScale.md },
-  columnLabel: { width: FIGURE_COLUMN_WIDTH, letterSpacing: 0.6 },
-});

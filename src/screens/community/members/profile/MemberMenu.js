@@ -1,34 +1,30 @@
-import { useState } from 'react';
 import { ActionSheet } from '../../../../components/ui/ActionSheet';
 import { ConfirmSheet } from '../../../../components/ui/ConfirmSheet';
 import { IconButton } from '../../../../components/ui/IconButton';
 import { useStoreActions } from '../../../../contexts/StoresContext';
 import { useRunAction } from '../../../../hooks/useRunAction';
+import { useSheetGroup } from '../../../../hooks/useSheetGroup';
 import { ReportSheet } from '../../ReportSheet';
 
 /** The header button of another player's profile, with its sheets. */
 export function MemberMenu({ profile, isBlocked }) {
   const { blockMember, unblockMember } = useStoreActions('members');
   const runAction = useRunAction();
-  const [sheetName, setSheetName] = useState(null);
-  const getSheetProps = (name) => ({
-    isVisible: sheetName === name,
-    onClose: () => setSheetName(null),
-  });
+  const { openSheet, getSheetProps } = useSheetGroup();
 
   return (
     <>
       <IconButton
         icon="ellipsis-horizontal"
         accessibilityLabel="More"
-        onPress={() => setSheetName('menu')}
+        onPress={() => openSheet('menu')}
       />
       <ActionSheet
         {...getSheetProps('menu')}
         title={profile.displayName}
         subtitle={`@${profile.handle}`}
         actions={[
-          { label: 'Report', icon: 'flag-outline', onPress: () => setSheetName('report') },
+          { label: 'Report', icon: 'flag-outline', onPress: () => openSheet('report') },
           isBlocked
             ? {
                 label: 'Unblock',
@@ -39,7 +35,7 @@ export function MemberMenu({ profile, isBlocked }) {
                 label: 'Block',
                 icon: 'ban-outline',
                 isDestructive: true,
-                onPress: () => setSheetName('block'),
+                onPress: () => openSheet('block'),
               },
         ]}
       />

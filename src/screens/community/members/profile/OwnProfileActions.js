@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../../../components/ui/Button';
 import { Notice } from '../../../../components/ui/Notice';
-import { useHasCommunity } from '../useHasCommunity';
+import { useHasFeature } from '../../../../hooks/useHasFeature';
 
 export function OwnProfileActions() {
   const navigation = useNavigation();
-  if (useHasCommunity())
+  if (useHasFeature('community'))
     return (
       <Button
         label="Edit profile"

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { ConnectionNotice } from '../../../../components/remote/ConnectionNotice';
 import { RemoteContent } from '../../../../components/remote/RemoteContent';
 import { CardRow } from '../../../../components/ui/CardRow';
@@ -7,12 +6,13 @@ import { Notice } from '../../../../components/ui/Notice';
 import { ScreenBody } from '../../../../components/ui/Screen';
 import { SectionLabel } from '../../../../components/ui/SectionLabel';
 import { Column } from '../../../../components/ui/Stack';
+import { VirtualList } from '../../../../components/ui/VirtualList';
 import { sizes, spacingScale } from '../../../../constants/tokens';
+import { useHasFeature } from '../../../../hooks/useHasFeature';
 import { useRemoteQuery } from '../../../../hooks/useRemoteQuery';
 import { useStyles } from '../../../../hooks/useStyles';
 import { formatCount } from '../../../../lib/format';
 import { sortDocuments } from '../../../../lib/remote/queries';
-import { useHasCommunity } from '../useHasCommunity';
 import { RelationRow } from './RelationRow';
 
 const NO_POSITION_TRACKING = { disabled: true };
@@ -20,7 +20,7 @@ const NO_POSITION_TRACKING = { disabled: true };
 /** The follows or blocks of `getQuery`, newest first. Their field `memberIdField` names the other player. */
 export function RelationList({ getQuery, memberIdField, subject, emptyViewProps, ...rowProps }) {
   const styles = useStyles(createStyles);
-  const hasCommunity = useHasCommunity();
+  const hasCommunity = useHasFeature('community');
   const result = useRemoteQuery(getQuery);
 
   const renderRow = ({ item, index }) => (
@@ -43,7 +43,7 @@ export function RelationList({ getQuery, memberIdField, subject, emptyViewProps,
     }
     return (
       <Column isFlexible style={styles.column}>
-        <FlashList
+        <VirtualList
           data={sortDocuments(result.documents, ['createdAt', 'desc'])}
           keyExtractor={({ id }) => id}
           renderItem={renderRow}

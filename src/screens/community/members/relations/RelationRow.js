@@ -2,17 +2,24 @@ import { format } from 'date-fns/format';
 import { Button } from '../../../../components/ui/Button';
 import { ListRow } from '../../../../components/ui/ListRow';
 import { useStoreActions } from '../../../../contexts/StoresContext';
+import { useHasFeature } from '../../../../hooks/useHasFeature';
 import { useRemoteQuery } from '../../../../hooks/useRemoteQuery';
 import { useRunAction } from '../../../../hooks/useRunAction';
 import { getProfileQuery } from '../../../../lib/members/queries';
 import { MemberRow } from '../MemberRow';
-import { useHasCommunity } from '../useHasCommunity';
 
 /** A followed or blocked player. The relation can be removed also when the profile cannot be read. */
-export function RelationRow({ memberId, createdAt, removeLabel, onRemove, onRestore }) {
+export function RelationRow({
+  memberId,
+  createdAt,
+  removeLabel,
+  removedLabel,
+  onRemove,
+  onRestore,
+}) {
   const { showToast } = useStoreActions('toasts');
   const runAction = useRunAction();
-  const hasCommunity = useHasCommunity();
+  const hasCommunity = useHasFeature('community');
   const { documents } = useRemoteQuery(() => (hasCommunity ? getProfileQuery(memberId) : null));
   const profile = documents?.[0];
   const member = profile ?? { id: memberId, displayName: 'a player' };
@@ -21,7 +28,7 @@ export function RelationRow({ memberId, createdAt, removeLabel, onRemove, onRest
     await onRemove(member);
     if (!profile) return;
     showToast({
-      message: `Removed @${profile.handle}`,
+      message: `${removedLabel} @${profile.handle}`,
       action: { label: 'Undo', onPress: () => runAction(() => onRestore(member)) },
     });
   }

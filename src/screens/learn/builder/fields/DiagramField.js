@@ -7,7 +7,7 @@ import { Column, FLEXIBLE, Row } from '../../../../components/ui/Stack';
 import { SwitchRow } from '../../../../components/ui/SwitchRow';
 import { TextField } from '../../../../components/ui/TextField';
 import { getMidiNote, getPositionName } from '../../../../lib/learning/fretboard';
-import { isSamePosition, listFrets, toBoardMarkers } from '../../figures/figureMarkers';
+import { isSamePosition, listFrets, createBoardMarkers } from '../../figures/figureMarkers';
 import { useLessonAudio } from '../../hooks/useLessonAudio';
 import { FieldFrame } from './FieldFrame';
 
@@ -85,7 +85,7 @@ export function DiagramField({ name }) {
         >
           <Fretboard
             markers={[
-              ...toBoardMarkers(otherMarkers),
+              ...createBoardMarkers(otherMarkers),
               ...(selectedMarker ? [{ ...selectedMarker, tone: 'selected' }] : []),
             ]}
             focusedFrets={initialFrets}

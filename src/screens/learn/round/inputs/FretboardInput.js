@@ -2,7 +2,7 @@ import { Fretboard } from '../../../../components/music/fretboard/Fretboard';
 import { Column } from '../../../../components/ui/Stack';
 import { getMidiNote, getPositionName } from '../../../../lib/learning/fretboard';
 import { resolveTappedPosition } from '../../../../lib/learning/fretboardGrading';
-import { listFrets, toBoardMarkers } from '../../figures/figureMarkers';
+import { listFrets, createBoardMarkers } from '../../figures/figureMarkers';
 import { MicrophoneAnswer } from './MicrophoneAnswer';
 
 const MIN_LAST_FRET = 3;
@@ -31,7 +31,7 @@ function listFocusedFrets(givenMarkers, outcome) {
 
 /** Takes a tap, or a note played on the guitar. Positions keep sounding after the answer is locked. */
 export function FretboardInput({ question: { figure, input }, outcome, player, onAnswer }) {
-  const givenMarkers = figure?.kind === 'fretboard' ? toBoardMarkers(figure.markers) : [];
+  const givenMarkers = figure?.kind === 'fretboard' ? createBoardMarkers(figure.markers) : [];
 
   function handlePressPosition(tappedPosition) {
     const position = resolveTappedPosition(input, tappedPosition);
