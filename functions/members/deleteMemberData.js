@@ -1,4 +1,4 @@
-import { deleteQueryResults, listReferences } from '../shared/bulkWrites.js';
+import { listReferences } from '../shared/bulkWrites.js';
 import { runInChunks } from '../shared/runInChunks.js';
 import { removeFollow } from './follows.js';
 import { getLedger, revokeAward } from './points.js';
@@ -32,10 +32,12 @@ export async function deleteMemberData(userId, services) {
   for (const reference of await listReferences(ledger.where('copierId', '==', userId)))
     await revokeAward(reference, services);
 
-  await deleteQueryResults(
+  for (const query of [
     follows.where('followeeId', '==', userId),
     blocks.where('userId', '==', userId),
     blocks.where('blockedId', '==', userId),
     ledger.where('userId', '==', userId),
-  );
+  ]) {
+    await runInChunks(await listReferences(query), (reference) => reference.delete());
+  }
 }

@@ -111,6 +111,35 @@ test('a student and an assignment added offline are sent after reconnecting', as
   await expect.poll(() => readAssignments(login), SERVER_TIMEOUT).toHaveLength(1);
 });
 
+test.describe('sending an invite', () => {
+  test.beforeEach(async ({ app, teach }) => {
+    await app.launch();
+    await teach.openRoster(await seedTeacher([{ displayName: 'Ben', ...createInviteFields(14) }]));
+    await app.pressControl('Show code for Ben');
+  });
+
+  test('Copy link writes the invite URL to the clipboard', async ({ app, context, page }) => {
+    await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+    await app.pressControl('Copy link');
+    await expect
+      .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+      .toMatch(/\/join\/K7MQ4XRD$/);
+  });
+
+  test('Share link sends the invite URL and the code', async ({ app, page }) => {
+    // The browser's stand-in for the share sheet is a prompt.
+    const sharedTexts = [];
+    page.on('dialog', (dialog) => {
+      sharedTexts.push(dialog.defaultValue());
+      return dialog.dismiss();
+    });
+    await app.pressControl('Share link');
+    await expect
+      .poll(() => sharedTexts)
+      .toEqual([expect.stringMatching(/\/join\/K7MQ4XRD .*K7MQ 4XRD/)]);
+  });
+});
+
 test('an expired invite gets a new code', async ({ app, teach }) => {
   await app.launch();
   await teach.openRoster(await seedTeacher([{ displayName: 'Iris', ...createInviteFields(-1) }]));

@@ -2,6 +2,7 @@ import { COURSE_LESSONS } from '../../src/constants/curriculum';
 import { createLogin } from '../support/accountFixtures';
 import { test } from '../support/AppPage';
 import { defineScreenshots } from '../support/defineScreenshots';
+import { dismissToast } from '../support/dismissToast';
 import { createTestLesson } from '../support/lessonFixtures';
 import { createInvitingTeacher, exhaustInviteGuesses } from '../support/studentFixtures';
 import { StudentPage } from '../support/StudentPage';
@@ -24,6 +25,7 @@ defineScreenshots('joining a teacher', async ({ app, launch, capture }) => {
   await capture('join-accept');
   await student.acceptInvite();
   await app.pressControl('Maya Okafor');
+  await dismissToast(app);
   await capture('join-teachers-empty');
   await app.pressControl('Join another teacher');
   await exhaustInviteGuesses(login);
@@ -56,6 +58,7 @@ defineScreenshots('assignments', async ({ app, launch, capture }) => {
   await launch();
   await student.joinTeacher(teacher.code, login);
   await student.getAssignment(lesson.title).waitFor();
+  await dismissToast(app);
   await capture('join-map');
   await student.takeAssignment(lesson);
   await app.getText('has your result').waitFor({ timeout: 60000 });

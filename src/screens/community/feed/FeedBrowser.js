@@ -3,13 +3,13 @@ import { SearchField } from '../../../components/ui/SearchField';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { Column, Row } from '../../../components/ui/Stack';
 import { spacingScale } from '../../../constants/tokens';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useStyles } from '../../../hooks/useStyles';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { Leaderboard } from '../members/Leaderboard';
 import { FollowingFeed } from './FollowingFeed';
 import { LatestFeed } from './LatestFeed';
 import { SearchResults } from './SearchResults';
-import { useDebouncedValue } from './useDebouncedValue';
 
 const SEARCH_DELAY_MS = 300;
 const SEGMENTS = [
