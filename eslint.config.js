@@ -138,6 +138,7 @@ module.exports = defineConfig([
           importNames: ['Text', 'TextInput', 'Pressable', 'TouchableOpacity', 'Alert'],
           message: 'Use the design system in components/ui.',
         },
+        { name: '@shopify/flash-list', message: 'Use VirtualList in components/ui.' },
       ],
     },
   },

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { Button } from '../../components/ui/Button';
 import { Divider } from '../../components/ui/Card';
@@ -7,6 +6,7 @@ import { EmptyView } from '../../components/ui/EmptyView';
 import { Notice } from '../../components/ui/Notice';
 import { Screen, ScreenBody, ScreenFooter } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { VirtualList } from '../../components/ui/VirtualList';
 import { DELETED_SONG_RETENTION_DAYS } from '../../constants/limits';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAppStore, useStoreActions } from '../../contexts/StoresContext';
@@ -61,7 +61,7 @@ export function RecentlyDeletedScreen({ navigation }) {
         </ScreenBody>
       ) : (
         <>
-          <FlashList
+          <VirtualList
             data={items}
             keyExtractor={({ song }) => song.id}
             renderItem={({ item }) => (

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { Button } from '../../components/ui/Button';
 import { Divider } from '../../components/ui/Card';
@@ -8,6 +7,7 @@ import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SearchField } from '../../components/ui/SearchField';
 import { SplitPanes } from '../../components/ui/SplitPanes';
 import { Column } from '../../components/ui/Stack';
+import { VirtualList } from '../../components/ui/VirtualList';
 import { sizes, spacingScale } from '../../constants/tokens';
 import { useAppStore, useStoreActions } from '../../contexts/StoresContext';
 import { useBusyAction } from '../../hooks/useBusyAction';
@@ -78,7 +78,7 @@ export function SetlistSongsScreen({ route, navigation }) {
         <SplitPanes secondPane={isSplit && selectionPane}>
           <Column isFlexible gap="sm" style={styles.column}>
             <SearchField label="Search your library" value={query} onChangeText={setQuery} />
-            <FlashList
+            <VirtualList
               data={songs}
               keyExtractor={(song) => song.id}
               renderItem={renderSong}

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { Divider } from '../../../components/ui/Card';
 import { Row } from '../../../components/ui/Stack';
+import { VirtualList } from '../../../components/ui/VirtualList';
 import { sizes, spacingScale } from '../../../constants/tokens';
 import { formatCount } from '../../../lib/format';
 import { useListColumnStyle } from '../useListColumnStyle';
@@ -57,7 +57,7 @@ export function RestoreList({ review, selectedKeys, header, onChange }) {
       </>
     );
   return (
-    <FlashList
+    <VirtualList
       data={[...listGroupRows('setlist', review.setlists), ...listGroupRows('song', review.songs)]}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../../components/ui/IconButton';
@@ -7,6 +6,7 @@ import { ScreenFooter } from '../../../components/ui/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { SectionLabel } from '../../../components/ui/SectionLabel';
 import { Column } from '../../../components/ui/Stack';
+import { VirtualList } from '../../../components/ui/VirtualList';
 import { spacingScale } from '../../../constants/tokens';
 import { listPreviewRows, updateImportItem } from '../../../lib/library/importPreview';
 import { ContentColumn } from './ContentColumn';
@@ -51,7 +51,7 @@ function ItemPreview({ item, duplicateKind, footer, onUpdate, onEditText, onBack
         <IconButton icon="create-outline" accessibilityLabel="Edit the text" onPress={onEditText} />
       </ScreenHeader>
       <ContentColumn>
-        <FlashList
+        <VirtualList
           data={rows}
           getItemType={(row) => row.kind}
           renderItem={({ item: row, index }) => (

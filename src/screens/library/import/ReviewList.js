@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useRef } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AppText } from '../../../components/ui/AppText';
@@ -7,6 +6,7 @@ import { Divider } from '../../../components/ui/Card';
 import { Notice } from '../../../components/ui/Notice';
 import { SectionLabel } from '../../../components/ui/SectionLabel';
 import { Column, FLEXIBLE, Row } from '../../../components/ui/Stack';
+import { VirtualList } from '../../../components/ui/VirtualList';
 import { formatCount, formatNumber } from '../../../lib/format';
 import { RefusalRow, ReviewRow } from './ReviewRow';
 import { ReviewSummary } from './ReviewSummary';
@@ -86,7 +86,7 @@ export function ReviewList({ batch: { items, refusals }, duplicates, selection, 
   );
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={entries}
       getItemType={(entry) => entry.type}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useMemo, useState } from 'react';
 import { SongCover } from '../../../components/music/SongCover';
 import { Badge } from '../../../components/ui/Badge';
@@ -9,6 +8,7 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { LoadingIndicator } from '../../../components/ui/LoadingIndicator';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { SearchField } from '../../../components/ui/SearchField';
+import { VirtualList } from '../../../components/ui/VirtualList';
 import { sizes } from '../../../constants/tokens';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useAppStore } from '../../../contexts/StoresContext';
@@ -42,7 +42,7 @@ function SongChoices({ file, onChoose }) {
   return (
     <>
       <SearchField label="Search songs" value={query} onChangeText={setQuery} />
-      <FlashList
+      <VirtualList
         data={orderedSongs}
         renderItem={({ item: song }) => (
           <ListRow

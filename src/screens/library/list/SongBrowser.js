@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { SyncNotice } from '../../../components/SyncNotice';
@@ -10,6 +9,7 @@ import { ScreenFooter } from '../../../components/ui/Screen';
 import { SearchField } from '../../../components/ui/SearchField';
 import { SectionLabel } from '../../../components/ui/SectionLabel';
 import { Column, FLEXIBLE, Row } from '../../../components/ui/Stack';
+import { VirtualList } from '../../../components/ui/VirtualList';
 import { spacingScale } from '../../../constants/tokens';
 import { useSetting } from '../../../hooks/useSetting';
 import { useSongSearch } from '../../../hooks/useSongSearch';
@@ -105,7 +105,7 @@ export function SongBrowser() {
           />
           <SortButton sortOrder={sortOrder} onChange={saveSortOrder} />
         </Row>
-        <FlashList
+        <VirtualList
           data={songs}
           keyExtractor={getSongId}
           renderItem={renderSong}

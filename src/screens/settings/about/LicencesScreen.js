@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { AppText } from '../../../components/ui/AppText';
 import { BottomSheet } from '../../../components/ui/BottomSheet';
@@ -8,6 +7,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { SectionLabel } from '../../../components/ui/SectionLabel';
 import { Column } from '../../../components/ui/Stack';
+import { VirtualList } from '../../../components/ui/VirtualList';
 import { sizes } from '../../../constants/tokens';
 import { useStyles } from '../../../hooks/useStyles';
 import { formatNumber } from '../../../lib/format';
@@ -49,7 +49,7 @@ export function LicencesScreen() {
     <Screen>
       <ScreenHeader title="Licences" />
       <Column isFlexible style={styles.column}>
-        <FlashList
+        <VirtualList
           data={libraries}
           keyExtractor={getEntryKey}
           renderItem={({ item }) => renderEntry(item)}

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { SectionLabel } from '../../../components/ui/SectionLabel';
 import { Column } from '../../../components/ui/Stack';
+import { VirtualList } from '../../../components/ui/VirtualList';
 import { sizes, spacingScale } from '../../../constants/tokens';
 import { useStyles } from '../../../hooks/useStyles';
 import { SetlistCard } from './SetlistCard';
@@ -22,7 +22,7 @@ export function SetlistList({ setlists, footer, children }) {
   );
   return (
     <Column isFlexible style={styles.column}>
-      <FlashList
+      <VirtualList
         data={setlists}
         keyExtractor={getSetlistId}
         renderItem={renderSetlist}
