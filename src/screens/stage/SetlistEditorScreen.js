@@ -27,7 +27,7 @@ export function SetlistEditorScreen({ route, navigation }) {
   const setlist = useAppStore('setlists', ({ setlistsById }) => setlistsById.get(setlistId));
   const summary = useSetlistItems(setlist);
   const { items, durationMs } = summary;
-  const { isSplit } = useWindowLayout();
+  const hasReadinessPane = useWindowLayout().isSplit && items.length > 0;
   const { moveEntry } = useStoreActions('setlists');
   const runAction = useRunAction();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
@@ -54,7 +54,9 @@ export function SetlistEditorScreen({ route, navigation }) {
           onPress={() => setIsMenuVisible(true)}
         />
       </ScreenHeader>
-      <SplitPanes secondPane={isSplit && <ReadinessPane setlistId={setlistId} {...summary} />}>
+      <SplitPanes
+        secondPane={hasReadinessPane && <ReadinessPane setlistId={setlistId} {...summary} />}
+      >
         <ReorderableList
           items={items}
           getItemLabel={getItemTitle}
@@ -79,7 +81,7 @@ export function SetlistEditorScreen({ route, navigation }) {
           contentContainerStyle={styles.list}
         />
       </SplitPanes>
-      {!isSplit && <ReadinessDock setlistId={setlistId} {...summary} />}
+      {!hasReadinessPane && <ReadinessDock setlistId={setlistId} {...summary} />}
       {openedIndex >= 0 && (
         <EntrySheet
           setlistId={setlistId}

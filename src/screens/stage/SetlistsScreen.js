@@ -11,13 +11,13 @@ import { StageShortcuts } from './setlists/StageShortcuts';
 
 export function SetlistsScreen({ navigation }) {
   const setlists = useAppStore('setlists', (state) => state.setlists);
-  const { assertRoomFor, createSetlist } = useStoreActions('setlists');
+  const { assertCapacity, createSetlist } = useStoreActions('setlists');
   const runAction = useRunAction();
   const [isNaming, setIsNaming] = useState(false);
   const createdSetlistRef = useRef(null);
 
   async function handleNewSetlist() {
-    if (await runAction(() => assertRoomFor(1))) setIsNaming(true);
+    if (await runAction(() => assertCapacity(1))) setIsNaming(true);
   }
 
   async function handleSubmitName(name) {

@@ -25,14 +25,14 @@ export function createSetlistStore({ database, planStore, clock, createId }) {
         }),
     });
 
-    function assertRoomFor(addedCount) {
+    function assertCapacity(addedCount) {
       if (addedCount > 0)
         assertSetlistCapacity(planStore.getState().tier, getState().setlists.length + addedCount);
     }
 
     async function addSetlist(name, entries) {
       const [setlist] = await collection.saveRecords(() => {
-        assertRoomFor(1);
+        assertCapacity(1);
         const nowMs = clock.getTimestampMs();
         return [
           { id: createId(), name, entries, createdAt: nowMs, updatedAt: nowMs, deleted: false },
@@ -57,7 +57,7 @@ export function createSetlistStore({ database, planStore, clock, createId }) {
         setlistsById,
         records.map((record) => setlistSchema.parse(record)),
       );
-      assertRoomFor(changed.filter(({ id }) => setlistsById.get(id)?.deleted !== false).length);
+      assertCapacity(changed.filter(({ id }) => setlistsById.get(id)?.deleted !== false).length);
       return changed;
     }
 
@@ -68,14 +68,14 @@ export function createSetlistStore({ database, planStore, clock, createId }) {
       setlists: [],
       loadState: collection.loadRecords,
       /** Throws a PlanLimitError if the plan cannot hold `addedCount` more setlists. */
-      assertRoomFor,
+      assertCapacity,
       createSetlist: (name) => addSetlist(name, []),
       renameSetlist: (setlistId, name) => updateSetlist(setlistId, () => ({ name })),
       deleteSetlist: (setlistId) => updateSetlist(setlistId, () => ({ deleted: true })),
 
       restoreSetlist: (setlistId) =>
         updateSetlist(setlistId, ({ deleted }) => {
-          if (deleted) assertRoomFor(1);
+          if (deleted) assertCapacity(1);
           return { deleted: false };
         }),
 

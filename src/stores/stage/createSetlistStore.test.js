@@ -40,7 +40,7 @@ it('moves an entry to the given index', async () => {
   expect(getSongIds()).toEqual(['Song 3', 'Song 1', 'Song 2']);
 });
 
-it('holds the same song twice', async () => {
+it('stores the same song twice', async () => {
   const { actions, getSongIds } = await loadSetlists();
   await actions.appendSongs('Friday', ['Song 1']);
   expect(getSongIds()).toEqual(['Song 1', 'Song 2', 'Song 3', 'Song 1']);
@@ -88,7 +88,7 @@ describe('at the Free cap', () => {
     expect(getNames()).toEqual(['Friday', 'Sunday']);
   });
 
-  it('admits a third setlist on Pro', async () => {
+  it('allows a third setlist on Pro', async () => {
     const { actions, getNames } = await loadSetlists(setlists, { tier: 'pro' });
     await actions.duplicateSetlist('Friday');
     expect(getNames()).toEqual(['Friday', 'Friday (copy)', 'Sunday']);

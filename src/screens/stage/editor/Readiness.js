@@ -7,6 +7,7 @@ import { Icon } from '../../../components/ui/Icon';
 import { ScreenBody, ScreenFooter } from '../../../components/ui/Screen';
 import { FLEXIBLE, Row } from '../../../components/ui/Stack';
 import { radii, sizes, spacingScale } from '../../../constants/tokens';
+import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { useStyles } from '../../../hooks/useStyles';
 import { formatDuration } from '../../../lib/format';
 import { formatPassedChecks, formatProblems } from '../../../lib/stage/readiness';
@@ -47,19 +48,21 @@ function StartButton({ setlistId, hasSongs }) {
 export function ReadinessPane({ setlistId, items, durationMs, problems, trackCount }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const hasSongs = items.length > 0;
+  const isShortWindow = useIsShortWindow();
   return (
     <View style={[styles.pane, { paddingBottom: insets.bottom }]}>
       <ScreenBody>
-        <Row gap="md" align="stretch">
-          <Statistic value={items.length} label={items.length === 1 ? 'song' : 'songs'} />
-          <Statistic value={formatDuration(durationMs)} label="of music" />
-        </Row>
-        {hasSongs && <ReadinessLine problems={problems} trackCount={trackCount} />}
+        {!isShortWindow && (
+          <Row gap="md" align="stretch">
+            <Statistic value={items.length} label={items.length === 1 ? 'song' : 'songs'} />
+            <Statistic value={formatDuration(durationMs)} label="of music" />
+          </Row>
+        )}
+        <ReadinessLine problems={problems} trackCount={trackCount} />
         <ProblemFixes setlistId={setlistId} problems={problems} isVertical />
       </ScreenBody>
       <ScreenFooter>
-        <StartButton setlistId={setlistId} hasSongs={hasSongs} />
+        <StartButton setlistId={setlistId} hasSongs />
       </ScreenFooter>
     </View>
   );

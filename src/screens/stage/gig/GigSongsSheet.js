@@ -13,7 +13,7 @@ import { getSoundingKey } from '../../../lib/music/songKeys';
 import { formatItemKey } from '../../../lib/stage/setlistItems';
 import { useGig } from './GigContext';
 
-const MAX_RESULT_COUNT = 30;
+const MAX_RESULT_COUNT = 15;
 const CURRENT_MARK = <Icon name="musical-notes" color="accentText" />;
 
 function SetRows({ onClose }) {

@@ -17,31 +17,13 @@ import { GigBanner } from './GigBanner';
 
 const REQUEST_BADGE = <Badge label="Request" color="accentText" />;
 
-function PlayedSongs() {
-  const { playedSongs } = useGig().state;
-  return (
-    <CardList>
-      {playedSongs.map(({ id, title, isRequest }, index) => (
-        <ListRow key={id} title={`${index + 1}. ${title}`} trailing={isRequest && REQUEST_BADGE} />
-      ))}
-    </CardList>
-  );
-}
-
-function SetFigures() {
-  const { name, durationMs, state } = useGig();
+function SetResults() {
+  const { durationMs, state } = useGig();
   const { playedSongs, startedAt } = state;
   const { clock } = useServices();
   const [elapsedMs] = useState(() => Math.max(clock.getTimestampMs() - startedAt, 0));
   return (
-    <Column gap="md" style={styles.centered}>
-      <Column>
-        <EmptyView
-          icon="sparkles"
-          title="That’s the set"
-          message={name ?? 'Play another song, or finish here.'}
-        />
-      </Column>
+    <>
       <Row gap="md" align="stretch">
         <Statistic
           value={playedSongs.length}
@@ -52,37 +34,66 @@ function SetFigures() {
           label={`of ${formatDuration(durationMs)} planned`}
         />
       </Row>
-    </Column>
+      {playedSongs.length > 0 && (
+        <CardList>
+          {playedSongs.map(({ id, title, isRequest }, index) => (
+            <ListRow
+              key={id}
+              title={`${index + 1}. ${title}`}
+              trailing={isRequest && REQUEST_BADGE}
+            />
+          ))}
+        </CardList>
+      )}
+    </>
+  );
+}
+
+function CenteredBody({ children }) {
+  return (
+    <ScreenBody>
+      <Column gap="md" style={styles.centered}>
+        {children}
+      </Column>
+    </ScreenBody>
   );
 }
 
 /** Shown after the last song, and for a setlist that has none. */
 export function GigSummary({ onFindSong, onFinish }) {
   const gig = useGig();
-  const { isSplit } = useWindowLayout();
-  const hasPlayedSongs = gig.state.playedSongs.length > 0;
-  const isEmpty = gig.items.length === 0 && !hasPlayedSongs;
-  const songList = hasPlayedSongs && <PlayedSongs />;
-  const songPane = isSplit && hasPlayedSongs && (
-    <ScreenBody>
-      <Column style={styles.centered}>{songList}</Column>
-    </ScreenBody>
-  );
+  const { isSplit, isLandscape } = useWindowLayout();
+  const isEmpty = gig.items.length === 0 && gig.state.playedSongs.length === 0;
+  const hasResultsPane = isSplit && isLandscape && !isEmpty;
   return (
-    <SplitPanes secondPane={songPane}>
+    <SplitPanes
+      secondPane={
+        hasResultsPane && (
+          <CenteredBody>
+            <SetResults />
+          </CenteredBody>
+        )
+      }
+    >
       <Column isFlexible>
-        <ScreenBody>
-          {isEmpty ? (
-            <EmptyView
-              icon="list"
-              title="This setlist is empty"
-              message="You can still play any song from your library."
-            />
-          ) : (
-            <SetFigures />
-          )}
-          {!isSplit && songList}
-        </ScreenBody>
+        <CenteredBody>
+          <Column>
+            {isEmpty ? (
+              <EmptyView
+                icon="list"
+                title="This setlist is empty"
+                message="You can still play any song from your library."
+              />
+            ) : (
+              <EmptyView
+                icon="sparkles"
+                title="That’s the set"
+                message={gig.name ?? 'Play another song, or finish here.'}
+              />
+            )}
+          </Column>
+          {!isEmpty && !hasResultsPane && <SetResults />}
+        </CenteredBody>
         <GigBanner />
       </Column>
       <ScreenFooter>

@@ -6,7 +6,7 @@ import { ElapsedTime } from '../../../components/ui/ElapsedTime';
 import { SegmentedProgress } from '../../../components/ui/SegmentedProgress';
 import { Row } from '../../../components/ui/Stack';
 import { Touchable } from '../../../components/ui/Touchable';
-import { sizes } from '../../../constants/tokens';
+import { sizes, textStyles } from '../../../constants/tokens';
 import { formatDuration } from '../../../lib/format';
 import { useGig } from './GigContext';
 import { useGigLayout } from './useGigLayout';
@@ -95,7 +95,7 @@ export function SetProgress() {
 const styles = StyleSheet.create({
   inlinePosition: { minWidth: sizes.row, minHeight: sizes.touchTarget, justifyContent: 'center' },
   phoneStack: { height: sizes.touchTarget },
-  tabletStack: { height: 68 },
+  tabletStack: { height: textStyles.display.lineHeight + textStyles.title.lineHeight },
   // The touch target covers the timer too, since one line of text is too small to press.
   stackedPosition: { position: 'absolute', inset: 0, justifyContent: 'flex-end' },
 });
