@@ -13,7 +13,10 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 
 // Jest computes no layout, so FlashList would render no rows.
-jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+jest.mock('@shopify/flash-list', () => ({
+  FlashList: require('react-native').FlatList,
+  useFlashListContext: () => undefined,
+}));
 
 // @exodus/bytes infers from Node's Buffer that the global TextDecoder is Node's. A phone has no
 // native Buffer, but under Jest the global is Expo's UTF-8 decoder.
