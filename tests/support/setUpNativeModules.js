@@ -13,10 +13,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 
 // Jest computes no layout, so FlashList would render no rows.
-jest.mock('@shopify/flash-list', () => ({
-  FlashList: require('react-native').FlatList,
-  useFlashListContext: () => undefined,
-}));
+jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
 
 // @exodus/bytes infers from Node's Buffer that the global TextDecoder is Node's. A phone has no
 // native Buffer, but under Jest the global is Expo's UTF-8 decoder.

@@ -1,11 +1,10 @@
-import { FlashList, useFlashListContext } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import { useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 // FlashList throws on a layout event for an index that its data no longer has (Shopify/flash-list#2291).
 // Such an event belongs to a cell that has since moved or unmounted, so only the latest handler is called.
 function ListCell({ onLayout, index, ...viewProps }) {
-  const listContext = useFlashListContext();
   const onLayoutRef = useRef(null);
   useLayoutEffect(() => {
     onLayoutRef.current = onLayout;
@@ -13,18 +12,13 @@ function ListCell({ onLayout, index, ...viewProps }) {
       onLayoutRef.current = null;
     };
   }, [onLayout]);
-
-  function handleLayout(event) {
-    // FlashList drops layouts while it renders, which for a deferred value is long before the commit.
-    const list = listContext?.getRef();
-    if (list && !list.getLayout(index)) return;
-    onLayoutRef.current?.(event);
-  }
-
-  return <View {...viewProps} onLayout={handleLayout} />;
+  return <View {...viewProps} onLayout={(event) => onLayoutRef.current?.(event)} />;
 }
 
-/** A FlashList whose `data` may shrink at any time. */
+/**
+ * A FlashList whose `data` may shrink. `data` must not come from a transition or a deferred value:
+ * FlashList drops layouts while it renders, and throws if that render is interrupted.
+ */
 export function VirtualList(listProps) {
   return <FlashList CellRendererComponent={ListCell} {...listProps} />;
 }
