@@ -1,4 +1,5 @@
 const { defineConfig } = require('@playwright/test');
+const { availableParallelism } = require('node:os');
 const which = require('which');
 const { BACKEND_PORTS, LOOPBACK_HOST } = require('./dev/backend/settings');
 
@@ -33,7 +34,8 @@ const backendServer = {
 module.exports = defineConfig({
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  // The tests mostly wait, but they share one functions emulator.
+  workers: availableParallelism() >= 4 ? 4 : 2,
   timeout: 60000,
   expect: { timeout: 10000 },
   reporter: 'list',
