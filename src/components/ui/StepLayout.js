@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { spacingScale } from '../../constants/tokens';
+import { useAppearance } from '../../contexts/AppearanceContext';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { AppText } from './AppText';
@@ -13,10 +14,11 @@ const MAX_COLUMN_WIDTH = 420;
  * landscape. An optional `footer` stays at the bottom of a phone, and follows the form otherwise.
  */
 export function StepLayout({ artwork, title, message, footer, children }) {
+  const { isTablet } = useAppearance();
   const { isSplit, isLandscape } = useWindowLayout();
   // The full headline would push the form behind the keyboard or the footer.
   const isCompact = useIsShortWindow() && !isLandscape;
-  const hasFixedFooter = Boolean(footer) && !isSplit;
+  const hasFixedFooter = Boolean(footer) && !isTablet;
   const columnStyle = isLandscape ? styles.sideColumn : styles.stackedColumn;
   return (
     <>

@@ -44,7 +44,7 @@ function Chart({ chart, fields }) {
  */
 export function ChartPreview({ chart, fields, error, errorTitle, details, actions }) {
   const styles = useStyles(createStyles);
-  const { isSplit } = useWindowLayout();
+  const { isSplit, isLandscape } = useWindowLayout();
   const content = error ? (
     <ScrollView contentContainerStyle={styles.error}>
       <ErrorView title={errorTitle} message={error.message} />
@@ -55,7 +55,7 @@ export function ChartPreview({ chart, fields, error, errorTitle, details, action
 
   if (isSplit) {
     return (
-      <SplitPanes isSecondPaneWide secondPane={content}>
+      <SplitPanes isSecondPaneWide={isLandscape} secondPane={content}>
         <ScreenBody>
           {details}
           {actions}
