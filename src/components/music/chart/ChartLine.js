@@ -69,13 +69,14 @@ function TabBlock({ block, palette, marginWidth }) {
 function TextRow({ row, block, palette, marginWidth, isBold, showsBarNumbers, onPressCell }) {
   const { line, lineIndex, fontSize, lineHeight } = block;
   const firstBar = row.cells.find((cell) => cell.isBarStart);
+  const barLineColor = line.text ? palette.barLineInLyrics : palette.barLine;
   const contentTop = (row.height - lineHeight * (row.hasLabels && row.hasText ? 2 : 1)) / 2;
 
   function renderCell(cell, index) {
     const content = (
       <ChartCell cell={cell} row={row} block={block} colors={palette} isBold={isBold} />
     );
-    const barLine = palette.barLine && cell.isBarStart && (row.hasLabels || cell.isWordStart) && (
+    const barLine = barLineColor && cell.isBarStart && (row.hasLabels || cell.isWordStart) && (
       <View
         style={[
           styles.barLine,
@@ -85,7 +86,7 @@ function TextRow({ row, block, palette, marginWidth, isBold, showsBarNumbers, on
               (row.hasLabels ? BAR_LINE_INSET_EM.besideChord : BAR_LINE_INSET_EM.betweenWords),
             top: contentTop + (lineHeight - fontSize * BAR_LINE_HEIGHT_EM) / 2,
             height: fontSize * BAR_LINE_HEIGHT_EM,
-            backgroundColor: palette.barLine,
+            backgroundColor: barLineColor,
           },
         ]}
       />

@@ -8,6 +8,7 @@ export function createChartPalette({ colors, isDark }) {
     comment: colors.textSecondary,
     barNumber: colors.textMuted,
     barLine: colors.textMuted,
+    barLineInLyrics: colors.textMuted,
     label: colors.violet,
     rule: colors.outline,
     currentBar: colors.accentFill,
@@ -24,7 +25,7 @@ export function createStagePalette(appearance) {
   return {
     ...createChartPalette(appearance),
     comment: colors.accentSecondaryText,
-    barLine: null,
+    barLineInLyrics: null,
     label: colors.textSecondary,
     rule: colors.transparent,
     currentLine: colors.surface,
