@@ -6,6 +6,8 @@ import { assertSongCapacity } from '../lib/plans/entitlements';
 import { createCollection } from './createCollection';
 
 export function createSongStore({ database, planStore, clock, createId }) {
+  const erasureListeners = [];
+
   return createStore((setState, getState) => {
     const collection = createCollection({
       database,
@@ -18,7 +20,7 @@ export function createSongStore({ database, planStore, clock, createId }) {
         }),
     });
 
-    const assertRoomFor = (addedCount) =>
+    const assertCapacityFor = (addedCount) =>
       assertSongCapacity(planStore.getState().tier, getState().songs.length + addedCount);
 
     /** `changes` is an object, or a function of the song as it is when the write starts. */
@@ -35,9 +37,18 @@ export function createSongStore({ database, planStore, clock, createId }) {
     /** Adds all `drafts` or none, and resolves to the new songs. */
     function addSongs(drafts) {
       return collection.saveRecords(() => {
-        assertRoomFor(drafts.length);
+        assertCapacityFor(drafts.length);
         return drafts.map((draft) => createSong(draft, createId(), clock.getTimestampMs()));
       });
+    }
+
+    async function eraseSongs(songIds) {
+      const listDeletedSongs = () =>
+        songIds.map((songId) => getState().songsById.get(songId)).filter((song) => song?.deleted);
+      if (listDeletedSongs().length === 0) return;
+      for (const prepareErasure of erasureListeners) await prepareErasure(listDeletedSongs());
+      // A song may have been restored while the listeners ran.
+      await collection.removeRecords(listDeletedSongs().map(({ id }) => id));
     }
 
     return {
@@ -52,7 +63,7 @@ export function createSongStore({ database, planStore, clock, createId }) {
 
       restoreSong: (songId) =>
         updateSong(songId, (song) => {
-          if (song.deleted) assertRoomFor(1);
+          if (song.deleted) assertCapacityFor(1);
           return { deleted: false };
         }),
 
@@ -63,10 +74,9 @@ export function createSongStore({ database, planStore, clock, createId }) {
       },
 
       /** Erases those of `songIds` that are deleted, before their retention ends. */
-      eraseSongs: (songIds) =>
-        collection.removeRecords(
-          songIds.filter((songId) => getState().songsById.get(songId)?.deleted),
-        ),
+      eraseSongs,
+      /** `prepareErasure(songs)` is awaited before `songs` are erased. */
+      addErasureListener: (prepareErasure) => erasureListeners.push(prepareErasure),
 
       /** Stores the records that `getRecords()` returns as they are, past the plan's cap. */
       saveSyncedRecords: collection.saveRecords,
@@ -76,7 +86,7 @@ export function createSongStore({ database, planStore, clock, createId }) {
       importRecords: (songs) =>
         collection.saveRecords((songsById) => {
           const addedCount = songs.filter(({ id }) => songsById.get(id)?.deleted !== false).length;
-          if (addedCount > 0) assertRoomFor(addedCount);
+          if (addedCount > 0) assertCapacityFor(addedCount);
           return mergeSongs(songsById, songs, { createId, nowMs: clock.getTimestampMs() });
         }),
 
@@ -86,7 +96,7 @@ export function createSongStore({ database, planStore, clock, createId }) {
         const expiredSongs = Array.from(getState().songsById.values()).filter((song) =>
           isSongExpired(song, nowMs),
         );
-        return collection.removeRecords(expiredSongs.map((song) => song.id));
+        return eraseSongs(expiredSongs.map((song) => song.id));
       },
     };
   });

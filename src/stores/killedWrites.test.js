@@ -65,6 +65,11 @@ async function connectDrive(app) {
   await syncNow(app);
 }
 
+async function addUnsyncedDeletion(app) {
+  await connectDrive(app);
+  await deleteSong(app);
+}
+
 // The tablet's edit is the newer one, so the sync replaces the stored song and adds a copy of it.
 async function prepareConflict(app) {
   await connectDrive(app);
@@ -106,6 +111,12 @@ const WRITES = [
     name: 'an erasure',
     prepare: addDeletedSong,
     write: (app) => app.getState('songs').eraseSongs(['grace']),
+  },
+  {
+    name: 'an erasure whose deletion has not synced',
+    prepare: addUnsyncedDeletion,
+    write: (app) => app.getState('songs').eraseSongs(['grace']),
+    isOnline: true,
   },
   {
     name: 'a purge',

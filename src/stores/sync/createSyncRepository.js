@@ -103,13 +103,15 @@ export function createSyncRepository({ database, stores, clock, createId }) {
       if (listing.cursor !== connection.cursor) await updateConnection({ cursor: listing.cursor });
     },
 
-    /** Records that the deleted `songs` left the song store, in case the deletion has not synced. */
+    /** Keeps the deletion of `songs` past their erasure, in case it has not synced. */
     async saveErasures(songs) {
       await loadVersions();
       await states.saveRecords(() =>
         songs.flatMap((song) => {
           const state = statesByKey.get(getDocumentKey('song', song.id));
-          return state ? [{ ...state, erasedAt: song.updatedAt }] : [];
+          return state && state.erasedAt !== song.updatedAt
+            ? [{ ...state, erasedAt: song.updatedAt }]
+            : [];
         }),
       );
     },

@@ -70,16 +70,19 @@ export function createSyncStore(dependencies) {
         setState({ status: 'offline' });
     }
 
+    const saveErasures = (songs) =>
+      repository
+        .saveErasures(songs)
+        .catch((error) => console.warn(`saveErasures failed for ${songs.length} songs`, error));
+
     // Erasures are recorded from the start, because the song store purges before this store starts.
+    stores.songs.getState().addErasureListener(saveErasures);
     stores.songs.subscribe(({ songsById }, previousState) => {
       const conflicts = findConflicts(songsById);
       if (conflicts.length + getState().conflicts.length > 0) setState({ conflicts });
-      if (songsById.size >= previousState.songsById.size) return;
-      repository
-        .saveErasures(findErasedSongs(songsById, previousState.songsById))
-        .catch((error) =>
-          console.warn('saveErasures failed; sync restores unsynced deletions', error),
-        );
+      // A full disk refuses the listener's write, which is repeated once the erasure has freed space.
+      if (songsById.size < previousState.songsById.size)
+        saveErasures(findErasedSongs(songsById, previousState.songsById));
     });
 
     return {

@@ -151,7 +151,23 @@ describe('deletion', () => {
     expect([getTitles(phone), getTitles(tablet)]).toEqual([[], []]);
   });
 
-  it('does not bring a deleted song to a new device', async () => {
+  it('syncs although the song was erased on a full disk', async () => {
+    const { phone, tablet, songId } = await createSyncedPair();
+    await phone.getState('songs').deleteSong(songId);
+    const warnSpy = jest.spyOn(console, 'warn').mockImplementation(() => {});
+    phone.storage.maxTotalLength = 0;
+    const { multiRemove } = phone.storage;
+    phone.storage.multiRemove = (keys) => {
+      if (keys.some((key) => key.includes('/songs/'))) phone.storage.maxTotalLength = Infinity;
+      return multiRemove(keys);
+    };
+    await phone.getState('songs').eraseSongs([songId]);
+    warnSpy.mockRestore();
+    await syncDevices(phone, tablet);
+    expect([getTitles(phone), getTitles(tablet)]).toEqual([[], []]);
+  });
+
+  it('does not download a deleted song to a new device', async () => {
     const { phone, songId, addDevice } = await createSyncedPair();
     await phone.getState('songs').deleteSong(songId);
     await phone.syncNow();
