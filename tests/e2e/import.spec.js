@@ -192,7 +192,7 @@ test('over the cap, keeps the list across a visit to Plans and saves the chosen 
   await expect.poll(() => readTitles(app)).toEqual(['B', 'C', 'Song 1', 'Song 2', 'Song 3']);
 });
 
-test('previews a file that another app hands over', async ({ app, page }) => {
+test('previews a file that another app sends', async ({ app, page }) => {
   await app.launch();
   await page.evaluate(({ name, content }) => {
     const dataTransfer = new globalThis.DataTransfer();

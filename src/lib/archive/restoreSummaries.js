@@ -17,13 +17,13 @@ export function formatRestoredCounts({ songs, setlists, audioFiles }) {
   );
 }
 
-/** Says how much room `tier` has left for each count in `exceededCounts` (findExceededCounts). */
-export function formatRemainingRoom(tier, { songs, setlists }, exceededCounts) {
-  const formatRoom = ({ freeCount }, noun) =>
-    freeCount === 0 ? `no more ${noun}s` : formatCount(freeCount, `more ${noun}`);
+/** Describes the remaining capacity of `tier` for each count in `exceededCounts` (findExceededCounts). */
+export function formatRemainingCapacity(tier, { songs, setlists }, exceededCounts) {
+  const formatCapacity = ({ remainingCount }, noun) =>
+    remainingCount === 0 ? `no more ${noun}s` : formatCount(remainingCount, `more ${noun}`);
   const phrases = [
-    exceededCounts.songCount && formatRoom(songs, 'song'),
-    exceededCounts.setlistCount && formatRoom(setlists, 'setlist'),
+    exceededCounts.songCount && formatCapacity(songs, 'song'),
+    exceededCounts.setlistCount && formatCapacity(setlists, 'setlist'),
   ];
   return `The ${PLANS[tier].name} plan has room for ${joinPhrases(phrases.filter(Boolean))}.`;
 }

@@ -36,7 +36,7 @@ function createGroup(kind, records, localRecords, getStatus, cap) {
   return {
     items,
     localCount: localRecords.length,
-    freeCount: Math.max(cap - localRecords.length, 0),
+    remainingCount: Math.max(cap - localRecords.length, 0),
   };
 }
 
@@ -56,7 +56,7 @@ function hasNewLearningRecords(archive, library) {
 
 /**
  * Compares `archive` (readArchive) with `library`. `songs` and `setlists` are each
- * `{ items, localCount, freeCount }`, where `freeCount` is how many more the plan holds. An item is
+ * `{ items, localCount, remainingCount }`, where `remainingCount` is how many more the plan holds. An item is
  * `{ key, kind, record, localRecord, status, isSelectable }`; see getSongMergeStatus for `status`.
  */
 export function reviewArchive(archive, library, tier) {
@@ -92,7 +92,7 @@ function selectFittingItems(group, isPreferred = () => false) {
   const addedItems = listAddedItems(group).sort((a, b) => isPreferred(b) - isPreferred(a));
   return [
     ...group.items.filter(({ status }) => status === 'updated'),
-    ...addedItems.slice(0, group.freeCount),
+    ...addedItems.slice(0, group.remainingCount),
   ];
 }
 
@@ -114,7 +114,7 @@ export function findExceededCounts({ songs, setlists }, isAdded) {
   const exceededCounts = Object.entries({ songCount: songs, setlistCount: setlists }).flatMap(
     ([name, group]) => {
       const addedCount = listAddedItems(group).filter(isAdded).length;
-      return addedCount > group.freeCount ? [[name, group.localCount + addedCount]] : [];
+      return addedCount > group.remainingCount ? [[name, group.localCount + addedCount]] : [];
     },
   );
   return exceededCounts.length > 0 ? Object.fromEntries(exceededCounts) : null;

@@ -95,7 +95,7 @@ it.each([
   ]);
 });
 
-it('hands over an export that is picked alone', async () => {
+it('returns an export that is picked alone without reading it', async () => {
   const file = await createZipFile({ 'manifest.json': '{}', 'setlists.json': '[]' });
   expect((await readFiles(file)).handover).toEqual({ kind: 'export', file });
 });

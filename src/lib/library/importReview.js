@@ -27,7 +27,7 @@ function groupByTitle(songs) {
 
 /**
  * Returns a Map from the id of each duplicate among `items` to its kind: "identical" to one of
- * `librarySongs`, "repeated" from an earlier item, or "namesake" of a library song with other text.
+ * `librarySongs`, "repeated" from an earlier item, or "sameTitle" as a library song with other text.
  */
 export function findDuplicates(items, librarySongs) {
   const songsByTitle = groupByTitle(librarySongs);
@@ -35,13 +35,13 @@ export function findDuplicates(items, librarySongs) {
   const kindsById = new Map();
   for (const { id, draft } of items.filter((item) => item.draft)) {
     const contentKey = getCachedContentKey(draft);
-    const namesakes = (songsByTitle.get(normalizeName(draft.title)) ?? []).filter((song) =>
+    const sameTitleSongs = (songsByTitle.get(normalizeName(draft.title)) ?? []).filter((song) =>
       isSameArtist(song, draft),
     );
-    if (namesakes.some((song) => getCachedContentKey(song) === contentKey))
+    if (sameTitleSongs.some((song) => getCachedContentKey(song) === contentKey))
       kindsById.set(id, 'identical');
     else if (seenKeys.has(contentKey)) kindsById.set(id, 'repeated');
-    else if (namesakes.length > 0) kindsById.set(id, 'namesake');
+    else if (sameTitleSongs.length > 0) kindsById.set(id, 'sameTitle');
     seenKeys.add(contentKey);
   }
   return kindsById;

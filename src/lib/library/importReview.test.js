@@ -7,8 +7,8 @@ const createItems = (...changes) =>
 
 it.each([
   ['identical', { title: 'danny boy!', chordPro: `${SONG.chordPro}\n` }],
-  ['namesake', { chordPro: '[D]Other words' }],
-  ['namesake', { writtenCapo: 2 }],
+  ['sameTitle', { chordPro: '[D]Other words' }],
+  ['sameTitle', { writtenCapo: 2 }],
   [undefined, { artist: 'Someone else' }],
   [undefined, { title: 'Other' }],
 ])('returns %s for a library song changed by %j', (expectedKind, fields) => {

@@ -1,5 +1,6 @@
 import { DELETED_SONG_RETENTION_DAYS, MAX_TITLE_LENGTH } from '../../constants/limits';
 import { DEFAULT_KEY, DEFAULT_TIME_SIGNATURE } from '../../constants/music';
+import { NO_PAIRING } from './noPairing';
 
 const MS_PER_DAY = 24 * 60 * 60 * 1000;
 const COPY_SUFFIX = ' (copy)';
@@ -18,8 +19,7 @@ export const BLANK_DRAFT = {
 
 /** Returns a new song record. `draft` may be another song, whose track pairing is then kept. */
 export function createSong(draft, id, nowMs) {
-  const trackDefaults = { backingTrackId: null, trackOffsetMs: 0, trackKeyOffset: 0 };
-  return { ...trackDefaults, ...draft, id, createdAt: nowMs, updatedAt: nowMs, deleted: false };
+  return { ...NO_PAIRING, ...draft, id, createdAt: nowMs, updatedAt: nowMs, deleted: false };
 }
 
 export const getCopyTitle = (title) =>

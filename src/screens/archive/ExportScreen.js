@@ -1,17 +1,32 @@
 import { useEffect, useState } from 'react';
+import { ProgressView } from '../../components/ProgressView';
+import { SummaryBody } from '../../components/SummaryLayout';
 import { Button } from '../../components/ui/Button';
 import { ErrorView } from '../../components/ui/EmptyView';
 import { LoadingIndicator } from '../../components/ui/LoadingIndicator';
-import { Screen, ScreenBody, ScreenFooter } from '../../components/ui/Screen';
+import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useStoreActions } from '../../contexts/StoresContext';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { getErrorMessage } from '../../lib/errors';
+import { ArchiveCard } from './ArchiveCard';
 import { ExportOptions } from './export/ExportOptions';
 import { ExportResult } from './export/ExportResult';
 import { JobErrorNotice } from './JobErrorNotice';
-import { JobProgress } from './JobProgress';
 import { useJob } from './useJob';
+
+const getCardTexts = ({ scope, name }) =>
+  scope === 'library'
+    ? {
+        label: 'On every plan',
+        title: 'Your whole library',
+        subtitle: 'Keep a backup, or move to another device.',
+      }
+    : {
+        label: 'For your band',
+        title: name,
+        subtitle: 'One zip that a bandmate imports into Strumcue.',
+      };
 
 function ExportSteps({ setlistId, description }) {
   const { writeExport, shareZip } = useStoreActions('exporting');
@@ -30,31 +45,34 @@ function ExportSteps({ setlistId, description }) {
   if (files) return <ExportResult files={files} onShare={shareFile} />;
   if (isRunning)
     return (
-      <JobProgress
+      <ProgressView
         icon="archive"
         title="Packing your songs"
-        progress={progress}
+        ratio={progress}
         onCancel={cancelJob}
       />
     );
-  return (
+  const actions = (
     <>
-      <ScreenBody>
-        <ExportOptions
-          description={description}
-          includesAudio={includesAudio}
-          onIncludesAudioChange={setIncludesAudio}
-        />
-      </ScreenBody>
-      <ScreenFooter>
-        <JobErrorNotice error={error} />
-        <Button
-          label={setlistId ? 'Share setlist' : 'Export zip'}
-          icon="share-outline"
-          onPress={handleExport}
-        />
-      </ScreenFooter>
+      <JobErrorNotice error={error} />
+      <Button
+        label={setlistId ? 'Share setlist' : 'Export zip'}
+        icon="share-outline"
+        onPress={handleExport}
+      />
     </>
+  );
+  return (
+    <SummaryBody
+      summary={<ArchiveCard {...getCardTexts(description)} songs={description.songs} />}
+      actions={actions}
+    >
+      <ExportOptions
+        description={description}
+        includesAudio={includesAudio}
+        onIncludesAudioChange={setIncludesAudio}
+      />
+    </SummaryBody>
   );
 }
 

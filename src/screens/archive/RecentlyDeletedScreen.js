@@ -1,20 +1,19 @@
 import { useMemo, useState } from 'react';
+import { SummaryList } from '../../components/SummaryLayout';
 import { Button } from '../../components/ui/Button';
 import { Divider } from '../../components/ui/Card';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { EmptyView } from '../../components/ui/EmptyView';
-import { Notice } from '../../components/ui/Notice';
-import { Screen, ScreenBody, ScreenFooter } from '../../components/ui/Screen';
+import { Screen, ScreenBody } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
-import { VirtualList } from '../../components/ui/VirtualList';
 import { DELETED_SONG_RETENTION_DAYS } from '../../constants/limits';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAppStore, useStoreActions } from '../../contexts/StoresContext';
 import { useRunAction } from '../../hooks/useRunAction';
 import { listDeletedSongs } from '../../lib/archive/deletedSongs';
 import { formatCount } from '../../lib/format';
+import { ArchiveCard } from './ArchiveCard';
 import { DeletedSongRow } from './deleted/DeletedSongRow';
-import { useListColumnStyle } from './useListColumnStyle';
 
 const RETENTION_MESSAGE = `A deleted song waits here for ${DELETED_SONG_RETENTION_DAYS} days, with its settings and backing track.`;
 
@@ -32,10 +31,10 @@ export function RecentlyDeletedScreen({ navigation }) {
     () => listDeletedSongs(songsById, clock.getTimestampMs()),
     [songsById, clock],
   );
+  const songs = items.map(({ song }) => song);
   const [erasure, setErasure] = useState({ songs: [], isVisible: false });
-  const listStyle = useListColumnStyle();
 
-  const confirmErasure = (songs) => setErasure({ songs, isVisible: true });
+  const confirmErasure = (erasedSongs) => setErasure({ songs: erasedSongs, isVisible: true });
   const handleRestore = (song) =>
     runAction(async () => {
       await restoreSong(song.id);
@@ -60,25 +59,25 @@ export function RecentlyDeletedScreen({ navigation }) {
           />
         </ScreenBody>
       ) : (
-        <>
-          <VirtualList
-            data={items}
-            keyExtractor={({ song }) => song.id}
-            renderItem={({ item }) => (
-              <DeletedSongRow {...item} onRestore={handleRestore} onErase={confirmErasure} />
-            )}
-            ItemSeparatorComponent={Divider}
-            ListHeaderComponent={<Notice icon="time" message={RETENTION_MESSAGE} />}
-            contentContainerStyle={listStyle}
-          />
-          <ScreenFooter>
-            <Button
-              label="Erase all"
-              variant="destructive"
-              onPress={() => confirmErasure(items.map(({ song }) => song))}
+        <SummaryList
+          summary={
+            <ArchiveCard
+              label="Not in your library"
+              title={formatCount(songs.length, 'deleted song')}
+              subtitle={RETENTION_MESSAGE}
+              songs={songs}
             />
-          </ScreenFooter>
-        </>
+          }
+          actions={
+            <Button label="Erase all" variant="destructive" onPress={() => confirmErasure(songs)} />
+          }
+          data={items}
+          keyExtractor={({ song }) => song.id}
+          renderItem={({ item }) => (
+            <DeletedSongRow {...item} onRestore={handleRestore} onErase={confirmErasure} />
+          )}
+          ItemSeparatorComponent={Divider}
+        />
       )}
       <ConfirmSheet
         isVisible={erasure.isVisible}

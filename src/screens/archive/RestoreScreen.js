@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
+import { ProgressView } from '../../components/ProgressView';
 import { EmptyView } from '../../components/ui/EmptyView';
 import { Screen, ScreenBody } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useAppStore, useStoreActions } from '../../contexts/StoresContext';
 import { usePickExport } from '../../hooks/usePickExport';
 import { getErrorMessage } from '../../lib/errors';
-import { JobProgress } from './JobProgress';
 import { RestoreReview } from './restore/RestoreReview';
 import { useJob } from './useJob';
 
@@ -21,10 +21,10 @@ function RestoreSteps({ file, onCancel }) {
   if (archive) return <RestoreReview archive={archive} />;
   if (!error)
     return (
-      <JobProgress
+      <ProgressView
         icon="archive"
         title="Reading the export"
-        progress={progress}
+        ratio={progress}
         onCancel={onCancel}
       />
     );

@@ -1,19 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useWindowDimensions } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { Screen, ScreenBody } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
-import { Column, Row } from '../../components/ui/Stack';
-import { sizes, spacingScale } from '../../constants/tokens';
+import { SplitPanes } from '../../components/ui/SplitPanes';
+import { Column } from '../../components/ui/Stack';
+import { spacingScale } from '../../constants/tokens';
 import { useAppStore, useStoreActions } from '../../contexts/StoresContext';
 import { useBusyAction } from '../../hooks/useBusyAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { usePauseSync } from '../../hooks/usePauseSync';
 import { useStyles } from '../../hooks/useStyles';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { getSongFormValues, songFormSchema } from '../../lib/library/songForm';
 import { BLANK_DRAFT } from '../../lib/library/songs';
 import { ChartTextEditor } from './editor/ChartTextEditor';
@@ -21,7 +22,6 @@ import { DraftPreview } from './editor/DraftPreview';
 import { MetadataLookup } from './editor/MetadataLookup';
 import { SongDetailsFields } from './SongDetailsFields';
 
-const MIN_WIDTH_FOR_SPLIT_VIEW = 760;
 const PANES = [
   { value: 'details', label: 'Details' },
   { value: 'chart', label: 'Chart' },
@@ -40,7 +40,7 @@ export function SongEditorScreen({ route, navigation }) {
     shouldFocusError: false,
   });
   const { leaveScreen, confirmProps } = useLeaveGuard(form.formState.isDirty);
-  const isSplit = useWindowDimensions().width >= MIN_WIDTH_FOR_SPLIT_VIEW;
+  const { isSplit } = useWindowLayout();
   const [selectedPane, setSelectedPane] = useState(song ? 'chart' : 'details');
   const pane = isSplit && selectedPane === 'preview' ? 'chart' : selectedPane;
   const transpose = song?.transpose ?? 0;
@@ -55,6 +55,7 @@ export function SongEditorScreen({ route, navigation }) {
     }
   });
   const showFirstError = (errors) => setSelectedPane(errors.chordPro ? 'chart' : 'details');
+  const preview = <DraftPreview control={form.control} transpose={transpose} />;
 
   return (
     <Screen>
@@ -67,7 +68,7 @@ export function SongEditorScreen({ route, navigation }) {
           style={styles.save}
         />
       </ScreenHeader>
-      <Row isFlexible align="stretch">
+      <SplitPanes secondPane={isSplit && preview}>
         <Column isFlexible gap="sm">
           <SegmentedControl
             accessibilityLabel="Editor section"
@@ -86,14 +87,9 @@ export function SongEditorScreen({ route, navigation }) {
             </ScreenBody>
           )}
           {pane === 'chart' && <ChartTextEditor form={form} showsLinePreview={!isSplit} />}
-          {pane === 'preview' && <DraftPreview control={form.control} transpose={transpose} />}
+          {pane === 'preview' && preview}
         </Column>
-        {isSplit && (
-          <Column isFlexible style={styles.sidePreview}>
-            <DraftPreview control={form.control} transpose={transpose} />
-          </Column>
-        )}
-      </Row>
+      </SplitPanes>
       <ConfirmSheet
         title="Discard your changes?"
         message="This song has changes that are not saved."
@@ -105,8 +101,7 @@ export function SongEditorScreen({ route, navigation }) {
   );
 }
 
-const createStyles = ({ colors, gutter }) => ({
+const createStyles = ({ gutter }) => ({
   save: { marginRight: spacingScale.sm },
   panes: { marginHorizontal: gutter },
-  sidePreview: { borderLeftWidth: sizes.outline, borderColor: colors.outline },
 });

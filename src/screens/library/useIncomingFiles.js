@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
 
-/** Opens Import for each file that another app hands over. The Library tab is always mounted. */
+/** Opens Import for each file that another app sends. The Library tab is always mounted. */
 export function useIncomingFiles() {
   const navigation = useNavigation();
   const { incomingFiles } = useServices();

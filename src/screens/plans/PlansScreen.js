@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { LoadingIndicator } from '../../components/ui/LoadingIndicator';
@@ -10,6 +10,7 @@ import { Column } from '../../components/ui/Stack';
 import { PLANS, TIERS } from '../../constants/plans';
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { useAppStore } from '../../contexts/StoresContext';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { isHigherTier, recommendTier } from '../../lib/plans/entitlements';
 import { formatPeriod, PlanOption } from './PlanOption';
 import { PlansHeadline } from './PlansHeadline';
@@ -24,7 +25,7 @@ function describeTerms({ period }, currentTier) {
 /** `route.params` is the requirement of a PlanLimitError that led here, if there was one. */
 export function PlansScreen({ route, navigation }) {
   const { isTablet } = useAppearance();
-  const { width, height } = useWindowDimensions();
+  const { isLandscape } = useWindowLayout();
   const requirement = route.params ?? {};
   const { tier: currentTier, expiresAt } = useAppStore('plan', (plan) => plan.entitlement);
   const [selectedTier, setSelectedTier] = useState(() => recommendTier(currentTier, requirement));
@@ -60,7 +61,7 @@ export function PlansScreen({ route, navigation }) {
                 isCurrent={tier === currentTier}
                 expiresAt={tier === currentTier ? expiresAt : null}
                 isSelected={tier === selectedTier}
-                style={isTablet && (width > height ? styles.quarter : styles.half)}
+                style={isTablet && (isLandscape ? styles.quarter : styles.half)}
                 onSelect={() => setSelectedTier(tier)}
               />
             ))}

@@ -1,4 +1,5 @@
-import { Screen, ScreenBody, ScreenFooter } from '../../components/ui/Screen';
+import { SummaryBody } from '../../components/SummaryLayout';
+import { Screen } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { ConflictList } from './status/ConflictList';
@@ -7,6 +8,7 @@ import { DriveSetup } from './status/DriveSetup';
 import { ProblemList } from './status/ProblemList';
 import { StatusCard } from './status/StatusCard';
 import { SyncButton } from './status/SyncButton';
+import { SyncExplanation } from './status/SyncExplanation';
 
 export function SyncScreen() {
   const { drive, status } = useSyncStatus();
@@ -14,22 +16,19 @@ export function SyncScreen() {
     <Screen>
       <ScreenHeader title="Cloud drive" />
       {drive ? (
-        <>
-          <ScreenBody>
-            <StatusCard drive={drive} status={status} />
-            <ConflictList />
-            <ProblemList />
-            <ConnectionSection drive={drive} />
-          </ScreenBody>
-          <ScreenFooter>
-            <SyncButton drive={drive} status={status} />
-          </ScreenFooter>
-        </>
-      ) : (
-        <ScreenBody>
-          <DriveSetup />
+        <SummaryBody
+          summary={<StatusCard drive={drive} status={status} />}
+          actions={<SyncButton drive={drive} status={status} />}
+        >
           <ConflictList />
-        </ScreenBody>
+          <ProblemList />
+          <ConnectionSection drive={drive} />
+        </SummaryBody>
+      ) : (
+        <SummaryBody summary={<DriveSetup />}>
+          <SyncExplanation />
+          <ConflictList />
+        </SummaryBody>
       )}
     </Screen>
   );

@@ -1,10 +1,11 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Screen, ScreenBody } from '../../components/ui/Screen';
 import { Column, Row } from '../../components/ui/Stack';
 import { sizes, spacingScale } from '../../constants/tokens';
 import { useAppearance } from '../../contexts/AppearanceContext';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { useRemoveWhenCovered } from './useRemoveWhenCovered';
 import { WelcomeArtwork } from './WelcomeArtwork';
 import { WelcomeChoices } from './WelcomeChoices';
@@ -13,8 +14,7 @@ import { WelcomeChoices } from './WelcomeChoices';
 export function WelcomeScreen({ navigation }) {
   useRemoveWhenCovered();
   const { isTablet } = useAppearance();
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const { isLandscape } = useWindowLayout();
   return (
     <Screen>
       <Row justify="space-between" style={styles.header}>

@@ -45,7 +45,7 @@ it('changes nothing when it runs a second time', async () => {
   expect(await readDeviceState(target)).toEqual(await readDeviceState(source));
 });
 
-it('brings back songs that were deleted after the export', async () => {
+it('restores songs that were deleted after the export', async () => {
   const target = await loadFullLibrary();
   for (const { id } of FULL_LIBRARY.songs) await getSongs(target).deleteSong(id);
   await restoreZip(target, zipFile);
@@ -115,7 +115,7 @@ it("keeps the user's track when a shared setlist updates a song without audio", 
   });
 });
 
-it('gives the plan’s remaining room to the songs of a setlist by default', async () => {
+it('gives the plan’s remaining capacity to the songs of a setlist by default', async () => {
   const target = await loadTestStores({ songs: createNumberedSongs(3) });
   await restoreZip(target, zipFile);
   expect(getSongs(target).songs.map(({ id }) => id)).toEqual([

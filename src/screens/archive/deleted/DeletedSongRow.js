@@ -5,14 +5,16 @@ import { Button } from '../../../components/ui/Button';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Column, Row } from '../../../components/ui/Stack';
 import { sizes, spacingScale } from '../../../constants/tokens';
+import { useHasRowCover } from '../../../hooks/useHasRowCover';
 import { formatCount, joinDetails } from '../../../lib/format';
 
 const WARNING_DAY_COUNT = 3;
 
 export function DeletedSongRow({ song, remainingDayCount, onRestore, onErase }) {
+  const hasCover = useHasRowCover();
   return (
     <Row testID="deleted-song-row" gap="md" style={styles.row}>
-      <SongCover title={song.title} size={sizes.touchTarget} />
+      {hasCover && <SongCover title={song.title} size={sizes.touchTarget} />}
       <Column isFlexible>
         <AppText variant="bodyStrong" numberOfLines={2}>
           {song.title}
@@ -20,7 +22,7 @@ export function DeletedSongRow({ song, remainingDayCount, onRestore, onErase }) 
         <AppText
           variant="caption"
           color={remainingDayCount <= WARNING_DAY_COUNT ? 'warning' : 'textSecondary'}
-          numberOfLines={1}
+          numberOfLines={2}
         >
           {joinDetails(`${formatCount(remainingDayCount, 'day')} left`, song.artist)}
         </AppText>

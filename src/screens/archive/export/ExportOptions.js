@@ -5,28 +5,12 @@ import { SectionLabel } from '../../../components/ui/SectionLabel';
 import { SwitchRow } from '../../../components/ui/SwitchRow';
 import { formatByteCount } from '../../../lib/archive/formatByteCount';
 import { formatCount, joinDetails } from '../../../lib/format';
-import { ArchiveCard } from '../ArchiveCard';
-
-const LIBRARY_CARD = {
-  label: 'On every plan',
-  title: 'Your whole library',
-  subtitle: 'Keep a backup, or move to another device.',
-};
-
-const getSetlistCard = (name) => ({
-  label: 'For your band',
-  title: name,
-  subtitle: 'One zip that a bandmate imports into Strumcue.',
-});
 
 /** Lists what `description` (describeExport) holds, with the switch for its audio. */
 export function ExportOptions({ description, includesAudio, onIncludesAudioChange }) {
-  const { scope, name, songs, setlists, trackCount, missingTrackCount, audioByteCount } =
-    description;
-  const isLibrary = scope === 'library';
+  const { scope, songs, setlists, trackCount, missingTrackCount, audioByteCount } = description;
   return (
     <>
-      <ArchiveCard {...(isLibrary ? LIBRARY_CARD : getSetlistCard(name))} songs={songs} />
       <SectionLabel label="In the zip" />
       <CardList>
         {trackCount > 0 && (
@@ -53,7 +37,7 @@ export function ExportOptions({ description, includesAudio, onIncludesAudioChang
           title={formatCount(setlists.length, 'setlist')}
           subtitle="Running order, keys, capos and notes"
         />
-        {isLibrary && (
+        {scope === 'library' && (
           <ListRow
             icon="school"
             iconColor="violet"

@@ -1,12 +1,11 @@
 import { StyleSheet } from 'react-native';
+import { SummaryList } from '../../../components/SummaryLayout';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { Divider } from '../../../components/ui/Card';
 import { Row } from '../../../components/ui/Stack';
-import { VirtualList } from '../../../components/ui/VirtualList';
 import { sizes, spacingScale } from '../../../constants/tokens';
 import { formatCount } from '../../../lib/format';
-import { useListColumnStyle } from '../useListColumnStyle';
 import { RestoreRow } from './RestoreRow';
 
 function GroupHeading({ noun, items, selectedKeys, onChange }) {
@@ -40,8 +39,7 @@ function listGroupRows(noun, { items }) {
 }
 
 /** The setlists and songs of `review` (reviewArchive). Calls `onChange(items, isSelected)`. */
-export function RestoreList({ review, selectedKeys, header, onChange }) {
-  const listStyle = useListColumnStyle();
+export function RestoreList({ review, selectedKeys, summary, actions, onChange }) {
   const renderRow = ({ item }) =>
     item.kind === 'heading' ? (
       <GroupHeading
@@ -57,13 +55,13 @@ export function RestoreList({ review, selectedKeys, header, onChange }) {
       </>
     );
   return (
-    <VirtualList
+    <SummaryList
+      summary={summary}
+      actions={actions}
       data={[...listGroupRows('setlist', review.setlists), ...listGroupRows('song', review.songs)]}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
       renderItem={renderRow}
-      ListHeaderComponent={header}
-      contentContainerStyle={listStyle}
     />
   );
 }

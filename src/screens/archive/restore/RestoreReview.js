@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import { ProgressView } from '../../../components/ProgressView';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
-import { ScreenFooter } from '../../../components/ui/Screen';
 import { useStoreActions } from '../../../contexts/StoresContext';
 import { formatRestoredCounts } from '../../../lib/archive/restoreSummaries';
 import { findExceededCounts } from '../../../lib/archive/reviewArchive';
 import { JobErrorNotice } from '../JobErrorNotice';
-import { JobProgress } from '../JobProgress';
 import { useJob } from '../useJob';
-import { RestoreHeader } from './RestoreHeader';
 import { RestoreList } from './RestoreList';
+import { RestoreSummary } from './RestoreSummary';
 import { useRestoreSelection } from './useRestoreSelection';
 
 const PROGRESS_TEXT = 'your practice and progress';
@@ -46,47 +45,49 @@ export function RestoreReview({ archive }) {
 
   if (isRunning)
     return (
-      <JobProgress
+      <ProgressView
         icon="download"
         title="Restoring your songs"
-        progress={progress}
+        ratio={progress}
         onCancel={cancelJob}
       />
     );
-  return (
+  const summary = (
+    <RestoreSummary
+      archive={archive}
+      review={review}
+      tier={tier}
+      includesLearning={includesLearning}
+      onIncludesLearningChange={setIncludesLearning}
+    />
+  );
+  const actions = (
     <>
-      <RestoreList
-        review={review}
-        selectedKeys={selectedKeys}
-        onChange={setItemsSelected}
-        header={
-          <RestoreHeader
-            archive={archive}
-            review={review}
-            tier={tier}
-            includesLearning={includesLearning}
-            onIncludesLearningChange={setIncludesLearning}
-          />
-        }
-      />
-      <ScreenFooter>
-        <JobErrorNotice error={error} />
-        <AppText variant="caption" color="textSecondary" align="center">
-          {restoredText && `Brings in ${restoredText}`}
-          {!restoredText &&
-            (hasChoices ? 'Choose what to restore' : 'There is nothing new in this export')}
-        </AppText>
-        {restoredText || hasChoices ? (
-          <Button
-            label="Restore"
-            icon="download-outline"
-            isDisabled={!restoredText}
-            onPress={handleRestore}
-          />
-        ) : (
-          <Button label="Done" onPress={() => navigation.goBack()} />
-        )}
-      </ScreenFooter>
+      <JobErrorNotice error={error} />
+      <AppText variant="caption" color="textSecondary" align="center">
+        {restoredText && `Brings in ${restoredText}`}
+        {!restoredText &&
+          (hasChoices ? 'Choose what to restore' : 'There is nothing new in this export')}
+      </AppText>
+      {restoredText || hasChoices ? (
+        <Button
+          label="Restore"
+          icon="download-outline"
+          isDisabled={!restoredText}
+          onPress={handleRestore}
+        />
+      ) : (
+        <Button label="Done" onPress={() => navigation.goBack()} />
+      )}
     </>
+  );
+  return (
+    <RestoreList
+      review={review}
+      selectedKeys={selectedKeys}
+      summary={summary}
+      actions={actions}
+      onChange={setItemsSelected}
+    />
   );
 }

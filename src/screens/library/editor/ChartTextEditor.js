@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { ChartView } from '../../../components/music/chart/ChartView';
@@ -11,6 +11,7 @@ import { useStyles } from '../../../hooks/useStyles';
 import { getLineAt, hasUnconvertedLines, insertSnippet } from '../../../lib/library/editText';
 import { buildFormChart, convertFormText } from '../../../lib/library/songForm';
 import { ChordToolbar } from './ChordToolbar';
+import { useSettledText } from './useSettledText';
 
 const PLACEHOLDER = 'Verse 1:\n[G]Amazing [C]grace, how [G]sweet the sound';
 const LINE_PREVIEW_HEIGHT = 64;
@@ -38,8 +39,8 @@ export function ChartTextEditor({ form, showsLinePreview }) {
   // The selection is controlled only until the input reports it: a permanently controlled
   // selection makes the cursor jump on Android.
   const [requestedSelection, setRequestedSelection] = useState();
-  const deferredText = useDeferredValue(text);
-  const needsConversion = useMemo(() => hasUnconvertedLines(deferredText), [deferredText]);
+  const settledText = useSettledText(text);
+  const needsConversion = useMemo(() => hasUnconvertedLines(settledText), [settledText]);
 
   function handleInsert(snippet) {
     const result = insertSnippet(text, cursor, snippet);

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ChartView } from '../../../components/music/chart/ChartView';
 import { KeySummary } from '../../../components/music/KeySummary';
@@ -7,13 +7,20 @@ import { EmptyView, ErrorView } from '../../../components/ui/EmptyView';
 import { defaultChartFontSizes } from '../../../constants/tokens';
 import { formatCount } from '../../../lib/format';
 import { buildFormChart } from '../../../lib/library/songForm';
+import { useSettledText } from './useSettledText';
+
+const CHART_FIELD_NAMES = ['chordPro', 'originalKey', 'timeSig', 'capo', 'writtenCapo'];
 
 /** The chart of the form's current values, as the studio will show it. */
 export function DraftPreview({ control, transpose }) {
-  const values = useDeferredValue(useWatch({ control }));
+  const [typedText, originalKey, timeSig, capo, writtenCapo] = useWatch({
+    control,
+    name: CHART_FIELD_NAMES,
+  });
+  const chordPro = useSettledText(typedText);
   const { value: chart, error } = useMemo(
-    () => buildFormChart({ ...values, transpose }),
-    [values, transpose],
+    () => buildFormChart({ chordPro, originalKey, timeSig, capo, writtenCapo, transpose }),
+    [chordPro, originalKey, timeSig, capo, writtenCapo, transpose],
   );
   if (error) return <ErrorView title="No preview" message={error.message} />;
   if (chart.lines.length === 0) {
@@ -28,7 +35,7 @@ export function DraftPreview({ control, transpose }) {
   return (
     <>
       <AppText variant="caption" color="textSecondary" align="center">
-        <KeySummary chart={chart} capo={values.capo} /> · {formatCount(chart.bars.length, 'bar')}
+        <KeySummary chart={chart} capo={capo} /> · {formatCount(chart.bars.length, 'bar')}
       </AppText>
       <ChartView chart={chart} fontSize={defaultChartFontSizes.phone} />
     </>

@@ -1,23 +1,21 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/ui/Button';
-import { ScreenFooter } from '../../../components/ui/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { Column } from '../../../components/ui/Stack';
 import { useAppStore, useStoreActions } from '../../../contexts/StoresContext';
 import { useBusyAction } from '../../../hooks/useBusyAction';
 import { findDuplicates } from '../../../lib/library/importReview';
 import { CapHint } from './CapHint';
-import { ContentColumn } from './ContentColumn';
 import { ImportPreview } from './ImportPreview';
-import { ReviewFooter } from './ReviewFooter';
+import { ReviewActions } from './ReviewActions';
 import { ReviewList } from './ReviewList';
 import { useHardwareBack } from './useHardwareBack';
 import { useItemSelection } from './useItemSelection';
 
 function SingleSongReview({ batch, duplicates, isSaving, onSave, ...previewProps }) {
   const [item] = batch.items;
-  const footer = (
+  const actions = (
     <>
       <CapHint addedCount={1} />
       <Button
@@ -33,7 +31,7 @@ function SingleSongReview({ batch, duplicates, isSaving, onSave, ...previewProps
     <ImportPreview
       item={item}
       duplicateKind={duplicates.get(item.id)}
-      footer={footer}
+      actions={actions}
       {...previewProps}
     />
   );
@@ -46,37 +44,36 @@ function ManySongsReview({ batch, duplicates, isSaving, onSave, onChangeItem, on
   const closeItem = () => setOpenItemId(null);
   useHardwareBack(onBack, !openItem);
 
+  const actions =
+    batch.items.length > 0 ? (
+      <ReviewActions
+        selection={selection}
+        isSaving={isSaving}
+        onSave={() => onSave(selection.selectedItems)}
+      />
+    ) : (
+      <Button label="Choose other files" onPress={onBack} />
+    );
+
   // The list stays mounted behind a preview, which keeps its scroll position.
   return (
     <Column isFlexible>
       <Column isFlexible aria-hidden={Boolean(openItem)} style={openItem && styles.hidden}>
         <ScreenHeader title="Choose your songs" subtitle={batch.sourceName} onBack={onBack} />
-        <ContentColumn>
-          <ReviewList
-            batch={batch}
-            duplicates={duplicates}
-            selection={selection}
-            onOpenItem={setOpenItemId}
-          />
-        </ContentColumn>
-        <ScreenFooter>
-          {batch.items.length > 0 ? (
-            <ReviewFooter
-              selection={selection}
-              isSaving={isSaving}
-              onSave={() => onSave(selection.selectedItems)}
-            />
-          ) : (
-            <Button label="Choose other files" onPress={onBack} />
-          )}
-        </ScreenFooter>
+        <ReviewList
+          batch={batch}
+          duplicates={duplicates}
+          selection={selection}
+          actions={actions}
+          onOpenItem={setOpenItemId}
+        />
       </Column>
       {openItem && (
         <Column style={StyleSheet.absoluteFill}>
           <ImportPreview
             item={openItem}
             duplicateKind={duplicates.get(openItemId)}
-            footer={<Button label="Back to the list" onPress={closeItem} />}
+            actions={<Button label="Back to the list" onPress={closeItem} />}
             onChangeItem={onChangeItem}
             onBack={closeItem}
           />

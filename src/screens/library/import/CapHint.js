@@ -1,10 +1,10 @@
 import { AppText } from '../../../components/ui/AppText';
 import { formatNumber } from '../../../lib/format';
-import { useSongRoom } from './useSongRoom';
+import { useSongCapacity } from './useSongCapacity';
 
 /** Says how `addedCount` more songs relate to the cap of the plan. */
 export function CapHint({ addedCount }) {
-  const { planName, songCap, songCount } = useSongRoom();
+  const { planName, songCap, songCount } = useSongCapacity();
   const totalCount = songCount + addedCount;
   if (songCap === Infinity) return null;
   return (

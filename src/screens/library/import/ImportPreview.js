@@ -1,48 +1,45 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { SummaryList } from '../../../components/SummaryLayout';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Notice } from '../../../components/ui/Notice';
-import { ScreenFooter } from '../../../components/ui/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { SectionLabel } from '../../../components/ui/SectionLabel';
-import { Column } from '../../../components/ui/Stack';
-import { VirtualList } from '../../../components/ui/VirtualList';
 import { spacingScale } from '../../../constants/tokens';
 import { listPreviewRows, updateImportItem } from '../../../lib/library/importPreview';
-import { ContentColumn } from './ContentColumn';
 import { DraftSummary } from './DraftSummary';
 import { DUPLICATE_TEXTS } from './duplicateTexts';
 import { ItemTextEditor } from './ItemTextEditor';
 import { PreviewRow } from './PreviewRow';
 import { useHardwareBack } from './useHardwareBack';
 
-function ItemPreview({ item, duplicateKind, footer, onUpdate, onEditText, onBack }) {
+function ItemPreview({ item, duplicateKind, actions, onUpdate, onEditText, onBack }) {
   useHardwareBack(onBack);
   const rows = useMemo(() => listPreviewRows(item), [item]);
   const setLineKind = (lineIndex, kind) =>
     onUpdate({ lineOverrides: { ...item.lineOverrides, [lineIndex]: kind } });
 
-  const header = (
-    <Column gap="md" style={styles.header}>
-      {item.error ? (
-        <Notice tone="error" message={item.error.message} />
-      ) : (
-        <>
-          <DraftSummary
-            draft={item.draft}
-            onChangeDetails={(details) => onUpdate({ details: { ...item.details, ...details } })}
-          />
-          {duplicateKind && (
-            <Notice tone="warning" icon="copy" message={DUPLICATE_TEXTS[duplicateKind].message} />
-          )}
-          <SectionLabel
-            label="Preview"
-            value={rows.some(({ toggle }) => toggle) && 'Switch a line: chords or lyrics'}
-            valueColor="textSecondary"
-          />
-        </>
+  const summary = item.error ? (
+    <Notice tone="error" message={item.error.message} />
+  ) : (
+    <>
+      <DraftSummary
+        draft={item.draft}
+        onChangeDetails={(details) => onUpdate({ details: { ...item.details, ...details } })}
+      />
+      {duplicateKind && (
+        <Notice tone="warning" icon="copy" message={DUPLICATE_TEXTS[duplicateKind].message} />
       )}
-    </Column>
+    </>
+  );
+  const listLabel = (
+    <View style={styles.listLabel}>
+      <SectionLabel
+        label="Preview"
+        value={rows.some(({ toggle }) => toggle) && 'Switch a line: chords or lyrics'}
+        valueColor="textSecondary"
+      />
+    </View>
   );
 
   return (
@@ -50,23 +47,21 @@ function ItemPreview({ item, duplicateKind, footer, onUpdate, onEditText, onBack
       <ScreenHeader title="Check your import" subtitle={item.sourceName} onBack={onBack}>
         <IconButton icon="create-outline" accessibilityLabel="Edit the text" onPress={onEditText} />
       </ScreenHeader>
-      <ContentColumn>
-        <VirtualList
-          data={rows}
-          getItemType={(row) => row.kind}
-          renderItem={({ item: row, index }) => (
-            <PreviewRow
-              row={row}
-              isFirst={index === 0}
-              isLast={index === rows.length - 1}
-              onSetKind={setLineKind}
-            />
-          )}
-          ListHeaderComponent={header}
-          showsVerticalScrollIndicator={false}
-        />
-      </ContentColumn>
-      <ScreenFooter>{footer}</ScreenFooter>
+      <SummaryList
+        summary={summary}
+        actions={actions}
+        listLabel={listLabel}
+        data={rows}
+        getItemType={(row) => row.kind}
+        renderItem={({ item: row, index }) => (
+          <PreviewRow
+            row={row}
+            isFirst={index === 0}
+            isLast={index === rows.length - 1}
+            onSetKind={setLineKind}
+          />
+        )}
+      />
     </>
   );
 }
@@ -94,4 +89,4 @@ export function ImportPreview({ item, onChangeItem, ...previewProps }) {
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingBottom: spacingScale.md } });
+const styles = StyleSheet.create({ listLabel: { paddingBottom: spacingScale.md } });

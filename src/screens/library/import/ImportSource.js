@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { SummaryLayout } from '../../../components/SummaryLayout';
 import { Button } from '../../../components/ui/Button';
 import { CardList, FeaturedCard } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
@@ -53,32 +54,36 @@ export function ImportSource({
     onChangePastedText(pastedText + text);
   });
 
-  return (
+  const fileSources = (
     <>
-      <ScreenHeader title="Import" />
+      <FeaturedCard style={styles.fileCard}>
+        <ListRow
+          icon="document-text"
+          title="Choose a file"
+          subtitle={
+            isPicking
+              ? 'Opening…'
+              : 'ChordPro, PDF, text, OnSong or OpenSong. Pick several, or a zip of your whole songbook.'
+          }
+          onPress={pickFiles}
+        />
+      </FeaturedCard>
+      {errorMessage && <Notice tone="error" message={errorMessage} />}
+      <CardList>
+        <ListRow
+          icon="headset"
+          iconColor="accentSecondaryText"
+          title="Add a backing track"
+          subtitle="Pair an audio file with a song"
+          onPress={pickTrack}
+        />
+      </CardList>
+    </>
+  );
+  const renderPasteBox = (header) => (
+    <>
       <ScreenBody>
-        <FeaturedCard style={styles.fileCard}>
-          <ListRow
-            icon="document-text"
-            title="Choose a file"
-            subtitle={
-              isPicking
-                ? 'Opening…'
-                : 'ChordPro, PDF, text, OnSong or OpenSong. Pick several, or a zip of your whole songbook.'
-            }
-            onPress={pickFiles}
-          />
-        </FeaturedCard>
-        {errorMessage && <Notice tone="error" message={errorMessage} />}
-        <CardList>
-          <ListRow
-            icon="headset"
-            iconColor="accentSecondaryText"
-            title="Add a backing track"
-            subtitle="Pair an audio file with a song"
-            onPress={pickTrack}
-          />
-        </CardList>
+        {header}
         <SectionLabel label="Or paste a chord sheet" />
         <TextField
           label="Chord sheet"
@@ -101,6 +106,13 @@ export function ImportSource({
           />
         </Row>
       </ScreenFooter>
+    </>
+  );
+
+  return (
+    <>
+      <ScreenHeader title="Import" />
+      <SummaryLayout summary={fileSources} renderDetails={renderPasteBox} />
     </>
   );
 }

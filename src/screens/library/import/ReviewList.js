@@ -1,18 +1,17 @@
 import { useMemo, useRef } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { SummaryList } from '../../../components/SummaryLayout';
 import { AppText } from '../../../components/ui/AppText';
 import { Button } from '../../../components/ui/Button';
 import { Divider } from '../../../components/ui/Card';
 import { Notice } from '../../../components/ui/Notice';
 import { SectionLabel } from '../../../components/ui/SectionLabel';
-import { Column, FLEXIBLE, Row } from '../../../components/ui/Stack';
-import { VirtualList } from '../../../components/ui/VirtualList';
+import { FLEXIBLE, Row } from '../../../components/ui/Stack';
 import { formatCount, formatNumber } from '../../../lib/format';
 import { RefusalRow, ReviewRow } from './ReviewRow';
 import { ReviewSummary } from './ReviewSummary';
 
 const REFUSALS_LABEL = { type: 'label' };
-const NO_POSITION_TRACKING = { disabled: true };
 
 function listEntries(items, refusals) {
   return [
@@ -40,7 +39,13 @@ function SelectionBar({ selection: { selectedIds, selectAll, selectNone } }) {
 }
 
 /** Every song of a batch, then every refused file. `selection` comes from useItemSelection. */
-export function ReviewList({ batch: { items, refusals }, duplicates, selection, onOpenItem }) {
+export function ReviewList({
+  batch: { items, refusals },
+  duplicates,
+  selection,
+  actions,
+  onOpenItem,
+}) {
   const listRef = useRef(null);
   const entries = useMemo(() => listEntries(items, refusals), [items, refusals]);
   const isMotionReduced = useReducedMotion();
@@ -67,8 +72,8 @@ export function ReviewList({ batch: { items, refusals }, duplicates, selection, 
     );
   }
 
-  const header = (
-    <Column gap="sm">
+  const summary = (
+    <>
       <ReviewSummary
         songCount={items.length}
         duplicateCount={duplicates.size}
@@ -81,19 +86,18 @@ export function ReviewList({ batch: { items, refusals }, duplicates, selection, 
           action={{ label: 'See why', onPress: showRefusals }}
         />
       )}
-      {items.length > 0 && <SelectionBar selection={selection} />}
-    </Column>
+    </>
   );
 
   return (
-    <VirtualList
+    <SummaryList
+      summary={summary}
+      actions={actions}
+      listLabel={items.length > 0 && <SelectionBar selection={selection} />}
       ref={listRef}
       data={entries}
       getItemType={(entry) => entry.type}
       renderItem={renderEntry}
-      ListHeaderComponent={header}
-      maintainVisibleContentPosition={NO_POSITION_TRACKING}
-      showsVerticalScrollIndicator={false}
     />
   );
 }

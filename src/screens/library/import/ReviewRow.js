@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyBadge } from '../../../components/music/KeyBadge';
 import { SongCover } from '../../../components/music/SongCover';
 import { AppText } from '../../../components/ui/AppText';
@@ -7,11 +7,10 @@ import { Icon } from '../../../components/ui/Icon';
 import { Column, Row } from '../../../components/ui/Stack';
 import { Touchable } from '../../../components/ui/Touchable';
 import { sizes, spacingScale } from '../../../constants/tokens';
+import { useHasRowCover } from '../../../hooks/useHasRowCover';
 import { joinDetails } from '../../../lib/format';
 import { getSoundingKey } from '../../../lib/music/songKeys';
 import { DUPLICATE_TEXTS } from './duplicateTexts';
-
-const MIN_WIDTH_FOR_COVER = 360;
 
 /** One song of the review list. The checkbox selects it, and the rest of the row opens its preview. */
 export const ReviewRow = memo(function ReviewRow({
@@ -22,8 +21,7 @@ export const ReviewRow = memo(function ReviewRow({
   onOpen,
 }) {
   const { id, draft, error, sourceName } = item;
-  const { width, fontScale } = useWindowDimensions();
-  const hasCover = width / fontScale >= MIN_WIDTH_FOR_COVER;
+  const hasCover = useHasRowCover();
   const title = draft?.title ?? sourceName;
   const warning = error?.message ?? DUPLICATE_TEXTS[duplicateKind]?.label;
   const details = warning ?? joinDetails(draft.artist, sourceName);

@@ -2,7 +2,7 @@
 export const DUPLICATE_TEXTS = {
   identical: { label: 'Already in your library', message: 'This song is already in your library.' },
   repeated: { label: 'Twice in this import', message: 'This song appears earlier in this import.' },
-  namesake: {
+  sameTitle: {
     label: 'You have another version',
     message: 'Your library has another version of this song. Saving keeps both.',
   },

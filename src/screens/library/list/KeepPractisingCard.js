@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SongCover } from '../../../components/music/SongCover';
 import { AppText } from '../../../components/ui/AppText';
 import { FeaturedCard } from '../../../components/ui/Card';
@@ -7,17 +7,17 @@ import { IconButton } from '../../../components/ui/IconButton';
 import { Column } from '../../../components/ui/Stack';
 import { maxFontScales, sizes, spacingScale } from '../../../constants/tokens';
 import { useAppStore } from '../../../contexts/StoresContext';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { formatPercent } from '../../../lib/format';
 import { findLatestPractice } from '../../../lib/library/songs';
 import { formatLoop } from '../../../lib/playback/loops';
 
 const COVER_SIZE = 72;
-const MIN_WIDTH_FOR_COVER = 360;
 
 /** Offers the song that was practised last, with its loop and speed. */
 export function KeepPractisingCard() {
   const navigation = useNavigation();
-  const showsCover = useWindowDimensions().width >= MIN_WIDTH_FOR_COVER;
+  const { isNarrow } = useWindowLayout();
   const songsById = useAppStore('songs', (state) => state.songsById);
   const practice = useAppStore('practice', (state) =>
     findLatestPractice(state.practiceBySongId, songsById),
@@ -27,7 +27,7 @@ export function KeepPractisingCard() {
   const { id: songId, title } = songsById.get(practice.id);
   return (
     <FeaturedCard style={styles.card}>
-      {showsCover && <SongCover title={title} size={COVER_SIZE} />}
+      {!isNarrow && <SongCover title={title} size={COVER_SIZE} />}
       <Column isFlexible>
         <AppText
           variant="overline"

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView } from 'react-native';
 import { SyncNotice } from '../../../components/SyncNotice';
 import { Button } from '../../../components/ui/Button';
 import { Divider } from '../../../components/ui/Card';
@@ -14,6 +14,7 @@ import { spacingScale } from '../../../constants/tokens';
 import { useSetting } from '../../../hooks/useSetting';
 import { useSongSearch } from '../../../hooks/useSongSearch';
 import { useStyles } from '../../../hooks/useStyles';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { formatCount } from '../../../lib/format';
 import { DamagedRecordsNotice } from './DamagedRecordsNotice';
 import { KeepPractisingCard } from './KeepPractisingCard';
@@ -23,7 +24,6 @@ import { SongMenu } from './SongMenu';
 import { SongRow } from './SongRow';
 import { SortButton } from './SortButton';
 
-const MIN_WIDTH_FOR_SIDE_PANEL = 700;
 const SIDE_PANEL_WIDTH = 340;
 // FlashList would otherwise keep the old first row in view when the order or the results change.
 const NO_POSITION_TRACKING = { disabled: true };
@@ -33,7 +33,7 @@ const getSongId = (song) => song.id;
 function AddSongButtons() {
   const navigation = useNavigation();
   return (
-    <Row gap="sm">
+    <Row gap="sm" align="stretch">
       <Button
         label="Import"
         icon="download-outline"
@@ -54,7 +54,7 @@ function AddSongButtons() {
 /** The library's search field and list. A wide window moves the cards and actions to a side panel. */
 export function SongBrowser() {
   const styles = useStyles(createStyles);
-  const hasSidePanel = useWindowDimensions().width >= MIN_WIDTH_FOR_SIDE_PANEL;
+  const hasSidePanel = useWindowLayout().isSplit;
   const [query, setQuery] = useState('');
   const [sortOrder, saveSortOrder] = useSetting('sortOrder');
   const [menu, setMenu] = useState({ song: null, isVisible: false });

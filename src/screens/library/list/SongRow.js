@@ -32,7 +32,7 @@ export const SongRow = memo(function SongRow({ song, onOpenMenu }) {
       >
         <SongCover title={song.title} size={sizes.button} />
         <Column isFlexible>
-          <AppText testID="song-title" variant="bodyStrong" numberOfLines={1}>
+          <AppText testID="song-title" variant="bodyStrong" numberOfLines={2}>
             {song.title}
           </AppText>
           {details !== '' && (

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { SummaryList } from '../../../components/SummaryLayout';
 import { AppText } from '../../../components/ui/AppText';
 import { BottomSheet } from '../../../components/ui/BottomSheet';
 import { CardList, Divider } from '../../../components/ui/Card';
@@ -6,10 +7,6 @@ import { ListRow } from '../../../components/ui/ListRow';
 import { Screen } from '../../../components/ui/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { SectionLabel } from '../../../components/ui/SectionLabel';
-import { Column } from '../../../components/ui/Stack';
-import { VirtualList } from '../../../components/ui/VirtualList';
-import { sizes } from '../../../constants/tokens';
-import { useStyles } from '../../../hooks/useStyles';
 import { formatNumber } from '../../../lib/format';
 import { unwrapParagraphs } from '../../../lib/settings/unwrapParagraphs';
 
@@ -19,7 +16,6 @@ const loadLicences = () => require('../../../../assets/generated/licences.json')
 const getEntryKey = ({ name, detail }) => `${name} ${detail}`;
 
 export function LicencesScreen() {
-  const styles = useStyles(createStyles);
   const { texts, assets, libraries } = loadLicences();
   const [shownEntry, setShownEntry] = useState(assets[0]);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -34,30 +30,27 @@ export function LicencesScreen() {
     );
   }
 
-  const header = (
-    <Column gap="md">
+  const summary = (
+    <>
       <AppText color="textSecondary">
         Strumcue is built with the work of these projects. The sample songs are in the public
         domain.
       </AppText>
       <SectionLabel label="Fonts and data" />
       <CardList>{assets.map(renderEntry)}</CardList>
-      <SectionLabel label="Libraries" value={formatNumber(libraries.length)} />
-    </Column>
+    </>
   );
   return (
     <Screen>
       <ScreenHeader title="Licences" />
-      <Column isFlexible style={styles.column}>
-        <VirtualList
-          data={libraries}
-          keyExtractor={getEntryKey}
-          renderItem={({ item }) => renderEntry(item)}
-          ItemSeparatorComponent={Divider}
-          ListHeaderComponent={header}
-          contentContainerStyle={styles.list}
-        />
-      </Column>
+      <SummaryList
+        summary={summary}
+        listLabel={<SectionLabel label="Libraries" value={formatNumber(libraries.length)} />}
+        data={libraries}
+        keyExtractor={getEntryKey}
+        renderItem={({ item }) => renderEntry(item)}
+        ItemSeparatorComponent={Divider}
+      />
       <BottomSheet
         title={shownEntry.name}
         subtitle={shownEntry.detail}
@@ -73,8 +66,3 @@ export function LicencesScreen() {
     </Screen>
   );
 }
-
-const createStyles = ({ gutter }) => ({
-  column: { width: '100%', maxWidth: sizes.contentWidth + 2 * gutter, alignSelf: 'center' },
-  list: { paddingHorizontal: gutter },
-});

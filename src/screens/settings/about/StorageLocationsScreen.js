@@ -1,7 +1,8 @@
+import { SummaryBody } from '../../../components/SummaryLayout';
 import { AppText } from '../../../components/ui/AppText';
 import { Card, Divider } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
-import { Screen, ScreenBody } from '../../../components/ui/Screen';
+import { Screen } from '../../../components/ui/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { Column } from '../../../components/ui/Stack';
 import { useAppStore } from '../../../contexts/StoresContext';
@@ -46,17 +47,19 @@ function LocationCard({ contents, ...rowProps }) {
 export function StorageLocationsScreen() {
   const { drive } = useSyncStatus();
   const isSignedIn = useAppStore('account', ({ account }) => Boolean(account));
+  const deviceCard = (
+    <LocationCard
+      icon="phone-portrait-outline"
+      iconColor="success"
+      title="On this device"
+      subtitle="Works offline, with no account"
+      contents={DEVICE_CONTENTS}
+    />
+  );
   return (
     <Screen>
       <ScreenHeader title="What is stored where" />
-      <ScreenBody>
-        <LocationCard
-          icon="phone-portrait-outline"
-          iconColor="success"
-          title="On this device"
-          subtitle="Works offline, with no account"
-          contents={DEVICE_CONTENTS}
-        />
+      <SummaryBody summary={deviceCard}>
         <LocationCard
           icon="cloud-outline"
           title="On your cloud drive"
@@ -74,7 +77,7 @@ export function StorageLocationsScreen() {
           Deleting your account removes your data from the server. Your songs stay on your device
           and your drive.
         </AppText>
-      </ScreenBody>
+      </SummaryBody>
     </Screen>
   );
 }

@@ -4,7 +4,6 @@ import { EmptyView } from '../../../components/ui/EmptyView';
 import { ListRow } from '../../../components/ui/ListRow';
 import { LoadingIndicator } from '../../../components/ui/LoadingIndicator';
 import { Notice } from '../../../components/ui/Notice';
-import { SectionLabel } from '../../../components/ui/SectionLabel';
 import { Column } from '../../../components/ui/Stack';
 import { DRIVE_PROVIDERS, DRIVES } from '../../../constants/drives';
 import { useStoreActions } from '../../../contexts/StoresContext';
@@ -58,27 +57,6 @@ export function DriveSetup() {
       {!DRIVE_PROVIDERS.some(isDriveConfigured) && (
         <Notice message="Until sync is set up, use Export all in Settings to move your songs to another device." />
       )}
-      <SectionLabel label="How it works" />
-      <CardList>
-        <ListRow
-          icon="shield-checkmark"
-          iconColor="success"
-          title="No edit is lost"
-          subtitle="If a song changes in two places, you get both versions."
-        />
-        <ListRow
-          icon="folder"
-          iconColor="warning"
-          title="One folder, plain files"
-          subtitle="Strumcue cannot see the rest of your drive."
-        />
-        <ListRow
-          icon="musical-notes"
-          iconColor="violet"
-          title="Backing tracks stay here"
-          subtitle="On another device, pick the audio file once."
-        />
-      </CardList>
     </Column>
   );
 }

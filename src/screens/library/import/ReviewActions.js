@@ -3,24 +3,24 @@ import { Button } from '../../../components/ui/Button';
 import { FLEXIBLE, Row } from '../../../components/ui/Stack';
 import { formatCount } from '../../../lib/format';
 import { CapHint } from './CapHint';
-import { useSongRoom } from './useSongRoom';
+import { useSongCapacity } from './useSongCapacity';
 
 /** Saves the selection or, while it exceeds the plan's cap, offers to reduce it or to open Plans. */
-export function ReviewFooter({ selection: { selectedIds, keepFirst }, isSaving, onSave }) {
+export function ReviewActions({ selection: { selectedIds, keepFirst }, isSaving, onSave }) {
   const navigation = useNavigation();
-  const { songCount, roomCount } = useSongRoom();
+  const { songCount, remainingCount } = useSongCapacity();
   const selectedCount = selectedIds.size;
   const openPlans = () => navigation.navigate('Plans', { songCount: songCount + selectedCount });
   return (
     <>
       <CapHint addedCount={selectedCount} />
-      {selectedCount > roomCount ? (
+      {selectedCount > remainingCount ? (
         <Row gap="sm">
-          {roomCount > 0 && (
+          {remainingCount > 0 && (
             <Button
-              label={`Keep first ${roomCount}`}
+              label={`Keep first ${remainingCount}`}
               variant="raised"
-              onPress={() => keepFirst(roomCount)}
+              onPress={() => keepFirst(remainingCount)}
               style={FLEXIBLE}
             />
           )}

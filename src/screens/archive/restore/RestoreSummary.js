@@ -4,7 +4,7 @@ import { CardList } from '../../../components/ui/Card';
 import { Notice } from '../../../components/ui/Notice';
 import { Column } from '../../../components/ui/Stack';
 import { SwitchRow } from '../../../components/ui/SwitchRow';
-import { formatRemainingRoom } from '../../../lib/archive/restoreSummaries';
+import { formatRemainingCapacity } from '../../../lib/archive/restoreSummaries';
 import { findExceededCounts } from '../../../lib/archive/reviewArchive';
 import { formatCount, joinDetails } from '../../../lib/format';
 import { ArchiveCard } from '../ArchiveCard';
@@ -21,7 +21,7 @@ function getCardTexts({ scope, setlists, exportedAt, songs, audioEntriesByTrackI
   return { label: 'Library export', title: date, subtitle };
 }
 
-export function RestoreHeader({
+export function RestoreSummary({
   archive,
   review,
   tier,
@@ -42,7 +42,7 @@ export function RestoreHeader({
       {exceededCounts && (
         <Notice
           tone="warning"
-          message={`${formatRemainingRoom(tier, review, exceededCounts)} Choose what fits, or move up a plan.`}
+          message={`${formatRemainingCapacity(tier, review, exceededCounts)} Choose what fits, or move up a plan.`}
           action={{
             label: 'See plans',
             onPress: () => navigation.navigate('Plans', exceededCounts),
