@@ -58,11 +58,13 @@ function describeSong(song) {
 
 // `error` is set if no song was read. `refusals` names each zip entry or song that was left out.
 async function inspectFile(filePath, overrides) {
-  const { items, refusals, handover } = await readImportBatch(
+  const { items, refusals, delegatedFile } = await readImportBatch(
     { files: [await openLocalFile(filePath)] },
     { pdfReader: nodePdfReader },
   );
-  const firstError = handover ? createFileError(`${handover.kind}-file`) : refusals[0]?.error;
+  const firstError = delegatedFile
+    ? createFileError(`${delegatedFile.kind}-file`)
+    : refusals[0]?.error;
   return {
     file: filePath,
     error: items.length > 0 ? null : firstError.message,

@@ -14,7 +14,7 @@ const PROGRESS_INTERVAL_MS = 250;
 const CONCURRENT_INSPECTION_COUNT = 50;
 
 function createBatchReader({ pdfReader, signal, onProgress }) {
-  const batch = { items: [], refusals: [], handover: null };
+  const batch = { items: [], refusals: [], delegatedFile: null };
   let progress = { fileName: '', fileIndex: 0, fileCount: 1, part: null };
   let sliceStartMs = Date.now();
   let reportedAtMs = 0;
@@ -87,7 +87,7 @@ function createBatchReader({ pdfReader, signal, onProgress }) {
       await captureRefusal(file.name, async () => {
         const { kind, chartFiles: ownFiles } = await inspections.shift();
         if (kind === 'charts') ownFiles.forEach((chartFile) => chartFiles.push(chartFile));
-        else if (files.length === 1) batch.handover = { kind, file };
+        else if (files.length === 1) batch.delegatedFile = { kind, file };
         else throw createFileError(`${kind}-file`);
       });
       await reportProgress({ fileName: file.name });
@@ -123,10 +123,10 @@ function createBatchReader({ pdfReader, signal, onProgress }) {
 
 /**
  * Reads a `source` of `{ files }` (picked files, with zips unpacked) or `{ name, text }`. Resolves
- * to `{ items, refusals, handover }`, or to null once `options.signal` is aborted.
+ * to `{ items, refusals, delegatedFile }`, or to null once `options.signal` is aborted.
  *
  * `items` come from createImportItem, and `refusals` holds `{ name, error }` for each file or song
- * that failed. `handover` is `{ kind, file }` if the only file is of kind "audio" or "export".
+ * that failed. `delegatedFile` is `{ kind, file }` if the only file is of kind "audio" or "export".
  * `options.onProgress` receives `{ fileName, fileIndex, fileCount, part }`, where `part` is null
  * or `{ unit, number, count }` within that file.
  */

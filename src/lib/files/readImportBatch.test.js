@@ -97,7 +97,7 @@ it.each([
 
 it('returns an export that is picked alone without reading it', async () => {
   const file = await createZipFile({ 'manifest.json': '{}', 'setlists.json': '[]' });
-  expect((await readFiles(file)).handover).toEqual({ kind: 'export', file });
+  expect((await readFiles(file)).delegatedFile).toEqual({ kind: 'export', file });
 });
 
 it('refuses an audio file among other files', async () => {

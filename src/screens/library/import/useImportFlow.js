@@ -23,9 +23,9 @@ export function useImportFlow(incomingUri) {
     setOutcome({});
     const batch = await readBatch(source);
     if (!batch) return;
-    const { items, refusals, handover } = batch;
-    if (handover?.kind === 'export') openRestore(handover.file);
-    else if (handover) setOutcome({ trackFile: handover.file });
+    const { items, refusals, delegatedFile } = batch;
+    if (delegatedFile?.kind === 'export') openRestore(delegatedFile.file);
+    else if (delegatedFile) setOutcome({ trackFile: delegatedFile.file });
     else if (items.length === 0 && refusals.length === 1)
       setOutcome({ errorMessage: `${refusals[0].name}: ${refusals[0].error.message}` });
     else setOutcome({ batch: { items, refusals, sourceName, isCorrected: false } });
