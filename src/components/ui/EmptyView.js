@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { spacingScale } from '../../constants/tokens';
+import { useAppearance } from '../../contexts/AppearanceContext';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconCircle } from './IconCircle';
@@ -9,9 +11,12 @@ const MAX_TEXT_WIDTH = 340;
 
 /** Says why there is nothing to show and what to do next. `action` holds the props of a Button. */
 export function EmptyView({ icon, color, artwork, title, message, action }) {
+  const { isLandscape } = useWindowLayout();
+  // A phone in landscape has the height for the text and the action only.
+  const isShort = !useAppearance().isTablet && isLandscape;
   return (
-    <Column align="center" gap="lg" style={styles.view}>
-      {artwork ?? <IconCircle name={icon} color={color} isLarge />}
+    <Column align="center" gap="lg" style={[styles.view, isShort && styles.shortView]}>
+      {!isShort && (artwork ?? <IconCircle name={icon} color={color} isLarge />)}
       <Column gap="sm" style={styles.text}>
         <AppText role="heading" variant={artwork ? 'largeTitle' : 'title'} align="center">
           {title}
@@ -45,5 +50,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacingScale.xl,
     paddingHorizontal: spacingScale.lg,
   },
+  shortView: { paddingVertical: spacingScale.md },
   text: { maxWidth: MAX_TEXT_WIDTH },
 });

@@ -8,6 +8,8 @@ import { Tile } from '../common/Tile';
 import { getMaxColumnCount, TileGrid } from '../common/TileGrid';
 
 const MIN_ITEM_HEIGHT = 64;
+// A larger caption would break inside a word.
+const MAX_CAPTION_SCALE = 1.3;
 
 export function RowFigure({ figure, player }) {
   // A caption may wrap between words, and a label should not.
@@ -24,7 +26,7 @@ export function RowFigure({ figure, player }) {
     return (
       <Tile
         key={audioKey}
-        tint={player.playingKey === audioKey && 'accentSecondaryText'}
+        tint={(!audio || player.playingKey === audioKey) && 'accentSecondaryText'}
         accessibilityLabel={caption ? `${label}, ${caption}` : label}
         onPress={audio && (() => player.playAudio(audio, audioKey))}
         style={[styles.item, !audio && styles.silent]}
@@ -37,7 +39,12 @@ export function RowFigure({ figure, player }) {
           {label}
         </AppText>
         {caption ? (
-          <AppText variant="caption" color="textSecondary" align="center">
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={MAX_CAPTION_SCALE}
+          >
             {caption}
           </AppText>
         ) : null}
