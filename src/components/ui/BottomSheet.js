@@ -91,7 +91,7 @@ function SheetWindow({
         <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, slideStyle]}>
           <Row gap="md" style={styles.header}>
             <Column isFlexible>
-              <AppText role="heading" variant="title" numberOfLines={2}>
+              <AppText role="heading" variant="title" numberOfLines={3}>
                 {title}
               </AppText>
               {subtitle && (

@@ -15,7 +15,7 @@ export function EmptyView({ icon, color, artwork, title, message, action }) {
   // A phone in landscape has the height for the text and the action only.
   const isShort = !useAppearance().isTablet && isLandscape;
   return (
-    <Column align="center" gap="lg" style={[styles.view, isShort && styles.shortView]}>
+    <Column align="center" gap="lg" style={styles.view}>
       {!isShort && (artwork ?? <IconCircle name={icon} color={color} isLarge />)}
       <Column gap="sm" style={styles.text}>
         <AppText role="heading" variant={artwork ? 'largeTitle' : 'title'} align="center">
@@ -50,6 +50,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacingScale.xl,
     paddingHorizontal: spacingScale.lg,
   },
-  shortView: { paddingVertical: spacingScale.md },
   text: { maxWidth: MAX_TEXT_WIDTH },
 });

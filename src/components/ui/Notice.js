@@ -38,6 +38,6 @@ export function Notice({ tone = 'info', icon = TONES[tone].icon, message, action
 const styles = StyleSheet.create({
   notice: { minHeight: sizes.touchTarget, paddingLeft: spacingScale.md, borderRadius: radii.field },
   message: { paddingVertical: spacingScale.sm },
-  action: { maxWidth: '40%' },
+  action: { maxWidth: '48%' },
   lastItem: { paddingRight: spacingScale.md },
 });

@@ -47,9 +47,10 @@ export function TransportDock({ studio, onOpenSheet }) {
         <SoundButton studio={studio} onPress={() => onOpenSheet('sound')} />
         <Row style={styles.speedTile}>
           <ValueTile
-            label="Speed"
+            label={isNarrow && studio.trainer.isOn ? 'Trainer' : 'Speed'}
             value={formatPercent(studio.speed)}
             {...(studio.trainer.isOn && TRAINER_TILE_PROPS)}
+            {...(isNarrow && { icon: null })}
             onPress={() => onOpenSheet('speed')}
           />
         </Row>
