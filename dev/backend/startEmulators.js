@@ -63,6 +63,7 @@ export function startEmulators({ host, onLog }) {
       stdio: ['ignore', 'pipe', 'pipe'],
       env: {
         ...process.env,
+        NODE_OPTIONS: `--require ${JSON.stringify(require.resolve('./disableKeepAlive'))}`,
         LOCAL_SMTP_PORT: String(BACKEND_PORTS.smtp),
         FUNCTIONS_DISCOVERY_TIMEOUT: '120',
         METADATA_SERVER_DETECTION: 'none',
