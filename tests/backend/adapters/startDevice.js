@@ -14,6 +14,9 @@ import { loadTestStores } from '../../support/loadTestStores';
 const POLL_INTERVAL_MS = 50;
 const POLL_TIMEOUT_MS = 20000;
 
+// A listener on the Firestore emulator can miss a write. The first failure is still printed.
+if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });
+
 const runningDevices = [];
 
 const getActions = (store) =>
