@@ -97,7 +97,8 @@ test.describe('setlists', () => {
     await app.fillField('Notes', 'Sam sings');
     await app.pressControl('Increase key');
     await app.pressInSheet('Start here');
-    await app.expectChartToStartWith(['A♭', 'D♭']);
+    await expect(gig.chart.getByTestId('chord').nth(0)).toHaveText('A♭');
+    await expect(gig.chart.getByTestId('chord').nth(1)).toHaveText('D♭');
     await expect(app.getText('Sam sings')).toBeVisible();
     expect((await app.readRecords('songs')).map(({ transpose }) => transpose)).toEqual([0, 0, 0]);
   });
