@@ -258,10 +258,17 @@ service cloud.firestore {
           && arrangement.searchTerms.join('').size() <= 4000;
       }
 
+      // Copy records, awards and reports refer to an id after an unshare, so it stays with its owner.
+      function isIdAvailable() {
+        return !hasDocument('arrangementIds', arrangementId)
+          || getData('arrangementIds', arrangementId).ownerId == request.auth.uid;
+      }
+
       allow get: if resource == null && isSignedIn();
       allow read: if isOwner(resource.data.ownerId) || isPremium();
       allow create: if isPremiumOwner(request.resource.data.ownerId)
         && isUuid(arrangementId)
+        && isIdAvailable()
         && hasDocument('profiles', request.auth.uid)
         && hasExactFields(listContentFields().concat(['ownerId', 'createdAt']))
         && request.resource.data.createdAt == request.time

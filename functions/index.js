@@ -36,6 +36,7 @@ export const {
   applyBlock,
   fanOutArrangement,
   fanOutFollow,
+  reserveArrangementId,
   serveLinks,
   recheckPurchases,
 } = createFunctions({

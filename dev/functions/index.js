@@ -51,6 +51,7 @@ export const {
   applyBlock,
   fanOutArrangement,
   fanOutFollow,
+  reserveArrangementId,
   serveLinks,
 } = createFunctions({
   loadServices: () =>

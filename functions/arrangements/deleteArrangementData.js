@@ -5,6 +5,7 @@ import {
   getArrangements,
   getCopyRecords,
   getFeedItems,
+  getIdReservations,
   getReports,
   isCopyCounted,
 } from './references.js';
@@ -23,8 +24,8 @@ function removeCopy(copyReference, services) {
 }
 
 /**
- * Removes the shares, feed items, reports and copy records of `userId`, and takes its copies out of
- * other users' `copies`. It can be repeated. deleteMemberData revokes the points for those copies.
+ * Removes the shares, id reservations, feed items, reports and copy records of `userId`, and takes its
+ * copies out of other users' `copies`. It can be repeated. deleteMemberData revokes their points.
  */
 export async function deleteArrangementData(userId, services) {
   // The arrangements go first: without them, nobody can add a copy record or a feed item.
@@ -35,6 +36,7 @@ export async function deleteArrangementData(userId, services) {
     getFeedItems(services).where('followerId', '==', userId),
     getReports(services).where('ownerId', '==', userId),
     getReports(services).where('reporterId', '==', userId),
+    getIdReservations(services).where('ownerId', '==', userId),
   );
   await runInChunks(
     await listReferences(getCopyRecords(services).where('copierId', '==', userId)),

@@ -1,5 +1,8 @@
 export const getArrangements = ({ firestore }) => firestore.collection('arrangements');
 
+/** One `{ ownerId, sharedAt }` for the first share of each arrangement id. It outlives an unshare. */
+export const getIdReservations = ({ firestore }) => firestore.collection('arrangementIds');
+
 /** One `{ followerId, ownerId, arrangementId, createdAt }` for each arrangement in a Following feed. */
 export const getFeedItems = ({ firestore }) => firestore.collection('feedItems');
 

@@ -61,6 +61,7 @@ describe.each([
   'pointAwards',
   'reports',
   'arrangementCopies',
+  'arrangementIds',
 ])('the server-only collection %s', (name) => {
   it('denies a get', async () => {
     await rules.seedDocuments({ [`${name}/record`]: { userId: 'ann' } });

@@ -3,7 +3,8 @@ import { serverTimestamp } from 'firebase/firestore';
 import { createProfile } from '../support/documentFixtures';
 import { LOCKED_PLANS, omitField, PREMIUM_PLANS, setUpRules } from '../support/setUpRules';
 
-const PATH = 'arrangements/22222222-2222-4222-8222-222222222222';
+const ID = '22222222-2222-4222-8222-222222222222';
+const PATH = `arrangements/${ID}`;
 const MAX_TEXT_BYTES = 200 * 1024;
 const ARRANGEMENT = {
   ownerId: 'ann',
@@ -86,6 +87,16 @@ describe('sharing', () => {
 
   it('denies a document id that is not a UUID', () =>
     assertFails(rules.ann.set('arrangements/first', ARRANGEMENT)));
+
+  it('allows an id that is reserved for the user', async () => {
+    await rules.seedDocuments({ [`arrangementIds/${ID}`]: { ownerId: 'ann' } });
+    await assertSucceeds(rules.ann.sendWrite('set', PATH, { initialFields: ARRANGEMENT }));
+  });
+
+  it('denies an id that is reserved for another user', async () => {
+    await rules.seedDocuments({ [`arrangementIds/${ID}`]: { ownerId: 'bob' } });
+    await assertFails(rules.ann.set(PATH, ARRANGEMENT));
+  });
 
   it('allows a repeated unsharing after the plan expired', async () => {
     await rules.setPlan('ann', 'expired');
