@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { SongCover } from '../../components/music/SongCover';
 import { BottomSheet } from '../../components/ui/BottomSheet';
 import { Button } from '../../components/ui/Button';
@@ -20,6 +20,10 @@ function ResumeOffer({ gig }) {
   const [entry] = useState(() => findResumeEntry(gig, setlistsById, clock.getTimestampMs()));
   // null until the user has chosen.
   const [shouldResume, setShouldResume] = useState(null);
+  // An invite link waits for as long as the store has an interrupted gig.
+  useEffect(() => {
+    if (!entry) clearGig();
+  }, [entry, clearGig]);
   if (!entry) return null;
 
   const { title } = resolveEntry(entry, songsById);
