@@ -78,6 +78,11 @@ const LABEL_RESTRICTION = {
     'JSXOpeningElement[name.name=/^(Touchable|IconButton|AppSlider|SegmentedControl|ChoiceGrid)$/]:not(:has(JSXAttribute[name.name="accessibilityLabel"]))',
   message: 'This control requires an accessibilityLabel.',
 };
+// A browser ignores such a space, and React Native rejects any string outside a Text.
+const BARE_SPACE_RESTRICTION = {
+  selector: 'JSXFragment > JSXExpressionContainer > Literal[value=" "]',
+  message: 'Put this space inside an AppText.',
+};
 
 module.exports = defineConfig([
   globalIgnores([
@@ -113,6 +118,7 @@ module.exports = defineConfig([
         ...TOKEN_RESTRICTIONS,
         MOTION_RESTRICTION,
         LABEL_RESTRICTION,
+        BARE_SPACE_RESTRICTION,
       ],
       'no-console': ['error', { allow: ['warn', 'error'] }],
     },

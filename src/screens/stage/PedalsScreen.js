@@ -41,7 +41,6 @@ export function PedalsScreen() {
 
   const actionList = (
     <>
-      {' '}
       <SectionLabel label="Actions" />
       <CardList>
         {Object.entries(PEDAL_ACTIONS).map(([action, label]) => (
