@@ -52,9 +52,8 @@ function PassResult({ round, result, lesson, isPreview, wasDone }) {
   const bestStat = useBestStat(lesson.id, result.score);
 
   const earnsPoints = hasProfile && !wasDone && (lesson.builtIn || isAssigned);
-  const isUnlockedOnMap = entries.some(
-    (entry) => entry.lesson === lesson && entry.state !== 'locked',
-  );
+  const isUnlockedOnMap =
+    !isPreview && entries.some((entry) => entry.lesson === lesson && entry.state !== 'locked');
   const nextEntry = isUnlockedOnMap ? findNextEntry(entries, lesson) : undefined;
   const closeAction = {
     label: isUnlockedOnMap && !isAssigned ? 'Back to the map' : 'Done',
@@ -80,7 +79,7 @@ function PassResult({ round, result, lesson, isPreview, wasDone }) {
       primaryAction={nextAction ?? closeAction}
       secondaryAction={nextAction && closeAction}
     >
-      {round.saveStatus === 'saved' && <DeliveryNotice lessonId={lesson.id} />}
+      {!isPreview && round.saveStatus === 'saved' && <DeliveryNotice lessonId={lesson.id} />}
       {nextEntry?.state === 'open' && (
         <IconCard
           isSelected
