@@ -13,6 +13,7 @@ import { useRunAction } from '../../hooks/useRunAction';
 import { useSheet } from '../../hooks/useSheet';
 import { useStyles } from '../../hooks/useStyles';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { listOpenDrafts } from '../../lib/learning/progress/ownLessons';
 import { IconCard } from './common/IconCard';
 import { OwnLessonRow } from './own/OwnLessonRow';
 
@@ -26,7 +27,7 @@ export function OwnLessonsScreen({ navigation }) {
   const { moveLesson } = useStoreActions('ownLessons');
   const runAction = useRunAction();
   const menu = useSheet();
-  const drafts = Array.from(draftsById.values()).filter(({ id }) => !recordsById.get(id)?.deleted);
+  const drafts = listOpenDrafts(draftsById, recordsById);
   const hasLessons = lessons.length + drafts.length > 0;
   const openBuilder = (lessonId) => navigation.navigate('LessonBuilder', { lessonId });
 

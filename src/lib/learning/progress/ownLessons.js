@@ -59,6 +59,10 @@ export function listOwnLessons(recordsById) {
     .sort((a, b) => a.order - b.order || a.id.localeCompare(b.id));
 }
 
+/** Returns the drafts that can be continued. That of a deleted lesson returns if the deletion is undone. */
+export const listOpenDrafts = (draftsById, recordsById) =>
+  Array.from(draftsById.values()).filter(({ id }) => !recordsById.get(id)?.deleted);
+
 /** Moves one of the ordered `lessons`, and returns those whose `order` changes. */
 export function reorderLessons(lessons, fromIndex, toIndex) {
   const movedLessons = lessons.filter((_, index) => index !== fromIndex);

@@ -11,6 +11,7 @@ import { useAppStore } from '../../../contexts/StoresContext';
 import { useSheet } from '../../../hooks/useSheet';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { formatCount } from '../../../lib/format';
+import { listOpenDrafts } from '../../../lib/learning/progress/ownLessons';
 import { describeLessonUse } from '../../../lib/teaching/describeAssignments';
 import { createOwnSection, listCourseSections } from '../../../lib/teaching/lessonSections';
 import { GroupedList } from '../common/GroupedList';
@@ -22,7 +23,11 @@ export function LessonsPane({ dashboard: { catalog, lessonGroupsById } }) {
   const navigation = useNavigation();
   const { createId } = useServices();
   const { isSplit } = useWindowLayout();
-  const draftCount = useAppStore('lessonDrafts', ({ draftsById }) => draftsById.size);
+  const recordsById = useAppStore('ownLessons', (state) => state.recordsById);
+  const draftCount = useAppStore(
+    'lessonDrafts',
+    ({ draftsById }) => listOpenDrafts(draftsById, recordsById).length,
+  );
   const [searchText, setSearchText] = useState('');
   const menu = useSheet();
   const assignLesson = ({ id }) => navigation.navigate('AssignLesson', { lessonId: id });
