@@ -62,7 +62,6 @@ export function SummaryList({ summary, actions, listLabel, ...listProps }) {
         </>
       }
       ListHeaderComponentStyle={styles.listHeader}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
       {...listProps}

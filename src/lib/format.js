@@ -22,3 +22,9 @@ export function formatSignedNumber(value) {
 
 /** Joins the non-empty `parts` with a middle dot. */
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
+
+const COPY_SUFFIX = ' (copy)';
+
+/** formatCopyName('Friday', 80) returns "Friday (copy)". A long `name` is cut to fit `maxLength`. */
+export const formatCopyName = (name, maxLength) =>
+  name.slice(0, maxLength - COPY_SUFFIX.length) + COPY_SUFFIX;

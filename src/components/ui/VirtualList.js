@@ -2,6 +2,9 @@ import { FlashList } from '@shopify/flash-list';
 import { useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 
+// FlashList would otherwise keep the old first row in view when the order or the results change.
+const NO_POSITION_TRACKING = { disabled: true };
+
 // FlashList throws on a layout event for an index that its data no longer has (Shopify/flash-list#2291).
 // Such an event belongs to a cell that has since moved or unmounted, so only the latest handler is called.
 function ListCell({ onLayout, index, ...viewProps }) {
@@ -20,5 +23,11 @@ function ListCell({ onLayout, index, ...viewProps }) {
  * FlashList drops layouts while it renders, and throws if that render is interrupted.
  */
 export function VirtualList(listProps) {
-  return <FlashList CellRendererComponent={ListCell} {...listProps} />;
+  return (
+    <FlashList
+      CellRendererComponent={ListCell}
+      maintainVisibleContentPosition={NO_POSITION_TRACKING}
+      {...listProps}
+    />
+  );
 }

@@ -1,15 +1,6 @@
+import { computeFnvHash } from '../computeFnvHash';
 import { EXERCISE_TYPES, getExerciseLabel } from './exerciseTypes';
 import { removeRandomItem, shuffleItems } from './random';
-
-const FNV_OFFSET_BASIS = 0x811c9dc5;
-const FNV_PRIME = 0x01000193;
-
-function hashText(text) {
-  let hash = FNV_OFFSET_BASIS;
-  for (let index = 0; index < text.length; index += 1)
-    hash = Math.imul(hash ^ text.charCodeAt(index), FNV_PRIME);
-  return (hash >>> 0).toString(36);
-}
 
 /** Adds the common fields to `content`. The id ignores the distractors and their order. */
 export function completeQuestion(type, content) {
@@ -29,7 +20,7 @@ export function completeQuestion(type, content) {
     input.correctId ?? input.correctIds,
   ]);
   return {
-    id: `${type}-${hashText(identity)}`,
+    id: `${type}-${computeFnvHash(identity).toString(36)}`,
     type,
     lessonId: null,
     isReview: false,

@@ -1,9 +1,9 @@
 import { DELETED_SONG_RETENTION_DAYS, MAX_TITLE_LENGTH } from '../../constants/limits';
 import { DEFAULT_KEY, DEFAULT_TIME_SIGNATURE } from '../../constants/music';
+import { formatCopyName } from '../format';
 import { NO_PAIRING } from './noPairing';
 
 const MS_PER_DAY = 24 * 60 * 60 * 1000;
-const COPY_SUFFIX = ' (copy)';
 
 export const BLANK_DRAFT = {
   title: '',
@@ -22,8 +22,7 @@ export function createSong(draft, id, nowMs) {
   return { ...NO_PAIRING, ...draft, id, createdAt: nowMs, updatedAt: nowMs, deleted: false };
 }
 
-export const getCopyTitle = (title) =>
-  title.slice(0, MAX_TITLE_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX;
+export const getCopyTitle = (title) => formatCopyName(title, MAX_TITLE_LENGTH);
 
 /** Returns whether a deleted `song` is past its retention period. */
 export const isSongExpired = (song, nowMs) =>

@@ -1,7 +1,6 @@
 import { UserFacingError } from '../errors';
+import { formatCopyName } from '../format';
 import { MAX_ENTRY_COUNT, MAX_SETLIST_NAME_LENGTH } from './setlistSchema';
-
-const COPY_SUFFIX = ' (copy)';
 
 export const createEntry = (id, songId) => ({
   id,
@@ -11,8 +10,7 @@ export const createEntry = (id, songId) => ({
   notes: null,
 });
 
-export const getCopyName = (name) =>
-  name.slice(0, MAX_SETLIST_NAME_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX;
+export const getCopyName = (name) => formatCopyName(name, MAX_SETLIST_NAME_LENGTH);
 
 /** Returns `entries` with `addedEntries` inserted at `index`. Throws past MAX_ENTRY_COUNT. */
 export function insertEntries(entries, index, addedEntries) {

@@ -1,10 +1,9 @@
 import { COURSE_LESSONS } from '../../constants/curriculum';
 import { EMPTY_PROGRESS, isLessonDone } from '../learning/progress/lessonProgress';
+import { compareDueDates } from '../teaching/dueDates';
 import { parseSharedLesson } from '../teaching/sharedLessons';
 
 const UNKNOWN_LESSON_TITLE = 'Lesson not available yet';
-// Sorts after every due date.
-const NO_DUE_DATE = '9999';
 
 const courseLessonsById = new Map(COURSE_LESSONS.map((lesson) => [lesson.id, lesson]));
 const lessonsByDocument = new WeakMap();
@@ -61,9 +60,7 @@ export function applyLocalProgress(assignment, progress = EMPTY_PROGRESS) {
 /** Returns `assignments` with the earliest due date first, then in the order of their creation. */
 export const sortByDueDate = (assignments) =>
   [...assignments].sort(
-    (a, b) =>
-      (a.dueDate ?? NO_DUE_DATE).localeCompare(b.dueDate ?? NO_DUE_DATE) ||
-      a.createdAt - b.createdAt,
+    (a, b) => compareDueDates(a.dueDate, b.dueDate) || a.createdAt - b.createdAt,
   );
 
 export const listEnrollmentAssignments = (enrollment, assignments) =>

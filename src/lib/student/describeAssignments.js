@@ -11,16 +11,16 @@ export function describeStatus({ status, bestScore, isResultPending }) {
 }
 
 /** Returns "Done", "Was due yesterday", "Due tomorrow" or "No due date". */
-export function describeDeadline(assignment, today) {
+export function describeDeadline(assignment, todayId) {
   if (isCompleted(assignment)) return 'Done';
-  return describeDueDate(assignment.dueDate, today);
+  return describeDueDate(assignment.dueDate, todayId);
 }
 
 /** Returns a line such as "3 to do · 1 overdue" for one teacher's `assignments`. */
-export function describeWorkload(assignments, today) {
+export function describeWorkload(assignments, todayId) {
   if (assignments.length === 0) return 'No assignments yet';
   const openCount = assignments.filter((assignment) => !isCompleted(assignment)).length;
-  const overdueCount = assignments.filter((assignment) => isOverdue(assignment, today)).length;
+  const overdueCount = assignments.filter((assignment) => isOverdue(assignment, todayId)).length;
   if (openCount === 0) return 'All done';
   return joinDetails(`${openCount} to do`, overdueCount > 0 && `${overdueCount} overdue`);
 }

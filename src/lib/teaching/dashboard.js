@@ -1,19 +1,11 @@
-import { isOverdue } from './dueDates';
+import { compareDueDates, isOverdue } from './dueDates';
 import { getLessonTitle } from './lessonCatalog';
 import { countDailyPasses, isCompleted, listUnfinished, summarizeResults } from './results';
 import { getStudentStatus } from './studentStatus';
 
-// Sorts after every due date.
-const NO_DUE_DATE = '9999';
-
 const collator = new Intl.Collator('en', { numeric: true });
 
 export const compareStudentNames = (a, b) => collator.compare(a.displayName, b.displayName);
-
-const compareDueDates = (a, b) => {
-  const [firstDay, secondDay] = [a ?? NO_DUE_DATE, b ?? NO_DUE_DATE];
-  return Number(firstDay > secondDay) - Number(firstDay < secondDay);
-};
 
 /** Orders unfinished assignments by due date, before the finished ones with the latest first. */
 export function compareAssignments(a, b) {

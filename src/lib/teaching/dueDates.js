@@ -26,3 +26,12 @@ export function describeDueDate(dueDate, todayId) {
   if (dueDate === null) return 'No due date';
   return `${dueDate < todayId ? 'Was due' : 'Due'} ${formatDay(dueDate, todayId)}`;
 }
+
+// Sorts after every due date.
+const NO_DUE_DATE = '9999';
+
+/** Orders due dates from the earliest, with null last. */
+export function compareDueDates(a, b) {
+  const [firstDay, secondDay] = [a ?? NO_DUE_DATE, b ?? NO_DUE_DATE];
+  return Number(firstDay > secondDay) - Number(firstDay < secondDay);
+}

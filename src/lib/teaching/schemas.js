@@ -28,7 +28,6 @@ export const assignmentSchema = z.object({
   teacherId: z.string(),
   studentId: z.string(),
   lessonId: z.string(),
-  // The rules accept a day that the month lacks, such as 31 February.
   dueDate: z.string().refine(isDueDate).nullable().catch(null),
   createdAt: timestampSchema,
   studentUserId: optionalTextSchema,

@@ -56,7 +56,7 @@ function SignedInBody() {
   const enrollments = useAppStore('enrollments', (state) => state.enrollments);
   const assignments = useAssignments();
   const results = useStudentResults();
-  const today = useTodayId();
+  const todayId = useTodayId();
   const notice = <ConnectionNotice results={results} />;
 
   if (enrollments.length === 0 || results.some(({ documents }) => documents === null)) {
@@ -79,7 +79,7 @@ function SignedInBody() {
           key={enrollment.id}
           enrollment={enrollment}
           assignments={listEnrollmentAssignments(enrollment, assignments)}
-          today={today}
+          todayId={todayId}
         />
       ))}
       <Button
@@ -95,7 +95,7 @@ function SignedInBody() {
     <SplitBody isTopAligned lead={lead}>
       <AssignmentSections
         assignments={assignments}
-        today={today}
+        todayId={todayId}
         showsTeacher={enrollments.length > 1}
       />
     </SplitBody>

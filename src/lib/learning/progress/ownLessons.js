@@ -1,8 +1,7 @@
 import { z } from 'zod';
+import { formatCopyName } from '../../format';
 import { EXERCISE_TYPE_OPTIONS } from '../exerciseTypes';
 import { DEFAULT_PASS_SCORE, LESSON_LIMITS, lessonSchema } from '../lessonSchema';
-
-const COPY_SUFFIX = ' (copy)';
 
 export const BLANK_PAGE = { title: '', text: '', figure: null };
 
@@ -48,8 +47,7 @@ export function createBlankLesson(id) {
   };
 }
 
-export const getLessonCopyTitle = (title) =>
-  title.slice(0, LESSON_LIMITS.titleLength - COPY_SUFFIX.length) + COPY_SUFFIX;
+export const getLessonCopyTitle = (title) => formatCopyName(title, LESSON_LIMITS.titleLength);
 
 /** Returns the lessons of the records that are not deleted, in the user's order. */
 export function listOwnLessons(recordsById) {

@@ -13,8 +13,6 @@ import { ArrangementCard } from './ArrangementCard';
 const MIN_COLUMN_WIDTH = 340;
 const CELL_PADDING = spacingScale.md / 2;
 const NO_ENTRIES = [];
-// FlashList would otherwise keep the old first card in view when a newer one arrives.
-const NO_POSITION_TRACKING = { disabled: true };
 
 const getEntryId = ({ id }) => id;
 
@@ -96,7 +94,6 @@ export function ArrangementList({
           ListFooterComponent={isLoaded && nextPage ? <NextPageButton {...nextPage} /> : null}
           onEndReached={nextPage?.status === 'ready' ? nextPage.load : undefined}
           refreshControl={refreshControl}
-          maintainVisibleContentPosition={NO_POSITION_TRACKING}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.gutters}

@@ -17,7 +17,7 @@ const MAX_ASSIGNMENT_COUNT = 2;
 
 function TeacherCard({ teacherName, assignments }) {
   const navigation = useNavigation();
-  const today = useTodayId();
+  const todayId = useTodayId();
   const nextAssignments = assignments
     .filter((assignment) => !isCompleted(assignment))
     .slice(0, MAX_ASSIGNMENT_COUNT);
@@ -26,11 +26,11 @@ function TeacherCard({ teacherName, assignments }) {
       <ListRow
         leading={<Avatar name={teacherName} />}
         title={teacherName}
-        subtitle={joinDetails('Your teacher', describeWorkload(assignments, today))}
+        subtitle={joinDetails('Your teacher', describeWorkload(assignments, todayId))}
         onPress={() => navigation.navigate('Teachers')}
       />
       {nextAssignments.map((assignment) => (
-        <AssignmentRow key={assignment.id} assignment={assignment} today={today} />
+        <AssignmentRow key={assignment.id} assignment={assignment} todayId={todayId} />
       ))}
     </CardList>
   );

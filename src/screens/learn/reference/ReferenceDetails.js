@@ -10,6 +10,7 @@ import { Column, Row } from '../../../components/ui/Stack';
 import { sizes, spacingScale } from '../../../constants/tokens';
 import { useSetting } from '../../../hooks/useSetting';
 import { getMidiNote } from '../../../lib/learning/fretboard';
+import { getFingeringNotes } from '../../../lib/music/fingeringMetrics';
 import { describeFingering, getFingerings } from '../../../lib/music/fingerings';
 import { EmphasizedText } from '../common/RichText';
 import { Tile } from '../common/Tile';
@@ -22,15 +23,6 @@ const LABEL_FIELDS = [
   { value: 'label', label: 'Note names' },
   { value: 'degree', label: 'Degrees' },
 ];
-
-// A fingering lists its frets from string 6, relative to baseFret, with -1 for a muted string.
-function listMidiNotes({ frets, baseFret }) {
-  return frets.flatMap((fret, index) =>
-    fret < 0
-      ? []
-      : [getMidiNote({ string: frets.length - index, fret: fret && fret + baseFret - 1 })],
-  );
-}
 
 function ChordShapes({ fingerings, player }) {
   const [isLeftHanded] = useSetting('isLeftHanded');
@@ -46,7 +38,7 @@ function ChordShapes({ fingerings, player }) {
           <Tile
             key={index}
             accessibilityLabel={`Shape ${index + 1}. ${describeFingering(fingering)}`}
-            onPress={() => player.playNotes(listMidiNotes(fingering), STRUM_INTERVAL_MS)}
+            onPress={() => player.playNotes(getFingeringNotes(fingering), STRUM_INTERVAL_MS)}
           >
             <FingeringDiagram
               fingering={fingering}

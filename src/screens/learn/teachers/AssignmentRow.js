@@ -11,18 +11,18 @@ import { describeDeadline, describeStatus } from '../../../lib/student/describeA
 import { isOverdue } from '../../../lib/teaching/dueDates';
 import { isCompleted } from '../../../lib/teaching/results';
 
-function getIconProps(assignment, today) {
+function getIconProps(assignment, todayId) {
   if (isCompleted(assignment)) return { name: 'checkmark', color: 'success' };
-  if (isOverdue(assignment, today)) return { name: 'alarm', color: 'warning' };
+  if (isOverdue(assignment, todayId)) return { name: 'alarm', color: 'warning' };
   return { name: 'easel', color: 'accentSecondaryText' };
 }
 
 /** A row of a CardList that opens the lesson of an `assignment` from useAssignments. */
-export function AssignmentRow({ assignment, today, showsTeacher = false }) {
+export function AssignmentRow({ assignment, todayId, showsTeacher = false }) {
   const navigation = useNavigation();
   const { lessonId, title, teacherName } = assignment;
-  const iconProps = getIconProps(assignment, today);
-  const deadline = describeDeadline(assignment, today);
+  const iconProps = getIconProps(assignment, todayId);
+  const deadline = describeDeadline(assignment, todayId);
   const details = joinDetails(describeStatus(assignment), showsTeacher && `From ${teacherName}`);
   return (
     <Touchable

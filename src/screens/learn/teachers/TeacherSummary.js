@@ -10,7 +10,7 @@ import { useRunAction } from '../../../hooks/useRunAction';
 import { describeWorkload } from '../../../lib/student/describeAssignments';
 
 /** One teacher, with the state of their `assignments` and the way to leave. */
-export function TeacherSummary({ enrollment, assignments, today }) {
+export function TeacherSummary({ enrollment, assignments, todayId }) {
   const { leaveTeacher } = useStoreActions('enrollments');
   const { showToast } = useStoreActions('toasts');
   const runAction = useRunAction();
@@ -29,7 +29,7 @@ export function TeacherSummary({ enrollment, assignments, today }) {
         <Column isFlexible>
           <AppText variant="bodyStrong">{teacherName}</AppText>
           <AppText variant="caption" color="textSecondary">
-            {describeWorkload(assignments, today)}
+            {describeWorkload(assignments, todayId)}
           </AppText>
         </Column>
         <Button

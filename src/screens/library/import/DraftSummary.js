@@ -1,6 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { SongCover } from '../../../components/music/SongCover';
 import { AppText } from '../../../components/ui/AppText';
 import { BottomSheet } from '../../../components/ui/BottomSheet';
@@ -10,6 +8,7 @@ import { Column, Row } from '../../../components/ui/Stack';
 import { ValueTile } from '../../../components/ui/ValueTile';
 import { DEFAULT_BPM } from '../../../constants/music';
 import { sizes } from '../../../constants/tokens';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import {
   getChangedFields,
   getSongFormValues,
@@ -23,11 +22,7 @@ import { SongDetailsFields } from '../SongDetailsFields';
 /** The detected title, key, capo and tempo. `onChangeDetails` receives the fields the user changed. */
 export function DraftSummary({ draft, onChangeDetails }) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const form = useForm({
-    resolver: zodResolver(songDetailsSchema),
-    defaultValues: getSongFormValues(draft),
-    shouldFocusError: false,
-  });
+  const form = useSchemaForm(songDetailsSchema, getSongFormValues(draft));
 
   function openSheet() {
     form.reset(getSongFormValues(draft));

@@ -29,7 +29,7 @@ function renderBrackets(text) {
   );
 }
 
-/** One row of createImportPreview. Consecutive rows form one card. */
+/** One row of listPreviewRows. Consecutive rows form one card. */
 export function PreviewRow({ row: { kind, text, toggle }, isFirst, isLast, onSetKind }) {
   const styles = useStyles(createStyles);
   return (

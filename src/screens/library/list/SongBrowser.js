@@ -25,8 +25,6 @@ import { SongRow } from './SongRow';
 import { SortButton } from './SortButton';
 
 const SIDE_PANEL_WIDTH = 340;
-// FlashList would otherwise keep the old first row in view when the order or the results change.
-const NO_POSITION_TRACKING = { disabled: true };
 
 const getSongId = (song) => song.id;
 
@@ -113,7 +111,6 @@ export function SongBrowser() {
           ListHeaderComponent={header}
           ListEmptyComponent={noResults}
           ListFooterComponent={isSearching ? null : footer}
-          maintainVisibleContentPosition={NO_POSITION_TRACKING}
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.list}

@@ -5,9 +5,6 @@ import { sizes, spacingScale } from '../../../constants/tokens';
 import { useStyles } from '../../../hooks/useStyles';
 import { SetlistCard } from './SetlistCard';
 
-// FlashList would otherwise scroll to follow a setlist that the header has replaced.
-const NO_POSITION_TRACKING = { disabled: true };
-
 const getSetlistId = (setlist) => setlist.id;
 const renderSetlist = ({ item }) => <SetlistCard setlist={item} />;
 
@@ -28,7 +25,6 @@ export function SetlistList({ setlists, footer, children }) {
         renderItem={renderSetlist}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
-        maintainVisibleContentPosition={NO_POSITION_TRACKING}
         contentContainerStyle={styles.list}
       />
     </Column>

@@ -1,26 +1,22 @@
-import { useState } from 'react';
 import { ActionSheet } from '../../../components/ui/ActionSheet';
 import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
 import { IconButton } from '../../../components/ui/IconButton';
 import { useStoreActions } from '../../../contexts/StoresContext';
 import { useRunAction } from '../../../hooks/useRunAction';
+import { useSheetGroup } from '../../../hooks/useSheetGroup';
 
 /** The header button that replaces or removes the song's track. */
 export function TrackMenu({ songId, onReplace }) {
   const runAction = useRunAction();
   const { removeTrack } = useStoreActions('tracks');
-  const [sheetName, setSheetName] = useState(null);
-  const getSheetProps = (name) => ({
-    isVisible: sheetName === name,
-    onClose: () => setSheetName(null),
-  });
+  const { openSheet, getSheetProps } = useSheetGroup();
   const actions = [
     { label: 'Replace track', icon: 'swap-horizontal', onPress: onReplace },
     {
       label: 'Remove track',
       icon: 'trash-outline',
       isDestructive: true,
-      onPress: () => setSheetName('remove'),
+      onPress: () => openSheet('remove'),
     },
   ];
   return (
@@ -28,7 +24,7 @@ export function TrackMenu({ songId, onReplace }) {
       <IconButton
         icon="ellipsis-horizontal"
         accessibilityLabel="Track options"
-        onPress={() => setSheetName('menu')}
+        onPress={() => openSheet('menu')}
       />
       <ActionSheet title="Backing track" actions={actions} {...getSheetProps('menu')} />
       <ConfirmSheet

@@ -6,9 +6,6 @@ import { VirtualList } from '../../../components/ui/VirtualList';
 import { sizes, spacingScale } from '../../../constants/tokens';
 import { useStyles } from '../../../hooks/useStyles';
 
-// FlashList would otherwise keep the old first row in view when the order or the results change.
-const NO_POSITION_TRACKING = { disabled: true };
-
 const getRowKey = ({ key }) => key;
 const getRowType = ({ item }) => (item ? 'item' : 'heading');
 
@@ -63,7 +60,6 @@ export function GroupedList({ sections, renderItem, header, footer, emptyView })
           )
         }
         ListEmptyComponent={emptyView}
-        maintainVisibleContentPosition={NO_POSITION_TRACKING}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

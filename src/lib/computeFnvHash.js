@@ -1,0 +1,10 @@
+const FNV_OFFSET_BASIS = 0x811c9dc5;
+const FNV_PRIME = 0x01000193;
+
+/** Returns the unsigned 32-bit FNV-1a hash of the UTF-16 code units of `text`. */
+export function computeFnvHash(text) {
+  let hash = FNV_OFFSET_BASIS;
+  for (let index = 0; index < text.length; index += 1)
+    hash = Math.imul(hash ^ text.charCodeAt(index), FNV_PRIME);
+  return hash >>> 0;
+}
