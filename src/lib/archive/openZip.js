@@ -1,4 +1,5 @@
 import { MAX_CHART_FILE_BYTES } from '../../constants/limits';
+import { createReadAheadFile } from './zip/createReadAheadFile';
 import { isSystemPath, isUnsafePath } from './zip/entryPaths';
 import { readCentralDirectory } from './zip/readCentralDirectory';
 import { readEntryData } from './zip/readEntryData';
@@ -62,7 +63,8 @@ export async function openZip(file) {
     if (bufferedBytes + byteCount > MAX_BUFFERED_BYTES) throw createTotalSizeError();
     bufferedBytes += byteCount;
   }
+  const readAheadFile = createReadAheadFile(file);
   return (await readCentralDirectory(file))
     .filter(({ path }) => !isSystemPath(path))
-    .map((header) => createEntry(file, header, reserveMemory));
+    .map((header) => createEntry(readAheadFile, header, reserveMemory));
 }

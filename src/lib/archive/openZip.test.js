@@ -148,3 +148,14 @@ it('refuses to buffer more than 200 MB of one zip', async () => {
   await Promise.allSettled(Array.from({ length: 10 }, () => entry.readBytes()));
   await expect(entry.readBytes()).rejects.toThrow('It can hold up to 200 MB of chord sheets.');
 });
+
+it('reads 100 short entries with one readRange call', async () => {
+  const contents = Object.fromEntries(
+    Array.from({ length: 100 }, (_, index) => [`${index}.cho`, CHART]),
+  );
+  const file = createMemoryFile('archive.zip', await createZipBytes(contents));
+  const entries = await openZip(file);
+  const readSpy = jest.spyOn(file, 'readRange');
+  for (const entry of entries) await entry.readBytes();
+  expect(readSpy).toHaveBeenCalledTimes(1);
+});
