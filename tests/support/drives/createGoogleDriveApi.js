@@ -49,6 +49,7 @@ function parseMultipart({ headers, body }) {
 export function createGoogleDriveApi() {
   const filesById = new Map();
   const changedIds = [];
+  const racingWrites = [];
   let isFull = false;
 
   function updateFile(id, changes) {
@@ -58,6 +59,7 @@ export function createGoogleDriveApi() {
         size: String(Buffer.byteLength(file.text)),
         headRevisionId: randomUUID(),
       });
+      file.history = [...(file.history ?? []), { id: file.headRevisionId, text: file.text }];
     }
     filesById.set(id, file);
     changedIds.push(id);
@@ -117,12 +119,27 @@ export function createGoogleDriveApi() {
     return { body: describeFile(id ? updateFile(id, fields) : createFile(fields)) };
   }
 
+  function routeRevisionRequest({ method, body }, id, revisionId) {
+    const { history } = filesById.get(id);
+    if (!revisionId) return { body: { revisions: history } };
+    const revision = history.find((entry) => entry.id === revisionId);
+    if (method === 'PATCH') return { body: Object.assign(revision, JSON.parse(body)) };
+    return revision.keepForever
+      ? { body: revision.text }
+      : createError(403, 'cannotDownloadRevision');
+  }
+
   function routeRequest(request) {
+    const revisionMatch = request.path.match(/^\/api\/files\/([^/]+)\/revisions(?:\/(.+))?$/);
+    if (revisionMatch) return routeRevisionRequest(request, ...revisionMatch.slice(1));
     const [, path, id] = request.path.match(/^(.*?)(?:(?<=files)\/([^/]+))?$/);
+    if (request.method === 'PATCH') racingWrites.shift()?.(id);
     const routes = {
       'GET /api/files': () => listFiles(request.query),
       'GET /api/files/id': () => readFile(request, id),
-      'PATCH /api/files/id': () => ({ body: updateFile(id, JSON.parse(request.body)) }),
+      'PATCH /api/files/id': () => ({
+        body: describeFile(updateFile(id, JSON.parse(request.body))),
+      }),
       'GET /api/changes': () => listChanges(request.query),
       'POST /api/files': () => ({ body: describeFile(createFile(JSON.parse(request.body))) }),
       'POST /upload/files': () => uploadFile(request),
@@ -165,6 +182,9 @@ export function createGoogleDriveApi() {
         ? updateFile(file.id, { text })
         : createFile({ name, text, parents: getDirectoryIds() });
     },
+    /** Saves `editText(currentText)` to the file of the next PATCH, just before that request applies. */
+    saveBeforeNextWrite: (editText) =>
+      racingWrites.push((id) => updateFile(id, { text: editText(filesById.get(id).text) })),
     removeFile(id) {
       filesById.delete(id);
       changedIds.push(id);

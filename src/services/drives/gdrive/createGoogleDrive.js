@@ -5,9 +5,11 @@ import { createOAuthSession } from '../createOAuthSession';
 import { createResponseError, parseResponse } from '../responses';
 import { createFormRequest, sendRequest } from '../sendRequest';
 import { createGoogleDriveLister } from './createGoogleDriveLister';
+import { createGoogleRevisions } from './createGoogleRevisions';
 import {
   assertSuccess,
   createDriveFile,
+  createJsonContent,
   createMultipartContent,
   FILE_FIELDS,
   fileSchema,
@@ -22,6 +24,12 @@ function parseLiveFile(response) {
   return createDriveFile(file);
 }
 
+const createChangedError = (revision, expectedRevision) =>
+  createDriveError(
+    'drive-changed',
+    new Error(`revision (${revision}) differs from expectedRevision (${expectedRevision})`),
+  );
+
 /** Returns the DriveSync for Google Drive with the `drive.file` scope. See docs/sync-format.md. */
 export function createGoogleDrive(dependencies) {
   const { config, createId, timeoutMs } = dependencies;
@@ -30,17 +38,14 @@ export function createGoogleDrive(dependencies) {
   const lister = createGoogleDriveLister({ apiUrl: config.apiUrl, sendApiRequest });
 
   const getFileUrl = (id) => `${config.apiUrl}/files/${encodeURIComponent(id)}`;
+  const revisions = createGoogleRevisions({ getFileUrl, sendApiRequest });
 
-  // Drive v3 has no compare-and-swap, so this read and the write that follows are not atomic.
+  // Drive v3 has no compare-and-swap, so another write can land between this read and the write that follows.
   async function assertRevision(id, expectedRevision) {
     const { revision } = parseLiveFile(
       await sendApiRequest({ url: `${getFileUrl(id)}?fields=${FILE_FIELDS}` }),
     );
-    if (revision === expectedRevision) return;
-    throw createDriveError(
-      'drive-changed',
-      new Error(`revision (${revision}) differs from expectedRevision (${expectedRevision})`),
-    );
+    if (revision !== expectedRevision) throw createChangedError(revision, expectedRevision);
   }
 
   async function sendUpload({ method, path, metadata, text }) {
@@ -68,14 +73,32 @@ export function createGoogleDrive(dependencies) {
     }
   }
 
+  const writeContent = (id, text) =>
+    sendUpload({ method: 'PATCH', path: `files/${encodeURIComponent(id)}`, metadata: {}, text });
+
   async function replaceFile({ id, text, expectedRevision }) {
-    if (expectedRevision) await assertRevision(id, expectedRevision);
-    return sendUpload({
+    if (!expectedRevision) return writeContent(id, text);
+    await assertRevision(id, expectedRevision);
+    const file = await writeContent(id, text);
+    const overwrittenRevision = await revisions.findOverwrittenRevision(
+      id,
+      expectedRevision,
+      file.revision,
+    );
+    if (!overwrittenRevision) return file;
+    // Restoring that content gives the result of a failed compare-and-swap.
+    const overwrittenText = await revisions.downloadRevision(id, overwrittenRevision);
+    await replaceFile({ id, text: overwrittenText, expectedRevision: file.revision });
+    throw createChangedError(overwrittenRevision, expectedRevision);
+  }
+
+  async function setTrashed(id, trashed) {
+    const response = await sendApiRequest({
+      url: `${getFileUrl(id)}?fields=${FILE_FIELDS}`,
       method: 'PATCH',
-      path: `files/${encodeURIComponent(id)}`,
-      metadata: {},
-      text,
+      ...createJsonContent({ trashed }),
     });
+    return createDriveFile(parseResponse(assertSuccess(response), fileSchema));
   }
 
   return {
@@ -85,13 +108,10 @@ export function createGoogleDrive(dependencies) {
 
     async remove({ id, expectedRevision }) {
       await assertRevision(id, expectedRevision);
-      const response = await sendApiRequest({
-        url: `${getFileUrl(id)}?fields=id`,
-        method: 'PATCH',
-        headers: { 'Content-Type': 'application/json' },
-        body: JSON.stringify({ trashed: true }),
-      });
-      assertSuccess(response);
+      const { revision } = await setTrashed(id, true);
+      if (revision === expectedRevision) return;
+      await setTrashed(id, false);
+      throw createChangedError(revision, expectedRevision);
     },
 
     connect() {

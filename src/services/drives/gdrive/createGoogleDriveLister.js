@@ -7,6 +7,7 @@ import {
   assertSuccess,
   changePageSchema,
   createDriveFile,
+  createJsonContent,
   DIRECTORY_METADATA,
   DIRECTORY_QUERY,
   FILE_FIELDS,
@@ -61,8 +62,7 @@ export function createGoogleDriveLister({ apiUrl, sendApiRequest }) {
     const response = await sendApiRequest({
       url: `${apiUrl}/files?fields=${FILE_FIELDS}`,
       method: 'POST',
-      headers: { 'Content-Type': 'application/json' },
-      body: JSON.stringify(DIRECTORY_METADATA),
+      ...createJsonContent(DIRECTORY_METADATA),
     });
     return parseResponse(assertSuccess(response), fileSchema);
   }

@@ -75,6 +75,11 @@ export function formatChildrenQuery(directoryIds) {
   return `(${clauses.join(' or ')}) and trashed = false`;
 }
 
+export const createJsonContent = (value) => ({
+  headers: { 'Content-Type': 'application/json' },
+  body: JSON.stringify(value),
+});
+
 /** Returns the headers and body of a multipart upload. `boundary` must not occur in `text`. */
 export function createMultipartContent({ metadata, text, boundary }) {
   const lines = [

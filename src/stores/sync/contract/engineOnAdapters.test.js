@@ -7,7 +7,7 @@ import { createSyncDevice } from '../../../../tests/support/sync/createSyncDevic
 
 describe.each([
   ['dropbox', startDropboxFixture, 4],
-  ['gdrive', startGoogleDriveFixture, 5],
+  ['gdrive', startGoogleDriveFixture, 6],
 ])('the sync engine on the %s adapter', (provider, startFixture, editRequestCount) => {
   const fixture = setUpDriveFixture(startFixture);
 

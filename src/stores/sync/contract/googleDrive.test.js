@@ -88,3 +88,33 @@ it('keeps the grant of the other devices on a disconnect', async () => {
   await fixture.drive.disconnect();
   expect(fixture.server.oauth.hasGrant()).toBe(true);
 });
+
+describe('when a computer saves between the revision check and the write', () => {
+  async function createRacedFile(...texts) {
+    const { id, name, revision } = await fixture.createFile('Gate.cho');
+    for (const text of texts) fixture.remote.saveBeforeNextWrite(() => text);
+    return { id, name, expectedRevision: revision };
+  }
+
+  it('rejects the upload and restores that save', async () => {
+    const file = await createRacedFile('computer');
+    await expect(fixture.drive.upload({ ...file, text: 'phone' })).rejects.toMatchObject({
+      code: 'drive-changed',
+    });
+    expect(await fixture.drive.download(file.id)).toBe('computer');
+  });
+
+  it('restores a second save that races with the restore', async () => {
+    const file = await createRacedFile('first', 'second');
+    await expect(fixture.drive.upload({ ...file, text: 'phone' })).rejects.toMatchObject({
+      code: 'drive-changed',
+    });
+    expect(await fixture.drive.download(file.id)).toBe('second');
+  });
+
+  it('rejects the removal and takes the file out of the trash', async () => {
+    const file = await createRacedFile('computer');
+    await expect(fixture.drive.remove(file)).rejects.toMatchObject({ code: 'drive-changed' });
+    expect(getNames(await fixture.drive.list(null))).toEqual(['Gate.cho']);
+  });
+});
