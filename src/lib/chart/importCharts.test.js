@@ -129,6 +129,18 @@ describe('header', () => {
     );
   });
 
+  it('reads a capitalized first line of over 80 characters as the title', () => {
+    const title =
+      'The Ballad of the Old Gate by the River (Live at the Town Hall, with the Winter Choir)';
+    expect(importLines(title, '', 'G  C', 'La la').title).toBe(title);
+  });
+
+  it('keeps a first line of over 80 characters of prose in the chart', () => {
+    const note =
+      'Play this slowly, with the thumb on the bass strings, and let the last chord ring out';
+    expect(importLines(note, '', 'G  C', 'La la').chordPro).toContain(note);
+  });
+
   it('uses fileTitle if the text has no title', () => {
     expect(importCharts('[G]La', { fileTitle: 'gate song' })[0].title).toBe('gate song');
   });

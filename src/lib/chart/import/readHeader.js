@@ -6,7 +6,8 @@ import { splitLeadingHeading } from '../parse/headings';
 import { resolveMarkup } from '../parse/markup';
 import { parseCapo, parseHeaderTags } from './headerTags';
 
-const MAX_TITLE_LINE_LENGTH = 80;
+const MAX_SHORT_LINE_LENGTH = 80;
+const CAPITALIZED_WORD_PATTERN = /^\P{L}*\p{Lu}/u;
 const CHORD_SITE_TITLE_PATTERN = /^(.+?) (?:guitar )?(?:chords|tabs?)(?: by (.+))?$/i;
 const DISPLAYED_TAG_NAMES = [
   'tuning',
@@ -92,14 +93,20 @@ function includeUnknownTags(headerLines) {
   includeNeighbours([...headerLines].reverse());
 }
 
-// One or two short lines at the top, set apart from the lyrics, are the title and the artist.
+// A long first line is usually a note in prose, unless most of its words are capitalized.
+function isNameText(text) {
+  if (text.length <= MAX_SHORT_LINE_LENGTH) return true;
+  if (text.length > MAX_TITLE_LENGTH) return false;
+  const words = text.split(/\s+/);
+  return words.filter((word) => CAPITALIZED_WORD_PATTERN.test(word)).length > words.length / 2;
+}
+
+// One or two lines at the top, set apart from the lyrics, are the title and the artist.
 function readTitleLines(fields, lines) {
   const firstIndex = lines.findIndex(({ kind }) => kind !== 'blank' && kind !== 'rule');
   const [first, second, third] = lines.slice(firstIndex, firstIndex + 3);
   const isNameLine = (line) =>
-    line?.kind === 'lyrics' &&
-    !line.isOverridden &&
-    line.text.trim().length <= MAX_TITLE_LINE_LENGTH;
+    line?.kind === 'lyrics' && !line.isOverridden && isNameText(line.text.trim());
   const isSeparator = (line) => ['blank', 'rule', 'converted', 'heading'].includes(line?.kind);
   const hasBody = lines
     .slice(firstIndex + 2)
