@@ -36,7 +36,7 @@ module.exports = defineConfig({
   forbidOnly: true,
   // The tests mostly wait, but they share one functions emulator.
   workers: availableParallelism() >= 4 ? 4 : 2,
-  // A listener on the Firestore emulator can miss a write. The report lists a retried test as flaky.
+  // The Firestore emulator can lose a listener's update: see docs/server.md.
   retries: process.env.CI ? 1 : 0,
   timeout: 60000,
   expect: { timeout: 10000 },

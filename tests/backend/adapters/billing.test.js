@@ -1,5 +1,11 @@
 import { createLogin, createStorePurchase } from '../../support/accountFixtures';
-import { startDevice, startSignedInDevice, stopDevices, waitUntil } from './startDevice';
+import {
+  startDevice,
+  startListeningDevice,
+  startSignedInDevice,
+  stopDevices,
+  waitUntil,
+} from './startDevice';
 
 const waitForTier = (device, expectedTier) =>
   waitUntil(() => expect(device.getTier()).toBe(expectedTier));
@@ -18,7 +24,7 @@ it('grants and finishes a purchase made without an account', async () => {
 
 it('binds a signed-out purchase at sign-in and delivers it to another device', async () => {
   const login = await createLogin();
-  const tablet = await startSignedInDevice(login);
+  const tablet = await startListeningDevice(login);
   await startSignedInDevice(login, createOwnerOptions());
   await waitForTier(tablet, 'pro');
 });

@@ -1,12 +1,16 @@
 import { createLogin, createProgress } from '../../support/accountFixtures';
-import { startSignedInDevice, stopDevices, waitUntil } from './startDevice';
+import {
+  startListeningDevice,
+  startSignedInDevice,
+  stopDevices,
+  waitUntil,
+  waitUntilSynced,
+} from './startDevice';
 
 const LESSON_ID = 'lesson-a';
 const createStoredProgress = (bestScore) => ({
   records: { lessonProgress: [createProgress(LESSON_ID, bestScore)] },
 });
-const waitUntilSynced = (device) =>
-  waitUntil(() => expect(device.getSync()).toEqual({ status: 'synced', queuedCount: 0 }));
 
 /** Records a score while uploads fail, and returns the function that lets them succeed again. */
 async function queueScore(device, score) {
@@ -26,7 +30,7 @@ afterEach(async () => {
 
 it('delivers a new score to another device', async () => {
   const login = await createLogin();
-  const [phone, tablet] = [await startSignedInDevice(login), await startSignedInDevice(login)];
+  const [phone, tablet] = [await startListeningDevice(login), await startListeningDevice(login)];
   await phone.recordAttempt(LESSON_ID, { score: 80, hasPassed: true });
   await waitUntil(() => expect(tablet.getBestScore(LESSON_ID)).toBe(80));
 });
@@ -48,8 +52,7 @@ it.each([
 
 it('uploads queued progress when the connection returns', async () => {
   const login = await createLogin();
-  const [phone, tablet] = [await startSignedInDevice(login), await startSignedInDevice(login)];
-  await waitUntilSynced(phone);
+  const [phone, tablet] = [await startListeningDevice(login), await startListeningDevice(login)];
   const restoreUploads = await queueScore(phone, 75);
   restoreUploads();
   phone.reconnect();
@@ -76,7 +79,7 @@ it('neither shows nor uploads queued progress under another account', async () =
 
 it('uploads the queue when its account signs in again', async () => {
   const login = await createLogin();
-  const [phone, tablet] = [await startSignedInDevice(login), await startSignedInDevice(login)];
+  const [phone, tablet] = [await startListeningDevice(login), await startListeningDevice(login)];
   const restoreUploads = await queueScore(phone, 75);
   await phone.signOut();
   restoreUploads();

@@ -35,6 +35,7 @@ it('delivers a write to the live query of another device, with the server time',
   const login = await createPremiumLogin();
   const [phone, tablet] = [await startSignedInDevice(login), await startSignedInDevice(login)];
   const getResult = observeQuery(tablet, getBlocksQuery(tablet));
+  await waitUntil(() => expect(getResult().status).toBe('ready'));
   const startMs = Date.now();
   await enqueueBlock(phone, 'other');
   await waitUntil(() => expect(getResult().documents[0].createdAt).toBeGreaterThanOrEqual(startMs));

@@ -14,9 +14,6 @@ import { loadTestStores } from '../../support/loadTestStores';
 const POLL_INTERVAL_MS = 50;
 const POLL_TIMEOUT_MS = 20000;
 
-// A listener on the Firestore emulator can miss a write. The first failure is still printed.
-if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });
-
 const runningDevices = [];
 
 const getActions = (store) =>
@@ -70,6 +67,19 @@ export async function startSignedInDevice(login, options) {
   await device.signInWithPassword(login);
   return device;
 }
+
+/**
+ * Resolves once the listeners of a signed-in `device` have their first snapshot. The Firestore
+ * emulator can lose a write that commits while a listener starts (docs/server.md).
+ */
+export async function startListeningDevice(login) {
+  const device = await startSignedInDevice(login);
+  await waitUntilSynced(device);
+  return device;
+}
+
+export const waitUntilSynced = (device) =>
+  waitUntil(() => expect(device.getSync()).toEqual({ status: 'synced', queuedCount: 0 }));
 
 /** Ends every listener and timer, which would otherwise keep Jest running. */
 export async function stopDevices() {
