@@ -15,7 +15,7 @@ const REPLACEMENT_CHARACTER = '\ufffd';
 const decodeUtf8 = (bytes) => new TextDecoder().decode(bytes);
 
 function importEditedChart(bytes) {
-  const drafts = importCharts(decodeText(bytes));
+  const drafts = importCharts(decodeText(bytes).text);
   if (drafts.length === 1) return drafts[0];
   throw new UserFacingError('several-songs', 'It holds more than one song. Add it through Import.');
 }

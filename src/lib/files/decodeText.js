@@ -21,7 +21,7 @@ const DECODER_NAMES = {
   kz1048: 'windows-1251',
 };
 
-/** Decodes `bytes` in their detected encoding. Throws a UserFacingError if they are not text. */
+/** Returns `{ text, encoding }` for `bytes` in their detected encoding. Throws a UserFacingError if they are not text. */
 export function decodeText(bytes) {
   const { encoding } = chardet.detect(bytes, {
     includeEncodings: Object.keys(DECODER_NAMES),
@@ -29,7 +29,7 @@ export function decodeText(bytes) {
     maxBytes: bytes.length + 1,
   });
   if (!encoding) throw createBinaryFileError();
-  return decode(bytes, DECODER_NAMES[encoding]);
+  return { text: decode(bytes, DECODER_NAMES[encoding]), encoding: DECODER_NAMES[encoding] };
 }
 
 /** jschardet decompresses its model on first use, which takes seconds. Call this while the user waits anyway. */

@@ -20,8 +20,8 @@ async function readPdfText(bytes, fileTitle, { pdfReader, signal, onPdfProgress 
 }
 
 /**
- * Reads a picked file or zip entry of `{ name, size, readBytes }` into `{ text, fileTitle }`. The
- * size limit is checked before any byte is read, and the content, not the name, decides the format.
+ * Reads a picked file or zip entry of `{ name, size, readBytes }` into `{ text, fileTitle, encoding }`.
+ * The size limit is checked before any byte is read, and the content, not the name, decides the format.
  * A PDF needs `pdfOptions`: `{ pdfReader, signal, onPdfProgress }`.
  */
 export async function readChartFile(file, pdfOptions) {
@@ -31,5 +31,5 @@ export async function readChartFile(file, pdfOptions) {
   const kind = detectFileKind(bytes);
   if (kind === 'pdf') return { text: await readPdfText(bytes, fileTitle, pdfOptions), fileTitle };
   if (kind !== 'text') throw createFileError(`${kind}-file`);
-  return { text: decodeText(bytes), fileTitle };
+  return { ...decodeText(bytes), fileTitle };
 }

@@ -2,6 +2,7 @@ import { listSongTexts } from '../chart/importCharts';
 import { UserFacingError } from '../errors';
 import { formatNumber } from '../format';
 import { createImportItem } from '../library/importPreview';
+import { CODE_PAGE_LABELS, getAccentedSample } from './codePages';
 import { createFileError } from './fileErrors';
 import { inspectPickedFile } from './inspectPickedFile';
 import { readChartFile } from './readChartFile';
@@ -43,7 +44,7 @@ function createBatchReader({ pdfReader, signal, onProgress }) {
     }
   }
 
-  async function addText(sourceName, { text, fileTitle }) {
+  async function addText(sourceName, { text, fileTitle, encoding }) {
     const songTexts = listSongTexts(text);
     if (batch.items.length + songTexts.length > MAX_SONGS_PER_IMPORT) {
       throw new UserFacingError(
@@ -59,6 +60,7 @@ function createBatchReader({ pdfReader, signal, onProgress }) {
         sourceName,
         text: songText,
         fileTitle: isSongbook ? '' : fileTitle,
+        codePage: encoding in CODE_PAGE_LABELS && getAccentedSample(songText) ? encoding : null,
       });
       if (!item.error) batch.items.push(item);
       else
@@ -125,7 +127,8 @@ function createBatchReader({ pdfReader, signal, onProgress }) {
  * Reads a `source` of `{ files }` (picked files, with zips unpacked) or `{ name, text }`. Resolves
  * to `{ items, refusals, delegatedFile }`, or to null once `options.signal` is aborted.
  *
- * `items` come from createImportItem, and `refusals` holds `{ name, error }` for each file or song
+ * `items` come from createImportItem, with a `codePage` that is null unless their letters depend on
+ * a guessed encoding. `refusals` holds `{ name, error }` for each file or song
  * that failed. `delegatedFile` is `{ kind, file }` if the only file is of kind "audio" or "export".
  * `options.onProgress` receives `{ fileName, fileIndex, fileCount, part }`, where `part` is null
  * or `{ unit, number, count }` within that file.

@@ -43,6 +43,18 @@ it.each([
   expect(getTitles(await readFiles(file))).toEqual([title]);
 });
 
+it.each([
+  ['windows-1252', 'accents in Windows-1252', encode(CHART, 'cp1252')],
+  [null, 'accents in UTF-8', CHART],
+  [
+    null,
+    'only punctuation in Windows-1252',
+    encode('[G]It’s a long way home, and I’m late', 'cp1252'),
+  ],
+])('reports codePage %s for %s', async (codePage, _, content) => {
+  expect((await readFiles(createMemoryFile('a.txt', content))).items).toMatchObject([{ codePage }]);
+});
+
 it('titles a song without a header after its file', async () => {
   expect(getTitles(await readFiles(createMemoryFile('old_road.CHO', '[G]la')))).toEqual([
     'old road',

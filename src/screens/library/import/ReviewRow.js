@@ -8,6 +8,7 @@ import { Column, Row } from '../../../components/ui/Stack';
 import { Touchable } from '../../../components/ui/Touchable';
 import { sizes, spacingScale } from '../../../constants/tokens';
 import { useHasRowCover } from '../../../hooks/useHasRowCover';
+import { getAccentedSample } from '../../../lib/files/codePages';
 import { joinDetails } from '../../../lib/format';
 import { getSoundingKey } from '../../../lib/music/songKeys';
 import { DUPLICATE_TEXTS } from './duplicateTexts';
@@ -20,10 +21,13 @@ export const ReviewRow = memo(function ReviewRow({
   onToggle,
   onOpen,
 }) {
-  const { id, draft, error, sourceName } = item;
+  const { id, draft, error, sourceName, codePage } = item;
   const hasCover = useHasRowCover();
   const title = draft?.title ?? sourceName;
-  const warning = error?.message ?? DUPLICATE_TEXTS[duplicateKind]?.label;
+  const warning =
+    error?.message ??
+    DUPLICATE_TEXTS[duplicateKind]?.label ??
+    (codePage && `Check the spelling: ${getAccentedSample(item.text)}`);
   const details = warning ?? joinDetails(draft.artist, sourceName);
   return (
     <Row testID="review-row">

@@ -1,0 +1,32 @@
+import './installTextDecoder';
+
+const UPPER_BYTES = Uint8Array.from({ length: 128 }, (_, index) => 128 + index);
+const NON_ASCII_PATTERN = /[\u0080-\uffff]/g;
+const WORD_PATTERN = /\p{L}+/gu;
+const SAMPLE_WORD_COUNT = 4;
+
+/** The encodings that a file does not declare, with their names for users. */
+export const CODE_PAGE_LABELS = {
+  'windows-1252': 'Western European',
+  'windows-1250': 'Central European',
+  'windows-1251': 'Cyrillic',
+};
+
+const getUpperCharacters = (codePage) => new TextDecoder(codePage).decode(UPPER_BYTES);
+
+/** Returns `text`, which was decoded with `sourceCodePage`, as `targetCodePage` would have decoded it. */
+export function switchCodePage(text, sourceCodePage, targetCodePage) {
+  const sourceCharacters = getUpperCharacters(sourceCodePage);
+  const targetCharacters = getUpperCharacters(targetCodePage);
+  return text.replace(
+    NON_ASCII_PATTERN,
+    (character) => targetCharacters[sourceCharacters.indexOf(character)] ?? character,
+  );
+}
+
+/** Returns the first words of `text` that have a letter outside ASCII, or '' if none has. */
+export const getAccentedSample = (text) =>
+  [...new Set(text.match(WORD_PATTERN))]
+    .filter((word) => word.match(NON_ASCII_PATTERN))
+    .slice(0, SAMPLE_WORD_COUNT)
+    .join(', ');
