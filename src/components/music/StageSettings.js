@@ -2,12 +2,12 @@ import { stageFontSizes } from '../../constants/tokens';
 import { useSetting } from '../../hooks/useSetting';
 import { useStageFontSize } from '../../hooks/useStageFontSize';
 import { findFloorIndex } from '../../lib/numbers';
+import { SettingSwitch } from '../SettingSwitch';
 import { AppText } from '../ui/AppText';
 import { CardList } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Stepper } from '../ui/Stepper';
-import { SwitchRow } from '../ui/SwitchRow';
 
 const THEME_OPTIONS = [
   { value: 'night', label: 'Night' },
@@ -31,11 +31,6 @@ function StageFontSizeRow() {
     </Stepper>
   );
   return <ListRow title="Stage text size" trailing={stepper} />;
-}
-
-function SettingSwitch({ name, ...rowProps }) {
-  const [isOn, saveIsOn] = useSetting(name);
-  return <SwitchRow isOn={isOn} onChange={saveIsOn} {...rowProps} />;
 }
 
 /** The settings of gig mode. With `onOpenPedals` they end in a row that calls it. */

@@ -1,20 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { OutputDelayRow } from '../../../components/music/OutputDelayRow';
+import { SettingSwitch } from '../../../components/SettingSwitch';
 import { BottomSheet } from '../../../components/ui/BottomSheet';
 import { CardList } from '../../../components/ui/Card';
 import { ListRow } from '../../../components/ui/ListRow';
-import { SwitchRow } from '../../../components/ui/SwitchRow';
 import { useStoreActions } from '../../../contexts/StoresContext';
 import { useRunAction } from '../../../hooks/useRunAction';
-import { useSetting } from '../../../hooks/useSetting';
 import { useSongTrack } from '../../../hooks/useSongTrack';
 import { TrackRow } from '../controls/TrackRow';
-
-function SettingSwitch({ name, ...rowProps }) {
-  const [isOn, saveIsOn] = useSetting(name);
-  return <SwitchRow isOn={isOn} onChange={saveIsOn} {...rowProps} />;
-}
 
 export function SoundSheet({ song, onClose, ...sheetProps }) {
   const navigation = useNavigation();
