@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, render, screen } from '@testing-library/react-native';
 import { App } from '../../App';
 import { createSeededServices } from './loadTestStores';
 
@@ -14,7 +14,7 @@ export async function renderApp(options) {
 
 /** Presses the control named `name` once it exists. */
 export async function pressControl(name, role = 'button') {
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+  await fireEventAsync.press((await screen.findAllByRole(role, { name })).at(-1));
 }
 
 /** Gives the chart on screen a phone's size, since Jest computes no layout. */

@@ -1,6 +1,11 @@
 import { configure } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
+// The first render in a file also transforms React Native's lazily required modules.
+const TEST_TIMEOUT_MS = 180000;
+
+jest.setTimeout(TEST_TIMEOUT_MS);
 setUpTests();
 configure({ asyncUtilTimeout: 10000 });
 
@@ -14,6 +19,9 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 
 // Jest computes no layout, so FlashList would render no rows.
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+
+// Without a layout a FlatList has no further batch, but its timer would set state outside act().
+FlatList.defaultProps = { updateCellsBatchingPeriod: TEST_TIMEOUT_MS };
 
 // @exodus/bytes infers from Node's Buffer that the global TextDecoder is Node's. A phone has no
 // native Buffer, but under Jest the global is Expo's UTF-8 decoder.
@@ -29,5 +37,13 @@ jest.mock('expo-key-event', () => ({ useKeyEventListener: jest.fn() }));
 // Jest cannot load this ES module package; tests/e2e/import.spec.js runs the real one.
 jest.mock('music-metadata', () => ({ parseBlob: jest.fn() }));
 
-// The first render in a file also transforms React Native's lazily required modules.
-jest.setTimeout(180000);
+// The first comes from react-native-draggable-flatlist, the second from a chart that scrolls.
+const LIBRARY_WARNINGS = [
+  'InteractionManager has been deprecated',
+  'scrollTo() is not supported with Jest',
+];
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!LIBRARY_WARNINGS.some((text) => String(message).includes(text)))
+    logWarning(message, ...details);
+};
