@@ -57,7 +57,7 @@ export const colorSchemes = {
   },
 };
 
-// `chord` takes the place of the accent, so that the design system's controls match the chart.
+// `chord` replaces the accent, so that the design system's controls match the chart.
 function createStageColors(baseColors, { chord, ...colors }) {
   return {
     ...baseColors,

@@ -92,7 +92,7 @@ it('orders lessons by their earliest open due date, with finished ones last', ()
   expect(listIds(lessonGroups)).toEqual(assignments.map(({ lessonId }) => lessonId).reverse());
 });
 
-it('remembers the name that the teacher gave last', () => {
+it('returns the teacherName of the newest student', () => {
   const students = [
     createStudent('Leo'),
     createStudent('Sam', { teacherName: 'Ms Reyes', createdAt: NOW_MS + 1 }),

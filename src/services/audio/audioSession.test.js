@@ -73,7 +73,7 @@ it('reports the background but not an inactive state', () => {
   expect(onInterrupt).toHaveBeenCalledTimes(1);
 });
 
-it('gives up the audio focus, its listeners and its timer when stopped', () => {
+it('releases the audio focus, its listeners and its timer when stopped', () => {
   stopObserving();
   expect(AudioManager.observeAudioInterruptions).toHaveBeenLastCalledWith(false);
   expect([listeners.size, jest.getTimerCount()]).toEqual([0, 0]);

@@ -108,7 +108,7 @@ it.each([
   expect(await mediaStore.listIds()).toEqual([trackId]);
 });
 
-describe('when the file is gone', () => {
+describe('when the file is missing', () => {
   it('reports the track as missing at launch', async () => {
     const { services, mediaStore, trackId } = await loadSongWithTrack();
     await mediaStore.delete(trackId);

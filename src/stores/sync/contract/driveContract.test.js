@@ -185,7 +185,7 @@ describe.each([
     await expect(fixture.drive.list(null)).rejects.toMatchObject({ code: 'drive-revoked' });
   });
 
-  it('forgets the token on a disconnect while offline', async () => {
+  it('deletes the token on a disconnect while offline', async () => {
     fixture.setOffline(true);
     await fixture.drive.disconnect();
     fixture.setOffline(false);

@@ -74,7 +74,7 @@ it('accepts a copy of an unshared arrangement without an award', async () => {
   expect(await readPoints(owner)).toBe(0);
 });
 
-it('writes nothing if the owner’s profile is gone', async () => {
+it('writes nothing if the owner’s profile is deleted', async () => {
   const orphan = await storeArrangement({ uid: 'departed' });
   await requestCopy(copier, orphan);
   expect(await readCopyCount(orphan)).toBe(0);

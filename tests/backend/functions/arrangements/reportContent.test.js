@@ -42,7 +42,7 @@ it('accepts every reason that the app offers', async () => {
     expect(await sendReport({ reason })).toBe('accepted');
 });
 
-it('stores nothing for a target that is gone', async () => {
+it('stores nothing for a deleted target', async () => {
   await sendReport({ targetId: 'missing' });
   expect(await readReports()).toEqual([]);
 });
