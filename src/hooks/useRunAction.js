@@ -10,7 +10,7 @@ import { useHaptics } from './useHaptics';
  */
 export function useRunAction() {
   const navigation = useNavigation();
-  const { showToast } = useStoreActions('toasts');
+  const { showToast, dismissInfoToast } = useStoreActions('toasts');
   const playHaptic = useHaptics();
   return useCallback(
     async (action) => {
@@ -19,6 +19,8 @@ export function useRunAction() {
         return true;
       } catch (error) {
         if (error instanceof PlanLimitError) {
+          // The previous action's "Added" toast would read as the result of the refused one.
+          dismissInfoToast();
           navigation.navigate('Plans', error.requirement);
           return false;
         }
@@ -28,6 +30,6 @@ export function useRunAction() {
         return false;
       }
     },
-    [navigation, playHaptic, showToast],
+    [navigation, playHaptic, showToast, dismissInfoToast],
   );
 }

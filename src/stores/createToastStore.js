@@ -10,6 +10,9 @@ export function createToastStore() {
     showToast: (toast) => setState({ toast: { tone: 'info', ...toast, id: nextToastId++ } }),
     dismissToast: (toastId) =>
       setState(({ toast }) => (toast?.id === toastId ? { toast: null } : {})),
+    /** Dismisses the visible toast unless it is an error, which the user may not have read yet. */
+    dismissInfoToast: () =>
+      setState(({ toast }) => (toast?.tone === 'info' ? { toast: null } : {})),
     /** Returns the function that unregisters the host. */
     registerHost(hostId) {
       setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));

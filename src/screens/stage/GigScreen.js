@@ -8,6 +8,7 @@ import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { Screen } from '../../components/ui/Screen';
 import { StageAppearanceProvider } from '../../contexts/AppearanceContext';
 import { useStoreActions } from '../../contexts/StoresContext';
+import { useClearEarlierToast } from '../../hooks/useClearEarlierToast';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { usePauseSync } from '../../hooks/usePauseSync';
@@ -20,6 +21,7 @@ import { useRememberSetlist } from './useRememberSetlist';
 
 /** `route.params` is `{ setlistId, startIndex }`, `{ songId }` or `{ resumedGig }`. */
 export function GigScreen({ route, navigation }) {
+  useClearEarlierToast();
   usePauseSync();
   useKeepAwake(true);
   useRememberSetlist(route.params.setlistId);

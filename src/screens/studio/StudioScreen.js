@@ -10,6 +10,7 @@ import { useAppearance } from '../../contexts/AppearanceContext';
 import { useAppStore } from '../../contexts/StoresContext';
 import { useChartFontSize } from '../../hooks/useChartFontSize';
 import { useChordFormatter } from '../../hooks/useChordFormatter';
+import { useClearEarlierToast } from '../../hooks/useClearEarlierToast';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useSetting } from '../../hooks/useSetting';
 import { ControlPanel } from './ControlPanel';
@@ -26,6 +27,7 @@ const MIN_WIDTH_FOR_PANEL = 900;
 const MIN_HEIGHT_FOR_STRIP = 720;
 
 export function StudioScreen({ route }) {
+  useClearEarlierToast();
   const song = useAppStore('songs', ({ songsById }) => songsById.get(route.params.songId));
   if (song && !song.deleted) return <Studio key={song.id} song={song} />;
   return (

@@ -33,7 +33,7 @@ export function StudioSheets({ studio, sheet, onEdit, onOpenSheet, onClose }) {
     { label: 'Chords in this song', icon: 'grid-outline', onPress: () => onOpenSheet('chord') },
     { label: 'Display', icon: 'text-outline', onPress: () => onOpenSheet('display') },
     { label: 'Tuner', icon: 'pulse-outline', onPress: () => navigation.navigate('Tuner') },
-    { label: 'Play in gig mode', icon: 'mic-outline', onPress: () => openScreen('Gig') },
+    { label: 'Open in gig mode', icon: 'mic-outline', onPress: () => openScreen('Gig') },
     {
       label: 'Quiz me on this song',
       icon: 'school-outline',
