@@ -1,8 +1,10 @@
+import { truncateSync, writeFileSync } from 'node:fs';
 import { expect, test } from '../support/AppPage';
 import { createChartText, createPdfBytes, createTaggedWavBytes } from '../support/importFixtures';
 import { createNumberedSongs, createTestSong } from '../support/songFixtures';
 import { createZipBytes } from '../support/zipFixtures';
 import { importCharts } from '../../src/lib/chart/importCharts';
+import { MAX_AUDIO_FILE_BYTES } from '../../src/constants/audio';
 import { MAX_CHART_FILE_BYTES } from '../../src/constants/limits';
 
 const PDF_LINES = [
@@ -222,4 +224,15 @@ test('pairs a track with a song, whose editor then finds the title and artist in
   await expect(app.getText('Filled in from the track’s tags.')).toBeVisible();
   await app.pressControl('Save');
   await expect.poll(() => app.readRecords('songs')).toMatchObject([tags]);
+});
+
+test('refuses an audio file over 200 MB before asking for its song', async ({ app, page }) => {
+  const filePath = test.info().outputPath('concert.wav');
+  writeFileSync(filePath, createTaggedWavBytes({ title: 'Concert', artist: 'The Minstrels' }));
+  truncateSync(filePath, MAX_AUDIO_FILE_BYTES + 1);
+  await openImport(app);
+  const chooserPromise = page.waitForEvent('filechooser');
+  await app.pressControl('Choose a file');
+  await (await chooserPromise).setFiles(filePath);
+  await expect(app.getText('A track can be up to 200 MB')).toBeVisible();
 });

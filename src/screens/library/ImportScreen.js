@@ -71,7 +71,7 @@ export function ImportScreen({ route, navigation }) {
         onChangePastedText={setPastedText}
         onReadFiles={flow.readFiles}
         onReadText={flow.readText}
-        onPickTrack={flow.setTrackFile}
+        onPickTrack={flow.acceptTrackFile}
       />
     );
   }

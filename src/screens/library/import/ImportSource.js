@@ -12,7 +12,6 @@ import { TextField } from '../../../components/ui/TextField';
 import { spacingScale } from '../../../constants/tokens';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useBusyAction } from '../../../hooks/useBusyAction';
-import { readAudioExtension } from '../../../lib/audio/audioFile';
 import { UserFacingError } from '../../../lib/errors';
 import { preloadTextDecoder } from '../../../lib/files/decodeText';
 
@@ -39,9 +38,7 @@ export function ImportSource({
   });
   const [pickTrack] = useBusyAction(async () => {
     const [file] = await filePicker.pickFiles({ mimeType: 'audio/*' });
-    if (!file) return;
-    await readAudioExtension(file);
-    onPickTrack(file);
+    if (file) await onPickTrack(file);
   });
   const [previewText] = useBusyAction(() => onReadText(pastedText));
   const [pasteText] = useBusyAction(async () => {

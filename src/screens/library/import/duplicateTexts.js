@@ -6,4 +6,8 @@ export const DUPLICATE_TEXTS = {
     label: 'You have another version',
     message: 'Your library has another version of this song. Saving keeps both.',
   },
+  repeatedTitle: {
+    label: 'Another version is in this import',
+    message: 'Another version of this song appears earlier in this import. You can save both.',
+  },
 };

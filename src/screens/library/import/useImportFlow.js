@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useOpenRestore } from '../../../hooks/useOpenRestore';
 import { useRunAction } from '../../../hooks/useRunAction';
+import { readAudioExtension } from '../../../lib/audio/audioFile';
 import { guardFileRead } from '../../../lib/files/fileErrors';
 import { formatCount } from '../../../lib/format';
 import { useBatchReader } from './useBatchReader';
@@ -19,13 +20,19 @@ export function useImportFlow(incomingUri) {
   const { progress, readBatch, cancelReading } = useBatchReader();
   const [outcome, setOutcome] = useState({});
 
+  /** Rejects with a UserFacingError, before a song is chosen, if `trackFile` cannot be a track. */
+  async function acceptTrackFile(trackFile) {
+    await readAudioExtension(trackFile);
+    setOutcome({ trackFile });
+  }
+
   async function readSource(source, sourceName) {
     setOutcome({});
     const batch = await readBatch(source);
     if (!batch) return;
     const { items, refusals, delegatedFile } = batch;
     if (delegatedFile?.kind === 'export') openRestore(delegatedFile.file);
-    else if (delegatedFile) setOutcome({ trackFile: delegatedFile.file });
+    else if (delegatedFile) await acceptTrackFile(delegatedFile.file);
     else if (items.length === 0 && refusals.length === 1)
       setOutcome({ errorMessage: `${refusals[0].name}: ${refusals[0].error.message}` });
     else setOutcome({ batch: { items, refusals, sourceName, isCorrected: false } });
@@ -55,7 +62,7 @@ export function useImportFlow(incomingUri) {
     readFiles,
     readText: (text) => readSource({ name: PASTED_SOURCE_NAME, text }, PASTED_SOURCE_NAME),
     replaceItem,
-    setTrackFile: (trackFile) => setOutcome({ trackFile }),
+    acceptTrackFile,
     clearOutcome: () => setOutcome({}),
   };
 }
