@@ -302,6 +302,13 @@ test.describe('gig mode', () => {
     await expect(app.getControl('Edit Friday')).toBeVisible();
   });
 
+  test('bar lines are drawn on a chords-only line, but not among lyrics', async ({ gig }) => {
+    const chordPro = '| [Em] | [A] [B] | [Em] |\n[G]Lanterns [C]glow';
+    await gig.startGig({ songs: [createGigSong('Opener', { chordPro })] });
+    await expect(gig.getLine('Em').getByTestId('bar-line')).toHaveCount(3);
+    await expect(gig.getLine('Lanterns').getByTestId('bar-line')).toHaveCount(0);
+  });
+
   test('the largest font keeps every chord over its syllable on a 320-point phone', async ({
     app,
     gig,

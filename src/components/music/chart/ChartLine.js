@@ -78,6 +78,7 @@ function TextRow({ row, block, palette, marginWidth, isBold, showsBarNumbers, on
     );
     const barLine = barLineColor && cell.isBarStart && (row.hasLabels || cell.isWordStart) && (
       <View
+        testID="bar-line"
         style={[
           styles.barLine,
           {
