@@ -25,6 +25,17 @@ test('the draft survives an upgrade and can then be saved', async ({ app }) => {
   await expect(app.getControl('Sixth')).toBeVisible();
 });
 
+test('a new song in a full library is warned before it is written', async ({ app }) => {
+  await app.launch({ songs: createNumberedSongs(5) });
+  await app.pressControl('New song');
+  await expect(app.getText('no room to save this one')).toBeVisible();
+});
+
+test('a library over the cap says how many songs to delete', async ({ app }) => {
+  await app.launch({ songs: createNumberedSongs(7) });
+  await expect(app.getText('To add more, delete 3 or upgrade.')).toBeVisible();
+});
+
 for (const [purchaseOutcome, expectedMessage] of [
   ['cancelled', 'The purchase was cancelled'],
   ['pending', 'waiting for approval'],
@@ -89,6 +100,21 @@ test('Restore verifies a purchase that the store account owns', async ({ app }) 
   await app.setControls({ storePurchases: [createStorePurchase('strumcue_lifetime')] });
   await app.pressControl('Restore purchases');
   await expect(app.getText('You are on Lifetime')).toBeVisible();
+});
+
+test('Settings restores a purchase', async ({ app }) => {
+  await app.launch();
+  await app.pressControl('Settings');
+  await app.setControls({ storePurchases: [createStorePurchase('strumcue_lifetime')] });
+  await app.pressControl('Restore purchases');
+  await expect(app.getText('You are on Lifetime')).toBeVisible();
+});
+
+test('Settings says that there is no purchase to restore', async ({ app }) => {
+  await app.launch();
+  await app.pressControl('Settings');
+  await app.pressControl('Restore purchases');
+  await expect(app.getText('No purchases were found')).toBeVisible();
 });
 
 test('a refund ends the plan at the next launch, keeps every song and applies the cap', async ({

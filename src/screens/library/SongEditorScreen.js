@@ -19,6 +19,7 @@ import { getSongFormValues, songFormSchema } from '../../lib/library/songForm';
 import { BLANK_DRAFT } from '../../lib/library/songs';
 import { ChartTextEditor } from './editor/ChartTextEditor';
 import { DraftPreview } from './editor/DraftPreview';
+import { FullLibraryNotice } from './editor/FullLibraryNotice';
 import { MetadataLookup } from './editor/MetadataLookup';
 import { SongDetailsFields } from './SongDetailsFields';
 
@@ -79,6 +80,7 @@ export function SongEditorScreen({ route, navigation }) {
           />
           {pane === 'details' && (
             <ScreenBody>
+              {!song && <FullLibraryNotice />}
               <SongDetailsFields
                 control={form.control}
                 transpose={transpose}

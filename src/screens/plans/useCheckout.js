@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { PLANS } from '../../constants/plans';
 import { useAppStore, useStoreActions } from '../../contexts/StoresContext';
 import { getErrorMessage } from '../../lib/errors';
+import { describeCurrentPlan, NO_PURCHASES_MESSAGE } from '../../lib/plans/planMessages';
 
 const NOTICES_BY_PURCHASE_STATUS = {
   pending: {
@@ -72,7 +72,7 @@ export function useCheckout(onUpgraded) {
   }
 
   function finishUpgrade(tier) {
-    showToast({ message: `You are on ${PLANS[tier].name}` });
+    showToast({ message: describeCurrentPlan(tier) });
     // A slow purchase can finish after the user has closed the screen.
     if (navigation.isFocused()) onUpgraded();
     return null;
@@ -93,7 +93,7 @@ export function useCheckout(onUpgraded) {
       runStep('restore', async () => {
         const tier = await planActions.restorePurchases();
         return tier === 'free'
-          ? { tone: 'info', message: 'No purchases were found for this store account.' }
+          ? { tone: 'info', message: NO_PURCHASES_MESSAGE }
           : finishUpgrade(tier);
       }),
   };

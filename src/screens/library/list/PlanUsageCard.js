@@ -25,6 +25,11 @@ export function PlanUsageCard() {
           </AppText>
         </AppText>
         <SegmentedProgress accessibilityLabel="Songs used" value={songCount} total={songCap} />
+        {songCount > songCap && (
+          <AppText variant="caption" color="textSecondary">
+            You keep every song. To add more, delete {songCount - songCap + 1} or upgrade.
+          </AppText>
+        )}
       </Column>
       <Button
         label="See plans"
