@@ -1,5 +1,9 @@
 import { useMemo } from 'react';
-import { buildChart } from '../lib/chart/buildChart';
+import { shallow } from 'zustand/shallow';
+import { createChartCache } from '../lib/chart/createChartCache';
+
+// Shared by all screens, so that those opened from the studio reuse its chart.
+const getChart = createChartCache(shallow);
 
 /** Returns the chart of `song`, rebuilt only when a field that affects it changes. */
 export function useChart({
@@ -15,7 +19,7 @@ export function useChart({
 }) {
   return useMemo(
     () =>
-      buildChart({
+      getChart({
         title,
         artist,
         chordPro,

@@ -1,8 +1,8 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useAppStore, useStoreActions } from '../../../contexts/StoresContext';
+import { createChartCache } from '../../../lib/chart/createChartCache';
 import { BLANK_DRAFT } from '../../../lib/library/songs';
-import { createChartCache } from '../../../lib/stage/createChartCache';
 import {
   addPlayedSong,
   createCue,

@@ -21,3 +21,8 @@ it('evicts a chart after three other songs', () => {
   OTHER_SONGS.forEach(getChart);
   expect(getChart(OPENER)).not.toBe(evictedChart);
 });
+
+it('shares a chart between songs for which isSameSong returns true', () => {
+  const getChart = createChartCache((a, b) => a.title === b.title);
+  expect(getChart({ ...OPENER })).toBe(getChart(OPENER));
+});
