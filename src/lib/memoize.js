@@ -13,3 +13,16 @@ export function memoize(computeValue) {
     return value;
   };
 }
+
+/** Caches a pure function of one immutable object, until that object is garbage collected. */
+export function memoizeWeakly(computeValue) {
+  const cache = new WeakMap();
+  return (key) => {
+    let value = cache.get(key);
+    if (value === undefined) {
+      value = computeValue(key);
+      cache.set(key, value);
+    }
+    return value;
+  };
+}

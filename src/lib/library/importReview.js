@@ -1,3 +1,5 @@
+import { memoizeWeakly } from '../memoize';
+
 const normalizeName = (name) => (name ?? '').toLowerCase().replace(/[\s_.,!?'’"“”()-]+/g, '');
 const removeWhitespace = (text) => text.replace(/\s+/g, '');
 
@@ -8,12 +10,7 @@ const isSameArtist = (a, b) =>
 const getContentKey = ({ title, originalKey, writtenCapo, chordPro }) =>
   [normalizeName(title), originalKey, writtenCapo, removeWhitespace(chordPro)].join('\n');
 
-const contentKeysBySong = new WeakMap();
-
-function getCachedContentKey(song) {
-  if (!contentKeysBySong.has(song)) contentKeysBySong.set(song, getContentKey(song));
-  return contentKeysBySong.get(song);
-}
+const getCachedContentKey = memoizeWeakly(getContentKey);
 
 function groupByTitle(songs) {
   const songsByTitle = new Map();

@@ -1,3 +1,5 @@
+import { memoizeWeakly } from '../memoize';
+
 // Chords, annotations, directives and remarks are not lyrics. Bar lines can stand inside a word.
 const NON_LYRIC_PATTERN = /\[[^[\]\n]*\]|^[{#].*|\|/gm;
 const NON_ASCII_PATTERN = /[^\0-\x7f]/;
@@ -17,24 +19,14 @@ export function foldText(text) {
     .replace(FOLDED_LETTER_PATTERN, (letter) => LETTER_FOLDS[letter]);
 }
 
-// Song records are immutable, so an edit replaces the key and invalidates the entry.
-const searchTextsBySong = new WeakMap();
-
 /** Returns the folded `{ names, lyrics }` of `song`, computed once for each record. */
-export function getSearchText(song) {
-  let searchText = searchTextsBySong.get(song);
-  if (!searchText) {
-    searchText = {
-      names: foldText(`${song.title} ${song.artist ?? ''}`),
-      lyrics: foldText(song.chordPro.replace(NON_LYRIC_PATTERN, '')).replace(
-        /[\s,.;:!?]{2,}|[\n,.;:!?]/g,
-        ' ',
-      ),
-    };
-    searchTextsBySong.set(song, searchText);
-  }
-  return searchText;
-}
+export const getSearchText = memoizeWeakly((song) => ({
+  names: foldText(`${song.title} ${song.artist ?? ''}`),
+  lyrics: foldText(song.chordPro.replace(NON_LYRIC_PATTERN, '')).replace(
+    /[\s,.;:!?]{2,}|[\n,.;:!?]/g,
+    ' ',
+  ),
+}));
 
 /**
  * Returns the songs whose title and artist contain every word of `query`, followed by those whose

@@ -1,3 +1,4 @@
+import { memoizeWeakly } from '../memoize';
 import { getKeyInfo } from '../music/keys';
 import { wrapSemitones } from '../music/notes';
 import { getSoundingKey } from '../music/songKeys';
@@ -12,22 +13,24 @@ const getTextKey = (text) =>
     .replace(/^["“(¿¡]+/, '')
     .replace(/\d+/g, (digits) => digits.padStart(6, '0'));
 
+const getTitleKey = memoizeWeakly((song) => getTextKey(song.title));
+
 function getKeyRank(song) {
   const { pitchClass, isMinor } = getKeyInfo(getSoundingKey(song));
   return String(wrapSemitones(pitchClass - A_PITCH_CLASS) * 2 + Number(isMinor)).padStart(2, '0');
 }
 
 export const SORT_ORDERS = {
-  title: { label: 'Title', shortLabel: 'A–Z', getSortKey: (song) => getTextKey(song.title) },
+  title: { label: 'Title', shortLabel: 'A–Z', getSortKey: getTitleKey },
   artist: {
     label: 'Artist',
     shortLabel: 'Artist',
-    getSortKey: (song) => `${getTextKey(song.artist ?? LAST_CHARACTER)}\n${getTextKey(song.title)}`,
+    getSortKey: (song) => `${getTextKey(song.artist ?? LAST_CHARACTER)}\n${getTitleKey(song)}`,
   },
   key: {
     label: 'Key',
     shortLabel: 'Key',
-    getSortKey: (song) => getKeyRank(song) + getTextKey(song.title),
+    getSortKey: (song) => getKeyRank(song) + getTitleKey(song),
   },
   added: { label: 'Recently added', shortLabel: 'Newest', getSortKey: (song) => -song.createdAt },
   changed: {

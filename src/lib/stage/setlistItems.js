@@ -31,6 +31,12 @@ function getChartSummary(song) {
   return summariesBySong.get(song);
 }
 
+/** Returns whether resolveEntry can resolve `entry` without building a chart. */
+export function isEntrySummarized({ songId }, songsById) {
+  const song = songsById.get(songId);
+  return !song || song.deleted || summariesBySong.has(song);
+}
+
 export const getEntryTitle = ({ songId }, songsById) =>
   songsById.get(songId)?.title ?? ERASED_SONG_TITLE;
 
