@@ -1,5 +1,8 @@
+// Number.toLocaleString would create a formatter at each call, which on Hermes is a native call.
+const numberFormat = new Intl.NumberFormat('en-US');
+
 /** formatNumber(2000) returns "2,000". */
-export const formatNumber = (value) => value.toLocaleString('en-US');
+export const formatNumber = (value) => numberFormat.format(value);
 
 /** formatCount(2, 'song') returns "2 songs". */
 export const formatCount = (count, noun) =>

@@ -6,6 +6,7 @@ import { TabHeader } from '../../components/ui/TabHeader';
 import { COURSE_UNITS } from '../../constants/curriculum';
 import { spacingScale } from '../../constants/tokens';
 import { useSheet } from '../../hooks/useSheet';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { useStyles } from '../../hooks/useStyles';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { listMapItems } from '../../lib/learning/progress/lessonProgress';
@@ -29,8 +30,9 @@ export function LearnMapScreen({ navigation }) {
   const lockedSheet = useSheet();
 
   const openLesson = ({ lesson }) => navigation.navigate('Lesson', { lessonId: lesson.id });
-  const handlePressEntry = (entry) =>
-    entry.state === 'locked' ? lockedSheet.openSheet(entry) : openLesson(entry);
+  const handlePressEntry = useStableCallback((entry) =>
+    entry.state === 'locked' ? lockedSheet.openSheet(entry) : openLesson(entry),
+  );
   const renderItem = ({ item }) =>
     item.type === 'unit' ? (
       <UnitHeading {...item.summary} unit={item.unit} />

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { durationsMs } from '../../../constants/tokens';
-import { advanceRenderRange } from '../../../lib/chart/layout/renderRange';
+import { advanceRenderRange, coversRange } from '../../../lib/chart/layout/renderRange';
 import { useAnimatedScroll } from './useAnimatedScroll';
 
 // Distances beyond the viewport. The required one exceeds the scroll handler's report distance.
@@ -35,8 +35,7 @@ export function useChartWindow({ chart, layout, player, viewportHeight, anchorY,
       const current = rangeRef.current;
       const required = getLineRange(offset, REQUIRED_MARGIN);
       offsetRef.current = offset;
-      if (isScrollEvent && current?.first <= required.first && current.last >= required.last)
-        return;
+      if (isScrollEvent && coversRange(current, required)) return;
       rangeRef.current = advanceRenderRange(current, required, getPreferredRange(offset));
       setRange(rangeRef.current);
     },
@@ -46,20 +45,23 @@ export function useChartWindow({ chart, layout, player, viewportHeight, anchorY,
   const { scrollRef, handleScroll, scrollToOffset } = useAnimatedScroll(handleScrollOffset);
 
   useLayoutEffect(() => {
+    const getCurrentBar = () => player && chart.bars[player.getState().barIndex];
+    const getOffset = (bar) =>
+      bar ? Math.max(topInset + layout.getBarRows(bar)[0].top - anchorY, 0) : offsetRef.current;
     function followCurrentBar(isAnimated) {
-      const bar = player && chart.bars[player.getState().barIndex];
-      const offset = bar
-        ? Math.max(topInset + layout.getBarRows(bar)[0].top - anchorY, 0)
-        : offsetRef.current;
+      const bar = getCurrentBar();
+      const offset = getOffset(bar);
       updateRange(offset, false);
       if (bar) setTarget({ offset, isAnimated });
     }
-    rangeRef.current = null;
+    // A range that still covers the viewport is kept, so an edit does not remount its margins.
+    const required = getLineRange(getOffset(getCurrentBar()), REQUIRED_MARGIN);
+    if (!coversRange(rangeRef.current, required)) rangeRef.current = null;
     followCurrentBar(false);
     return player?.subscribe(() => followCurrentBar(true));
-  }, [anchorY, chart, layout, player, topInset, updateRange]);
+  }, [anchorY, chart, getLineRange, layout, player, topInset, updateRange]);
 
-  // A new layout renders only its visible lines. The margin follows once a transition has ended.
+  // A new range has only its visible lines. The margin follows once a transition has ended.
   useEffect(() => {
     const timerId = setTimeout(() => {
       rangeRef.current = getPreferredRange(offsetRef.current);

@@ -1,5 +1,9 @@
 const MAX_MOUNTED_LINES_PER_UPDATE = 2;
 
+/** Returns whether `range`, which may be null, includes every line of `otherRange`. */
+export const coversRange = (range, otherRange) =>
+  range !== null && range.first <= otherRange.first && range.last >= otherRange.last;
+
 /**
  * Returns the inclusive range `{ first, last }` of line indexes to render. It always covers
  * `visible`, and moves from `current` towards `preferred` by at most two lines, so that playback
@@ -8,8 +12,7 @@ const MAX_MOUNTED_LINES_PER_UPDATE = 2;
  */
 export function advanceRenderRange(current, visible, preferred) {
   if (!current) return visible;
-  const coversVisible = current.first <= visible.first && current.last >= visible.last;
-  if (!coversVisible) return preferred;
+  if (!coversRange(current, visible)) return preferred;
   const last = Math.min(preferred.last, current.last + MAX_MOUNTED_LINES_PER_UPDATE);
   const remainingCount = MAX_MOUNTED_LINES_PER_UPDATE - Math.max(last - current.last, 0);
   const first = Math.max(preferred.first, current.first - remainingCount);

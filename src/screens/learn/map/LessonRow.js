@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { Badge } from '../../../components/ui/Badge';
@@ -22,7 +23,13 @@ function getSubtitle({ lesson, number, state, progress }, currentNumber) {
 }
 
 /** `currentNumber` is the number of the open lesson, and undefined once the course is complete. */
-export function LessonRow({ entry, currentNumber, isFirst, isLast, onPress }) {
+export const LessonRow = memo(function LessonRow({
+  entry,
+  currentNumber,
+  isFirst,
+  isLast,
+  onPress,
+}) {
   const styles = useStyles(createStyles);
   const { lesson, number, state } = entry;
   const subtitle = getSubtitle(entry, currentNumber);
@@ -55,7 +62,7 @@ export function LessonRow({ entry, currentNumber, isFirst, isLast, onPress }) {
       {state === 'open' && <Badge label="Up next" color="accentText" style={styles.badge} />}
     </Touchable>
   );
-}
+});
 
 const createStyles = ({ colors }) => ({
   row: {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { Row } from '../../../components/ui/Stack';
@@ -5,7 +6,7 @@ import { sizes, spacingScale } from '../../../constants/tokens';
 import { useStyles } from '../../../hooks/useStyles';
 import { getUnitColor } from '../common/unitColors';
 
-export function UnitHeading({ unit, doneCount, lessonCount }) {
+export const UnitHeading = memo(function UnitHeading({ unit, doneCount, lessonCount }) {
   const styles = useStyles(createStyles);
   return (
     <Row gap="md" style={styles.row}>
@@ -28,7 +29,7 @@ export function UnitHeading({ unit, doneCount, lessonCount }) {
       </AppText>
     </Row>
   );
-}
+});
 
 const createStyles = ({ colors }) => ({
   row: { paddingTop: spacingScale.lg, paddingBottom: spacingScale.xs },

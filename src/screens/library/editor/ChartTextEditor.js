@@ -7,6 +7,7 @@ import { Column } from '../../../components/ui/Stack';
 import { TextField } from '../../../components/ui/TextField';
 import { defaultChartFontSizes, spacingScale } from '../../../constants/tokens';
 import { useRunAction } from '../../../hooks/useRunAction';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { useStyles } from '../../../hooks/useStyles';
 import { getLineAt, hasUnconvertedLines, insertSnippet } from '../../../lib/library/editText';
 import { buildFormChart, convertFormText } from '../../../lib/library/songForm';
@@ -42,12 +43,12 @@ export function ChartTextEditor({ form, showsLinePreview }) {
   const settledText = useSettledText(text);
   const needsConversion = useMemo(() => hasUnconvertedLines(settledText), [settledText]);
 
-  function handleInsert(snippet) {
+  const handleInsert = useStableCallback((snippet) => {
     const result = insertSnippet(text, cursor, snippet);
     onChange(result.text);
     setCursor(result.cursor);
     setRequestedSelection({ start: result.cursor, end: result.cursor });
-  }
+  });
 
   function handleSelectionChange({ nativeEvent }) {
     setCursor(nativeEvent.selection.start);

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ScrollView } from 'react-native';
 import { Button } from '../../../components/ui/Button';
 import { spacingScale } from '../../../constants/tokens';
@@ -14,7 +15,7 @@ const STRUCTURE_ITEMS = [
 ];
 
 /** Buttons for the chords of `musicalKey` and for structure. `onInsert` gets an insertSnippet item. */
-export function ChordToolbar({ musicalKey, onInsert }) {
+export const ChordToolbar = memo(function ChordToolbar({ musicalKey, onInsert }) {
   const styles = useStyles(createStyles);
   const chordItems = getKeyChords(musicalKey).map((symbol) => ({
     label: formatAccidentals(symbol),
@@ -42,7 +43,7 @@ export function ChordToolbar({ musicalKey, onInsert }) {
       ))}
     </ScrollView>
   );
-}
+});
 
 const createStyles = ({ gutter }) => ({
   toolbar: { flexGrow: 0, flexShrink: 0 },

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ChartView } from '../../../components/music/chart/ChartView';
 import { KeySummary } from '../../../components/music/KeySummary';
@@ -17,7 +17,8 @@ export function DraftPreview({ control, transpose }) {
     control,
     name: CHART_FIELD_NAMES,
   });
-  const chordPro = useSettledText(typedText);
+  // The keystroke is shown first, and the next one interrupts the rendering of the preview.
+  const chordPro = useDeferredValue(useSettledText(typedText));
   const { value: chart, error } = useMemo(
     () => buildFormChart({ chordPro, originalKey, timeSig, capo, writtenCapo, transpose }),
     [chordPro, originalKey, timeSig, capo, writtenCapo, transpose],
