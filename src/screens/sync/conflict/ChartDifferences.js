@@ -8,9 +8,12 @@ import { Column, FLEXIBLE, Row } from '../../../components/ui/Stack';
 import { alphaSuffixes, radii, spacingScale } from '../../../constants/tokens';
 import { useAppearance } from '../../../contexts/AppearanceContext';
 import { formatCount } from '../../../lib/format';
+import { countSegmentLines, sliceSegments } from '../../../lib/sync/sliceSegments';
 import { VERSIONS } from './versions';
 
 const PAGE_SIZE = 20;
+// One hunk can be a whole rewritten chart, which is too long to lay out as one text.
+const LINE_PAGE_SIZE = 100;
 
 const hasVisibleText = (segments) => segments?.some(({ text }) => text.trim() !== '');
 
@@ -48,11 +51,43 @@ function VersionLines({ version: { key, letter, color }, segments, isFlexible })
   );
 }
 
+function HunkCard({ hunk }) {
+  const [lineCount, setLineCount] = useState(LINE_PAGE_SIZE);
+  const { isTablet } = useAppearance();
+  const VersionStack = isTablet ? Row : Column;
+  const hasMoreLines = VERSIONS.some(
+    ({ key }) => hunk[key] && countSegmentLines(hunk[key]) > lineCount,
+  );
+  return (
+    <Card style={styles.card}>
+      <AppText variant="caption" color="textSecondary">
+        Line {hunk.lineNumber}
+      </AppText>
+      <VersionStack gap="xs" align="stretch">
+        {VERSIONS.map((version) => (
+          <VersionLines
+            key={version.key}
+            version={version}
+            segments={hunk[version.key] && sliceSegments(hunk[version.key], lineCount)}
+            isFlexible={isTablet}
+          />
+        ))}
+      </VersionStack>
+      {hasMoreLines && (
+        <Button
+          label="Show more lines"
+          variant="plain"
+          isCompact
+          onPress={() => setLineCount(lineCount + LINE_PAGE_SIZE)}
+        />
+      )}
+    </Card>
+  );
+}
+
 /** `hunks` come from compareVersions. */
 export function ChartDifferences({ hunks }) {
   const [hunkCount, setHunkCount] = useState(PAGE_SIZE);
-  const { isTablet } = useAppearance();
-  const VersionStack = isTablet ? Row : Column;
   return (
     <>
       <SectionLabel
@@ -60,21 +95,7 @@ export function ChartDifferences({ hunks }) {
         value={hunks.length === 0 ? 'The same in both' : formatCount(hunks.length, 'difference')}
       />
       {hunks.slice(0, hunkCount).map((hunk) => (
-        <Card key={hunk.lineNumber} style={styles.card}>
-          <AppText variant="caption" color="textSecondary">
-            Line {hunk.lineNumber}
-          </AppText>
-          <VersionStack gap="xs" align="stretch">
-            {VERSIONS.map((version) => (
-              <VersionLines
-                key={version.key}
-                version={version}
-                segments={hunk[version.key]}
-                isFlexible={isTablet}
-              />
-            ))}
-          </VersionStack>
-        </Card>
+        <HunkCard key={hunk.lineNumber} hunk={hunk} />
       ))}
       {hunks.length > hunkCount && (
         <Button
