@@ -13,3 +13,10 @@
 [data-testid='prompter-content'] {
   will-change: transform;
 }
+
+/* On a phone a covered screen keeps its layout. React Navigation gives it `display: none` in a
+   browser, where FlashList would measure rows of zero height and render every one of them. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
