@@ -5,48 +5,16 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { ToastHost } from '../components/ui/ToastHost';
 import { useAppearance } from '../contexts/AppearanceContext';
 import { useAppStore } from '../contexts/StoresContext';
-import { accountRoutes } from '../screens/account/routes';
-import { archiveRoutes } from '../screens/archive/routes';
-import { communityRoutes } from '../screens/community/routes';
 import { InviteLinkListener } from '../screens/join/InviteLinkListener';
-import { joinRoutes } from '../screens/join/routes';
-import { learnRoutes } from '../screens/learn/routes';
-import { libraryRoutes } from '../screens/library/routes';
-import { plansRoutes } from '../screens/plans/routes';
-import { settingsRoutes } from '../screens/settings/routes';
 import { ResumeGigSheet } from '../screens/stage/ResumeGigSheet';
-import { stageRoutes } from '../screens/stage/routes';
 import { SongDeletionSheet } from '../screens/stage/SongDeletionSheet';
-import { studioRoutes } from '../screens/studio/routes';
-import { syncRoutes } from '../screens/sync/routes';
-import { teachRoutes } from '../screens/teach/routes';
-import { timingRoutes } from '../screens/timing/routes';
-import { tunerRoutes } from '../screens/tuner/routes';
-import { welcomeRoutes } from '../screens/welcome/routes';
+import { STACK_ROUTES } from './stackRoutes';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
 
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
 
-// Each area lists its pushed screens, as props of Stack.Screen, in its own routes.js.
-const STACK_ROUTES = [
-  ...accountRoutes,
-  ...archiveRoutes,
-  ...communityRoutes,
-  ...joinRoutes,
-  ...learnRoutes,
-  ...libraryRoutes,
-  ...plansRoutes,
-  ...settingsRoutes,
-  ...stageRoutes,
-  ...studioRoutes,
-  ...syncRoutes,
-  ...teachRoutes,
-  ...timingRoutes,
-  ...tunerRoutes,
-  ...welcomeRoutes,
-];
 const NO_HEADER = { headerShown: false };
 // Since iOS 26 a swipe anywhere goes back by default, which takes drags from sliders and fretboards.
 const STACK_OPTIONS = { ...NO_HEADER, fullScreenGestureEnabled: false };
@@ -64,8 +32,8 @@ function TabNavigator() {
       screenOptions={NO_HEADER}
       tabBar={renderTabBar}
     >
-      {TABS.map(({ name, component }) => (
-        <Tabs.Screen key={name} name={name} component={component} />
+      {TABS.map(({ name, getComponent }) => (
+        <Tabs.Screen key={name} name={name} getComponent={getComponent} />
       ))}
     </Tabs.Navigator>
   );

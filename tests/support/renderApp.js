@@ -1,8 +1,13 @@
 import { fireEvent, fireEventAsync, render, screen } from '@testing-library/react-native';
 import { App } from '../../App';
+import { STACK_ROUTES } from '../../src/navigation/stackRoutes';
+import { TABS } from '../../src/navigation/tabs';
 import { createSeededServices } from './loadTestStores';
 
 const CHART_LAYOUT = { x: 0, y: 0, width: 390, height: 560 };
+
+// Loading every screen here keeps Jest's transform time out of the tests' timeouts.
+for (const route of [...TABS, ...STACK_ROUTES]) route.getComponent();
 
 /** Renders the whole app and waits for its first screen. `options` are those of createSeededServices. */
 export async function renderApp(options) {

@@ -1,11 +1,9 @@
-import { ExportScreen } from './ExportScreen';
-import { RecentlyDeletedScreen } from './RecentlyDeletedScreen';
-import { RestoreScreen } from './RestoreScreen';
-import { ShareSongScreen } from './ShareSongScreen';
-
 export const archiveRoutes = [
-  { name: 'Export', component: ExportScreen },
-  { name: 'RecentlyDeleted', component: RecentlyDeletedScreen },
-  { name: 'Restore', component: RestoreScreen },
-  { name: 'ShareSong', component: ShareSongScreen },
+  { name: 'Export', getComponent: () => require('./ExportScreen').ExportScreen },
+  {
+    name: 'RecentlyDeleted',
+    getComponent: () => require('./RecentlyDeletedScreen').RecentlyDeletedScreen,
+  },
+  { name: 'Restore', getComponent: () => require('./RestoreScreen').RestoreScreen },
+  { name: 'ShareSong', getComponent: () => require('./ShareSongScreen').ShareSongScreen },
 ];

@@ -1,11 +1,11 @@
-import { ArrangementScreen } from './ArrangementScreen';
 import { memberRoutes } from './members/routes';
-import { ShareArrangementScreen } from './ShareArrangementScreen';
-import { SongToShareScreen } from './SongToShareScreen';
 
 export const communityRoutes = [
-  { name: 'Arrangement', component: ArrangementScreen },
-  { name: 'SongToShare', component: SongToShareScreen },
-  { name: 'ShareArrangement', component: ShareArrangementScreen },
+  { name: 'Arrangement', getComponent: () => require('./ArrangementScreen').ArrangementScreen },
+  { name: 'SongToShare', getComponent: () => require('./SongToShareScreen').SongToShareScreen },
+  {
+    name: 'ShareArrangement',
+    getComponent: () => require('./ShareArrangementScreen').ShareArrangementScreen,
+  },
   ...memberRoutes,
 ];

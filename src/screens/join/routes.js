@@ -1,3 +1,3 @@
-import { JoinScreen } from './JoinScreen';
-
-export const joinRoutes = [{ name: 'Join', component: JoinScreen }];
+export const joinRoutes = [
+  { name: 'Join', getComponent: () => require('./JoinScreen').JoinScreen },
+];

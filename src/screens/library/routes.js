@@ -1,7 +1,4 @@
-import { ImportScreen } from './ImportScreen';
-import { SongEditorScreen } from './SongEditorScreen';
-
 export const libraryRoutes = [
-  { name: 'Import', component: ImportScreen },
-  { name: 'SongEditor', component: SongEditorScreen },
+  { name: 'Import', getComponent: () => require('./ImportScreen').ImportScreen },
+  { name: 'SongEditor', getComponent: () => require('./SongEditorScreen').SongEditorScreen },
 ];

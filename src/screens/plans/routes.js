@@ -1,5 +1,7 @@
-import { PlansScreen } from './PlansScreen';
-
 export const plansRoutes = [
-  { name: 'Plans', component: PlansScreen, options: { animation: 'slide_from_bottom' } },
+  {
+    name: 'Plans',
+    getComponent: () => require('./PlansScreen').PlansScreen,
+    options: { animation: 'slide_from_bottom' },
+  },
 ];

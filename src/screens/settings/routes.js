@@ -1,9 +1,8 @@
-import { LicencesScreen } from './about/LicencesScreen';
-import { StorageLocationsScreen } from './about/StorageLocationsScreen';
-import { SettingsScreen } from './SettingsScreen';
-
 export const settingsRoutes = [
-  { name: 'Settings', component: SettingsScreen },
-  { name: 'StorageLocations', component: StorageLocationsScreen },
-  { name: 'Licences', component: LicencesScreen },
+  { name: 'Settings', getComponent: () => require('./SettingsScreen').SettingsScreen },
+  {
+    name: 'StorageLocations',
+    getComponent: () => require('./about/StorageLocationsScreen').StorageLocationsScreen,
+  },
+  { name: 'Licences', getComponent: () => require('./about/LicencesScreen').LicencesScreen },
 ];

@@ -1,21 +1,18 @@
-import { GigScreen } from './GigScreen';
-import { PedalsScreen } from './PedalsScreen';
-import { SetlistEditorScreen } from './SetlistEditorScreen';
-import { SetlistSongsScreen } from './SetlistSongsScreen';
-import { StageDisplayScreen } from './StageDisplayScreen';
-
 export const stageRoutes = [
-  { name: 'SetlistEditor', component: SetlistEditorScreen },
+  {
+    name: 'SetlistEditor',
+    getComponent: () => require('./SetlistEditorScreen').SetlistEditorScreen,
+  },
   {
     name: 'SetlistSongs',
-    component: SetlistSongsScreen,
+    getComponent: () => require('./SetlistSongsScreen').SetlistSongsScreen,
     options: { animation: 'slide_from_bottom' },
   },
   {
     name: 'Gig',
-    component: GigScreen,
+    getComponent: () => require('./GigScreen').GigScreen,
     options: { animation: 'fade', gestureEnabled: false, autoHideHomeIndicator: true },
   },
-  { name: 'StageDisplay', component: StageDisplayScreen },
-  { name: 'Pedals', component: PedalsScreen },
+  { name: 'StageDisplay', getComponent: () => require('./StageDisplayScreen').StageDisplayScreen },
+  { name: 'Pedals', getComponent: () => require('./PedalsScreen').PedalsScreen },
 ];

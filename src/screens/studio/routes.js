@@ -1,7 +1,7 @@
-import { TrackAlignmentScreen } from './alignment/TrackAlignmentScreen';
-import { StudioScreen } from './StudioScreen';
-
 export const studioRoutes = [
-  { name: 'Studio', component: StudioScreen },
-  { name: 'TrackAlignment', component: TrackAlignmentScreen },
+  { name: 'Studio', getComponent: () => require('./StudioScreen').StudioScreen },
+  {
+    name: 'TrackAlignment',
+    getComponent: () => require('./alignment/TrackAlignmentScreen').TrackAlignmentScreen,
+  },
 ];

@@ -1,7 +1,4 @@
-import { ConflictScreen } from './ConflictScreen';
-import { SyncScreen } from './SyncScreen';
-
 export const syncRoutes = [
-  { name: 'Sync', component: SyncScreen },
-  { name: 'SyncConflict', component: ConflictScreen },
+  { name: 'Sync', getComponent: () => require('./SyncScreen').SyncScreen },
+  { name: 'SyncConflict', getComponent: () => require('./ConflictScreen').ConflictScreen },
 ];

@@ -1,11 +1,12 @@
-import { AssignLessonScreen } from './AssignLessonScreen';
-import { ChooseLessonScreen } from './ChooseLessonScreen';
-import { LessonAssignmentsScreen } from './LessonAssignmentsScreen';
-import { RosterStudentScreen } from './RosterStudentScreen';
-
 export const teachRoutes = [
-  { name: 'RosterStudent', component: RosterStudentScreen },
-  { name: 'ChooseLesson', component: ChooseLessonScreen },
-  { name: 'AssignLesson', component: AssignLessonScreen },
-  { name: 'LessonAssignments', component: LessonAssignmentsScreen },
+  {
+    name: 'RosterStudent',
+    getComponent: () => require('./RosterStudentScreen').RosterStudentScreen,
+  },
+  { name: 'ChooseLesson', getComponent: () => require('./ChooseLessonScreen').ChooseLessonScreen },
+  { name: 'AssignLesson', getComponent: () => require('./AssignLessonScreen').AssignLessonScreen },
+  {
+    name: 'LessonAssignments',
+    getComponent: () => require('./LessonAssignmentsScreen').LessonAssignmentsScreen,
+  },
 ];

@@ -1,7 +1,8 @@
-import { TapLinesScreen } from './TapLinesScreen';
-import { TimingScreen } from './TimingScreen';
-
 export const timingRoutes = [
-  { name: 'Timing', component: TimingScreen },
-  { name: 'TapLines', component: TapLinesScreen, options: { animation: 'slide_from_bottom' } },
+  { name: 'Timing', getComponent: () => require('./TimingScreen').TimingScreen },
+  {
+    name: 'TapLines',
+    getComponent: () => require('./TapLinesScreen').TapLinesScreen,
+    options: { animation: 'slide_from_bottom' },
+  },
 ];

@@ -1,3 +1,3 @@
-import { TunerScreen } from './TunerScreen';
-
-export const tunerRoutes = [{ name: 'Tuner', component: TunerScreen }];
+export const tunerRoutes = [
+  { name: 'Tuner', getComponent: () => require('./TunerScreen').TunerScreen },
+];

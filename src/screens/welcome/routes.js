@@ -1,9 +1,7 @@
-import { WelcomeScreen } from './WelcomeScreen';
-
 export const welcomeRoutes = [
   {
     name: 'Welcome',
-    component: WelcomeScreen,
+    getComponent: () => require('./WelcomeScreen').WelcomeScreen,
     options: { animation: 'fade', gestureEnabled: false },
   },
 ];

@@ -1,13 +1,10 @@
-import { BlockedMembersScreen } from './BlockedMembersScreen';
-import { ChooseHandleScreen } from './ChooseHandleScreen';
-import { EditProfileScreen } from './EditProfileScreen';
-import { FollowingScreen } from './FollowingScreen';
-import { MemberScreen } from './MemberScreen';
-
 export const memberRoutes = [
-  { name: 'Member', component: MemberScreen },
-  { name: 'ChooseHandle', component: ChooseHandleScreen },
-  { name: 'EditProfile', component: EditProfileScreen },
-  { name: 'Following', component: FollowingScreen },
-  { name: 'BlockedMembers', component: BlockedMembersScreen },
+  { name: 'Member', getComponent: () => require('./MemberScreen').MemberScreen },
+  { name: 'ChooseHandle', getComponent: () => require('./ChooseHandleScreen').ChooseHandleScreen },
+  { name: 'EditProfile', getComponent: () => require('./EditProfileScreen').EditProfileScreen },
+  { name: 'Following', getComponent: () => require('./FollowingScreen').FollowingScreen },
+  {
+    name: 'BlockedMembers',
+    getComponent: () => require('./BlockedMembersScreen').BlockedMembersScreen,
+  },
 ];
