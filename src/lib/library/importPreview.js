@@ -59,5 +59,9 @@ export function updateImportItem(item, changes) {
   return addConversion(changedItem, () => convertText(changedItem));
 }
 
+/** Returns `item` with the source `text`. A changed text drops `lineOverrides`, whose indexes no longer apply. */
+export const replaceItemText = (item, text) =>
+  text === item.text ? item : updateImportItem(item, { text, lineOverrides: {} });
+
 /** Returns the rows of `item` to preview, as `{ kind, text, toggle }`. */
 export const listPreviewRows = (item) => item.rows.map(describeRow).filter(Boolean);

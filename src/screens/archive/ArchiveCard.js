@@ -1,7 +1,7 @@
 import { SongCover } from '../../components/music/SongCover';
+import { SummaryCard } from '../../components/SummaryCard';
 import { AppText } from '../../components/ui/AppText';
-import { FeaturedCard } from '../../components/ui/Card';
-import { Column, Row } from '../../components/ui/Stack';
+import { Row } from '../../components/ui/Stack';
 import { radii, sizes } from '../../constants/tokens';
 import { useStyles } from '../../hooks/useStyles';
 import { formatNumber } from '../../lib/format';
@@ -9,22 +9,11 @@ import { formatNumber } from '../../lib/format';
 const MAX_TILE_COUNT = 5;
 
 /** Introduces an export with the covers of its first `songs`. */
-export function ArchiveCard({ label, title, subtitle, songs }) {
+export function ArchiveCard({ songs, ...textProps }) {
   const styles = useStyles(createStyles);
   const coverCount = songs.length > MAX_TILE_COUNT ? MAX_TILE_COUNT - 1 : songs.length;
   return (
-    <FeaturedCard>
-      <Column>
-        <AppText variant="overline" color="accentText">
-          {label}
-        </AppText>
-        <AppText variant="title" numberOfLines={2}>
-          {title}
-        </AppText>
-        <AppText variant="caption" color="textSecondary">
-          {subtitle}
-        </AppText>
-      </Column>
+    <SummaryCard {...textProps}>
       {coverCount > 0 && (
         <Row gap="sm" aria-hidden>
           {songs.slice(0, coverCount).map((song) => (
@@ -39,7 +28,7 @@ export function ArchiveCard({ label, title, subtitle, songs }) {
           )}
         </Row>
       )}
-    </FeaturedCard>
+    </SummaryCard>
   );
 }
 

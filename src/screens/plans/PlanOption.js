@@ -6,6 +6,7 @@ import { Card, Divider } from '../../components/ui/Card';
 import { Icon } from '../../components/ui/Icon';
 import { Column, FLEXIBLE, Row } from '../../components/ui/Stack';
 import { PLANS } from '../../constants/plans';
+import { spacingScale } from '../../constants/tokens';
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { joinDetails } from '../../lib/format';
 import { listBenefits } from '../../lib/plans/listBenefits';
@@ -57,6 +58,33 @@ function PhoneContent({ tier, product, isCurrent, expiresAt, isSelected }) {
   );
 }
 
+// The price shares the line of the name, which leaves the summary the full width.
+function CompactContent({ tier, product, isCurrent, expiresAt, isSelected }) {
+  return (
+    <Row gap="md">
+      <SelectionMark isSelected={isSelected} />
+      <Column isFlexible>
+        <Row gap="sm" justify="space-between" style={styles.wrapping}>
+          <AppText variant="heading">{PLANS[tier].name}</AppText>
+          {isCurrent && <Badge label="Your plan" />}
+          {!isCurrent && product && (
+            <AppText variant="bodyStrong">
+              {product.price}{' '}
+              <AppText variant="micro" color="textSecondary">
+                {formatPeriod(product.period)}
+              </AppText>
+            </AppText>
+          )}
+        </Row>
+        <AppText variant="caption" color="textSecondary">
+          {PLANS[tier].summary}
+        </AppText>
+        <PaidUntil expiresAt={expiresAt} />
+      </Column>
+    </Row>
+  );
+}
+
 function describePrice(tier, product) {
   if (product) return { price: product.price, period: formatPeriod(product.period) };
   return tier === 'free'
@@ -100,9 +128,10 @@ function TabletContent({ tier, product, isCurrent, expiresAt, isSelected }) {
 }
 
 /** One plan of the radio group: a row on a phone, and a column of its benefits on a tablet. */
-export function PlanOption({ onSelect, style, ...planProps }) {
+export function PlanOption({ isCompact, onSelect, style, ...planProps }) {
   const { isTablet } = useAppearance();
   const { tier, product, isCurrent, isSelected } = planProps;
+  const RowContent = isCompact ? CompactContent : PhoneContent;
   return (
     <Card
       role="radio"
@@ -115,11 +144,14 @@ export function PlanOption({ onSelect, style, ...planProps }) {
       )}
       isSelected={isSelected}
       onPress={onSelect}
-      style={style}
+      style={[isCompact && styles.compact, style]}
     >
-      {isTablet ? <TabletContent {...planProps} /> : <PhoneContent {...planProps} />}
+      {isTablet ? <TabletContent {...planProps} /> : <RowContent {...planProps} />}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ wrapping: { flexWrap: 'wrap' } });
+const styles = StyleSheet.create({
+  wrapping: { flexWrap: 'wrap' },
+  compact: { paddingHorizontal: spacingScale.md, paddingVertical: spacingScale.sm },
+});

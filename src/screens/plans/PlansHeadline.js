@@ -1,15 +1,16 @@
 import { View } from 'react-native';
 import { SongCover } from '../../components/music/SongCover';
-import { EmptyView } from '../../components/ui/EmptyView';
+import { AppText } from '../../components/ui/AppText';
 import { Icon } from '../../components/ui/Icon';
 import { IconCircle } from '../../components/ui/IconCircle';
-import { Row } from '../../components/ui/Stack';
+import { Column, Row } from '../../components/ui/Stack';
 import { PLANS } from '../../constants/plans';
-import { radii, sizes, spacingScale } from '../../constants/tokens';
+import { radii, sizes } from '../../constants/tokens';
 import { useAppStore } from '../../contexts/StoresContext';
 import { useStyles } from '../../hooks/useStyles';
 
 const MAX_COVER_COUNT = 5;
+const MAX_MESSAGE_WIDTH = 360;
 
 const FEATURE_HEADLINES = {
   sync: {
@@ -39,8 +40,15 @@ const DEFAULT_HEADLINE = {
   message: 'Your songs stay yours on every plan.',
 };
 
-function getHeadline(currentTier, { feature, setlistCount }) {
-  const { name, setlistCap } = PLANS[currentTier];
+function getHeadline(currentTier, { feature, songCount, setlistCount }) {
+  const { name, songCap, setlistCap } = PLANS[currentTier];
+  if (songCount > songCap) {
+    return {
+      artwork: <CoverRow />,
+      title: 'Room for more songs',
+      message: `The ${name} plan holds ${songCap} songs, and this would make ${songCount}. Your songs stay yours on every plan.`,
+    };
+  }
   if (setlistCount > setlistCap) {
     return {
       icon: 'list',
@@ -67,32 +75,32 @@ function CoverRow() {
   );
 }
 
-/** Says why Plans opened. */
-export function PlansHeadline({ currentTier, requirement }) {
+/** Says why Plans opened. `isCompact` leaves the height to the plans. */
+export function PlansHeadline({ currentTier, requirement, isCompact }) {
   const styles = useStyles(createStyles);
-  const { name, songCap } = PLANS[currentTier];
-  const { icon, color, ...texts } = getHeadline(currentTier, requirement);
+  const { artwork, icon, color, title, message } = getHeadline(currentTier, requirement);
   return (
-    <View style={styles.headline}>
-      {requirement.songCount > songCap ? (
-        <EmptyView
-          artwork={<CoverRow />}
-          title="Room for more songs"
-          message={`The ${name} plan holds ${songCap} songs, and this would make ${requirement.songCount}. Your songs stay yours on every plan.`}
-        />
-      ) : (
-        <EmptyView artwork={<IconCircle name={icon} color={color} isLarge />} {...texts} />
-      )}
-    </View>
+    <Column align="center" gap="lg">
+      {!isCompact && (artwork ?? <IconCircle name={icon} color={color} isLarge />)}
+      <Column align="center" gap={isCompact ? 'xs' : 'sm'}>
+        <AppText role="heading" variant={isCompact ? 'title' : 'largeTitle'} align="center">
+          {title}
+        </AppText>
+        <AppText
+          variant={isCompact ? 'caption' : 'body'}
+          color="textSecondary"
+          align="center"
+          style={styles.message}
+        >
+          {message}
+        </AppText>
+      </Column>
+    </Column>
   );
 }
 
 const createStyles = ({ colors }) => ({
-  headline: {
-    marginTop: -spacingScale.xl,
-    marginBottom: -spacingScale.md,
-    marginHorizontal: -spacingScale.lg,
-  },
+  message: { maxWidth: MAX_MESSAGE_WIDTH },
   emptySlot: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -1,31 +1,26 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
-import { LoadingIndicator } from '../../components/ui/LoadingIndicator';
-import { Notice } from '../../components/ui/Notice';
-import { Screen, ScreenBody, ScreenFooter } from '../../components/ui/Screen';
+import { Screen, ScreenBody } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { SplitPanes } from '../../components/ui/SplitPanes';
 import { Column } from '../../components/ui/Stack';
-import { PLANS, TIERS } from '../../constants/plans';
+import { TIERS } from '../../constants/plans';
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { useAppStore } from '../../contexts/StoresContext';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { isHigherTier, recommendTier } from '../../lib/plans/entitlements';
-import { formatPeriod, PlanOption } from './PlanOption';
+import { CheckoutActions } from './CheckoutActions';
+import { PlanOption } from './PlanOption';
 import { PlansHeadline } from './PlansHeadline';
 import { useCheckout } from './useCheckout';
-
-function describeTerms({ period }, currentTier) {
-  if (period) return `Renews every ${period}. Cancel any time.`;
-  if (currentTier === 'free') return 'One payment. Nothing renews.';
-  return `One payment. Cancel ${PLANS[currentTier].name} in your app store afterwards, or it keeps renewing.`;
-}
 
 /** `route.params` is the requirement of a PlanLimitError that led here, if there was one. */
 export function PlansScreen({ route, navigation }) {
   const { isTablet } = useAppearance();
   const { isLandscape } = useWindowLayout();
+  const isCompact = useIsShortWindow() && !isTablet;
   const requirement = route.params ?? {};
   const { tier: currentTier, expiresAt } = useAppStore('plan', (plan) => plan.entitlement);
   const [selectedTier, setSelectedTier] = useState(() => recommendTier(currentTier, requirement));
@@ -36,7 +31,33 @@ export function PlansScreen({ route, navigation }) {
     isHigherTier(selectedTier, currentTier) &&
     !checkout.isUnconfirmed &&
     !checkout.isAwaitingApproval;
-  const product = canBuy ? findProduct(selectedTier) : undefined;
+
+  const headline = (
+    <PlansHeadline currentTier={currentTier} requirement={requirement} isCompact={isCompact} />
+  );
+  const options = (
+    <Column
+      role="radiogroup"
+      aria-label="Plans"
+      gap={isCompact ? 'sm' : 'md'}
+      style={isTablet && styles.grid}
+    >
+      {TIERS.map((tier) => (
+        <PlanOption
+          key={tier}
+          tier={tier}
+          product={findProduct(tier)}
+          isCurrent={tier === currentTier}
+          expiresAt={tier === currentTier ? expiresAt : null}
+          isSelected={tier === selectedTier}
+          isCompact={isCompact}
+          style={isTablet && (isLandscape ? styles.quarter : styles.half)}
+          onSelect={() => setSelectedTier(tier)}
+        />
+      ))}
+    </Column>
+  );
+  const hasOptionsPane = isLandscape && !isTablet;
 
   return (
     <Screen>
@@ -49,51 +70,23 @@ export function PlansScreen({ route, navigation }) {
           onPress={checkout.restorePurchases}
         />
       </ScreenHeader>
-      <ScreenBody isWide={isTablet}>
-        <Column gap="md" style={isTablet && styles.centered}>
-          <PlansHeadline currentTier={currentTier} requirement={requirement} />
-          <Column role="radiogroup" aria-label="Plans" gap="md" style={isTablet && styles.grid}>
-            {TIERS.map((tier) => (
-              <PlanOption
-                key={tier}
-                tier={tier}
-                product={findProduct(tier)}
-                isCurrent={tier === currentTier}
-                expiresAt={tier === currentTier ? expiresAt : null}
-                isSelected={tier === selectedTier}
-                style={isTablet && (isLandscape ? styles.quarter : styles.half)}
-                onSelect={() => setSelectedTier(tier)}
-              />
-            ))}
+      <SplitPanes secondPane={hasOptionsPane && <ScreenBody>{options}</ScreenBody>}>
+        <ScreenBody isWide={isTablet}>
+          <Column
+            gap={isCompact ? 'md' : 'xl'}
+            style={(isTablet || hasOptionsPane) && styles.centered}
+          >
+            {headline}
+            {!hasOptionsPane && options}
           </Column>
-        </Column>
-      </ScreenBody>
-      <ScreenFooter>
-        {checkout.notice && <Notice {...checkout.notice} />}
-        {checkout.pendingStep === 'products' && <LoadingIndicator label="Getting prices…" />}
-        {checkout.isUnconfirmed && (
-          <Button label="Check again" onPress={checkout.restorePurchases} />
-        )}
-        {product && (
-          <>
-            <Button
-              label={`Get ${PLANS[selectedTier].name} for ${product.price} ${formatPeriod(product.period)}`}
-              isBusy={checkout.pendingStep === 'purchase'}
-              onPress={() => checkout.purchaseTier(selectedTier)}
-            />
-            <AppText variant="caption" color="textSecondary" align="center">
-              {describeTerms(product, currentTier)}
-            </AppText>
-          </>
-        )}
-        {!product && !checkout.isUnconfirmed && checkout.products && (
-          <Button
-            label={checkout.isAwaitingApproval ? 'Done' : `Keep ${PLANS[currentTier].name}`}
-            variant="raised"
-            onPress={() => navigation.goBack()}
-          />
-        )}
-      </ScreenFooter>
+        </ScreenBody>
+        <CheckoutActions
+          checkout={checkout}
+          product={canBuy ? findProduct(selectedTier) : undefined}
+          currentTier={currentTier}
+          onClose={() => navigation.goBack()}
+        />
+      </SplitPanes>
     </Screen>
   );
 }

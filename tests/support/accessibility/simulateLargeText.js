@@ -1,5 +1,7 @@
 // The largest text size of iOS. Each component limits it with maxFontSizeMultiplier.
 const SYSTEM_FONT_SCALE = 3.571;
+const BUNDLE_URL_PATTERN = '**/_expo/static/js/web/index-*.js';
+const DEFAULT_FONT_SCALE_SOURCE = '{fontScale:1,';
 
 // Runs in the page. react-native-web drops the font scaling props, so they are read from React.
 function scaleRenderedText(systemFontScale) {
@@ -48,5 +50,18 @@ function scaleRenderedText(systemFontScale) {
   }).observe(document, { childList: true, subtree: true });
 }
 
-/** Scales text as a phone does at its largest text size. `useWindowDimensions().fontScale` stays 1. */
-export const simulateLargeText = (page) => page.addInitScript(scaleRenderedText, SYSTEM_FONT_SCALE);
+// react-native-web reports a constant fontScale of 1, and Dimensions.set throws in a browser.
+async function serveBundleWithFontScale(route) {
+  const response = await route.fetch();
+  const bundle = await response.text();
+  if (!bundle.includes(DEFAULT_FONT_SCALE_SOURCE))
+    throw new Error(`${route.request().url()} does not contain "${DEFAULT_FONT_SCALE_SOURCE}"`);
+  const body = bundle.replaceAll(DEFAULT_FONT_SCALE_SOURCE, `{fontScale:${SYSTEM_FONT_SCALE},`);
+  await route.fulfill({ response, body });
+}
+
+/** Scales text, and reports `useWindowDimensions().fontScale`, as a phone does at its largest text size. */
+export async function simulateLargeText(page) {
+  await page.route(BUNDLE_URL_PATTERN, serveBundleWithFontScale);
+  await page.addInitScript(scaleRenderedText, SYSTEM_FONT_SCALE);
+}

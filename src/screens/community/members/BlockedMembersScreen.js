@@ -3,6 +3,10 @@ import { getBlocksQuery } from '../../../lib/members/queries';
 import { MemberPage } from './MemberPage';
 import { RelationList } from './relations/RelationList';
 
+const SUMMARY_PROPS = {
+  label: 'Blocked',
+  subtitle: 'Their arrangements are hidden, and they can’t follow you. We don’t tell them.',
+};
 const EMPTY_VIEW_PROPS = {
   icon: 'shield-checkmark-outline',
   title: 'Nobody is blocked',
@@ -17,6 +21,7 @@ export function BlockedMembersScreen() {
         getQuery={getBlocksQuery}
         memberIdField="blockedId"
         subject="the players you blocked"
+        summaryProps={SUMMARY_PROPS}
         emptyViewProps={EMPTY_VIEW_PROPS}
         removeLabel="Unblock"
         removedLabel="Unblocked"

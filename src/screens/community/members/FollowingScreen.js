@@ -3,6 +3,10 @@ import { getFollowsQuery } from '../../../lib/members/queries';
 import { MemberPage } from './MemberPage';
 import { RelationList } from './relations/RelationList';
 
+const SUMMARY_PROPS = {
+  label: 'Following',
+  subtitle: 'What they share appears in Community, under Following.',
+};
 const EMPTY_VIEW_PROPS = {
   icon: 'people-outline',
   title: 'You follow nobody yet',
@@ -17,6 +21,7 @@ export function FollowingScreen() {
         getQuery={getFollowsQuery}
         memberIdField="followeeId"
         subject="the players you follow"
+        summaryProps={SUMMARY_PROPS}
         emptyViewProps={EMPTY_VIEW_PROPS}
         removeLabel="Unfollow"
         removedLabel="Unfollowed"

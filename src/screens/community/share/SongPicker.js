@@ -1,26 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { SongChoiceList } from '../../../components/music/SongChoiceList';
 import { SongCover } from '../../../components/music/SongCover';
+import { SummaryLayout } from '../../../components/SummaryLayout';
 import { Badge } from '../../../components/ui/Badge';
-import { Divider } from '../../../components/ui/Card';
 import { EmptyView } from '../../../components/ui/EmptyView';
 import { ListRow } from '../../../components/ui/ListRow';
-import { SearchField } from '../../../components/ui/SearchField';
-import { Column } from '../../../components/ui/Stack';
-import { VirtualList } from '../../../components/ui/VirtualList';
 import { sizes } from '../../../constants/tokens';
 import { useAppStore } from '../../../contexts/StoresContext';
 import { useSongSearch } from '../../../hooks/useSongSearch';
-import { useStyles } from '../../../hooks/useStyles';
+import { SharingSummary } from './SharingSummary';
 import { useFindShare } from './useFindShare';
 
 const SHARED_BADGE = <Badge label="Shared" icon="people" color="accentSecondaryText" />;
-const NO_MATCH_VIEW = (
-  <EmptyView icon="search" title="No songs match" message="Try part of the title or the artist." />
-);
 
 export function SongPicker() {
-  const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const findShare = useFindShare();
   const hasSongs = useAppStore('songs', ({ songs }) => songs.length > 0);
@@ -42,7 +36,7 @@ export function SongPicker() {
     );
   }
 
-  const renderSong = ({ item: song }) => (
+  const renderSong = (song) => (
     <ListRow
       leading={<SongCover title={song.title} size={sizes.touchTarget} />}
       title={song.title}
@@ -51,28 +45,13 @@ export function SongPicker() {
       onPress={() => navigation.navigate('ShareArrangement', { songId: song.id })}
     />
   );
-  return (
-    <Column isFlexible gap="sm" style={styles.column}>
-      <SearchField label="Search your library" value={searchText} onChangeText={setSearchText} />
-      <VirtualList
-        key={searchText}
-        data={matchingSongs}
-        keyExtractor={({ id }) => id}
-        renderItem={renderSong}
-        ItemSeparatorComponent={Divider}
-        ListEmptyComponent={NO_MATCH_VIEW}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-      />
-    </Column>
+  const renderSongs = () => (
+    <SongChoiceList
+      songs={matchingSongs}
+      query={searchText}
+      onChangeQuery={setSearchText}
+      renderSong={renderSong}
+    />
   );
+  return <SummaryLayout summary={<SharingSummary />} renderDetails={renderSongs} />;
 }
-
-const createStyles = ({ gutter }) => ({
-  column: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: sizes.contentWidth,
-    paddingHorizontal: gutter,
-  },
-});

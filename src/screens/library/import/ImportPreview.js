@@ -6,7 +6,11 @@ import { Notice } from '../../../components/ui/Notice';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { SectionLabel } from '../../../components/ui/SectionLabel';
 import { spacingScale } from '../../../constants/tokens';
-import { listPreviewRows, updateImportItem } from '../../../lib/library/importPreview';
+import {
+  listPreviewRows,
+  replaceItemText,
+  updateImportItem,
+} from '../../../lib/library/importPreview';
 import { DraftSummary } from './DraftSummary';
 import { DUPLICATE_TEXTS } from './duplicateTexts';
 import { ItemTextEditor } from './ItemTextEditor';
@@ -72,7 +76,7 @@ export function ImportPreview({ item, onChangeItem, ...previewProps }) {
   const updateItem = (changes) => onChangeItem(updateImportItem(item, changes));
 
   function handleTextDone(text) {
-    if (text !== item.text) updateItem({ text, lineOverrides: {} });
+    if (text !== item.text) onChangeItem(replaceItemText(item, text));
     setIsEditingText(false);
   }
 

@@ -2,12 +2,17 @@ import { useState } from 'react';
 import { Button } from '../../../components/ui/Button';
 import { ScreenFooter } from '../../../components/ui/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
+import { SplitPanes } from '../../../components/ui/SplitPanes';
 import { TextField } from '../../../components/ui/TextField';
-import { ContentColumn } from './ContentColumn';
+import { useStyles } from '../../../hooks/useStyles';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
+import { TextPreview } from './TextPreview';
 import { useHardwareBack } from './useHardwareBack';
 
-/** Edits the source text of an import item. `onDone` receives the text, which is converted only then. */
+/** Edits the source text of an import item. `onDone` receives the text, and a split window previews it meanwhile. */
 export function ItemTextEditor({ item, onEdit, onDone }) {
+  const styles = useStyles(createStyles);
+  const { isSplit } = useWindowLayout();
   const [text, setText] = useState(item.text);
   const finishEditing = () => onDone(text);
   useHardwareBack(finishEditing);
@@ -20,18 +25,22 @@ export function ItemTextEditor({ item, onEdit, onDone }) {
   return (
     <>
       <ScreenHeader title="Edit the text" subtitle={item.sourceName} onBack={finishEditing} />
-      <ContentColumn>
+      <SplitPanes secondPane={isSplit && <TextPreview item={item} text={text} />}>
         <TextField
           label="Chord sheet"
           isLabelHidden
           isSource
           value={text}
           onChangeText={handleChangeText}
+          style={styles.field}
         />
-      </ContentColumn>
-      <ScreenFooter>
-        <Button label="Preview" onPress={finishEditing} />
-      </ScreenFooter>
+
+        <ScreenFooter>
+          <Button label={isSplit ? 'Done' : 'Preview'} onPress={finishEditing} />
+        </ScreenFooter>
+      </SplitPanes>
     </>
   );
 }
+
+const createStyles = ({ gutter }) => ({ field: { marginHorizontal: gutter } });

@@ -1,25 +1,30 @@
+import { StyleSheet } from 'react-native';
 import { ConnectionNotice } from '../../../../components/remote/ConnectionNotice';
 import { RemoteContent } from '../../../../components/remote/RemoteContent';
+import { SummaryCard } from '../../../../components/SummaryCard';
+import { SummaryList } from '../../../../components/SummaryLayout';
 import { CardRow } from '../../../../components/ui/CardRow';
 import { EmptyView } from '../../../../components/ui/EmptyView';
 import { Notice } from '../../../../components/ui/Notice';
 import { ScreenBody } from '../../../../components/ui/Screen';
 import { SectionLabel } from '../../../../components/ui/SectionLabel';
 import { Column } from '../../../../components/ui/Stack';
-import { VirtualList } from '../../../../components/ui/VirtualList';
-import { sizes, spacingScale } from '../../../../constants/tokens';
+import { spacingScale } from '../../../../constants/tokens';
 import { useHasFeature } from '../../../../hooks/useHasFeature';
 import { useRemoteQuery } from '../../../../hooks/useRemoteQuery';
-import { useStyles } from '../../../../hooks/useStyles';
 import { formatCount } from '../../../../lib/format';
 import { sortDocuments } from '../../../../lib/remote/queries';
 import { RelationRow } from './RelationRow';
 
-const NO_POSITION_TRACKING = { disabled: true };
-
 /** The follows or blocks of `getQuery`, newest first. Their field `memberIdField` names the other player. */
-export function RelationList({ getQuery, memberIdField, subject, emptyViewProps, ...rowProps }) {
-  const styles = useStyles(createStyles);
+export function RelationList({
+  getQuery,
+  memberIdField,
+  subject,
+  summaryProps,
+  emptyViewProps,
+  ...rowProps
+}) {
   const hasCommunity = useHasFeature('community');
   const result = useRemoteQuery(getQuery);
 
@@ -41,23 +46,25 @@ export function RelationList({ getQuery, memberIdField, subject, emptyViewProps,
         </ScreenBody>
       );
     }
+    const summary = (
+      <>
+        {notice}
+        <SummaryCard title={formatCount(result.documents.length, 'player')} {...summaryProps} />
+        {!hasCommunity && <Notice message="Other players’ names are shown with Premium." />}
+      </>
+    );
     return (
-      <Column isFlexible style={styles.column}>
-        <VirtualList
-          data={sortDocuments(result.documents, ['createdAt', 'desc'])}
-          keyExtractor={({ id }) => id}
-          renderItem={renderRow}
-          ListHeaderComponent={
-            <Column gap="sm" style={styles.header}>
-              {notice}
-              {!hasCommunity && <Notice message="Other players’ names are shown with Premium." />}
-              <SectionLabel label={formatCount(result.documents.length, 'player')} />
-            </Column>
-          }
-          maintainVisibleContentPosition={NO_POSITION_TRACKING}
-          contentContainerStyle={styles.content}
-        />
-      </Column>
+      <SummaryList
+        summary={summary}
+        listLabel={
+          <Column style={styles.listLabel}>
+            <SectionLabel label="Newest first" />
+          </Column>
+        }
+        data={sortDocuments(result.documents, ['createdAt', 'desc'])}
+        keyExtractor={({ id }) => id}
+        renderItem={renderRow}
+      />
     );
   }
 
@@ -68,10 +75,8 @@ export function RelationList({ getQuery, memberIdField, subject, emptyViewProps,
   );
 }
 
-const createStyles = ({ gutter }) => ({
-  column: { width: '100%', maxWidth: sizes.contentWidth + 2 * gutter, alignSelf: 'center' },
-  header: { paddingBottom: spacingScale.md },
+const styles = StyleSheet.create({
+  listLabel: { paddingBottom: spacingScale.md },
   // CardRow and its content both have vertical padding.
   rowContent: { marginVertical: -spacingScale.sm },
-  content: { paddingHorizontal: gutter, paddingBottom: spacingScale.xl },
 });
