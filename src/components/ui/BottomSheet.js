@@ -11,6 +11,7 @@ import {
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { durationsMs, radii, sizes, spacingScale } from '../../constants/tokens';
+import { useAppearance } from '../../contexts/AppearanceContext';
 import { useStyles } from '../../hooks/useStyles';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -24,7 +25,8 @@ const MAX_SHEET_WIDTH = 560;
 const DISMISSAL_DELAY_MS = 50;
 
 /**
- * A modal sheet. `onClose` asks the parent to clear `isVisible`. `onClosed` runs after it has
+ * A modal sheet, which is a centred dialog on a tablet.
+ * `onClose` asks the parent to clear `isVisible`. `onClosed` runs after it has
  * unmounted: iOS presents one modal at a time, so open another sheet or screen only then.
  * `doneLabel` replaces the close icon with a filled button that calls `onDone`, or else `onClose`.
  */
@@ -55,6 +57,7 @@ function SheetWindow({
   children,
 }) {
   const styles = useStyles(createStyles);
+  const { isTablet } = useAppearance();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const progress = useSharedValue(0);
@@ -88,7 +91,10 @@ function SheetWindow({
             style={StyleSheet.absoluteFill}
           />
         </Animated.View>
-        <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, slideStyle]}>
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, isTablet && styles.dialog, slideStyle]}
+        >
           <Row gap="md" style={styles.header}>
             <Column isFlexible>
               <AppText role="heading" variant="title" numberOfLines={3}>
@@ -113,7 +119,7 @@ function SheetWindow({
           </Row>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
-            <View style={{ height: insets.bottom }} />
+            <View style={{ height: isTablet ? 0 : insets.bottom }} />
           </ScrollView>
         </Animated.View>
       </KeyboardAvoidingView>
@@ -122,8 +128,8 @@ function SheetWindow({
   );
 }
 
-const createStyles = ({ colors }) => ({
-  window: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+const createStyles = ({ colors, isTablet, gutter }) => ({
+  window: { flex: 1, alignItems: 'center', justifyContent: isTablet ? 'center' : 'flex-end' },
   backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
   sheet: {
     width: '100%',
@@ -136,10 +142,17 @@ const createStyles = ({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  header: { padding: spacingScale.lg, paddingBottom: spacingScale.sm },
+  dialog: {
+    marginBottom: spacingScale.xxxl,
+    paddingBottom: spacingScale.sm,
+    borderBottomLeftRadius: radii.sheet,
+    borderBottomRightRadius: radii.sheet,
+    borderBottomWidth: sizes.outline,
+  },
+  header: { padding: gutter, paddingBottom: spacingScale.sm },
   content: {
     gap: spacingScale.md,
-    paddingHorizontal: spacingScale.lg,
+    paddingHorizontal: gutter,
     paddingVertical: spacingScale.xs,
   },
 });

@@ -43,6 +43,9 @@ export function Button({
   );
 }
 
+/** The style of a plain, compact Button at the end of a Row, which aligns its label with the Row's edge. */
+export const FLUSH_END = { marginRight: -spacingScale.md };
+
 const styles = StyleSheet.create({
   button: {
     flexDirection: 'row',

@@ -67,7 +67,7 @@ const createStyles = ({ colors }) => ({
     backgroundColor: colors.surface,
   },
   padded: { padding: spacingScale.lg, gap: spacingScale.md },
-  list: { paddingHorizontal: spacingScale.lg },
+  list: { paddingHorizontal: spacingScale.lg, paddingVertical: spacingScale.xs },
   selected: { borderColor: colors.accent, backgroundColor: colors.selected },
   featured: {
     borderRadius: radii.sheet,

@@ -8,14 +8,16 @@ import { IconCircle } from './IconCircle';
 import { Column } from './Stack';
 
 const MAX_TEXT_WIDTH = 340;
+const MIN_ACTION_WIDTH = 200;
 
 /** Says why there is nothing to show and what to do next. `action` holds the props of a Button. */
 export function EmptyView({ icon, color, artwork, title, message, action }) {
+  const { isTablet } = useAppearance();
   const { isLandscape } = useWindowLayout();
   // A phone in landscape has the height for the text and the action only.
-  const isShort = !useAppearance().isTablet && isLandscape;
+  const isShort = !isTablet && isLandscape;
   return (
-    <Column align="center" gap="lg" style={styles.view}>
+    <Column align="center" gap="lg" style={[styles.view, isTablet && styles.spacious]}>
       {!isShort && (artwork ?? <IconCircle name={icon} color={color} isLarge />)}
       <Column gap="sm" style={styles.text}>
         <AppText role="heading" variant={artwork ? 'largeTitle' : 'title'} align="center">
@@ -25,7 +27,7 @@ export function EmptyView({ icon, color, artwork, title, message, action }) {
           {message}
         </AppText>
       </Column>
-      {action && <Button variant="tinted" {...action} />}
+      {action && <Button variant="tinted" style={styles.action} {...action} />}
     </Column>
   );
 }
@@ -50,5 +52,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacingScale.xl,
     paddingHorizontal: spacingScale.lg,
   },
+  spacious: { paddingVertical: spacingScale.xxxl },
+  action: { minWidth: MIN_ACTION_WIDTH, marginTop: spacingScale.xs },
   text: { maxWidth: MAX_TEXT_WIDTH },
 });

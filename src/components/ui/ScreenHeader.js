@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { maxFontScales, sizes, spacingScale } from '../../constants/tokens';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
@@ -8,13 +9,17 @@ import { Column, Row } from './Stack';
 /** The header of a pushed screen. `subtitle` is text or nested AppText; children are the actions. */
 export function ScreenHeader({ title, subtitle, isModal = false, onBack, children }) {
   const navigation = useNavigation();
+  const { isSplit } = useWindowLayout();
+  const sideStyle = isSplit ? styles.wideSide : styles.side;
   return (
     <Row style={styles.header}>
-      <IconButton
-        icon={isModal ? 'close' : 'chevron-back'}
-        accessibilityLabel={isModal ? 'Close' : 'Back'}
-        onPress={onBack ?? (() => navigation.goBack())}
-      />
+      <Row style={sideStyle}>
+        <IconButton
+          icon={isModal ? 'close' : 'chevron-back'}
+          accessibilityLabel={isModal ? 'Close' : 'Back'}
+          onPress={onBack ?? (() => navigation.goBack())}
+        />
+      </Row>
       <Column isFlexible>
         {title && (
           <AppText
@@ -39,7 +44,7 @@ export function ScreenHeader({ title, subtitle, isModal = false, onBack, childre
           </AppText>
         )}
       </Column>
-      <Row justify="flex-end" style={styles.actions}>
+      <Row justify="flex-end" style={sideStyle}>
         {children}
       </Row>
     </Row>
@@ -48,5 +53,7 @@ export function ScreenHeader({ title, subtitle, isModal = false, onBack, childre
 
 const styles = StyleSheet.create({
   header: { minHeight: sizes.row, paddingHorizontal: spacingScale.sm },
-  actions: { minWidth: sizes.touchTarget },
+  side: { minWidth: sizes.touchTarget },
+  // Equal sides keep the title above the divider of SplitPanes, with up to two actions.
+  wideSide: { minWidth: 2 * sizes.touchTarget },
 });

@@ -4,10 +4,12 @@ import { useAppearance } from '../../contexts/AppearanceContext';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { AppText } from './AppText';
+import { FeaturedCard } from './Card';
 import { ScreenBody, ScreenFooter } from './Screen';
 import { Column } from './Stack';
 
 const MAX_COLUMN_WIDTH = 420;
+const MIN_PANEL_HEIGHT = 400;
 
 /**
  * The body of one step of a flow: a headline above a narrow, scrolling form, or beside it in
@@ -20,23 +22,27 @@ export function StepLayout({ artwork, title, message, footer, children }) {
   const isCompact = useIsShortWindow() && !isLandscape;
   const hasFixedFooter = Boolean(footer) && !isTablet;
   const columnStyle = isLandscape ? styles.sideColumn : styles.stackedColumn;
+  const hasPanel = isTablet && isLandscape;
+  const HeadlinePanel = hasPanel ? FeaturedCard : Column;
   return (
     <>
       <ScreenBody isWide={isLandscape}>
         <Column
-          gap={isLandscape ? 'xxl' : 'lg'}
+          gap={isCompact ? 'lg' : 'xl'}
           style={[isLandscape && styles.sideBySide, isSplit && styles.centered]}
         >
-          <Column gap="sm" align="center" style={columnStyle}>
+          <HeadlinePanel style={[styles.headline, columnStyle, hasPanel && styles.panel]}>
             {!isCompact && artwork}
-            <AppText role="heading" variant={isCompact ? 'title' : 'largeTitle'} align="center">
-              {title}
-            </AppText>
-            <AppText color="textSecondary" align="center">
-              {message}
-            </AppText>
-          </Column>
-          <Column gap="md" style={columnStyle}>
+            <Column gap="sm">
+              <AppText role="heading" variant={isCompact ? 'title' : 'largeTitle'} align="center">
+                {title}
+              </AppText>
+              <AppText color="textSecondary" align="center">
+                {message}
+              </AppText>
+            </Column>
+          </HeadlinePanel>
+          <Column gap="md" style={[columnStyle, hasPanel && styles.besidePanel]}>
             {children}
             {!hasFixedFooter && footer}
           </Column>
@@ -50,6 +56,9 @@ export function StepLayout({ artwork, title, message, footer, children }) {
 const styles = StyleSheet.create({
   stackedColumn: { width: '100%', maxWidth: MAX_COLUMN_WIDTH, alignSelf: 'center' },
   sideColumn: { flex: 1, maxWidth: MAX_COLUMN_WIDTH },
-  sideBySide: { flexDirection: 'row', justifyContent: 'center' },
+  sideBySide: { flexDirection: 'row', justifyContent: 'center', gap: spacingScale.xxxl },
+  headline: { alignItems: 'center', gap: spacingScale.lg },
+  panel: { minHeight: MIN_PANEL_HEIGHT, justifyContent: 'center' },
+  besidePanel: { justifyContent: 'center' },
   centered: { marginVertical: 'auto', paddingBottom: spacingScale.xxxl },
 });

@@ -48,7 +48,7 @@ function OtherArrangements({ ownerId, results, ...listProps }) {
     <EmptyView
       icon="musical-notes-outline"
       title="Nothing shared yet"
-      message="Follow this player to see their first arrangement."
+      message="The arrangements that this player shares will appear here."
     />
   );
   return (

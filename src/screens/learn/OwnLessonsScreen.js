@@ -95,6 +95,7 @@ const createStyles = ({ gutter }) => ({
     maxWidth: sizes.contentWidth + 2 * gutter,
     alignSelf: 'center',
     paddingHorizontal: gutter,
+    paddingTop: spacingScale.xs,
   },
-  drafts: { paddingBottom: spacingScale.lg },
+  drafts: { paddingBottom: spacingScale.sm },
 });

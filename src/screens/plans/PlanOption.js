@@ -97,9 +97,10 @@ function TabletContent({ tier, product, isCurrent, expiresAt, isSelected }) {
   return (
     <>
       <Row gap="sm">
-        <AppText variant="heading" style={FLEXIBLE}>
-          {PLANS[tier].name}
-        </AppText>
+        <Row isFlexible gap="sm" style={styles.wrapping}>
+          <AppText variant="heading">{PLANS[tier].name}</AppText>
+          {isCurrent && <Badge label="Your plan" />}
+        </Row>
         <SelectionMark isSelected={isSelected} />
       </Row>
       <Column>
@@ -121,7 +122,6 @@ function TabletContent({ tier, product, isCurrent, expiresAt, isSelected }) {
           </AppText>
         </Row>
       ))}
-      {isCurrent && <Badge label="Your plan" />}
       <PaidUntil expiresAt={expiresAt} />
     </>
   );

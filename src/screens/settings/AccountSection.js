@@ -25,7 +25,7 @@ function AccountRow() {
       <ListRow
         icon="person-outline"
         title="Sign in"
-        subtitle="Keep your progress and plan on every device"
+        subtitle="Keep your progress and plan"
         onPress={() => navigation.navigate('SignIn')}
       />
     );

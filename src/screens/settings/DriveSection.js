@@ -42,7 +42,7 @@ export function DriveSection() {
           <ListRow
             icon="cloud-outline"
             title="Connect a drive"
-            subtitle="Sync with Dropbox or Google Drive"
+            subtitle="Dropbox or Google Drive"
             trailing={
               isAllowed ? undefined : <Badge label="Pro" icon="lock-closed" color="warning" />
             }

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { AppText } from '../../components/ui/AppText';
-import { Button } from '../../components/ui/Button';
+import { Button, FLUSH_END } from '../../components/ui/Button';
 import { Column, Row } from '../../components/ui/Stack';
 import { VirtualList } from '../../components/ui/VirtualList';
 import { sizes, spacingScale } from '../../constants/tokens';
@@ -40,6 +40,7 @@ function SectionRow({ chart, section, onPress }) {
         accessibilityLabel={`Set all lines of ${name}`}
         variant="plain"
         isCompact
+        style={FLUSH_END}
         onPress={onPress}
       />
     </Row>

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { ClickButton } from '../../components/music/ClickButton';
 import { Button } from '../../components/ui/Button';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
@@ -7,7 +8,7 @@ import { Screen, ScreenBody, ScreenFooter } from '../../components/ui/Screen';
 import { ScreenHeader } from '../../components/ui/ScreenHeader';
 import { SegmentedProgress } from '../../components/ui/SegmentedProgress';
 import { FLEXIBLE, Row } from '../../components/ui/Stack';
-import { sizes } from '../../constants/tokens';
+import { sizes, spacingScale } from '../../constants/tokens';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { formatCount, formatDuration } from '../../lib/format';
 import { TapControls } from './TapControls';
@@ -28,7 +29,9 @@ export function TapLinesScreen({ navigation }) {
   return (
     <Screen>
       <ScreenHeader title="Tap the lines" subtitle={song.title} isModal>
-        <ClickButton isOn={hasClick} onChange={tapping.setHasClick} />
+        <Row style={styles.clickButton}>
+          <ClickButton isOn={hasClick} onChange={tapping.setHasClick} />
+        </Row>
       </ScreenHeader>
       <ScreenBody isWide>
         <SegmentedProgress
@@ -84,3 +87,5 @@ export function TapLinesScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ clickButton: { marginRight: spacingScale.sm } });

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { SummaryList } from '../../../components/SummaryLayout';
 import { AppText } from '../../../components/ui/AppText';
-import { Button } from '../../../components/ui/Button';
+import { Button, FLUSH_END } from '../../../components/ui/Button';
 import { Divider } from '../../../components/ui/Card';
 import { Row } from '../../../components/ui/Stack';
 import { sizes, spacingScale } from '../../../constants/tokens';
@@ -24,7 +24,7 @@ function GroupHeading({ noun, items, selectedKeys, onChange }) {
           variant="plain"
           isCompact
           onPress={() => onChange(selectableItems, !hasSelection)}
-          style={styles.headingButton}
+          style={FLUSH_END}
         />
       )}
     </Row>
@@ -68,5 +68,4 @@ export function RestoreList({ review, selectedKeys, summary, actions, onChange }
 
 const styles = StyleSheet.create({
   heading: { minHeight: sizes.touchTarget, marginTop: spacingScale.sm },
-  headingButton: { marginRight: -spacingScale.md },
 });

@@ -2,15 +2,16 @@ import { StyleSheet } from 'react-native';
 import { FingeringDiagram } from '../../../components/music/FingeringDiagram';
 import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
+import { FittedGrid } from '../../../components/ui/FittedGrid';
 import { SectionLabel } from '../../../components/ui/SectionLabel';
-import { Row } from '../../../components/ui/Stack';
 import { spacingScale } from '../../../constants/tokens';
 import { useSetting } from '../../../hooks/useSetting';
 import { listDistinctChordSymbols } from '../../../lib/chart/chartChords';
 import { getFingerings } from '../../../lib/music/fingerings';
 import { formatAccidentals } from '../../../lib/music/notes';
 
-const DIAGRAM_WIDTH = 88;
+const DIAGRAM_WIDTH = 80;
+const MIN_CARD_WIDTH = 98;
 const MAX_CHORD_COUNT = 12;
 
 /** The diagrams of the first chords of `chart`. */
@@ -23,7 +24,7 @@ export function ChordShapes({ chart }) {
   return (
     <>
       <SectionLabel label="Chords" />
-      <Row gap="sm" align="stretch" style={styles.grid}>
+      <FittedGrid minColumnWidth={MIN_CARD_WIDTH}>
         {symbols.map((symbol) => (
           <Card key={symbol} style={styles.card}>
             <AppText variant="heading">{formatAccidentals(symbol)}</AppText>
@@ -34,12 +35,11 @@ export function ChordShapes({ chart }) {
             />
           </Card>
         ))}
-      </Row>
+      </FittedGrid>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexWrap: 'wrap' },
-  card: { alignItems: 'center', gap: 0, padding: spacingScale.sm },
+  card: { flexGrow: 1, alignItems: 'center', gap: 0, padding: spacingScale.sm },
 });

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { SearchField } from '../../../components/ui/SearchField';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
-import { Column, Row } from '../../../components/ui/Stack';
+import { Column, FLEXIBLE, Row } from '../../../components/ui/Stack';
 import { spacingScale } from '../../../constants/tokens';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useStyles } from '../../../hooks/useStyles';
@@ -26,7 +26,7 @@ export function FeedBrowser() {
   const [typedText, setTypedText] = useState('');
   const searchText = useDebouncedValue(typedText.trim(), SEARCH_DELAY_MS);
   const Controls = isSplit ? Row : Column;
-  const controlStyle = isSplit && styles.halfWidth;
+  const controlStyle = isSplit && FLEXIBLE;
 
   function selectSegment(value) {
     setSegment(value);
@@ -46,7 +46,7 @@ export function FeedBrowser() {
 
   return (
     <>
-      <Controls gap="md" style={styles.controls}>
+      <Controls gap="md" style={[styles.controls, isSplit && styles.paneAligned]}>
         <SegmentedControl
           accessibilityLabel="Community"
           options={SEGMENTS}
@@ -62,6 +62,7 @@ export function FeedBrowser() {
             style={controlStyle}
           />
         )}
+        {segment === 'leaderboard' && isSplit && <Column isFlexible />}
       </Controls>
       {renderSegment()}
     </>
@@ -69,6 +70,7 @@ export function FeedBrowser() {
 }
 
 const createStyles = ({ gutter }) => ({
-  halfWidth: { width: '50%', flexShrink: 1 },
+  // Each control is as wide as the content of a pane of the leaderboard.
+  paneAligned: { gap: 2 * gutter },
   controls: { paddingHorizontal: gutter, paddingBottom: spacingScale.md },
 });

@@ -1,7 +1,9 @@
 import { ScreenBody } from '../../../components/ui/Screen';
+import { SplitPanes } from '../../../components/ui/SplitPanes';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { FormField } from './fields/FormField';
 
-const FIELDS = [
+const INTRODUCTION_FIELDS = [
   { name: 'title', kind: 'text', label: 'Lesson title', placeholder: 'Notes on the A string' },
   {
     name: 'summary',
@@ -9,6 +11,8 @@ const FIELDS = [
     label: 'What it teaches (optional)',
     placeholder: 'Find any note up to fret 5',
   },
+];
+const COMPLETION_FIELDS = [
   {
     name: 'task',
     kind: 'text',
@@ -28,12 +32,16 @@ const FIELDS = [
   },
 ];
 
+const renderFields = (fields) => fields.map((field) => <FormField key={field.name} {...field} />);
+
 export function DetailsPane() {
+  const { isSplit } = useWindowLayout();
   return (
-    <ScreenBody>
-      {FIELDS.map((field) => (
-        <FormField key={field.name} {...field} />
-      ))}
-    </ScreenBody>
+    <SplitPanes secondPane={isSplit && <ScreenBody>{renderFields(COMPLETION_FIELDS)}</ScreenBody>}>
+      <ScreenBody>
+        {renderFields(INTRODUCTION_FIELDS)}
+        {!isSplit && renderFields(COMPLETION_FIELDS)}
+      </ScreenBody>
+    </SplitPanes>
   );
 }

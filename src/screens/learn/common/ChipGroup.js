@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { Icon } from '../../../components/ui/Icon';
 import { Row } from '../../../components/ui/Stack';
@@ -30,6 +30,7 @@ export function ChipGroup({
             accessibilityLabel={label}
             tint={isSelected && 'accentText'}
             onPress={() => onPressValue(value)}
+            style={styles.chip}
           >
             <AppText variant="captionStrong" color={isSelected ? 'accentText' : 'textSecondary'}>
               {label}
@@ -40,11 +41,15 @@ export function ChipGroup({
           </Tile>
         );
       })}
+      <View style={styles.lastRowFiller} />
     </Row>
   );
 }
 
-// Outside the layout, so that selecting a chip does not move the others.
 const styles = StyleSheet.create({
+  chip: { flexGrow: 1 },
+  // Takes the free space of the last row, whose few chips would otherwise stretch across it.
+  lastRowFiller: { flexGrow: 100, marginLeft: -spacingScale.sm },
+  // Outside the layout, so that selecting a chip does not move the others.
   checkmark: { position: 'absolute', top: spacingScale.xs / 2, right: spacingScale.xs },
 });

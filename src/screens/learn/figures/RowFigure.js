@@ -19,6 +19,7 @@ export function RowFigure({ figure, player }) {
     getMaxColumnCount(captionWords) + 1,
   );
   const audios = figure.items.map(getSoundAudio);
+  const hasAudio = audios.some(Boolean);
 
   function renderItem({ label, caption }, index) {
     const audio = audios[index];
@@ -53,9 +54,9 @@ export function RowFigure({ figure, player }) {
   }
 
   return (
-    <Column gap="md">
+    <Column gap="md" style={!hasAudio && styles.silentFigure}>
       <TileGrid maxColumnCount={maxColumnCount}>{figure.items.map(renderItem)}</TileGrid>
-      {audios.some(Boolean) && (
+      {hasAudio && (
         <Row gap="xs" justify="center">
           <Icon name="volume-medium" size="sm" color="textMuted" />
           <AppText variant="caption" color="textMuted">
@@ -70,5 +71,6 @@ export function RowFigure({ figure, player }) {
 const styles = StyleSheet.create({
   // An item without a sound is not a control, so it must not resemble an answer option.
   silent: { minHeight: sizes.touchTarget, borderWidth: 0, borderRadius: radii.badge },
+  silentFigure: { marginBottom: spacingScale.lg },
   item: { flexGrow: 1, minHeight: MIN_ITEM_HEIGHT, paddingHorizontal: spacingScale.xs },
 });

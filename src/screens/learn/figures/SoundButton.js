@@ -5,22 +5,29 @@ import { FLEXIBLE } from '../../../components/ui/Stack';
 import { spacingScale } from '../../../constants/tokens';
 import { Tile } from '../common/Tile';
 
-/** Starts and stops `audio`. `audioKey` is unique among the sounds of one `player`. */
-export function SoundButton({ label, audio, audioKey, player }) {
+/** Starts and stops `audio`. `audioKey` is unique among the sounds of one `player`. `isLarge` suits the only sound of a screen. */
+export function SoundButton({ label, audio, audioKey, player, isLarge = false }) {
   const isPlaying = player.playingKey === audioKey;
   return (
     <Tile
       tint={isPlaying && 'accentSecondaryText'}
       accessibilityLabel={`${isPlaying ? 'Stop' : 'Play'}: ${label}`}
       onPress={() => player.toggleAudio(audio, audioKey)}
-      style={styles.button}
+      style={isLarge ? styles.large : styles.button}
     >
-      <IconCircle name={isPlaying ? 'stop' : 'play'} color="accentSecondaryText" />
-      <AppText variant="bodyStrong" style={FLEXIBLE}>
+      <IconCircle
+        name={isPlaying ? 'stop' : 'play'}
+        color="accentSecondaryText"
+        isLarge={isLarge}
+      />
+      <AppText variant="bodyStrong" style={!isLarge && FLEXIBLE}>
         {label}
       </AppText>
     </Tile>
   );
 }
 
-const styles = StyleSheet.create({ button: { flexDirection: 'row', gap: spacingScale.md } });
+const styles = StyleSheet.create({
+  button: { flexDirection: 'row', gap: spacingScale.md },
+  large: { gap: spacingScale.md, paddingVertical: spacingScale.xxl },
+});

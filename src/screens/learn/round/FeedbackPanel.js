@@ -65,14 +65,14 @@ export function FeedbackPanel({ outcome, player, nextLabel, onNext }) {
   );
 }
 
-const createStyles = ({ colors }) => ({
+const createStyles = ({ colors, isTablet }) => ({
   panel: {
     alignSelf: 'center',
-    width: '96%',
+    width: isTablet ? '90%' : '96%',
     maxWidth: sizes.contentWidth,
     gap: spacingScale.md,
-    marginBottom: spacingScale.sm,
-    padding: spacingScale.md,
+    marginBottom: isTablet ? spacingScale.md : spacingScale.sm,
+    padding: isTablet ? spacingScale.lg : spacingScale.md,
     borderRadius: radii.sheet,
     borderWidth: sizes.outline,
     backgroundColor: colors.surface,

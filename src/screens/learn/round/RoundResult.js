@@ -54,8 +54,9 @@ export function RoundResult({
 }) {
   const streak = useStreak();
   const isSplit = useIsBodySplit();
+  const isShortWindow = useIsShortWindow();
   // On a phone in landscape, only the ring fits above the actions.
-  const isLeadShort = useIsShortWindow() && isSplit;
+  const isLeadShort = isShortWindow && isSplit;
   const [showsMissed, setShowsMissed] = useState(false);
   const { score, correctCount, questionCount } = getRoundResult(round.outcomes);
   const missedOutcomes = round.outcomes.filter(({ isCorrect }) => !isCorrect);
@@ -76,7 +77,7 @@ export function RoundResult({
     </Column>
   );
   const lead = (
-    <Column gap="sm">
+    <Column gap={isShortWindow ? 'sm' : 'lg'}>
       <ScoreRing score={score} label={ringLabel} isSuccess={isSuccess} />
       {!isLeadShort && headline}
     </Column>

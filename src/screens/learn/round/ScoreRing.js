@@ -7,7 +7,7 @@ import { spacingScale } from '../../../constants/tokens';
 import { useAppearance } from '../../../contexts/AppearanceContext';
 import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 
-const REGULAR_RING = { diameter: 188, thickness: 12, scoreVariant: 'hero' };
+const REGULAR_RING = { diameter: 204, thickness: 12, scoreVariant: 'hero' };
 const SHORT_RING = { diameter: 128, thickness: 8, scoreVariant: 'display' };
 const FRAME = { width: 320, height: 196 };
 const PICK_PATH = 'M0 9C-4 6-8-1-8-5C-8-10 8-10 8-5C8-1 4 6 0 9Z';

@@ -4,6 +4,7 @@ import { ScreenFooter } from '../../../components/ui/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
 import { SplitPanes } from '../../../components/ui/SplitPanes';
 import { TextField } from '../../../components/ui/TextField';
+import { spacingScale } from '../../../constants/tokens';
 import { useStyles } from '../../../hooks/useStyles';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { TextPreview } from './TextPreview';
@@ -43,4 +44,6 @@ export function ItemTextEditor({ item, onEdit, onDone }) {
   );
 }
 
-const createStyles = ({ gutter }) => ({ field: { marginHorizontal: gutter } });
+const createStyles = ({ gutter }) => ({
+  field: { marginHorizontal: gutter, marginTop: spacingScale.xs },
+});

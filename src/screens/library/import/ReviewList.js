@@ -1,12 +1,14 @@
 import { useMemo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SummaryList } from '../../../components/SummaryLayout';
 import { AppText } from '../../../components/ui/AppText';
-import { Button } from '../../../components/ui/Button';
+import { Button, FLUSH_END } from '../../../components/ui/Button';
 import { Divider } from '../../../components/ui/Card';
 import { Notice } from '../../../components/ui/Notice';
 import { SectionLabel } from '../../../components/ui/SectionLabel';
 import { FLEXIBLE, Row } from '../../../components/ui/Stack';
+import { spacingScale } from '../../../constants/tokens';
 import { formatCount, formatNumber } from '../../../lib/format';
 import { RefusalRow, ReviewRow } from './ReviewRow';
 import { ReviewSummary } from './ReviewSummary';
@@ -33,6 +35,7 @@ function SelectionBar({ selection: { selectedIds, selectAll, selectNone } }) {
         variant="plain"
         isCompact
         onPress={hasSelection ? selectNone : selectAll}
+        style={FLUSH_END}
       />
     </Row>
   );
@@ -53,7 +56,12 @@ export function ReviewList({
     listRef.current.scrollToIndex({ index: items.length, animated: !isMotionReduced });
 
   function renderEntry({ item: { type, item, refusal } }) {
-    if (type === 'label') return <SectionLabel label="Not imported" />;
+    if (type === 'label')
+      return (
+        <View style={styles.label}>
+          <SectionLabel label="Not imported" />
+        </View>
+      );
     return (
       <>
         {refusal ? (
@@ -101,3 +109,5 @@ export function ReviewList({
     />
   );
 }
+
+const styles = StyleSheet.create({ label: { paddingTop: spacingScale.lg } });

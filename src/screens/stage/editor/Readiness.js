@@ -11,6 +11,7 @@ import { useIsShortWindow } from '../../../hooks/useIsShortWindow';
 import { useStyles } from '../../../hooks/useStyles';
 import { formatDuration } from '../../../lib/format';
 import { formatPassedChecks, formatProblems } from '../../../lib/stage/readiness';
+import { StageShortcuts } from '../setlists/StageShortcuts';
 import { Statistic } from '../Statistic';
 import { ProblemFixes } from './ProblemFixes';
 
@@ -44,7 +45,7 @@ function StartButton({ setlistId, hasSongs }) {
   );
 }
 
-/** The side pane of a wide editor: the set's figures, a row for each problem, and "Start gig". */
+/** The side pane of a wide editor: the set's figures, a row for each problem, the shortcuts and "Start gig". */
 export function ReadinessPane({ setlistId, items, durationMs, problems, trackCount }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
@@ -60,6 +61,7 @@ export function ReadinessPane({ setlistId, items, durationMs, problems, trackCou
         )}
         <ReadinessLine problems={problems} trackCount={trackCount} />
         <ProblemFixes setlistId={setlistId} problems={problems} isVertical />
+        {!isShortWindow && <StageShortcuts />}
       </ScreenBody>
       <ScreenFooter>
         <StartButton setlistId={setlistId} hasSongs />

@@ -1,7 +1,6 @@
-import { StyleSheet } from 'react-native';
 import { BottomSheet } from '../../../components/ui/BottomSheet';
 import { EmptyView } from '../../../components/ui/EmptyView';
-import { Row } from '../../../components/ui/Stack';
+import { FittedGrid } from '../../../components/ui/FittedGrid';
 import { listDistinctChordSymbols } from '../../../lib/chart/chartChords';
 import { formatAccidentals } from '../../../lib/music/notes';
 import { createChordTransposer } from '../../../lib/music/transposeChord';
@@ -9,6 +8,7 @@ import { FingeringCard } from '../FingeringCard';
 import { ChordDetails } from './ChordDetails';
 
 const CARD_DIAGRAM_WIDTH = 84;
+const MIN_CARD_WIDTH = 102;
 
 function SongChords({ chart, onSelectSymbol }) {
   const symbols = listDistinctChordSymbols(chart);
@@ -21,7 +21,7 @@ function SongChords({ chart, onSelectSymbol }) {
       />
     );
   return (
-    <Row gap="sm" justify="center" style={styles.grid}>
+    <FittedGrid minColumnWidth={MIN_CARD_WIDTH}>
       {symbols.map((symbol) => (
         <FingeringCard
           key={symbol}
@@ -31,7 +31,7 @@ function SongChords({ chart, onSelectSymbol }) {
           onPress={onSelectSymbol}
         />
       ))}
-    </Row>
+    </FittedGrid>
   );
 }
 
@@ -57,5 +57,3 @@ export function ChordSheet({ chart, symbol, capo, onSelectSymbol, ...sheetProps 
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({ grid: { flexWrap: 'wrap' } });

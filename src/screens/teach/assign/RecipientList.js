@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { AppText } from '../../../components/ui/AppText';
-import { Button } from '../../../components/ui/Button';
+import { Button, FLUSH_END } from '../../../components/ui/Button';
 import { EmptyView } from '../../../components/ui/EmptyView';
 import { Icon } from '../../../components/ui/Icon';
 import { SearchField } from '../../../components/ui/SearchField';
@@ -72,6 +72,7 @@ export function RecipientList({
         variant="plain"
         isCompact
         onPress={() => setSelected(visibleIds, !areAllSelected)}
+        style={FLUSH_END}
       />
     </Row>
   );

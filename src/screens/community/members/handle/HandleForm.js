@@ -7,10 +7,12 @@ import { FormTextField } from '../../../../components/ui/FormTextField';
 import { ListRow } from '../../../../components/ui/ListRow';
 import { Notice } from '../../../../components/ui/Notice';
 import { ScreenBody, ScreenFooter } from '../../../../components/ui/Screen';
+import { SplitPanes } from '../../../../components/ui/SplitPanes';
 import { useStoreActions } from '../../../../contexts/StoresContext';
 import { useBusyAction } from '../../../../hooks/useBusyAction';
 import { useIsShortWindow } from '../../../../hooks/useIsShortWindow';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
+import { useWindowLayout } from '../../../../hooks/useWindowLayout';
 import { handleFormSchema } from '../../../../lib/members/schemas';
 import { DisplayNameField } from '../DisplayNameField';
 import { ProfilePreview } from './ProfilePreview';
@@ -36,6 +38,7 @@ function VisibilityNote() {
 export function HandleForm({ profile, memberToFollow }) {
   const navigation = useNavigation();
   const isShortWindow = useIsShortWindow();
+  const { isSplit } = useWindowLayout();
   const { claimHandle, followMember } = useStoreActions('members');
   const { showToast } = useStoreActions('toasts');
   // The new profile can arrive before the answer to its claim, and must not change the open form.
@@ -60,10 +63,26 @@ export function HandleForm({ profile, memberToFollow }) {
   });
   const submitForm = handleSubmit((values) => saveHandle(values));
 
+  const preview = <ProfilePreview control={control} />;
+  const note = isFirstClaim ? (
+    <VisibilityNote />
+  ) : (
+    <Notice message="You keep your points, followers and shares. Anyone can then take your old handle." />
+  );
+
   return (
-    <>
+    <SplitPanes
+      secondPane={
+        isSplit && (
+          <ScreenBody>
+            {preview}
+            {note}
+          </ScreenBody>
+        )
+      }
+    >
       <ScreenBody>
-        {!isShortWindow && <ProfilePreview control={control} />}
+        {!isSplit && !isShortWindow && preview}
         {isFirstClaim && (
           <DisplayNameField
             control={control}
@@ -88,11 +107,7 @@ export function HandleForm({ profile, memberToFollow }) {
         <AppText variant="caption" color="textSecondary">
           Players find you by it. Use 3 to 20 letters, numbers or underscores.
         </AppText>
-        {isFirstClaim ? (
-          <VisibilityNote />
-        ) : (
-          <Notice message="You keep your points, followers and shares. Anyone can then take your old handle." />
-        )}
+        {!isSplit && note}
       </ScreenBody>
       <ScreenFooter>
         <Button
@@ -101,6 +116,6 @@ export function HandleForm({ profile, memberToFollow }) {
           onPress={submitForm}
         />
       </ScreenFooter>
-    </>
+    </SplitPanes>
   );
 }

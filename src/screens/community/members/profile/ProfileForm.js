@@ -2,17 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { AppText } from '../../../../components/ui/AppText';
 import { Button } from '../../../../components/ui/Button';
-import { CardList } from '../../../../components/ui/Card';
+import { CardList, FeaturedCard } from '../../../../components/ui/Card';
 import { ConfirmSheet } from '../../../../components/ui/ConfirmSheet';
 import { FormTextField } from '../../../../components/ui/FormTextField';
 import { ListRow } from '../../../../components/ui/ListRow';
 import { ScreenBody, ScreenFooter } from '../../../../components/ui/Screen';
+import { SectionLabel } from '../../../../components/ui/SectionLabel';
+import { SplitPanes } from '../../../../components/ui/SplitPanes';
 import { useStoreActions } from '../../../../contexts/StoresContext';
 import { useBusyAction } from '../../../../hooks/useBusyAction';
 import { useLeaveGuard } from '../../../../hooks/useLeaveGuard';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
+import { useWindowLayout } from '../../../../hooks/useWindowLayout';
 import { MAX_BIO_LENGTH, profileFormSchema } from '../../../../lib/members/schemas';
 import { DisplayNameField } from '../DisplayNameField';
+import { MemberIdentity } from '../MemberIdentity';
 
 function BioCounter({ control }) {
   const { length } = useWatch({ control, name: 'bio' });
@@ -28,8 +32,22 @@ function BioCounter({ control }) {
   );
 }
 
+function PreviewPane({ control, handle }) {
+  const { displayName, bio } = useWatch({ control });
+  return (
+    <ScreenBody>
+      <SectionLabel label="Other players see" />
+      <FeaturedCard>
+        <MemberIdentity displayName={displayName.trim() || 'Your name'} handle={handle} />
+        {bio.trim() !== '' && <AppText>{bio.trim()}</AppText>}
+      </FeaturedCard>
+    </ScreenBody>
+  );
+}
+
 export function ProfileForm({ profile: { displayName, bio, handle } }) {
   const navigation = useNavigation();
+  const { isSplit } = useWindowLayout();
   const { saveProfile } = useStoreActions('members');
   const { control, handleSubmit, formState } = useSchemaForm(profileFormSchema, {
     displayName,
@@ -42,7 +60,7 @@ export function ProfileForm({ profile: { displayName, bio, handle } }) {
   });
 
   return (
-    <>
+    <SplitPanes secondPane={isSplit && <PreviewPane control={control} handle={handle} />}>
       <ScreenBody>
         <DisplayNameField control={control} />
         <FormTextField
@@ -76,6 +94,6 @@ export function ProfileForm({ profile: { displayName, bio, handle } }) {
         cancelLabel="Keep editing"
         {...confirmProps}
       />
-    </>
+    </SplitPanes>
   );
 }

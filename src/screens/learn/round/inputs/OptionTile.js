@@ -1,9 +1,10 @@
 import { View } from 'react-native';
 import { AppText } from '../../../../components/ui/AppText';
 import { Icon } from '../../../../components/ui/Icon';
-import { radii, sizes, spacingScale } from '../../../../constants/tokens';
+import { radii, spacingScale } from '../../../../constants/tokens';
 import { useStyles } from '../../../../hooks/useStyles';
 import { Tile } from '../../common/Tile';
+import { useOptionHeight } from './useOptionHeight';
 
 const STATES = {
   idle: {},
@@ -26,12 +27,13 @@ export function OptionTile({
   ...tileProps
 }) {
   const styles = useStyles(createStyles);
+  const minHeight = useOptionHeight(isLarge);
   const { tint, icon, spokenSuffix = '' } = STATES[state];
   return (
     <Tile
       tint={tint}
       accessibilityLabel={accessibilityLabel + spokenSuffix}
-      style={[styles.tile, state === 'missed' && styles.missed]}
+      style={[styles.tile, { minHeight }, state === 'missed' && styles.missed]}
       {...tileProps}
     >
       <AppText variant={isLarge ? 'heading' : 'bodyStrong'} color={tint} align="center">
@@ -47,7 +49,7 @@ export function OptionTile({
 }
 
 const createStyles = ({ colors }) => ({
-  tile: { flexGrow: 1, minHeight: sizes.row, paddingHorizontal: spacingScale.xs },
+  tile: { flexGrow: 1, paddingHorizontal: spacingScale.xs },
   missed: { borderStyle: 'dashed' },
   badge: {
     position: 'absolute',

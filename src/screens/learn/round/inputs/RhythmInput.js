@@ -6,17 +6,19 @@ import { Icon } from '../../../../components/ui/Icon';
 import { Column } from '../../../../components/ui/Stack';
 import { spacingScale } from '../../../../constants/tokens';
 import { useServices } from '../../../../contexts/ServicesContext';
+import { useIsShortWindow } from '../../../../hooks/useIsShortWindow';
 import { Tile } from '../../common/Tile';
 import { useTimedIndex } from '../../hooks/useTimedIndex';
 import { TapTimeline } from './TapTimeline';
 
 const AUDIO_KEY = 'metronome';
-const PAD_HEIGHT = 168;
+const PAD_HEIGHTS = { short: 168, tall: 280 };
 
 /** The first tap starts the count-in. The taps are submitted when the clicks end, unless there are none. */
 export function RhythmInput({ question: { input }, outcome, player, onAnswer }) {
   const { audio, countInMs } = input;
   const { clock } = useServices();
+  const padHeight = PAD_HEIGHTS[useIsShortWindow() ? 'short' : 'tall'];
   const takeRef = useRef({ startMs: 0, tapTimesMs: [] });
   const [hasEmptyTake, setHasEmptyTake] = useState(false);
   const isRunning = player.playingKey === AUDIO_KEY;
@@ -48,7 +50,7 @@ export function RhythmInput({ question: { input }, outcome, player, onAnswer }) 
         accessibilityLabel={isRunning ? 'Tap pad' : 'Start the count-in'}
         haptic={null}
         onPressIn={handlePressIn}
-        style={styles.pad}
+        style={[styles.pad, { minHeight: padHeight }]}
       >
         {isRunning ? (
           <AppText variant="hero" isTabular>
@@ -85,5 +87,5 @@ function getPadTitle(isRunning, isCountingIn) {
 }
 
 const styles = StyleSheet.create({
-  pad: { minHeight: PAD_HEIGHT, gap: spacingScale.xs },
+  pad: { gap: spacingScale.xs },
 });

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../../components/ui/AppText';
 import { Column } from '../../../../components/ui/Stack';
-import { sizes } from '../../../../constants/tokens';
 import { toggleValue } from '../../../../lib/learning/progress/revealAnswer';
 import { Tile } from '../../common/Tile';
 import { getMaxColumnCount, TileGrid } from '../../common/TileGrid';
 import { OptionTile } from './OptionTile';
+import { useOptionHeight } from './useOptionHeight';
 
 function TileGroup({ label, maxColumnCount, children }) {
   return (
@@ -23,6 +23,7 @@ export function SequenceInput({ question: { input }, outcome, selectedIds, onCha
   const { options, correctIds } = input;
   const maxColumnCount = getMaxColumnCount(options.map(({ label }) => label));
   const isLarge = maxColumnCount > 3;
+  const minHeight = useOptionHeight(isLarge);
   const getLabel = (optionId) => options.find(({ id }) => id === optionId).label;
   const toggleOption = (optionId) => onChangeSelectedIds(toggleValue(selectedIds, optionId));
 
@@ -33,7 +34,7 @@ export function SequenceInput({ question: { input }, outcome, selectedIds, onCha
         <Tile
           key={index}
           accessibilityLabel={`Position ${index + 1}, empty`}
-          style={styles.emptySlot}
+          style={[styles.emptySlot, { minHeight }]}
         >
           <AppText variant="caption" color="textMuted">
             {index + 1}
@@ -84,5 +85,5 @@ export function SequenceInput({ question: { input }, outcome, selectedIds, onCha
 }
 
 const styles = StyleSheet.create({
-  emptySlot: { flexGrow: 1, minHeight: sizes.row, borderStyle: 'dashed' },
+  emptySlot: { flexGrow: 1, borderStyle: 'dashed' },
 });
