@@ -1,15 +1,16 @@
 import { createContext, useContext, useMemo } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
-import { colorSchemes, spacingScale, stageThemes } from '../constants/tokens';
+import { colorSchemes, maxFontScales, spacingScale, stageThemes } from '../constants/tokens';
 import { useAppStore } from './StoresContext';
 
 const MIN_TABLET_SIDE = 600;
 
-function createAppearance(schemeName, isTablet) {
+function createAppearance(schemeName, isTablet, hasLargeText) {
   return {
     colors: colorSchemes[schemeName],
     isDark: schemeName === 'dark',
     isTablet,
+    isTextCrowded: hasLargeText && !isTablet,
     gutter: isTablet ? spacingScale.xl : spacingScale.lg,
   };
 }
@@ -19,10 +20,14 @@ const AppearanceContext = createContext(null);
 export function AppearanceProvider({ children }) {
   const preference = useAppStore('settings', (settings) => settings.appearance);
   const systemSchemeName = useColorScheme() === 'light' ? 'light' : 'dark';
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const schemeName = preference === 'system' ? systemSchemeName : preference;
   const isTablet = Math.min(width, height) >= MIN_TABLET_SIDE;
-  const appearance = useMemo(() => createAppearance(schemeName, isTablet), [schemeName, isTablet]);
+  const hasLargeText = fontScale > maxFontScales.compact;
+  const appearance = useMemo(
+    () => createAppearance(schemeName, isTablet, hasLargeText),
+    [schemeName, isTablet, hasLargeText],
+  );
   return <AppearanceContext value={appearance}>{children}</AppearanceContext>;
 }
 
@@ -37,5 +42,8 @@ export function StageAppearanceProvider({ children }) {
   return <AppearanceContext value={appearance}>{children}</AppearanceContext>;
 }
 
-/** Returns `{ colors, isDark, isTablet, gutter }`. */
+/**
+ * Returns `{ colors, isDark, isTablet, isTextCrowded, gutter }`. `isTextCrowded` is a phone with
+ * large system text, where text needs the width that decoration takes.
+ */
 export const useAppearance = () => useContext(AppearanceContext);

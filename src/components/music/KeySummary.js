@@ -1,7 +1,12 @@
 import { formatAccidentals } from '../../lib/music/notes';
 import { AppText } from '../ui/AppText';
 
-const Emphasis = ({ children }) => <AppText variant="captionStrong">{children}</AppText>;
+// An undefined maxFontSizeMultiplier inherits the limit of the enclosing text.
+const Emphasis = ({ children }) => (
+  <AppText variant="captionStrong" maxFontSizeMultiplier={undefined}>
+    {children}
+  </AppText>
+);
 
 /** "Sounds in G · Capo 2 · F shapes", for use inside an AppText of the caption variant. */
 export function KeySummary({ chart, capo }) {

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { alphaSuffixes, radii, spacingScale } from '../../constants/tokens';
+import { alphaSuffixes, maxFontScales, radii, spacingScale } from '../../constants/tokens';
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -14,7 +14,12 @@ export function Badge({ label, icon, color = 'textSecondary', style }) {
       style={[styles.badge, { backgroundColor: colors[color] + alphaSuffixes.tint }, style]}
     >
       {icon && <Icon name={icon} color={color} size="xs" />}
-      <AppText variant="captionStrong" color={color} style={styles.label}>
+      <AppText
+        variant="captionStrong"
+        color={color}
+        maxFontSizeMultiplier={maxFontScales.compact}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Row>

@@ -10,7 +10,7 @@ import {
 } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { durationsMs, radii, sizes, spacingScale } from '../../constants/tokens';
+import { durationsMs, maxFontScales, radii, sizes, spacingScale } from '../../constants/tokens';
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { useStyles } from '../../hooks/useStyles';
 import { AppText } from './AppText';
@@ -97,7 +97,12 @@ function SheetWindow({
         >
           <Row gap="md" style={styles.header}>
             <Column isFlexible>
-              <AppText role="heading" variant="title" numberOfLines={3}>
+              <AppText
+                role="heading"
+                variant="title"
+                numberOfLines={3}
+                maxFontSizeMultiplier={maxFontScales.compact}
+              >
                 {title}
               </AppText>
               {subtitle && (

@@ -18,7 +18,9 @@ export function Button({
   style,
   ...touchableProps
 }) {
-  const { colors } = useAppearance();
+  const { colors, isTextCrowded } = useAppearance();
+  // Two full-size buttons in a row have the width for their labels only.
+  const isLabelOnly = isTextCrowded && !isCompact;
   const { contentColor, ...surfaceColors } = getVariantColors(variant, colors);
   return (
     <Touchable
@@ -26,11 +28,19 @@ export function Button({
       aria-busy={isBusy}
       haptic={variant === 'filled' ? 'impact' : 'selection'}
       onPress={isBusy ? undefined : onPress}
-      style={[styles.button, isCompact && styles.compact, surfaceColors, style]}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        isLabelOnly && styles.labelOnly,
+        surfaceColors,
+        style,
+      ]}
       {...touchableProps}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
-      {icon && !isBusy && <Icon name={icon} color={contentColor} size={isCompact ? 'sm' : 'md'} />}
+      {icon && !isBusy && !isLabelOnly && (
+        <Icon name={icon} color={contentColor} size={isCompact ? 'sm' : 'md'} />
+      )}
       <AppText
         variant={isCompact ? 'captionStrong' : 'button'}
         color={contentColor}
@@ -63,5 +73,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacingScale.md,
     borderRadius: radii.field,
   },
+  labelOnly: { paddingHorizontal: spacingScale.sm },
   label: { flexShrink: 1, paddingVertical: spacingScale.xs },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacingScale } from '../../constants/tokens';
+import { useAppearance } from '../../contexts/AppearanceContext';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconCircle } from './IconCircle';
@@ -20,9 +21,11 @@ export function ListRow({
   trailing = onPress && CHEVRON,
   ...touchableProps
 }) {
+  const { isTextCrowded } = useAppearance();
   const content = (
     <>
-      {icon ? <IconCircle name={icon} color={iconColor} /> : leading}
+      {icon && !isTextCrowded && <IconCircle name={icon} color={iconColor} />}
+      {!icon && leading}
       <Column isFlexible>
         <AppText variant="bodyStrong" color={titleColor}>
           {title}

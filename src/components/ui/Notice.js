@@ -5,8 +5,9 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
-import { FLEXIBLE, Row } from './Stack';
+import { Column, FLEXIBLE, Row } from './Stack';
 
+const MAX_CROWDED_INLINE_LENGTH = 40;
 const TONES = {
   info: { color: 'accentSecondaryText', icon: 'information-circle' },
   success: { color: 'success', icon: 'checkmark-circle' },
@@ -16,9 +17,11 @@ const TONES = {
 
 /** A message that stays in the layout. `tone` is a key of TONES; `action` is `{ label, onPress }`. */
 export function Notice({ tone = 'info', icon = TONES[tone].icon, message, action, style }) {
-  const { colors } = useAppearance();
+  const { colors, isTextCrowded } = useAppearance();
   const { color } = TONES[tone];
   useAnnouncement(message, { includesInitialText: tone !== 'info' });
+  const isActionBelow = isTextCrowded && message.length > MAX_CROWDED_INLINE_LENGTH;
+  const Content = isActionBelow ? Column : Row;
   return (
     <Row
       role={tone === 'error' ? 'alert' : 'status'}
@@ -27,10 +30,26 @@ export function Notice({ tone = 'info', icon = TONES[tone].icon, message, action
       style={[styles.notice, { backgroundColor: colors[color] + alphaSuffixes.tint }, style]}
     >
       <Icon name={icon} color={color} />
-      <AppText variant="caption" style={[FLEXIBLE, styles.message, !action && styles.lastItem]}>
-        {message}
-      </AppText>
-      {action && <Button variant="plain" isCompact style={styles.action} {...action} />}
+      <Content isFlexible gap={isActionBelow ? undefined : 'sm'}>
+        <AppText
+          variant="caption"
+          style={[
+            styles.message,
+            !isActionBelow && FLEXIBLE,
+            (!action || isActionBelow) && styles.lastItem,
+          ]}
+        >
+          {message}
+        </AppText>
+        {action && (
+          <Button
+            variant="plain"
+            isCompact
+            style={isActionBelow ? styles.actionBelow : styles.action}
+            {...action}
+          />
+        )}
+      </Content>
     </Row>
   );
 }
@@ -39,5 +58,6 @@ const styles = StyleSheet.create({
   notice: { minHeight: sizes.touchTarget, paddingLeft: spacingScale.md, borderRadius: radii.field },
   message: { paddingVertical: spacingScale.sm },
   action: { maxWidth: '48%' },
+  actionBelow: { alignSelf: 'flex-end', marginTop: -spacingScale.sm },
   lastItem: { paddingRight: spacingScale.md },
 });

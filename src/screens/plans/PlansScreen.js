@@ -18,9 +18,9 @@ import { useCheckout } from './useCheckout';
 
 /** `route.params` is the requirement of a PlanLimitError that led here, if there was one. */
 export function PlansScreen({ route, navigation }) {
-  const { isTablet } = useAppearance();
+  const { isTablet, isTextCrowded } = useAppearance();
   const { isLandscape } = useWindowLayout();
-  const isCompact = useIsShortWindow() && !isTablet;
+  const isCompact = (useIsShortWindow() && !isTablet) || isTextCrowded;
   const requirement = route.params ?? {};
   const { tier: currentTier, expiresAt } = useAppStore('plan', (plan) => plan.entitlement);
   const [selectedTier, setSelectedTier] = useState(() => recommendTier(currentTier, requirement));

@@ -42,9 +42,18 @@ function scaleRenderedText(systemFontScale) {
     scaledElements.add(element);
   }
 
+  // A span that is added to scaled text inherits the scaled size.
+  function inheritsScaledSize(element) {
+    const { parentElement } = element;
+    return (
+      scaledElements.has(parentElement) &&
+      getComputedStyle(element).fontSize === getComputedStyle(parentElement).fontSize
+    );
+  }
+
   new MutationObserver(() => {
     Array.from(document.querySelectorAll(TEXT_SELECTOR))
-      .filter((element) => !scaledElements.has(element))
+      .filter((element) => !scaledElements.has(element) && !inheritsScaledSize(element))
       .map((element) => [element, getScaledSizes(element)])
       .forEach(([element, sizes]) => applySizes(element, sizes));
   }).observe(document, { childList: true, subtree: true });

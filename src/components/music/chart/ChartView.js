@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { spacingScale } from '../../../constants/tokens';
+import { chartFontSizes, maxFontScales, spacingScale } from '../../../constants/tokens';
 import { useAppearance } from '../../../contexts/AppearanceContext';
 import { createChartLayout } from '../../../lib/chart/layout/createChartLayout';
 import { createRange } from '../../../lib/numbers';
@@ -13,7 +13,8 @@ import { CurrentBar } from './CurrentBar';
 import { LoopHighlight } from './LoopHighlight';
 import { useChartWindow } from './useChartWindow';
 
-const MAX_SYSTEM_FONT_SCALE = 1.6;
+// System text scaling stops at the largest step, above which one word outgrows a phone's line.
+const MAX_FONT_SIZE = chartFontSizes.at(-1);
 const BAR_NUMBER_DIGIT_WIDTH = 7;
 const MIN_BAR_NUMBER_DIGIT_COUNT = 2;
 
@@ -56,7 +57,10 @@ function ChartContent({
   const appearance = useAppearance();
   const palette = useMemo(() => createChartPalette(appearance), [appearance]);
   const { fontScale } = useWindowDimensions();
-  const scaledFontSize = Math.round(fontSize * Math.min(fontScale, MAX_SYSTEM_FONT_SCALE));
+  const scaledFontSize = Math.min(
+    Math.round(fontSize * Math.min(fontScale, maxFontScales.body)),
+    MAX_FONT_SIZE,
+  );
   const marginWidth = getMarginWidth(chart, showsBarNumbers);
   const width = size.width - marginWidth - spacingScale.sm;
   const layout = useMemo(

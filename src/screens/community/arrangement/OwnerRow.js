@@ -5,6 +5,7 @@ import { Avatar } from '../../../components/ui/Avatar';
 import { Column, Row } from '../../../components/ui/Stack';
 import { Touchable } from '../../../components/ui/Touchable';
 import { sizes, spacingScale } from '../../../constants/tokens';
+import { useAppearance } from '../../../contexts/AppearanceContext';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useUid } from '../../../hooks/useRemoteQuery';
 import { formatAge } from '../../../lib/arrangements/summarizeArrangement';
@@ -16,6 +17,7 @@ const MIN_WIDTH_FOR_PREFIX = 360;
 export function OwnerRow({ arrangement: { owner, createdAt } }) {
   const navigation = useNavigation();
   const { clock } = useServices();
+  const { isTextCrowded } = useAppearance();
   const isOwn = useUid() === owner.id;
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_WIDTH_FOR_PREFIX;
@@ -28,7 +30,7 @@ export function OwnerRow({ arrangement: { owner, createdAt } }) {
         onPress={() => navigation.dispatch(StackActions.push('Member', { userId: owner.id }))}
         style={styles.identity}
       >
-        <Avatar name={owner.displayName} />
+        {!isTextCrowded && <Avatar name={owner.displayName} />}
         <Column isFlexible>
           <AppText variant="bodyStrong" numberOfLines={1}>
             {owner.displayName}

@@ -1,6 +1,7 @@
 import { AppText } from '../../../components/ui/AppText';
 import { Avatar } from '../../../components/ui/Avatar';
 import { Column, Row } from '../../../components/ui/Stack';
+import { maxFontScales } from '../../../constants/tokens';
 
 // A longer name takes a smaller size, so that it fits a 320-point phone.
 const MAX_TITLE_LENGTH = 16;
@@ -14,6 +15,7 @@ export function MemberIdentity({ displayName, handle, avatarColor }) {
           role="heading"
           variant={displayName.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
           numberOfLines={3}
+          maxFontSizeMultiplier={maxFontScales.compact}
         >
           {displayName}
         </AppText>

@@ -57,7 +57,7 @@ export function FeedbackPanel({ outcome, player, nextLabel, onNext }) {
         </Row>
         {explanation ? <RichText text={explanation} /> : null}
       </ScrollView>
-      <Row gap="sm">
+      <Row gap="sm" align="stretch">
         {soundAction && <Button variant="raised" icon="volume-high" {...soundAction} />}
         <Button label={nextLabel} onPress={onNext} style={FLEXIBLE} />
       </Row>

@@ -5,6 +5,7 @@ import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { ConfirmSheet } from '../../../components/ui/ConfirmSheet';
 import { Column, Row } from '../../../components/ui/Stack';
+import { useAppearance } from '../../../contexts/AppearanceContext';
 import { useStoreActions } from '../../../contexts/StoresContext';
 import { useRunAction } from '../../../hooks/useRunAction';
 import { describeWorkload } from '../../../lib/student/describeAssignments';
@@ -14,6 +15,7 @@ export function TeacherSummary({ enrollment, assignments, todayId }) {
   const { leaveTeacher } = useStoreActions('enrollments');
   const { showToast } = useStoreActions('toasts');
   const runAction = useRunAction();
+  const { isTextCrowded } = useAppearance();
   const [isConfirming, setIsConfirming] = useState(false);
   const { teacherName } = enrollment;
 
@@ -25,7 +27,7 @@ export function TeacherSummary({ enrollment, assignments, todayId }) {
   return (
     <Card>
       <Row gap="md">
-        <Avatar name={teacherName} />
+        {!isTextCrowded && <Avatar name={teacherName} />}
         <Column isFlexible>
           <AppText variant="bodyStrong">{teacherName}</AppText>
           <AppText variant="caption" color="textSecondary">

@@ -15,7 +15,7 @@ export function ReviewActions({ selection: { selectedIds, keepFirst }, isSaving,
     <>
       <CapHint addedCount={selectedCount} />
       {selectedCount > remainingCount ? (
-        <Row gap="sm">
+        <Row gap="sm" align="stretch">
           {remainingCount > 0 && (
             <Button
               label={`Keep first ${remainingCount}`}

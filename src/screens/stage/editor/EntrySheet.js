@@ -99,7 +99,7 @@ export function EntrySheet({ setlistId, item, index, isVisible, onClose }) {
         onChange={(notes) => saveChanges({ notes })}
       />
       {item.song && <KeyFields item={item} onChange={saveChanges} />}
-      <Row gap="sm">
+      <Row gap="sm" align="stretch">
         <Button
           label="Start here"
           icon="play"

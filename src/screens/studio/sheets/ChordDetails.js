@@ -97,7 +97,7 @@ export function ChordDetails({ chart, symbol, capo }) {
               </Card>
             ))}
           </Row>
-          <Row gap="sm">
+          <Row gap="sm" align="stretch">
             <Button
               label="Note by note"
               variant="raised"
