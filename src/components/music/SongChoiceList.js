@@ -6,8 +6,6 @@ import { SearchField } from '../ui/SearchField';
 import { Column } from '../ui/Stack';
 import { VirtualList } from '../ui/VirtualList';
 
-// FlashList would otherwise keep the old first row in view when the results change.
-const NO_POSITION_TRACKING = { disabled: true };
 const NO_MATCH_VIEW = (
   <EmptyView
     icon="search"
@@ -30,7 +28,6 @@ export function SongChoiceList({ songs, query, onChangeQuery, renderSong }) {
         renderItem={({ item }) => renderSong(item)}
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={NO_MATCH_VIEW}
-        maintainVisibleContentPosition={NO_POSITION_TRACKING}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
       />

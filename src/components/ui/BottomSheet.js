@@ -148,6 +148,7 @@ const createStyles = ({ colors, isTablet, gutter }) => ({
     backgroundColor: colors.surface,
   },
   dialog: {
+    marginTop: spacingScale.xl,
     marginBottom: spacingScale.xxxl,
     paddingBottom: spacingScale.sm,
     borderBottomLeftRadius: radii.sheet,

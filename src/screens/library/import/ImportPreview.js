@@ -11,6 +11,7 @@ import {
   replaceItemText,
   updateImportItem,
 } from '../../../lib/library/importPreview';
+import { CodePageNotice } from './CodePageNotice';
 import { DraftSummary } from './DraftSummary';
 import { DUPLICATE_TEXTS } from './duplicateTexts';
 import { ItemTextEditor } from './ItemTextEditor';
@@ -34,6 +35,7 @@ function ItemPreview({ item, duplicateKind, actions, onUpdate, onEditText, onBac
       {duplicateKind && (
         <Notice tone="warning" icon="copy" message={DUPLICATE_TEXTS[duplicateKind].message} />
       )}
+      {item.codePage && <CodePageNotice item={item} onUpdate={onUpdate} />}
     </>
   );
   const listLabel = (

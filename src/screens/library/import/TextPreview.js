@@ -8,8 +8,6 @@ import { listPreviewRows, replaceItemText } from '../../../lib/library/importPre
 import { useSettledText } from '../editor/useSettledText';
 import { PreviewRow } from './PreviewRow';
 
-const NO_POSITION_TRACKING = { disabled: true };
-
 /** The read-only rows of `item` with `text` as its source, while that text is edited. */
 export function TextPreview({ item, text }) {
   const styles = useStyles(createStyles);
@@ -30,7 +28,6 @@ export function TextPreview({ item, text }) {
       )}
       ListHeaderComponent={<SectionLabel label="Preview" />}
       ListHeaderComponentStyle={styles.header}
-      maintainVisibleContentPosition={NO_POSITION_TRACKING}
       contentContainerStyle={styles.list}
     />
   );
