@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
-import { FeaturedCard } from '../../components/ui/Card';
+import { Card } from '../../components/ui/Card';
 import { IconCircle } from '../../components/ui/IconCircle';
 import { Column } from '../../components/ui/Stack';
 import { StepLayout } from '../../components/ui/StepLayout';
@@ -26,7 +26,7 @@ export function SignInStep({ code }) {
       title="You have an invite"
       message="Sign in to see who it’s from. An account is free, and we keep your code until you’re back."
     >
-      <FeaturedCard>
+      <Card isSelected>
         <Column align="center" gap="xs">
           <AppText variant="overline" color="accentText">
             Invite code
@@ -39,7 +39,7 @@ export function SignInStep({ code }) {
             {formatInviteCode(code)}
           </AppText>
         </Column>
-      </FeaturedCard>
+      </Card>
       <Column gap="sm">
         <Button label="Sign in to continue" onPress={() => navigation.navigate('SignIn')} />
         <Button label="Create an account" variant="raised" onPress={openCreateAccount} />
