@@ -1,12 +1,18 @@
-// Collects the licences of the app's fonts, data and production dependencies. Runs on install.
+// Collects the licences of the app's fonts, data and libraries. Runs on install.
 const { getProjectLicenses } = require('generate-license-file');
 const { existsSync, mkdirSync, readFileSync, statSync, writeFileSync } = require('node:fs');
 const path = require('node:path');
+const { packages } = require('../package-lock.json');
+const { listAppPackages } = require('./licences/listAppPackages');
 
 const resolvePath = (relativePath) => path.join(__dirname, '..', relativePath);
 
 const OUTPUT_PATH = resolvePath('assets/generated/licences.json');
-const INPUT_PATHS = [resolvePath('package-lock.json'), __filename];
+const INPUT_PATHS = [
+  resolvePath('package-lock.json'),
+  resolvePath('scripts/licences/listAppPackages.js'),
+  __filename,
+];
 // A font's licence differs from that of the package that holds it, so its file is named here.
 const ASSETS = [
   ['Inter', 'Typeface', '@expo-google-fonts/inter/LICENSE_FONT'],
@@ -15,8 +21,8 @@ const ASSETS = [
   ['Ionicons', 'Icons by Ionic, through Expo Vector Icons', '@expo/vector-icons/LICENSE'],
   ['chords-db', 'Guitar fingerings', '@tombatossals/chords-db/LICENSE'],
 ];
-// The server, a debugger launcher with two licences, and a package that ASSETS covers.
-const EXCLUDED_PACKAGES = ['strumcue-functions', 'fb-dotslash', 'dejavu-fonts-ttf'];
+// The server, and a debugger launcher whose two licences cause a warning.
+const EXCLUDED_PACKAGES = ['strumcue-functions', 'fb-dotslash'];
 const SPDX_ID_PATTERN = /^[\w.-]+$/;
 
 // A package without a licence file yields only the identifier in its package.json.
@@ -38,13 +44,18 @@ function readAssets() {
 async function readLibraries() {
   const licences = await getProjectLicenses(resolvePath('package.json'), {
     exclude: EXCLUDED_PACKAGES,
+    // Its package.json names two files in one path.
+    replace: { 'dejavu-fonts-ttf': resolvePath('node_modules/dejavu-fonts-ttf/LICENSE') },
   });
+  const appPackageIds = listAppPackages(packages);
   return licences
     .flatMap((licence) =>
-      licence.dependencies.map((id) => {
-        const [name, version] = id.split(/(?<=.)@/);
-        return { name, detail: version, text: getLicenceText(licence) };
-      }),
+      licence.dependencies
+        .filter((id) => appPackageIds.has(id))
+        .map((id) => {
+          const [name, version] = id.split(/(?<=.)@/);
+          return { name, detail: version, text: getLicenceText(licence) };
+        }),
     )
     .sort((a, b) => a.name.replace('@', '').localeCompare(b.name.replace('@', '')));
 }
