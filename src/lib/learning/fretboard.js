@@ -1,3 +1,4 @@
+import { getAbsoluteFrets } from '../music/fingeringMetrics';
 import { getFingerings } from '../music/fingerings';
 import { createRange } from '../numbers';
 import { formatPitch } from './theory/spelling';
@@ -31,10 +32,7 @@ export const listPositions = (strings = STRING_NUMBERS, maxFret = MAX_FRET) =>
 export function listChordPositions(symbol) {
   const [fingering] = getFingerings(symbol);
   if (!fingering) return [];
-  return fingering.frets
-    .map((fret, index) => ({
-      string: STRING_NUMBERS.length - index,
-      fret: fret > 0 ? fret + fingering.baseFret - 1 : fret,
-    }))
+  return getAbsoluteFrets(fingering)
+    .map((fret, index) => ({ string: STRING_NUMBERS.length - index, fret }))
     .filter(({ fret }) => fret >= 0);
 }
