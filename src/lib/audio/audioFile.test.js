@@ -1,4 +1,4 @@
-import { createMemoryFile } from '../../../tests/support/services/createMemoryMediaStore';
+import { createMemoryFile } from '../../../tests/support/createMemoryFile';
 import { MAX_AUDIO_FILE_BYTES } from '../../constants/audio';
 import { readAudioExtension } from './audioFile';
 

@@ -1,5 +1,5 @@
 import { loadStores, loadTestStores } from '../../../tests/support/loadTestStores';
-import { createMemoryFile } from '../../../tests/support/services/createMemoryMediaStore';
+import { createMemoryFile } from '../../../tests/support/createMemoryFile';
 import { createTestSong } from '../../../tests/support/songFixtures';
 import { MAX_AUDIO_FILE_BYTES } from '../../constants/audio';
 

@@ -1,13 +1,5 @@
 import { createTrackWriteError } from '../../../src/lib/audio/audioFile';
-
-/** Returns a picked file that holds `bytes`. */
-export const createMemoryFile = (name, bytes, uri = `memory://${name}`) => ({
-  name,
-  uri,
-  size: bytes.length,
-  readBytes: async () => bytes,
-  readRange: async (offset, length) => bytes.subarray(offset, offset + length),
-});
+import { createMemoryFile } from '../createMemoryFile';
 
 /** The mediaStore service on the Map `filesById`. Set `isFull` for a full disk. */
 export function createMemoryMediaStore() {

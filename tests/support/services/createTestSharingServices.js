@@ -1,11 +1,4 @@
-function concatenateBytes(chunks) {
-  const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
-  chunks.reduce((offset, chunk) => {
-    bytes.set(chunk, offset);
-    return offset + chunk.length;
-  }, 0);
-  return bytes;
-}
+import { createMemoryFile } from '../createMemoryFile';
 
 /**
  * The exportFiles service in memory. `chunksByUri` holds the files that exist. Writes fail once
@@ -30,16 +23,7 @@ function createMemoryExportFiles() {
           exportFiles.writableBytes -= bytes.length;
           chunks.push(bytes.slice());
         },
-        async closeFile() {
-          const bytes = concatenateBytes(chunks);
-          return {
-            name,
-            uri,
-            size: bytes.length,
-            readBytes: async () => bytes,
-            readRange: async (offset, length) => bytes.slice(offset, offset + length),
-          };
-        },
+        closeFile: async () => createMemoryFile(name, new Uint8Array(Buffer.concat(chunks)), uri),
         deleteFile: async () => exportFiles.chunksByUri.delete(uri),
       };
     },

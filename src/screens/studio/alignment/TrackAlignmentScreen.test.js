@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { pressControl, renderApp } from '../../../../tests/support/renderApp';
-import { createMemoryFile } from '../../../../tests/support/services/createMemoryMediaStore';
+import { createMemoryFile } from '../../../../tests/support/createMemoryFile';
 import { createSampleSongs } from '../../../../tests/support/songFixtures';
 
 it('attaches a picked track and saves its nudged offset', async () => {
