@@ -25,9 +25,14 @@ const handleSchema = z
   );
 
 // Line breaks would let a bio push the rest of a profile off the screen.
+const normalizeBio = (text) => text.replace(/\s+/g, ' ').trim();
+
+/** Returns the length that MAX_BIO_LENGTH limits: the code points of `text` in the stored form. */
+export const getBioLength = (text) => Array.from(normalizeBio(text)).length;
+
 const bioSchema = z
   .string()
-  .transform((text) => text.replace(/\s+/g, ' ').trim())
+  .transform(normalizeBio)
   .pipe(z.string().max(MAX_BIO_LENGTH, `Use ${MAX_BIO_LENGTH} characters or fewer`));
 
 export const handleFormSchema = z.object({ handle: handleSchema, displayName: displayNameSchema });

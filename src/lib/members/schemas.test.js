@@ -1,4 +1,4 @@
-import { handleFormSchema, profileFormSchema, profileSchema } from './schemas';
+import { getBioLength, handleFormSchema, profileFormSchema, profileSchema } from './schemas';
 
 const PROFILE = {
   id: 'uid',
@@ -30,6 +30,13 @@ it('joins the lines of a bio', () => {
   expect(profileSchema.parse({ ...PROFILE, bio: 'Folk\n\n\nand blues' }).bio).toBe(
     'Folk and blues',
   );
+});
+
+it.each([
+  ['Folk 🎸', 6],
+  [' Folk\n\nblues ', 10],
+])('counts the bio %j as %i characters', (bio, expectedLength) => {
+  expect(getBioLength(bio)).toBe(expectedLength);
 });
 
 it('keeps a profile whose bio is malformed', () => {
