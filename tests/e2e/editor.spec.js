@@ -23,6 +23,28 @@ test('writes a new song with the chord toolbar', async ({ app, page }) => {
   ]);
 });
 
+test.describe('a new song with chords in E', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.launch();
+    await app.pressControl('Write your own');
+    await app.fillField('Title', 'Gate');
+    await app.pressControl('Chart', 'radio');
+    await app.fillField('Chart text', '[E]Open [A]up [B7]the [E]gate');
+  });
+
+  test('takes its key from the chords', async ({ app }) => {
+    await app.pressControl('Save');
+    await expect(app.getText('Sounds in E')).toBeVisible();
+  });
+
+  test('keeps the key of C if the user chose it', async ({ app }) => {
+    await app.pressControl('Details', 'radio');
+    await app.pressControl('Key of C', 'radio');
+    await app.pressControl('Save');
+    await expect.poll(() => app.readRecords('songs')).toMatchObject([{ originalKey: 'C' }]);
+  });
+});
+
 test('previews the text beside the editor on a tablet', async ({ app, page }) => {
   await page.setViewportSize({ width: 1180, height: 820 });
   await openEditor(app);

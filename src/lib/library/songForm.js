@@ -105,6 +105,13 @@ export function convertFormText(values) {
   };
 }
 
+/** Returns valid `fields` with the key that Import finds for their text, if theirs is the default. */
+export function replaceDefaultKey(fields) {
+  if (fields.originalKey !== BLANK_DRAFT.originalKey) return fields;
+  const { value: imported } = captureUserError(() => importSong(fields.chordPro));
+  return imported ? { ...fields, originalKey: imported.draft.originalKey } : fields;
+}
+
 /** Returns the entries of `fields` whose value differs from that in `song`. */
 export function getChangedFields(song, fields) {
   return Object.fromEntries(Object.entries(fields).filter(([name, value]) => value !== song[name]));

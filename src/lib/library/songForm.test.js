@@ -1,5 +1,5 @@
 import { getKeyChords, hasUnconvertedLines, insertSnippet } from './editText';
-import { convertFormText, getSongFormValues, songFormSchema } from './songForm';
+import { convertFormText, getSongFormValues, replaceDefaultKey, songFormSchema } from './songForm';
 import { BLANK_DRAFT } from './songs';
 
 const createValues = (changes) => ({
@@ -54,4 +54,13 @@ describe('editing', () => {
   ])('reports whether %j needs conversion', (text, expectedResult) => {
     expect(hasUnconvertedLines(text)).toBe(expectedResult);
   });
+});
+
+it.each([
+  ['E', { chordPro: '[E]Open [A]up [B7]the [E]gate' }],
+  ['C', { chordPro: 'No chords yet' }],
+  ['C', { chordPro: '' }],
+  ['A', { chordPro: '[E]Open [A]up [B7]the [E]gate', originalKey: 'A' }],
+])('replaceDefaultKey returns the key %s for %j', (expectedKey, changes) => {
+  expect(replaceDefaultKey(createValues(changes)).originalKey).toBe(expectedKey);
 });

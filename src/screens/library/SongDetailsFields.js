@@ -20,13 +20,20 @@ const MODE_OPTIONS = [
 const getKeys = (isMinor) => (isMinor ? MINOR_KEYS : MAJOR_KEYS);
 
 function KeyField({ control }) {
-  const { value, onChange } = useController({ control, name: 'originalKey' }).field;
+  const { value, onChange, onBlur } = useController({ control, name: 'originalKey' }).field;
   const { isMinor, pitchClass } = getKeyInfo(value);
   const options = getKeys(isMinor).map((key) => ({
     value: key,
     label: formatAccidentals(key),
     accessibilityLabel: `Key of ${key}`,
   }));
+
+  function chooseKey(key) {
+    onChange(key);
+    // Marks the field as touched, so that the editor keeps even the default key.
+    onBlur();
+  }
+
   return (
     <>
       <SectionLabel
@@ -38,13 +45,13 @@ function KeyField({ control }) {
         accessibilityLabel="Mode"
         options={MODE_OPTIONS}
         value={isMinor}
-        onChange={(nextIsMinor) => onChange(getKeys(nextIsMinor)[pitchClass])}
+        onChange={(nextIsMinor) => chooseKey(getKeys(nextIsMinor)[pitchClass])}
       />
       <ChoiceGrid
         accessibilityLabel="Original key"
         options={options}
         value={getKeys(isMinor)[pitchClass]}
-        onChange={onChange}
+        onChange={chooseKey}
       />
     </>
   );

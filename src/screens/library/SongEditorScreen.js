@@ -15,7 +15,7 @@ import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { usePauseSync } from '../../hooks/usePauseSync';
 import { useStyles } from '../../hooks/useStyles';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
-import { getSongFormValues, songFormSchema } from '../../lib/library/songForm';
+import { getSongFormValues, replaceDefaultKey, songFormSchema } from '../../lib/library/songForm';
 import { BLANK_DRAFT } from '../../lib/library/songs';
 import { ChartTextEditor } from './editor/ChartTextEditor';
 import { DraftPreview } from './editor/DraftPreview';
@@ -46,7 +46,10 @@ export function SongEditorScreen({ route, navigation }) {
   const pane = isSplit && selectedPane === 'preview' ? 'chart' : selectedPane;
   const transpose = song?.transpose ?? 0;
 
-  const [saveSong, isSaving] = useBusyAction(async (fields) => {
+  const [saveSong, isSaving] = useBusyAction(async (formFields) => {
+    // A song's first chart sets its key, unless the user chose one.
+    const infersKey = !song?.chordPro && !form.getFieldState('originalKey').isTouched;
+    const fields = infersKey ? replaceDefaultKey(formFields) : formFields;
     if (song) {
       await updateSong(song.id, fields);
       leaveScreen(() => navigation.goBack());
