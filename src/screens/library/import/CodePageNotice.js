@@ -1,12 +1,12 @@
 import { ActionSheet } from '../../../components/ui/ActionSheet';
 import { Notice } from '../../../components/ui/Notice';
 import { useSheet } from '../../../hooks/useSheet';
-import { CODE_PAGE_LABELS, getAccentedSample, switchCodePage } from '../../../lib/files/codePages';
+import { CODE_PAGE_LABELS, getAmbiguousSample, switchCodePage } from '../../../lib/files/codePages';
 
 /** Says that the `codePage` of `item` was guessed, and passes another reading to `onUpdate`. */
 export function CodePageNotice({ item, onUpdate }) {
   const { openSheet, sheetProps } = useSheet();
-  const sample = getAccentedSample(item.text);
+  const sample = getAmbiguousSample(item.text, item.codePage);
   const actions = Object.entries(CODE_PAGE_LABELS).map(([codePage, label]) => ({
     label,
     subtitle: switchCodePage(sample, item.codePage, codePage),

@@ -8,7 +8,7 @@ import { Column, Row } from '../../../components/ui/Stack';
 import { Touchable } from '../../../components/ui/Touchable';
 import { sizes, spacingScale } from '../../../constants/tokens';
 import { useHasRowCover } from '../../../hooks/useHasRowCover';
-import { getAccentedSample } from '../../../lib/files/codePages';
+import { getAmbiguousSample } from '../../../lib/files/codePages';
 import { joinDetails } from '../../../lib/format';
 import { getSoundingKey } from '../../../lib/music/songKeys';
 import { DUPLICATE_TEXTS } from './duplicateTexts';
@@ -27,7 +27,7 @@ export const ReviewRow = memo(function ReviewRow({
   const warning =
     error?.message ??
     DUPLICATE_TEXTS[duplicateKind]?.label ??
-    (codePage && `Check the spelling: ${getAccentedSample(item.text)}`);
+    (codePage && `Check the spelling: ${getAmbiguousSample(item.text, codePage)}`);
   const details = warning ?? joinDetails(draft.artist, sourceName);
   return (
     <Row testID="review-row">
