@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button } from '../../../components/ui/Button';
 import { CardList } from '../../../components/ui/Card';
-import { EmptyView } from '../../../components/ui/EmptyView';
 import { ListRow } from '../../../components/ui/ListRow';
 import { SearchField } from '../../../components/ui/SearchField';
 import { SplitPanes } from '../../../components/ui/SplitPanes';
@@ -18,6 +17,7 @@ import { GroupedList } from '../common/GroupedList';
 import { NoMatchView } from '../common/NoMatchView';
 import { LessonMenu } from './LessonMenu';
 import { LessonRow } from './LessonRow';
+import { NoOwnLessonsView } from './NoOwnLessonsView';
 
 export function LessonsPane({ dashboard: { catalog, lessonGroupsById } }) {
   const navigation = useNavigation();
@@ -94,14 +94,7 @@ export function LessonsPane({ dashboard: { catalog, lessonGroupsById } }) {
           <GroupedList
             sections={[createOwnSection(catalog)]}
             header={builderLinks}
-            emptyView={
-              <EmptyView
-                icon="create-outline"
-                color="violet"
-                title="Teach it your way"
-                message="The lessons you build appear here, ready to assign."
-              />
-            }
+            emptyView={<NoOwnLessonsView />}
             renderItem={renderLesson}
           />
         </SplitPanes>
