@@ -14,12 +14,12 @@ import { useBusyAction } from '../../../../hooks/useBusyAction';
 import { useLeaveGuard } from '../../../../hooks/useLeaveGuard';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm';
 import { useWindowLayout } from '../../../../hooks/useWindowLayout';
-import { MAX_BIO_LENGTH, profileFormSchema } from '../../../../lib/members/schemas';
+import { getBioLength, MAX_BIO_LENGTH, profileFormSchema } from '../../../../lib/members/schemas';
 import { DisplayNameField } from '../DisplayNameField';
 import { MemberIdentity } from '../MemberIdentity';
 
 function BioCounter({ control }) {
-  const { length } = useWatch({ control, name: 'bio' });
+  const length = getBioLength(useWatch({ control, name: 'bio' }));
   return (
     <AppText
       variant="caption"
