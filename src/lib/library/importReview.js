@@ -24,21 +24,26 @@ function groupByTitle(songs) {
 
 /**
  * Returns a Map from the id of each duplicate among `items` to its kind: "identical" to one of
- * `librarySongs`, "repeated" from an earlier item, or "sameTitle" as a library song with other text.
+ * `librarySongs`, "repeated" from an earlier item, or, with other text, "sameTitle" as a library
+ * song or "repeatedTitle" as an earlier item.
  */
 export function findDuplicates(items, librarySongs) {
+  const readableItems = items.filter((item) => item.draft);
   const songsByTitle = groupByTitle(librarySongs);
+  const draftsByTitle = groupByTitle(readableItems.map(({ draft }) => draft));
   const seenKeys = new Set();
   const kindsById = new Map();
-  for (const { id, draft } of items.filter((item) => item.draft)) {
+  for (const { id, draft } of readableItems) {
     const contentKey = getCachedContentKey(draft);
-    const sameTitleSongs = (songsByTitle.get(normalizeName(draft.title)) ?? []).filter((song) =>
-      isSameArtist(song, draft),
-    );
+    const title = normalizeName(draft.title);
+    const hasSameArtist = (song) => isSameArtist(song, draft);
+    const sameTitleSongs = (songsByTitle.get(title) ?? []).filter(hasSameArtist);
+    const firstVersion = draftsByTitle.get(title).find(hasSameArtist);
     if (sameTitleSongs.some((song) => getCachedContentKey(song) === contentKey))
       kindsById.set(id, 'identical');
     else if (seenKeys.has(contentKey)) kindsById.set(id, 'repeated');
     else if (sameTitleSongs.length > 0) kindsById.set(id, 'sameTitle');
+    else if (firstVersion !== draft) kindsById.set(id, 'repeatedTitle');
     seenKeys.add(contentKey);
   }
   return kindsById;

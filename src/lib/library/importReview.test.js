@@ -19,6 +19,16 @@ it('marks only the later copy within one import', () => {
   expect([...findDuplicates(createItems({}, {}), [])]).toEqual([[1, 'repeated']]);
 });
 
+it('marks the later version of a title within one import', () => {
+  const items = createItems({}, { chordPro: '[D]Other words' });
+  expect([...findDuplicates(items, [])]).toEqual([[1, 'repeatedTitle']]);
+});
+
+it('does not mark one title by two artists within one import', () => {
+  const items = createItems({}, { artist: 'Someone else', chordPro: '[D]Other words' });
+  expect(findDuplicates(items, []).size).toBe(0);
+});
+
 it('lists another version as new, but not an exact copy', () => {
   const items = createItems({}, { chordPro: '[D]Other words' });
   expect(listNewItemIds(items, findDuplicates(items, [SONG]))).toEqual([1]);
