@@ -9,6 +9,8 @@ jest.mock('expo-constants', () => ({ expoConfig: require('../../app.config') }))
  * index.js reads them once, so all tests of one file must pass the same `settings`.
  */
 export async function launchProductionApp(settings = {}) {
+  // For the same reason as in renderApp.
+  jest.useFakeTimers();
   Object.assign(process.env, settings);
   require('../../index');
   const [Root] = registerRootComponent.mock.lastCall;

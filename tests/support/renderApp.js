@@ -11,6 +11,8 @@ for (const route of [...TABS, ...STACK_ROUTES]) route.getComponent();
 
 /** Renders the whole app and waits for its first screen. `options` are those of createSeededServices. */
 export async function renderApp(options) {
+  // A real timer, such as that of a navigation transition, can set state between two act() calls.
+  jest.useFakeTimers();
   const services = createSeededServices(options);
   render(<App services={services} />);
   await screen.findAllByRole('heading');
