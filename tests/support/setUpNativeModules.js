@@ -1,5 +1,4 @@
 import { configure } from '@testing-library/react-native';
-import { FlatList } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 // The first render in a file also transforms React Native's lazily required modules.
@@ -19,9 +18,6 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 
 // Jest computes no layout, so FlashList would render no rows.
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
-
-// Without a layout a FlatList has no further batch, but its timer would set state outside act().
-FlatList.defaultProps = { updateCellsBatchingPeriod: TEST_TIMEOUT_MS };
 
 // @exodus/bytes infers from Node's Buffer that the global TextDecoder is Node's. A phone has no
 // native Buffer, but under Jest the global is Expo's UTF-8 decoder.
