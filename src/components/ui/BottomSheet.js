@@ -148,8 +148,7 @@ const createStyles = ({ colors, isTablet, gutter }) => ({
     backgroundColor: colors.surface,
   },
   dialog: {
-    marginTop: spacingScale.xl,
-    marginBottom: spacingScale.xxxl,
+    marginBottom: spacingScale.xl,
     paddingBottom: spacingScale.sm,
     borderBottomLeftRadius: radii.sheet,
     borderBottomRightRadius: radii.sheet,

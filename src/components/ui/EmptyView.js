@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 import { spacingScale } from '../../constants/tokens';
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
-import { AppText } from './AppText';
 import { Button } from './Button';
+import { Headline } from './Headline';
 import { IconCircle } from './IconCircle';
 import { Column } from './Stack';
 
@@ -19,14 +19,12 @@ export function EmptyView({ icon, color, artwork, title, message, action }) {
   return (
     <Column align="center" gap="lg" style={[styles.view, isTablet && styles.spacious]}>
       {!isShort && (artwork ?? <IconCircle name={icon} color={color} isLarge />)}
-      <Column gap="sm" style={styles.text}>
-        <AppText role="heading" variant={artwork ? 'largeTitle' : 'title'} align="center">
-          {title}
-        </AppText>
-        <AppText color="textSecondary" align="center">
-          {message}
-        </AppText>
-      </Column>
+      <Headline
+        title={title}
+        message={message}
+        variant={artwork ? 'largeTitle' : 'title'}
+        style={styles.text}
+      />
       {action && <Button variant="tinted" style={styles.action} {...action} />}
     </Column>
   );

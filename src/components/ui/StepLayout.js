@@ -3,8 +3,8 @@ import { spacingScale } from '../../constants/tokens';
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
-import { AppText } from './AppText';
 import { FeaturedCard } from './Card';
+import { Headline } from './Headline';
 import { ScreenBody, ScreenFooter } from './Screen';
 import { Column } from './Stack';
 
@@ -33,14 +33,11 @@ export function StepLayout({ artwork, title, message, footer, children }) {
         >
           <HeadlinePanel style={[styles.headline, columnStyle, hasPanel && styles.panel]}>
             {!isCompact && artwork}
-            <Column gap="sm">
-              <AppText role="heading" variant={isCompact ? 'title' : 'largeTitle'} align="center">
-                {title}
-              </AppText>
-              <AppText color="textSecondary" align="center">
-                {message}
-              </AppText>
-            </Column>
+            <Headline
+              title={title}
+              message={message}
+              variant={isCompact ? 'title' : 'largeTitle'}
+            />
           </HeadlinePanel>
           <Column gap="md" style={[columnStyle, hasPanel && styles.besidePanel]}>
             {children}

@@ -32,6 +32,17 @@ function PaidUntil({ expiresAt }) {
   );
 }
 
+function PlanSummary({ tier, expiresAt }) {
+  return (
+    <>
+      <AppText variant="caption" color="textSecondary">
+        {PLANS[tier].summary}
+      </AppText>
+      <PaidUntil expiresAt={expiresAt} />
+    </>
+  );
+}
+
 function PhoneContent({ tier, product, isCurrent, expiresAt, isSelected }) {
   return (
     <Row gap="md">
@@ -41,10 +52,7 @@ function PhoneContent({ tier, product, isCurrent, expiresAt, isSelected }) {
           <AppText variant="heading">{PLANS[tier].name}</AppText>
           {isCurrent && <Badge label="Your plan" />}
         </Row>
-        <AppText variant="caption" color="textSecondary">
-          {PLANS[tier].summary}
-        </AppText>
-        <PaidUntil expiresAt={expiresAt} />
+        <PlanSummary tier={tier} expiresAt={expiresAt} />
       </Column>
       {product && (
         <Column align="flex-end">
@@ -76,10 +84,7 @@ function CompactContent({ tier, product, isCurrent, expiresAt, isSelected }) {
             </AppText>
           )}
         </Row>
-        <AppText variant="caption" color="textSecondary">
-          {PLANS[tier].summary}
-        </AppText>
-        <PaidUntil expiresAt={expiresAt} />
+        <PlanSummary tier={tier} expiresAt={expiresAt} />
       </Column>
     </Row>
   );

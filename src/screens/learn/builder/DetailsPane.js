@@ -1,6 +1,6 @@
 import { ScreenBody } from '../../../components/ui/Screen';
 import { SplitPanes } from '../../../components/ui/SplitPanes';
-import { useWindowLayout } from '../../../hooks/useWindowLayout';
+import { useIsBodySplit } from '../hooks/useIsBodySplit';
 import { FormField } from './fields/FormField';
 
 const INTRODUCTION_FIELDS = [
@@ -35,7 +35,7 @@ const COMPLETION_FIELDS = [
 const renderFields = (fields) => fields.map((field) => <FormField key={field.name} {...field} />);
 
 export function DetailsPane() {
-  const { isSplit } = useWindowLayout();
+  const isSplit = useIsBodySplit();
   return (
     <SplitPanes secondPane={isSplit && <ScreenBody>{renderFields(COMPLETION_FIELDS)}</ScreenBody>}>
       <ScreenBody>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/ui/AppText';
 import { Icon } from '../../../components/ui/Icon';
 import { Row } from '../../../components/ui/Stack';
@@ -30,7 +30,7 @@ export function ChipGroup({
             accessibilityLabel={label}
             tint={isSelected && 'accentText'}
             onPress={() => onPressValue(value)}
-            style={styles.chip}
+            style={!isMultiple && styles.justified}
           >
             <AppText variant="captionStrong" color={isSelected ? 'accentText' : 'textSecondary'}>
               {label}
@@ -41,15 +41,13 @@ export function ChipGroup({
           </Tile>
         );
       })}
-      <View style={styles.lastRowFiller} />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  chip: { flexGrow: 1 },
-  // Takes the free space of the last row, whose few chips would otherwise stretch across it.
-  lastRowFiller: { flexGrow: 100, marginLeft: -spacingScale.sm },
+  // The labels of a radio group differ in length, which would leave a ragged edge.
+  justified: { flexGrow: 1 },
   // Outside the layout, so that selecting a chip does not move the others.
   checkmark: { position: 'absolute', top: spacingScale.xs / 2, right: spacingScale.xs },
 });

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { AppText } from '../../../components/ui/AppText';
 import { BottomSheet } from '../../../components/ui/BottomSheet';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
+import { Headline } from '../../../components/ui/Headline';
 import { Notice } from '../../../components/ui/Notice';
 import { ScreenFooter } from '../../../components/ui/Screen';
 import { ScreenHeader } from '../../../components/ui/ScreenHeader';
@@ -66,16 +66,7 @@ export function RoundResult({
     streak > 0 && { label: 'Day streak', value: streak, color: 'warning' },
   ];
 
-  const headline = (
-    <Column gap="sm">
-      <AppText role="heading" variant="largeTitle" align="center">
-        {title}
-      </AppText>
-      <AppText color="textSecondary" align="center">
-        {message}
-      </AppText>
-    </Column>
-  );
+  const headline = <Headline title={title} message={message} />;
   const lead = (
     <Column gap={isShortWindow ? 'sm' : 'lg'}>
       <ScoreRing score={score} label={ringLabel} isSuccess={isSuccess} />

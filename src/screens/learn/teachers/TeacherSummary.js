@@ -16,6 +16,7 @@ export function TeacherSummary({ enrollment, assignments, todayId }) {
   const { showToast } = useStoreActions('toasts');
   const runAction = useRunAction();
   const { isTextCrowded } = useAppearance();
+  const Layout = isTextCrowded ? Column : Row;
   const [isConfirming, setIsConfirming] = useState(false);
   const { teacherName } = enrollment;
 
@@ -26,9 +27,9 @@ export function TeacherSummary({ enrollment, assignments, todayId }) {
 
   return (
     <Card>
-      <Row gap="md">
+      <Layout gap="md">
         {!isTextCrowded && <Avatar name={teacherName} />}
-        <Column isFlexible>
+        <Column isFlexible={!isTextCrowded}>
           <AppText variant="bodyStrong">{teacherName}</AppText>
           <AppText variant="caption" color="textSecondary">
             {describeWorkload(assignments, todayId)}
@@ -41,7 +42,7 @@ export function TeacherSummary({ enrollment, assignments, todayId }) {
           isCompact
           onPress={() => setIsConfirming(true)}
         />
-      </Row>
+      </Layout>
       <ConfirmSheet
         title={`Leave ${teacherName}?`}
         message="Their assignments and their own lessons disappear from Learn. You keep your progress, and they keep the results they already have. To come back, you need a new invite."

@@ -13,7 +13,7 @@ import { useHardwareBack } from './useHardwareBack';
 /** Edits the source text of an import item. `onDone` receives the text, and a split window previews it meanwhile. */
 export function ItemTextEditor({ item, onEdit, onDone }) {
   const styles = useStyles(createStyles);
-  const { isSplit } = useWindowLayout();
+  const { isSplit, isLandscape } = useWindowLayout();
   const [text, setText] = useState(item.text);
   const finishEditing = () => onDone(text);
   useHardwareBack(finishEditing);
@@ -23,10 +23,13 @@ export function ItemTextEditor({ item, onEdit, onDone }) {
     setText(nextText);
   }
 
+  const preview = isSplit && <TextPreview item={item} text={text} />;
+
+  // In portrait, half the width would wrap the lines and separate chords from their lyrics.
   return (
     <>
       <ScreenHeader title="Edit the text" subtitle={item.sourceName} onBack={finishEditing} />
-      <SplitPanes secondPane={isSplit && <TextPreview item={item} text={text} />}>
+      <SplitPanes secondPane={isLandscape && preview}>
         <TextField
           label="Chord sheet"
           isLabelHidden
@@ -36,6 +39,7 @@ export function ItemTextEditor({ item, onEdit, onDone }) {
           style={styles.field}
         />
 
+        {!isLandscape && preview}
         <ScreenFooter>
           <Button label={isSplit ? 'Done' : 'Preview'} onPress={finishEditing} />
         </ScreenFooter>
