@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { SongCover } from '../../components/music/SongCover';
 import { Button } from '../../components/ui/Button';
 import { CardList } from '../../components/ui/Card';
+import { IconCircle } from '../../components/ui/IconCircle';
 import { ListRow } from '../../components/ui/ListRow';
 import { Column } from '../../components/ui/Stack';
 import { COURSE_LESSONS } from '../../constants/curriculum';
@@ -28,8 +29,7 @@ export function WelcomeChoices() {
           onPress={firstSong.playSong}
         />
         <ListRow
-          icon="download-outline"
-          iconColor="accentSecondaryText"
+          leading={<IconCircle name="download-outline" color="accentSecondaryText" />}
           title="Import a song"
           subtitle="ChordPro, text or PDF"
           onPress={() => navigation.navigate('Import')}
