@@ -11,6 +11,7 @@ module.exports = {
   testEnvironment: 'node',
   testMatch: ['<rootDir>/tests/backend/**/*.test.js'],
   setupFiles: ['<rootDir>/tests/backend/support/setUpEmulatorHosts.js'],
+  setupFilesAfterEnv: ['<rootDir>/tests/backend/support/setUpRetries.js'],
   testTimeout,
   // The tests mostly wait for the emulators, so two workers help even on two cores.
   maxWorkers: 2,
