@@ -38,3 +38,7 @@ export function getAmbiguousSample(text, codePage) {
     .slice(0, SAMPLE_WORD_COUNT)
     .join(', ');
 }
+
+/** Returns `encoding` if it is a code page that decides the spelling of `text`, or else null. */
+export const getAmbiguousCodePage = (text, encoding) =>
+  encoding in CODE_PAGE_LABELS && getAmbiguousSample(text, encoding) ? encoding : null;

@@ -2,7 +2,7 @@ import { listSongTexts } from '../chart/importCharts';
 import { UserFacingError } from '../errors';
 import { formatNumber } from '../format';
 import { createImportItem } from '../library/importPreview';
-import { CODE_PAGE_LABELS, getAmbiguousSample } from './codePages';
+import { getAmbiguousCodePage } from './codePages';
 import { createFileError } from './fileErrors';
 import { inspectPickedFile } from './inspectPickedFile';
 import { readChartFile } from './readChartFile';
@@ -60,8 +60,7 @@ function createBatchReader({ pdfReader, signal, onProgress }) {
         sourceName,
         text: songText,
         fileTitle: isSongbook ? '' : fileTitle,
-        codePage:
-          encoding in CODE_PAGE_LABELS && getAmbiguousSample(songText, encoding) ? encoding : null,
+        codePage: getAmbiguousCodePage(songText, encoding),
       });
       if (!item.error) batch.items.push(item);
       else

@@ -3,6 +3,7 @@ import { splitSongTexts } from '../chart/import/normalizeText';
 import { parseDirective } from '../chart/parse/directives';
 import { parseHeadingLine } from '../chart/parse/headings';
 import { captureUserError, UserFacingError } from '../errors';
+import { getAmbiguousCodePage } from '../files/codePages';
 
 // Directives that change only how a chart is printed, or that close a block, are not previewed.
 const PREVIEWED_DIRECTIVE_NAMES = ['comment', 'chorus', 'key', 'tempo', 'time', 'transpose'];
@@ -60,8 +61,11 @@ export function updateImportItem(item, changes) {
 }
 
 /** Returns `item` with the source `text`. A changed text drops `lineOverrides`, whose indexes no longer apply. */
-export const replaceItemText = (item, text) =>
-  text === item.text ? item : updateImportItem(item, { text, lineOverrides: {} });
+export function replaceItemText(item, text) {
+  if (text === item.text) return item;
+  const codePage = getAmbiguousCodePage(text, item.codePage);
+  return updateImportItem(item, { text, codePage, lineOverrides: {} });
+}
 
 /** Returns the rows of `item` to preview, as `{ kind, text, toggle }`. */
 export const listPreviewRows = (item) => item.rows.map(describeRow).filter(Boolean);

@@ -69,8 +69,8 @@ export async function startSignedInDevice(login, options) {
 }
 
 /**
- * Resolves once the listeners of a signed-in `device` have their first snapshot. The Firestore
- * emulator can lose a write that commits while a listener starts (docs/server.md).
+ * Resolves to a device signed in as `login`, once its progress listener has its first snapshot.
+ * The Firestore emulator can lose a write that commits while a listener starts (docs/server.md).
  */
 export async function startListeningDevice(login) {
   const device = await startSignedInDevice(login);

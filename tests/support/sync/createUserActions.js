@@ -45,7 +45,7 @@ export function createUserActions({ drive, history, pickItem }) {
       return device.getState('setlists').deleteSetlist(setlist.id);
     }),
 
-    // Google Drive has no compare-and-swap, so there no client can protect a file from a write that is in flight.
+    // The in-memory Google Drive has no version history. googleDrive.test.js covers a save during a write.
     editOnComputer(device, heldWrites) {
       const file = pickItem(drive.findFiles('.cho'));
       if (!file || (drive.isGoogleDrive && heldWrites.some(({ id }) => id === file.id)))
